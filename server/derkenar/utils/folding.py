@@ -1,0 +1,31 @@
+"""Case- and accent-insensitive forms of text, shared by search documents and queries."""
+
+import re
+import unicodedata
+
+_APOSTROPHE_PATTERN = re.compile("['`\u00b4\u02bc\u2018\u2019\uff07]")
+_WORD_PATTERN = re.compile(r"[^\W_]+")
+# NFKD leaves these letters whole, so they need an explicit ASCII form.
+_ASCII_EQUIVALENTS = str.maketrans({"ı": "i", "ø": "o", "ł": "l", "đ": "d", "æ": "ae", "œ": "oe"})
+
+
+def fold_text(text: str) -> str:
+    """Return `text` without case or diacritics: "IŞIK" and "ışık" both become "isik"."""
+    if text.isascii():
+        return text.lower()
+    decomposed_text = unicodedata.normalize("NFKD", text)
+    base_text = "".join(
+        character for character in decomposed_text if not unicodedata.combining(character)
+    )
+    return base_text.casefold().translate(_ASCII_EQUIVALENTS)
+
+
+def split_words(text: str) -> list[str]:
+    """Return the folded words of `text` in order. An apostrophe does not end a word."""
+    return _WORD_PATTERN.findall(fold_text(_APOSTROPHE_PATTERN.sub("", text)))
+
+
+def split_index_words(text: str) -> list[str]:
+    """Return the distinct words that index `text`: "Ali'nin" gives alinin, ali and nin."""
+    word_parts = split_words(_APOSTROPHE_PATTERN.sub(" ", text))
+    return list(dict.fromkeys(split_words(text) + word_parts))
