@@ -1,0 +1,37 @@
+import type {
+  PushMessage,
+  PushMessageHandler,
+  PushService,
+} from '../../src/services/device/push';
+
+export const FAKE_PUSH_TOKEN = 'fake-push-token';
+
+export type FakePushService = PushService & {
+  emitMessage(message: PushMessage): void;
+  emitEventCancelled(event: {id: string; title: string}): void;
+};
+
+export const createFakePushService = (): FakePushService => {
+  const handlers = new Set<PushMessageHandler>();
+  const emitMessage = (message: PushMessage) =>
+    handlers.forEach(handler => handler(message));
+
+  return {
+    register: async () => FAKE_PUSH_TOKEN,
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => {
+        handlers.delete(handler);
+      };
+    },
+    emitMessage,
+    emitEventCancelled: event =>
+      emitMessage({
+        notificationId: `event-cancelled-${event.id}`,
+        kind: 'event_cancelled',
+        title: 'Event cancelled',
+        body: event.title,
+        link: `derkenar://events/${event.id}`,
+      }),
+  };
+};
