@@ -1,0 +1,3 @@
+const PasswordResetScreen = () => null;
+
+export default PasswordResetScreen;

@@ -1,0 +1,3 @@
+const RulesAcceptanceScreen = () => null;
+
+export default RulesAcceptanceScreen;

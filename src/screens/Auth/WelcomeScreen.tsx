@@ -1,0 +1,3 @@
+const WelcomeScreen = () => null;
+
+export default WelcomeScreen;

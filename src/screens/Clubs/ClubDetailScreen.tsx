@@ -1,0 +1,3 @@
+const ClubDetailScreen = () => null;
+
+export default ClubDetailScreen;

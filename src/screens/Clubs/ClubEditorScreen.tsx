@@ -1,0 +1,3 @@
+const ClubEditorScreen = () => null;
+
+export default ClubEditorScreen;

@@ -1,0 +1,3 @@
+const ClubInvitationScreen = () => null;
+
+export default ClubInvitationScreen;

@@ -1,0 +1,3 @@
+const ClubsScreen = () => null;
+
+export default ClubsScreen;

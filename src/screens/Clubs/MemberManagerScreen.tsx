@@ -1,0 +1,3 @@
+const MemberManagerScreen = () => null;
+
+export default MemberManagerScreen;

@@ -1,0 +1,3 @@
+const EventAttendeesScreen = () => null;
+
+export default EventAttendeesScreen;

@@ -1,0 +1,3 @@
+const EventDetailScreen = () => null;
+
+export default EventDetailScreen;

@@ -1,0 +1,3 @@
+const FeedScreen = () => null;
+
+export default FeedScreen;

@@ -1,0 +1,3 @@
+const OutboxScreen = () => null;
+
+export default OutboxScreen;

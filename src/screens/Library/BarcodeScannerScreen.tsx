@@ -1,0 +1,3 @@
+const BarcodeScannerScreen = () => null;
+
+export default BarcodeScannerScreen;

@@ -1,0 +1,3 @@
+const BookCollectionScreen = () => null;
+
+export default BookCollectionScreen;

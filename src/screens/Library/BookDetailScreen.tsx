@@ -1,0 +1,3 @@
+const BookDetailScreen = () => null;
+
+export default BookDetailScreen;

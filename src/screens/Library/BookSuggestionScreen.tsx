@@ -1,0 +1,3 @@
+const BookSuggestionScreen = () => null;
+
+export default BookSuggestionScreen;

@@ -1,0 +1,3 @@
+const ContributorScreen = () => null;
+
+export default ContributorScreen;

@@ -1,0 +1,3 @@
+const LibraryScreen = () => null;
+
+export default LibraryScreen;

@@ -1,0 +1,3 @@
+const ConversationScreen = () => null;
+
+export default ConversationScreen;

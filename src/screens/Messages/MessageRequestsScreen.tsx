@@ -1,0 +1,3 @@
+const MessageRequestsScreen = () => null;
+
+export default MessageRequestsScreen;

@@ -1,0 +1,3 @@
+const MessagesScreen = () => null;
+
+export default MessagesScreen;

@@ -1,0 +1,3 @@
+const NewConversationScreen = () => null;
+
+export default NewConversationScreen;

@@ -1,0 +1,3 @@
+const BookCorrectionScreen = () => null;
+
+export default BookCorrectionScreen;

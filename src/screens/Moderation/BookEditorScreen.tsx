@@ -1,0 +1,3 @@
+const BookEditorScreen = () => null;
+
+export default BookEditorScreen;

@@ -1,0 +1,3 @@
+const CatalogEditorScreen = () => null;
+
+export default CatalogEditorScreen;

@@ -1,0 +1,3 @@
+const FlaggedTermsScreen = () => null;
+
+export default FlaggedTermsScreen;

@@ -1,0 +1,3 @@
+const ModerationQueueScreen = () => null;
+
+export default ModerationQueueScreen;

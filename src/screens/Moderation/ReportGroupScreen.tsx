@@ -1,0 +1,3 @@
+const ReportGroupScreen = () => null;
+
+export default ReportGroupScreen;

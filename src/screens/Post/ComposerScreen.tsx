@@ -1,0 +1,3 @@
+const ComposerScreen = () => null;
+
+export default ComposerScreen;

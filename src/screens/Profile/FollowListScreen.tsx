@@ -1,0 +1,3 @@
+const FollowListScreen = () => null;
+
+export default FollowListScreen;

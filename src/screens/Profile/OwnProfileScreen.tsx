@@ -1,0 +1,3 @@
+const OwnProfileScreen = () => null;
+
+export default OwnProfileScreen;

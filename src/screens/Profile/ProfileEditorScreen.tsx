@@ -1,0 +1,3 @@
+const ProfileEditorScreen = () => null;
+
+export default ProfileEditorScreen;

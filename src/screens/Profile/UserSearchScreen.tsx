@@ -1,0 +1,3 @@
+const UserSearchScreen = () => null;
+
+export default UserSearchScreen;

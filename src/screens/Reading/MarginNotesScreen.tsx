@@ -1,0 +1,3 @@
+const MarginNotesScreen = () => null;
+
+export default MarginNotesScreen;

@@ -1,0 +1,3 @@
+const NoteDetailScreen = () => null;
+
+export default NoteDetailScreen;

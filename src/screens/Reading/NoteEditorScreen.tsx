@@ -1,0 +1,3 @@
+const NoteEditorScreen = () => null;
+
+export default NoteEditorScreen;

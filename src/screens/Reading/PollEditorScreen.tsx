@@ -1,0 +1,3 @@
+const PollEditorScreen = () => null;
+
+export default PollEditorScreen;

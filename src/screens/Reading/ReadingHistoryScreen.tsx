@@ -1,0 +1,3 @@
+const ReadingHistoryScreen = () => null;
+
+export default ReadingHistoryScreen;

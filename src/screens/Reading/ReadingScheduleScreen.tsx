@@ -1,0 +1,3 @@
+const ReadingScheduleScreen = () => null;
+
+export default ReadingScheduleScreen;

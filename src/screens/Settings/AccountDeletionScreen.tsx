@@ -1,0 +1,3 @@
+const AccountDeletionScreen = () => null;
+
+export default AccountDeletionScreen;

@@ -1,0 +1,3 @@
+const AccountScreen = () => null;
+
+export default AccountScreen;

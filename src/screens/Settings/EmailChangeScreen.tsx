@@ -1,0 +1,3 @@
+const EmailChangeScreen = () => null;
+
+export default EmailChangeScreen;

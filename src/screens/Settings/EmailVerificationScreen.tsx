@@ -1,0 +1,3 @@
+const EmailVerificationScreen = () => null;
+
+export default EmailVerificationScreen;

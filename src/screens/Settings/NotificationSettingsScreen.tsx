@@ -1,0 +1,3 @@
+const NotificationSettingsScreen = () => null;
+
+export default NotificationSettingsScreen;

@@ -1,0 +1,3 @@
+const PasswordChangeScreen = () => null;
+
+export default PasswordChangeScreen;

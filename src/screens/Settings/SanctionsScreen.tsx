@@ -1,0 +1,3 @@
+const SanctionsScreen = () => null;
+
+export default SanctionsScreen;

@@ -1,0 +1,3 @@
+const ShelfImportScreen = () => null;
+
+export default ShelfImportScreen;

@@ -1,0 +1,3 @@
+const ShelfScreen = () => null;
+
+export default ShelfScreen;

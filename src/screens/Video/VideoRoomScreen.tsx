@@ -1,0 +1,3 @@
+const VideoRoomScreen = () => null;
+
+export default VideoRoomScreen;
