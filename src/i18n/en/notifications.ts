@@ -1,0 +1,8 @@
+import type tr from '../tr/notifications';
+import type {Translation} from '../types';
+
+const notifications: Translation<typeof tr> = {
+  errors: {},
+};
+
+export default notifications;

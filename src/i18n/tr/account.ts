@@ -1,0 +1,5 @@
+const account = {
+  errors: {},
+} as const;
+
+export default account;

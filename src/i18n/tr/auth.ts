@@ -1,0 +1,5 @@
+const auth = {
+  errors: {},
+} as const;
+
+export default auth;

@@ -1,0 +1,5 @@
+const books = {
+  errors: {},
+} as const;
+
+export default books;

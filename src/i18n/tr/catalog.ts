@@ -1,0 +1,5 @@
+const catalog = {
+  errors: {},
+} as const;
+
+export default catalog;

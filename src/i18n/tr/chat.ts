@@ -1,0 +1,5 @@
+const chat = {
+  errors: {},
+} as const;
+
+export default chat;

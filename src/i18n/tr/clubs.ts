@@ -1,0 +1,5 @@
+const clubs = {
+  errors: {},
+} as const;
+
+export default clubs;

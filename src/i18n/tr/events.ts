@@ -1,0 +1,5 @@
+const events = {
+  errors: {},
+} as const;
+
+export default events;

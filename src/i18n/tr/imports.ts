@@ -1,0 +1,5 @@
+const imports = {
+  errors: {},
+} as const;
+
+export default imports;

@@ -1,0 +1,5 @@
+const moderation = {
+  errors: {},
+} as const;
+
+export default moderation;

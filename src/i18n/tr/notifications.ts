@@ -1,0 +1,5 @@
+const notifications = {
+  errors: {},
+} as const;
+
+export default notifications;

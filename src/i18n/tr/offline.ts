@@ -1,0 +1,5 @@
+const offline = {
+  errors: {},
+} as const;
+
+export default offline;

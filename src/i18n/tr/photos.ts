@@ -1,0 +1,5 @@
+const photos = {
+  errors: {},
+} as const;
+
+export default photos;

@@ -1,0 +1,5 @@
+const polls = {
+  errors: {},
+} as const;
+
+export default polls;

@@ -1,0 +1,5 @@
+const posts = {
+  errors: {},
+} as const;
+
+export default posts;

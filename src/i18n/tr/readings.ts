@@ -1,0 +1,5 @@
+const readings = {
+  errors: {},
+} as const;
+
+export default readings;

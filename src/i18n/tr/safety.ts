@@ -1,0 +1,5 @@
+const safety = {
+  errors: {},
+} as const;
+
+export default safety;

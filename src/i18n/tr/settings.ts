@@ -1,0 +1,5 @@
+const settings = {
+  errors: {},
+} as const;
+
+export default settings;

@@ -1,0 +1,5 @@
+const shelf = {
+  errors: {},
+} as const;
+
+export default shelf;

@@ -1,0 +1,5 @@
+const users = {
+  errors: {},
+} as const;
+
+export default users;

@@ -1,0 +1,5 @@
+const video = {
+  errors: {},
+} as const;
+
+export default video;

@@ -1,0 +1,6 @@
+/** The keys of the Turkish resource `Source`, with any text as their values. */
+export type Translation<Source> = {
+  [Key in keyof Source]: Source[Key] extends string
+    ? string
+    : Translation<Source[Key]>;
+};
