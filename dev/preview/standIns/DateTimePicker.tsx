@@ -1,0 +1,51 @@
+import dayjs from 'dayjs';
+import {useRef, type KeyboardEvent} from 'react';
+
+import type {DateTimePickerProps} from '../../../src/services/device/dateTimePicker';
+import {useInputStyle} from './useInputStyle';
+
+const INPUT_FORMATS = {date: 'YYYY-MM-DD', time: 'HH:mm'};
+
+const DateTimePicker = (props: DateTimePickerProps) => {
+  const {mode, title, value, minimumDate, maximumDate, onConfirm} = props;
+  const inputRef = useRef<HTMLInputElement>(null);
+  const inputStyle = useInputStyle();
+  const initialParts = {
+    date: dayjs(value).format(INPUT_FORMATS.date),
+    time: dayjs(value).format(INPUT_FORMATS.time),
+  };
+  const formatBound = (bound?: Date) =>
+    bound && mode === 'date'
+      ? dayjs(bound).format(INPUT_FORMATS.date)
+      : undefined;
+
+  const handleConfirm = () => {
+    if (inputRef.current?.reportValidity()) {
+      const parts = {...initialParts, [mode]: inputRef.current.value};
+      onConfirm(new Date(`${parts.date}T${parts.time}`));
+    }
+  };
+  const handleKeyDown = (event: KeyboardEvent) => {
+    if (event.key === 'Enter') {
+      event.preventDefault();
+      handleConfirm();
+    }
+  };
+
+  return (
+    <input
+      ref={inputRef}
+      required
+      data-testid="date-time-input"
+      aria-label={title}
+      type={mode}
+      defaultValue={initialParts[mode]}
+      min={formatBound(minimumDate)}
+      max={formatBound(maximumDate)}
+      onKeyDown={handleKeyDown}
+      style={inputStyle}
+    />
+  );
+};
+
+export default DateTimePicker;

@@ -1,0 +1,14 @@
+import type {ConnectivityService} from '../../../src/services/device/connectivity';
+
+export const connectivity: ConnectivityService = {
+  subscribe(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    notifyListener();
+    return () => {
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
+    };
+  },
+};
