@@ -1,6 +1,8 @@
-import {defineConfig} from '@hey-api/openapi-ts';
+import type {UserConfig} from '@hey-api/openapi-ts';
 
-export default defineConfig({
+import {createLimitsPlugin} from './dev/scripts/limitsPlugin';
+
+export default {
   input: './server/openapi.json',
   output: {
     path: './src/services/api/generated',
@@ -14,5 +16,6 @@ export default defineConfig({
     {name: '@hey-api/client-axios', baseUrl: false, throwOnError: true},
     '@hey-api/typescript',
     '@hey-api/sdk',
+    createLimitsPlugin(),
   ],
-});
+} satisfies UserConfig;
