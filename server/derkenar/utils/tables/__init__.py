@@ -1,0 +1,1 @@
+"""Streaming CSV and XLSX parser shared by the catalog and shelf importers."""
