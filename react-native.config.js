@@ -1,0 +1,4 @@
+module.exports = {
+  // Linked into android/ and ios/ by `npx react-native-asset`.
+  assets: ['./src/assets/fonts'],
+};
