@@ -1,4 +1,4 @@
-import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import {create, type StoreApi, type UseBoundStore} from 'zustand';
 import {
   createJSONStorage,
   persist,
@@ -17,6 +17,8 @@ export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
   load: (storage: StateStorage, accountId?: string) => Promise<void>;
   /** Resets the state in memory and leaves the stored state as it is. */
   unload: () => void;
+  /** Like `unload`, but also removes the stored state. */
+  erase: () => void;
   /** Like `setState`, but resolves only when the change is in storage. */
   save: (changes: Partial<State>) => Promise<void>;
 };
@@ -52,6 +54,11 @@ export const createPersistedStore = <State extends object>({
     store.setState(initialState, true);
   };
 
+  const erase = (): void => {
+    store.persist.clearStorage();
+    unload();
+  };
+
   const load = async (storage: StateStorage, accountId?: string) => {
     unload();
     store.persist.setOptions({
@@ -65,5 +72,5 @@ export const createPersistedStore = <State extends object>({
     await store.setState(changes);
   };
 
-  return Object.assign(store, { load, unload, save });
+  return Object.assign(store, {load, unload, erase, save});
 };

@@ -2,6 +2,30 @@ import type tr from '../tr/offline';
 import type {Translation} from '../types';
 
 const offline: Translation<typeof tr> = {
+  title: 'Offline',
+  pendingCount_one: '{{count, number}} change waiting',
+  pendingCount_other: '{{count, number}} changes waiting',
+  refusedCount_one: '{{count, number}} change couldn’t be sent',
+  refusedCount_other: '{{count, number}} changes couldn’t be sent',
+  outbox: {
+    title: 'Outbox',
+    description:
+      'Your changes are kept on this phone and sent in order once you’re connected.',
+    emptyTitle: 'Everything is sent',
+    emptyMessage: 'Posts and shelf changes that you make offline wait here.',
+    pending: 'Queued',
+    uploading: 'Uploading photos',
+    refused: 'Not sent',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardMessage: 'It won’t be sent, and you can’t get it back.',
+    postKinds: {thought: 'Thought', review: 'Review'},
+    shelves: {read: 'Read', reading: 'Reading', want: 'Want to read'},
+    shelfRemoval: 'Remove from shelf',
+    shelfUpdate: 'Update shelf entry',
+    rating: 'Rated {{rating, number}}',
+    currentPage: 'p. {{page}}',
+  },
   errors: {},
 };
 

@@ -1,4 +1,29 @@
 const offline = {
+  title: 'Çevrim dışı',
+  pendingCount_one: '{{count, number}} değişiklik bekliyor',
+  pendingCount_other: '{{count, number}} değişiklik bekliyor',
+  refusedCount_one: '{{count, number}} değişiklik gönderilemedi',
+  refusedCount_other: '{{count, number}} değişiklik gönderilemedi',
+  outbox: {
+    title: 'Bekleyenler',
+    description:
+      'Değişikliklerin bu telefonda saklanır, bağlantı gelince sırayla gönderilir.',
+    emptyTitle: 'Hepsi gönderildi',
+    emptyMessage:
+      'Çevrim dışıyken yazdığın gönderiler ve raf değişikliklerin burada bekler.',
+    pending: 'Sırada',
+    uploading: 'Fotoğraflar yükleniyor',
+    refused: 'Gönderilemedi',
+    discard: 'Sil',
+    discardTitle: 'Bu değişiklik silinsin mi?',
+    discardMessage: 'Gönderilmeyecek ve geri alınamayacak.',
+    postKinds: {thought: 'Düşünce', review: 'İnceleme'},
+    shelves: {read: 'Okudum', reading: 'Okuyorum', want: 'Okuyacağım'},
+    shelfRemoval: 'Raftan kaldırılacak',
+    shelfUpdate: 'Raf kaydı güncellenecek',
+    rating: '{{rating, number}} yıldız',
+    currentPage: 's. {{page}}',
+  },
   errors: {},
 } as const;
 

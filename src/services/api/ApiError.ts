@@ -15,7 +15,7 @@ export type ApiErrorDetails = {
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
-  /** The error code of each invalid field, by field name. */
+  /** A developer message for each invalid field, by field name. */
   readonly fields: Record<string, string>;
   /** With `account_suspended`: the end time, or null when permanent. */
   readonly suspendedUntil: string | null;
@@ -31,7 +31,7 @@ export class ApiError extends Error {
 }
 
 export const createNetworkError = (message: string): ApiError =>
-  new ApiError({ status: 0, code: NETWORK_ERROR_CODE, message });
+  new ApiError({status: 0, code: NETWORK_ERROR_CODE, message});
 
 export const hasErrorCode = (error: unknown, code: string): boolean =>
   error instanceof ApiError && error.code === code;

@@ -1,0 +1,3 @@
+const StatusBanners = () => null;
+
+export default StatusBanners;

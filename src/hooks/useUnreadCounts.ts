@@ -1,0 +1,3 @@
+export const useUnreadConversationCount = (): number => 0;
+
+export const useUnreadClubCount = (): number => 0;
