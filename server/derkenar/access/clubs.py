@@ -1,0 +1,62 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy.orm import aliased
+
+from derkenar.access.lookup import get_row
+from derkenar.access.viewer import VIEWER_ID, IdColumn, IdValue
+from derkenar.errors.clubs import MembersOnlyError
+from derkenar.errors.common import ForbiddenError
+from derkenar.extensions import db
+from derkenar.models.base import ContentState
+from derkenar.models.club import Club, Membership, MembershipRole, MembershipState
+from derkenar.models.user import User
+
+
+def select_member_club_ids(viewer_id: IdValue = VIEWER_ID) -> Select[UUID]:
+    """The clubs in which the viewer is an active member, without deleted and removed ones."""
+    membership = aliased(Membership)
+    club = aliased(Club)
+    return (
+        select(membership.club_id)
+        .join(club, club.id == membership.club_id)
+        .where(
+            membership.user_id == viewer_id,
+            membership.state == MembershipState.ACTIVE,
+            club.state == ContentState.VISIBLE,
+            club.deleted_at.is_(None),
+        )
+        .correlate_except(membership, club)
+    )
+
+
+def is_club_member(club_id: IdColumn, viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
+    return club_id.in_(select_member_club_ids(viewer_id))
+
+
+def is_club_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
+    """A removed club stays visible to its owner, who sees the removal notice."""
+    return and_(
+        Club.deleted_at.is_(None),
+        or_(Club.state == ContentState.VISIBLE, Club.owner_id == viewer_id),
+    )
+
+
+def get_visible_club(viewer: User, club_id: UUID) -> Club:
+    return get_row(Club, Club.id == club_id, is_club_visible(viewer.id))
+
+
+def require_club_member(actor: User, club: Club) -> Membership:
+    membership = db.session.get(Membership, (club.id, actor.id), populate_existing=True)
+    is_club_active = club.state == ContentState.VISIBLE and club.deleted_at is None
+    if membership is None or membership.state != MembershipState.ACTIVE or not is_club_active:
+        raise MembersOnlyError
+    return membership
+
+
+def require_club_admin(actor: User, club: Club) -> Membership:
+    """The owner counts as an admin."""
+    membership = require_club_member(actor, club)
+    if membership.role == MembershipRole.MEMBER:
+        raise ForbiddenError("This action requires the club's admin or owner role")
+    return membership

@@ -1,0 +1,21 @@
+from collections.abc import Collection
+
+from sqlalchemy import select
+
+from derkenar.errors.media import MediaNotFoundError
+from derkenar.extensions import db
+from derkenar.models.media import Media
+from derkenar.models.user import User
+
+
+def require_own_media(actor: User, keys: Collection[str]) -> None:
+    """Check that `actor` may attach each key, and keep the purge off them until commit."""
+    if not keys:
+        return
+    own_keys = db.session.scalars(
+        select(Media.key)
+        .where(Media.key.in_(keys), Media.owner_id == actor.id, ~Media.is_restricted)
+        .with_for_update(read=True, key_share=True)
+    )
+    if set(own_keys) != set(keys):
+        raise MediaNotFoundError

@@ -1,0 +1,14 @@
+from typing import Any
+
+from flask.json.provider import JSONProvider
+from pydantic_core import from_json, to_json
+
+
+class PydanticJsonProvider(JSONProvider):
+    """Faster than the standard library, and rejects deep nesting, NaN and lone surrogates."""
+
+    def dumps(self, obj: Any, **kwargs: Any) -> str:
+        return to_json(obj).decode()
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        return from_json(s, allow_inf_nan=False)

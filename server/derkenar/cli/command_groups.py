@@ -1,0 +1,3 @@
+from derkenar.cli import catalog, users
+
+COMMAND_GROUPS = [catalog.commands, users.commands]

@@ -1,0 +1,41 @@
+from flask import current_app
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class Settings(BaseSettings):
+    """Settings read from the environment. `.env.example` documents each one."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str
+    cors_origins: list[str] = []
+
+    database_url: str
+    database_pool_size: int = 10
+
+    redis_url: str
+    redis_key_prefix: str = "derkenar"
+
+    media_storage_url: str = "media"
+
+    mail_server: str = "localhost"
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_default_sender: str
+
+    operator_name: str
+    operator_email: str
+
+    @field_validator("public_url")
+    @classmethod
+    def strip_trailing_slash(cls, url: str) -> str:
+        return url.rstrip("/")
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.config["SETTINGS"]
+    return settings

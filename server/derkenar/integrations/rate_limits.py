@@ -1,0 +1,55 @@
+"""Rate counters that all processes share through Redis."""
+
+import logging
+import math
+import time
+from collections.abc import Callable
+
+from flask import Flask, current_app
+from limits import RateLimitItem
+from limits.storage import MemoryStorage, RedisStorage
+from limits.strategies import MovingWindowRateLimiter, RateLimiter
+from redis import RedisError
+
+from derkenar.config import Settings
+from derkenar.errors.common import RateLimitedError
+
+REDIS_TIMEOUT_SECONDS = 0.5
+
+logger = logging.getLogger(__name__)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    storage = RedisStorage(
+        settings.redis_url,
+        key_prefix=f"{settings.redis_key_prefix}:limits",
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+    app.extensions["shared_rate_limiter"] = MovingWindowRateLimiter(storage)
+    app.extensions["process_rate_limiter"] = MovingWindowRateLimiter(MemoryStorage())
+
+
+def enforce_rate_limit(limit: RateLimitItem, key: str) -> None:
+    """Count one use of `key`, or raise RateLimitedError when `limit` is used up."""
+
+    def count_use(limiter: RateLimiter) -> None:
+        if not limiter.hit(limit, key):
+            reset_time = limiter.get_window_stats(limit, key).reset_time
+            delay = max(1, math.ceil(reset_time - time.time()))
+            raise RateLimitedError(f"Rate limit of {limit} exceeded", retry_after_seconds=delay)
+
+    run_with_limiter(count_use)
+
+
+def reset_rate_limit(limit: RateLimitItem, key: str) -> None:
+    run_with_limiter(lambda limiter: limiter.clear(limit, key))
+
+
+def run_with_limiter(action: Callable[[RateLimiter], None]) -> None:
+    """While Redis is down each process counts on its own, so requests keep working."""
+    try:
+        action(current_app.extensions["shared_rate_limiter"])
+    except RedisError as error:
+        logger.warning("Rate limits are per process because Redis failed: %s", error)
+        action(current_app.extensions["process_rate_limiter"])

@@ -1,0 +1,22 @@
+"""Socket.IO delivery. Each socket sits in the room of its session and in no shared room."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from derkenar.database import run_after_commit
+from derkenar.extensions import socketio
+from derkenar.schemas.base import ResponseModel
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def emit_to_sessions(session_ids: Collection[UUID], event: str, payload: ResponseModel) -> None:
+    """Send `event` once the transaction commits."""
+    # Socket.IO treats an empty list of rooms as a broadcast to everyone.
+    if not session_ids:
+        return
+    rooms = [get_session_room(session_id) for session_id in session_ids]
+    data = payload.model_dump(mode="json")
+    run_after_commit(lambda: socketio.emit(event, data, to=rooms))

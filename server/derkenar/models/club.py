@@ -1,0 +1,64 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from derkenar.models.base import Base, ContentState, CreationTime, PrimaryKey
+from derkenar.models.city import City
+
+
+class ClubVisibility(StrEnum):
+    OPEN = "open"
+    APPROVAL = "approval"
+
+
+class ClubFormat(StrEnum):
+    ONLINE = "online"
+    IN_PERSON = "in_person"
+    BOTH = "both"
+
+
+class MembershipRole(StrEnum):
+    OWNER = "owner"
+    ADMIN = "admin"
+    MEMBER = "member"
+
+
+class MembershipState(StrEnum):
+    REQUESTED = "requested"
+    ACTIVE = "active"
+    LEFT = "left"
+    REMOVED = "removed"
+
+
+class Club(Base):
+    __tablename__ = "clubs"
+    __table_args__ = (CheckConstraint("member_count >= 0", name="member_count_not_negative"),)
+
+    id: Mapped[PrimaryKey]
+    name: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    city: Mapped[City | None]
+    cover_key: Mapped[str | None] = mapped_column(ForeignKey("media.key"), index=True)
+    visibility: Mapped[ClubVisibility]
+    format: Mapped[ClubFormat] = mapped_column(default=ClubFormat.BOTH)
+    rules: Mapped[str] = mapped_column(default="")
+    member_count: Mapped[int] = mapped_column(default=0)
+    chat_channel_id: Mapped[UUID] = mapped_column(ForeignKey("chat_channels.id"), unique=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    state: Mapped[ContentState] = mapped_column(default=ContentState.VISIBLE)
+    created_at: Mapped[CreationTime]
+    deleted_at: Mapped[datetime | None]
+
+
+class Membership(Base):
+    __tablename__ = "memberships"
+    __table_args__ = (Index(None, "user_id", "state"),)
+
+    club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    role: Mapped[MembershipRole] = mapped_column(default=MembershipRole.MEMBER)
+    state: Mapped[MembershipState]
+    joined_at: Mapped[datetime | None]

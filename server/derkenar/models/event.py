@@ -1,0 +1,57 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from derkenar.models.base import Base, CreationTime, PrimaryKey
+
+
+class EventKind(StrEnum):
+    MEETUP = "meetup"
+    ONLINE = "online"
+    WORKSHOP = "workshop"
+
+
+class EventState(StrEnum):
+    SCHEDULED = "scheduled"
+    CANCELLED = "cancelled"
+
+
+class RsvpAnswer(StrEnum):
+    GOING = "going"
+    NOT_GOING = "not_going"
+
+
+class Event(Base):
+    __tablename__ = "events"
+    __table_args__ = (
+        CheckConstraint("ends_at > starts_at", name="ends_after_start"),
+        CheckConstraint("going_count <= capacity", name="going_within_capacity"),
+        Index(None, "club_id", "starts_at", "id"),
+    )
+
+    id: Mapped[PrimaryKey]
+    club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"))
+    title: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    kind: Mapped[EventKind]
+    is_online: Mapped[bool]
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    location: Mapped[str | None]
+    capacity: Mapped[int | None]
+    book_id: Mapped[UUID | None] = mapped_column(ForeignKey("books.id"), index=True)
+    state: Mapped[EventState] = mapped_column(default=EventState.SCHEDULED)
+    going_count: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[CreationTime]
+
+
+class Rsvp(Base):
+    __tablename__ = "rsvps"
+
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    answer: Mapped[RsvpAnswer]
+    created_at: Mapped[CreationTime]

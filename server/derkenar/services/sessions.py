@@ -1,0 +1,67 @@
+from datetime import timedelta
+from uuid import UUID
+
+from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import bindparam, delete, select, update
+
+from derkenar.access.sessions import is_session_active
+from derkenar.access.users import is_suspended
+from derkenar.database import insert_row, update_row
+from derkenar.errors.common import UnauthorizedError
+from derkenar.extensions import db
+from derkenar.models.session import UserSession
+from derkenar.models.user import User, UserStatus
+from derkenar.utils.clock import get_current_time
+
+# Recording every use would turn each read into a write.
+LAST_USED_RESOLUTION = timedelta(hours=1)
+
+SESSION_USER = (
+    select(User, UserSession.last_used_at)
+    .join(UserSession, UserSession.user_id == User.id)
+    .where(UserSession.id == bindparam("session_id"), is_session_active())
+)
+
+
+def create_session(user: User) -> str:
+    """Sign `user` in on one device and return the token."""
+    session = insert_row(UserSession(user_id=user.id))
+    token: str = create_access_token(identity=str(session.id))
+    return token
+
+
+def parse_session_id(token: str) -> UUID:
+    try:
+        return UUID(decode_token(token)["sub"])
+    except (PyJWTError, JWTExtendedException, ValueError) as error:
+        raise UnauthorizedError from error
+
+
+def authenticate_session(session_id: UUID) -> User:
+    row = db.session.execute(SESSION_USER, {"session_id": session_id}).first()
+    if row is None:
+        raise UnauthorizedError
+    user, last_used_at = row
+
+    now = get_current_time()
+    if now - last_used_at > LAST_USED_RESOLUTION:
+        db.session.execute(
+            update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
+        )
+    clear_expired_suspension(user)
+    return user
+
+
+def clear_expired_suspension(user: User) -> None:
+    if user.status == UserStatus.SUSPENDED and not is_suspended(user):
+        update_row(user, {"status": UserStatus.ACTIVE, "suspended_until": None})
+
+
+def revoke_session(session_id: UUID) -> None:
+    db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(UserSession).where(~is_session_active()))

@@ -1,0 +1,2 @@
+def register_chat_events() -> None:
+    pass

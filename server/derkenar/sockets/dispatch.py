@@ -1,0 +1,68 @@
+"""Does for socket events what the request hooks and error handlers do for HTTP."""
+
+import logging
+from collections.abc import Callable
+from typing import Any, TypeVar
+
+from limits import RateLimitItemPerMinute
+from pydantic import ValidationError
+from sqlalchemy import exc
+
+from derkenar.database import commit_transaction
+from derkenar.errors.common import ApiError, InvalidInputError, ServiceUnavailableError
+from derkenar.extensions import socketio
+from derkenar.integrations.rate_limits import enforce_rate_limit
+from derkenar.models.user import User
+from derkenar.schemas.base import RequestModel, ResponseModel
+from derkenar.schemas.errors import serialize_error
+from derkenar.services.sessions import authenticate_session
+from derkenar.sockets.connection import get_socket_session_id
+
+PayloadT = TypeVar("PayloadT", bound=RequestModel)
+Acknowledgement = dict[str, Any]
+
+EVENT_LIMIT = RateLimitItemPerMinute(1200)
+
+logger = logging.getLogger(__name__)
+
+
+def register_event(
+    event: str,
+    payload_model: type[PayloadT],
+    handler: Callable[[User, PayloadT], ResponseModel | None],
+) -> None:
+    """Call `handler(actor, payload)` for `event`, checking the session each time."""
+
+    def call_handler(payload: object) -> ResponseModel | None:
+        actor = authenticate_session(get_socket_session_id())
+        enforce_rate_limit(EVENT_LIMIT, f"socket:{actor.id}")
+        return handler(actor, parse_payload(payload_model, payload))
+
+    def handle_event(payload: object = None, *_extra_arguments: object) -> Acknowledgement:
+        return run_in_transaction(lambda: call_handler(payload))
+
+    socketio.on_event(event, handle_event)
+
+
+def parse_payload(payload_model: type[PayloadT], payload: object) -> PayloadT:
+    try:
+        return payload_model.model_validate(payload)
+    except ValidationError as error:
+        fields = {".".join(map(str, item["loc"])): item["msg"] for item in error.errors()}
+        raise InvalidInputError(fields=fields) from error
+
+
+def run_in_transaction(action: Callable[[], ResponseModel | None]) -> Acknowledgement:
+    """Commit `action` and return `{data}`, or return `{error}` with nothing committed."""
+    try:
+        result = action()
+        commit_transaction()
+    except ApiError as error:
+        return {"error": serialize_error(error)}
+    except (exc.OperationalError, exc.TimeoutError):
+        logger.exception("Database unavailable")
+        return {"error": serialize_error(ServiceUnavailableError())}
+    except Exception:
+        logger.exception("Socket event failed")
+        return {"error": serialize_error(ApiError())}
+    return {"data": result.model_dump(mode="json") if result else None}

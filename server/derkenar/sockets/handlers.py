@@ -1,0 +1,10 @@
+from derkenar.extensions import socketio
+from derkenar.sockets.chat import register_chat_events
+from derkenar.sockets.connection import handle_connect
+from derkenar.sockets.video import register_video_events
+
+
+def register_socket_handlers() -> None:
+    socketio.on_event("connect", handle_connect)
+    register_chat_events()
+    register_video_events()

@@ -1,0 +1,2 @@
+def register_video_events() -> None:
+    pass

@@ -1,0 +1,676 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "chat_channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_channels")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column(
+            "city",
+            sa.Enum(
+                "Adana",
+                "Adıyaman",
+                "Afyonkarahisar",
+                "Ağrı",
+                "Amasya",
+                "Ankara",
+                "Antalya",
+                "Artvin",
+                "Aydın",
+                "Balıkesir",
+                "Bilecik",
+                "Bingöl",
+                "Bitlis",
+                "Bolu",
+                "Burdur",
+                "Bursa",
+                "Çanakkale",
+                "Çankırı",
+                "Çorum",
+                "Denizli",
+                "Diyarbakır",
+                "Edirne",
+                "Elazığ",
+                "Erzincan",
+                "Erzurum",
+                "Eskişehir",
+                "Gaziantep",
+                "Giresun",
+                "Gümüşhane",
+                "Hakkari",
+                "Hatay",
+                "Isparta",
+                "Mersin",
+                "İstanbul",
+                "İzmir",
+                "Kars",
+                "Kastamonu",
+                "Kayseri",
+                "Kırklareli",
+                "Kırşehir",
+                "Kocaeli",
+                "Konya",
+                "Kütahya",
+                "Malatya",
+                "Manisa",
+                "Kahramanmaraş",
+                "Mardin",
+                "Muğla",
+                "Muş",
+                "Nevşehir",
+                "Niğde",
+                "Ordu",
+                "Rize",
+                "Sakarya",
+                "Samsun",
+                "Siirt",
+                "Sinop",
+                "Sivas",
+                "Tekirdağ",
+                "Tokat",
+                "Trabzon",
+                "Tunceli",
+                "Şanlıurfa",
+                "Uşak",
+                "Van",
+                "Yozgat",
+                "Zonguldak",
+                "Aksaray",
+                "Bayburt",
+                "Karaman",
+                "Kırıkkale",
+                "Batman",
+                "Şırnak",
+                "Bartın",
+                "Ardahan",
+                "Iğdır",
+                "Yalova",
+                "Karabük",
+                "Kilis",
+                "Osmaniye",
+                "Düzce",
+                name="city",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("avatar_key", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("reader", "moderator", name="userrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "suspended", "deleted", name="userstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("suspended_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rules_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "locale",
+            sa.Enum("tr", "en", name="locale", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(email IS NULL) = (status = 'deleted')", name=op.f("ck_users_email_unless_deleted")
+        ),
+        sa.CheckConstraint("handle ~ '^[a-z0-9_]{3,20}$'", name=op.f("ck_users_handle_format")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("handle", name=op.f("uq_users_handle")),
+    )
+    op.create_index(op.f("ix_users_avatar_key"), "users", ["avatar_key"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("first_user_id", sa.Uuid(), nullable=False),
+        sa.Column("second_user_id", sa.Uuid(), nullable=False),
+        sa.Column("chat_channel_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "first_user_id < second_user_id", name=op.f("ck_conversations_ordered_participants")
+        ),
+        sa.ForeignKeyConstraint(
+            ["chat_channel_id"], ["chat_channels.id"], name=op.f("fk_conversations_chat_channel_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"], ["users.id"], name=op.f("fk_conversations_first_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"], ["users.id"], name=op.f("fk_conversations_second_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("chat_channel_id", name=op.f("uq_conversations_chat_channel_id")),
+        sa.UniqueConstraint(
+            "first_user_id",
+            "second_user_id",
+            name=op.f("uq_conversations_first_user_id_second_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_second_user_id"), "conversations", ["second_user_id"], unique=False
+    )
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("follower_id <> followee_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id")),
+        sa.ForeignKeyConstraint(["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id")),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(
+        op.f("ix_follows_followee_id_created_at_follower_id"),
+        "follows",
+        ["followee_id", "created_at", "follower_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follows_follower_id_created_at_followee_id"),
+        "follows",
+        ["follower_id", "created_at", "followee_id"],
+        unique=False,
+    )
+    op.create_table(
+        "media",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("is_restricted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "outgoing_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_outgoing_mails_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mails")),
+    )
+    op.create_index(op.f("ix_outgoing_mails_due_at"), "outgoing_mails", ["due_at"], unique=False)
+    op.create_index(op.f("ix_outgoing_mails_user_id"), "outgoing_mails", ["user_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "books",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("isbn13", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("original_title", sa.Text(), nullable=True),
+        sa.Column("authors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("translators", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("publisher", sa.Text(), nullable=True),
+        sa.Column("year", sa.Integer(), nullable=True),
+        sa.Column("pages", sa.Integer(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("cover_key", sa.Text(), nullable=True),
+        sa.Column("rating_sum", sa.Double(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "published", "pending", "rejected", name="bookstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("suggested_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("isbn13 ~ '^[0-9]{13}$'", name=op.f("ck_books_isbn13_format")),
+        sa.CheckConstraint("rating_count >= 0", name=op.f("ck_books_rating_count_not_negative")),
+        sa.ForeignKeyConstraint(["cover_key"], ["media.key"], name=op.f("fk_books_cover_key")),
+        sa.ForeignKeyConstraint(
+            ["suggested_by_id"], ["users.id"], name=op.f("fk_books_suggested_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_books")),
+        sa.UniqueConstraint("isbn13", name=op.f("uq_books_isbn13")),
+    )
+    op.create_index(op.f("ix_books_cover_key"), "books", ["cover_key"], unique=False)
+    op.create_index(op.f("ix_books_suggested_by_id"), "books", ["suggested_by_id"], unique=False)
+    op.create_table(
+        "clubs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "city",
+            sa.Enum(
+                "Adana",
+                "Adıyaman",
+                "Afyonkarahisar",
+                "Ağrı",
+                "Amasya",
+                "Ankara",
+                "Antalya",
+                "Artvin",
+                "Aydın",
+                "Balıkesir",
+                "Bilecik",
+                "Bingöl",
+                "Bitlis",
+                "Bolu",
+                "Burdur",
+                "Bursa",
+                "Çanakkale",
+                "Çankırı",
+                "Çorum",
+                "Denizli",
+                "Diyarbakır",
+                "Edirne",
+                "Elazığ",
+                "Erzincan",
+                "Erzurum",
+                "Eskişehir",
+                "Gaziantep",
+                "Giresun",
+                "Gümüşhane",
+                "Hakkari",
+                "Hatay",
+                "Isparta",
+                "Mersin",
+                "İstanbul",
+                "İzmir",
+                "Kars",
+                "Kastamonu",
+                "Kayseri",
+                "Kırklareli",
+                "Kırşehir",
+                "Kocaeli",
+                "Konya",
+                "Kütahya",
+                "Malatya",
+                "Manisa",
+                "Kahramanmaraş",
+                "Mardin",
+                "Muğla",
+                "Muş",
+                "Nevşehir",
+                "Niğde",
+                "Ordu",
+                "Rize",
+                "Sakarya",
+                "Samsun",
+                "Siirt",
+                "Sinop",
+                "Sivas",
+                "Tekirdağ",
+                "Tokat",
+                "Trabzon",
+                "Tunceli",
+                "Şanlıurfa",
+                "Uşak",
+                "Van",
+                "Yozgat",
+                "Zonguldak",
+                "Aksaray",
+                "Bayburt",
+                "Karaman",
+                "Kırıkkale",
+                "Batman",
+                "Şırnak",
+                "Bartın",
+                "Ardahan",
+                "Iğdır",
+                "Yalova",
+                "Karabük",
+                "Kilis",
+                "Osmaniye",
+                "Düzce",
+                name="city",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cover_key", sa.Text(), nullable=True),
+        sa.Column(
+            "visibility",
+            sa.Enum("open", "approval", name="clubvisibility", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "format",
+            sa.Enum("online", "in_person", "both", name="clubformat", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("rules", sa.Text(), nullable=False),
+        sa.Column("member_count", sa.Integer(), nullable=False),
+        sa.Column("chat_channel_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("member_count >= 0", name=op.f("ck_clubs_member_count_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["chat_channel_id"], ["chat_channels.id"], name=op.f("fk_clubs_chat_channel_id")
+        ),
+        sa.ForeignKeyConstraint(["cover_key"], ["media.key"], name=op.f("fk_clubs_cover_key")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_clubs_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
+        sa.UniqueConstraint("chat_channel_id", name=op.f("uq_clubs_chat_channel_id")),
+    )
+    op.create_index(op.f("ix_clubs_cover_key"), "clubs", ["cover_key"], unique=False)
+    op.create_index(op.f("ix_clubs_owner_id"), "clubs", ["owner_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_spoiler", sa.Boolean(), nullable=False),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["chat_channels.id"], name=op.f("fk_messages_channel_id")
+        ),
+        sa.ForeignKeyConstraint(["photo_key"], ["media.key"], name=op.f("fk_messages_photo_key")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_messages_channel_id_sequence")),
+        sa.UniqueConstraint(
+            "sender_id", "client_message_id", name=op.f("uq_messages_sender_id_client_message_id")
+        ),
+    )
+    op.create_index(op.f("ix_messages_photo_key"), "messages", ["photo_key"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("meetup", "online", "workshop", name="eventkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_online", sa.Boolean(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("capacity", sa.Integer(), nullable=True),
+        sa.Column("book_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("scheduled", "cancelled", name="eventstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("going_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_events_ends_after_start")),
+        sa.CheckConstraint("going_count <= capacity", name=op.f("ck_events_going_within_capacity")),
+        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_events_book_id")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_events_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_book_id"), "events", ["book_id"], unique=False)
+    op.create_index(
+        op.f("ix_events_club_id_starts_at_id"),
+        "events",
+        ["club_id", "starts_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner", "admin", "member", name="membershiprole", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "requested",
+                "active",
+                "left",
+                "removed",
+                name="membershipstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_memberships_club_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("club_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(
+        op.f("ix_memberships_user_id_state"), "memberships", ["user_id", "state"], unique=False
+    )
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("thought", "review", name="postkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_spoiler", sa.Boolean(), nullable=False),
+        sa.Column("book_id", sa.Uuid(), nullable=True),
+        sa.Column("rating", sa.Double(), nullable=True),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
+        sa.Column("is_members_only", sa.Boolean(), nullable=False),
+        sa.Column("like_count", sa.Integer(), nullable=False),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "kind <> 'review' OR book_id IS NOT NULL", name=op.f("ck_posts_review_has_book")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
+        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_posts_book_id")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_posts_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint(
+            "author_id", "idempotency_key", name=op.f("uq_posts_author_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_created_at_id"),
+        "posts",
+        ["author_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_posts_book_id_created_at_id"),
+        "posts",
+        ["book_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_posts_club_id_created_at_id"),
+        "posts",
+        ["club_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_table(
+        "shelf_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("book_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "shelf",
+            sa.Enum("read", "reading", "want", name="shelf", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("rating", sa.Double(), nullable=True),
+        sa.Column("finished_at", sa.Date(), nullable=True),
+        sa.Column("current_page", sa.Integer(), nullable=True),
+        sa.Column("page_count", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("rating BETWEEN 0.5 AND 5", name=op.f("ck_shelf_entries_rating_range")),
+        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_shelf_entries_book_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_shelf_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shelf_entries")),
+        sa.UniqueConstraint("user_id", "book_id", name=op.f("uq_shelf_entries_user_id_book_id")),
+    )
+    op.create_index(op.f("ix_shelf_entries_book_id"), "shelf_entries", ["book_id"], unique=False)
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_comments_post_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint(
+            "author_id", "idempotency_key", name=op.f("uq_comments_author_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        "comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "likes",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_likes_post_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_likes_user_id")),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_likes")),
+    )
+    op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
+    op.create_table(
+        "post_photos",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("media_key", sa.Text(), nullable=False),
+        sa.CheckConstraint("position BETWEEN 0 AND 3", name=op.f("ck_post_photos_position_range")),
+        sa.ForeignKeyConstraint(
+            ["media_key"], ["media.key"], name=op.f("fk_post_photos_media_key")
+        ),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_photos_post_id")),
+        sa.PrimaryKeyConstraint("post_id", "position", name=op.f("pk_post_photos")),
+    )
+    op.create_index(op.f("ix_post_photos_media_key"), "post_photos", ["media_key"], unique=False)
+    op.create_table(
+        "rsvps",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "answer",
+            sa.Enum("going", "not_going", name="rsvpanswer", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_rsvps_event_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rsvps_user_id")),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
+    )
+    op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_foreign_key(op.f("fk_users_avatar_key"), "users", "media", ["avatar_key"], ["key"])
+
+
+def downgrade() -> None:
+    op.drop_constraint(op.f("fk_users_avatar_key"), "users", type_="foreignkey")
+    op.drop_table("rsvps")
+    op.drop_table("post_photos")
+    op.drop_table("likes")
+    op.drop_table("comments")
+    op.drop_table("shelf_entries")
+    op.drop_table("posts")
+    op.drop_table("memberships")
+    op.drop_table("events")
+    op.drop_table("messages")
+    op.drop_table("clubs")
+    op.drop_table("books")
+    op.drop_table("user_sessions")
+    op.drop_table("outgoing_mails")
+    op.drop_table("media")
+    op.drop_table("follows")
+    op.drop_table("conversations")
+    op.drop_table("blocks")
+    op.drop_table("users")
+    op.drop_table("chat_channels")

@@ -1,0 +1,51 @@
+import os
+from uuid import uuid4
+
+import flask_migrate
+import pytest
+from redis import Redis
+
+from derkenar.app import create_app
+from derkenar.config import Settings
+from derkenar.extensions import db
+from tests.support.database import create_temporary_database, delete_all_rows
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    name = f"derkenar_test_{uuid4().hex[:12]}"
+    with create_temporary_database(name) as database_url:
+        yield Settings(
+            secret_key="test-secret-key-of-at-least-32-characters",
+            public_url="http://localhost",
+            cors_origins=[],
+            database_url=database_url,
+            redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379/0"),
+            redis_key_prefix=name,
+            media_storage_url=str(tmp_path_factory.mktemp("media")),
+            mail_default_sender="Derkenar <noreply@derkenar.example>",
+            operator_name="Derkenar Test",
+            operator_email="contact@derkenar.example",
+        )
+
+
+@pytest.fixture(scope="session")
+def app(settings):
+    # Flask-SocketIO's test client refuses a message queue.
+    app = create_app(settings, use_message_queue=False)
+    app.config["PROPAGATE_EXCEPTIONS"] = True
+    with app.app_context():
+        flask_migrate.upgrade()
+    return app
+
+
+@pytest.fixture(autouse=True)
+def app_context(app, settings):
+    """Give the test its own database session, and delete its rows and Redis keys afterwards."""
+    with app.app_context():
+        yield
+        db.session.remove()
+        delete_all_rows()
+    with Redis.from_url(settings.redis_url) as redis:
+        for key in redis.keys(f"{settings.redis_key_prefix}:*"):
+            redis.delete(key)

@@ -1,0 +1,16 @@
+from uuid import uuid4
+
+from derkenar.models.comment import Comment
+from derkenar.models.post import Post, PostKind
+from tests.factories.rows import save_row
+
+
+def create_post(author, **overrides):
+    defaults = {"kind": PostKind.THOUGHT, "text": "A thought", "idempotency_key": str(uuid4())}
+    return save_row(Post(author_id=author.id, **defaults | overrides))
+
+
+def create_comment(post, author, **overrides):
+    defaults = {"text": "A comment", "idempotency_key": str(uuid4())}
+    post.comment_count = Post.comment_count + 1
+    return save_row(Comment(post_id=post.id, author_id=author.id, **defaults | overrides))

@@ -1,0 +1,38 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+// @ts-nocheck: the client runtime refers to DOM types.
+
+export const limits = {
+    SignInRequest: {
+        password: {
+            maxLength: 128,
+            minLength: 1
+        }
+    },
+    SignUpRequest: {
+        password: {
+            maxLength: 128,
+            minLength: 8
+        },
+        displayName: {
+            maxLength: 50,
+            minLength: 1
+        },
+        handle: {
+            maxLength: 20,
+            minLength: 3
+        }
+    },
+    UpdateCurrentUserRequest: {
+        displayName: {
+            maxLength: 50,
+            minLength: 1
+        },
+        bio: {
+            maxLength: 300
+        },
+        avatarKey: {
+            maxLength: 100,
+            minLength: 1
+        }
+    }
+} as const;
