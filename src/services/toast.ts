@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const TOAST_DURATION_MS = 4000;
@@ -20,6 +20,8 @@ export const showToast = (options: ToastOptions): void => {
   Toast.show({
     type: 'app',
     props: options,
+    // The library avoids the keyboard on iOS only.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: options.action
       ? ACTION_TOAST_DURATION_MS
       : TOAST_DURATION_MS,

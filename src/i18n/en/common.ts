@@ -82,6 +82,7 @@ const common: Translation<typeof tr> = {
     notFoundMessage: 'It was deleted or is no longer available to you.',
     forbiddenTitle: 'Members only',
     forbiddenMessage: 'Join the club to see this.',
+    noAccessTitle: 'You don’t have access',
     pageFailed: 'Couldn’t load more.',
     goBack: 'Go back',
   },

@@ -79,6 +79,7 @@ const common = {
     notFoundMessage: 'Aradığın şey silinmiş ya da artık sana açık değil.',
     forbiddenTitle: 'Yalnızca üyelere açık',
     forbiddenMessage: 'Burayı görmek için kulübe katılman gerekiyor.',
+    noAccessTitle: 'Burası sana kapalı',
     pageFailed: 'Devamı yüklenemedi.',
     goBack: 'Geri dön',
   },

@@ -1,0 +1,39 @@
+import {Text, type TextProps, type TextStyle} from 'react-native';
+
+import {useAppTheme} from '../../context/ThemeContext';
+import type {ColorToken} from '../../theme/colors';
+import {typography, type TextVariant} from '../../theme/typography';
+import {flexStyles} from './flexStyles';
+
+export type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorToken;
+  align?: TextStyle['textAlign'];
+  /** Takes the remaining width of a row. */
+  flex?: boolean;
+};
+
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  flex,
+  style,
+  ...textProps
+}: AppTextProps) => {
+  const {colors} = useAppTheme();
+
+  return (
+    <Text
+      {...textProps}
+      style={[
+        typography[variant],
+        flex ? flexStyles.fill : flexStyles.shrink,
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+    />
+  );
+};
+
+export default AppText;

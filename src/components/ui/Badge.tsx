@@ -1,0 +1,43 @@
+import {StyleSheet, type StyleProp, type TextStyle} from 'react-native';
+import {Badge as PaperBadge} from 'react-native-paper';
+
+import {useAppTheme} from '../../context/ThemeContext';
+import {fonts} from '../../theme/typography';
+
+const MAX_COUNT = 99;
+
+type Props = {
+  /** Nothing is rendered for 0. */
+  count: number;
+  tone?: 'error' | 'accent';
+  style?: StyleProp<TextStyle>;
+};
+
+const Badge = ({count, tone = 'error', style}: Props) => {
+  const {colors} = useAppTheme();
+  const backgroundColor =
+    tone === 'error' ? colors.errorFill : colors.accentFill;
+
+  if (count <= 0) {
+    return null;
+  }
+
+  return (
+    <PaperBadge
+      size={18}
+      style={[styles.badge, {backgroundColor, color: colors.onFill}, style]}>
+      {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+    </PaperBadge>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    fontFamily: fonts.sansBold,
+    fontSize: 11,
+    paddingHorizontal: 5,
+    alignSelf: 'auto',
+  },
+});
+
+export default Badge;

@@ -1,0 +1,5 @@
+import {Divider as PaperDivider} from 'react-native-paper';
+
+const Divider = () => <PaperDivider bold />;
+
+export default Divider;

@@ -1,0 +1,6 @@
+import {StyleSheet} from 'react-native';
+
+export const flexStyles = StyleSheet.create({
+  fill: {flex: 1},
+  shrink: {flexShrink: 1},
+});

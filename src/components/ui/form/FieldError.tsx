@@ -1,0 +1,21 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+
+import IconLabel from '../IconLabel';
+
+type Props = {message: string};
+
+/** An inline error that is announced when it appears or changes. */
+const FieldError = ({message}: Props) => {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View accessible role="alert">
+      <IconLabel icon="circle-alert" color="error" label={message} />
+    </View>
+  );
+};
+
+export default FieldError;

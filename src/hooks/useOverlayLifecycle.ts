@@ -1,0 +1,42 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useLayoutEffect} from 'react';
+import {BackHandler, Keyboard} from 'react-native';
+
+import {registerOverlay} from '../stores/overlayStore';
+import {useLatestRef} from './useLatestRef';
+
+/**
+ * While `isOpen`, registers an overlay and calls `onClose` on Android's back
+ * button or when its screen loses focus.
+ */
+export const useOverlayLifecycle = (
+  isOpen: boolean,
+  onClose: () => void,
+): void => {
+  const navigation = useContext(NavigationContext);
+  // Back handlers run newest first, so subscribing again for a new `onClose`
+  // would put a sheet ahead of the dialog above it.
+  const onCloseRef = useLatestRef(onClose);
+
+  useLayoutEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    const handleClose = () => {
+      onCloseRef.current();
+      return true;
+    };
+    Keyboard.dismiss();
+    const unregisterOverlay = registerOverlay();
+    const removeBlurListener = navigation?.addListener('blur', handleClose);
+    const backSubscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      handleClose,
+    );
+    return () => {
+      unregisterOverlay();
+      removeBlurListener?.();
+      backSubscription.remove();
+    };
+  }, [isOpen, navigation]);
+};
