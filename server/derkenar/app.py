@@ -15,6 +15,7 @@ from derkenar.api.request_hooks import register_request_hooks
 from derkenar.cli.command_groups import COMMAND_GROUPS
 from derkenar.config import Settings
 from derkenar.extensions import db, jwt, migrate, socketio
+from derkenar.integrations.mail import init_mail
 from derkenar.integrations.rate_limits import init_rate_limits
 from derkenar.sockets.handlers import register_socket_handlers
 
@@ -41,6 +42,7 @@ def create_app(settings: Settings | None = None, *, use_message_queue: bool = Tr
     init_database(app, settings)
     init_sockets(app, settings, use_message_queue)
     init_rate_limits(app, settings)
+    init_mail(app, settings)
     jwt.init_app(app)
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, expose_headers=["Retry-After"], max_age=3600)

@@ -9,6 +9,7 @@ from derkenar.app import create_app
 from derkenar.config import Settings
 from derkenar.extensions import db
 from tests.support.database import create_temporary_database, delete_all_rows
+from tests.support.mail import MailServer
 
 
 @pytest.fixture(scope="session")
@@ -49,3 +50,14 @@ def app_context(app, settings):
     with Redis.from_url(settings.redis_url) as redis:
         for key in redis.keys(f"{settings.redis_key_prefix}:*"):
             redis.delete(key)
+
+
+@pytest.fixture
+def mail_server(settings, monkeypatch):
+    server = MailServer()
+    server.controller.start()
+    monkeypatch.setattr(settings, "mail_server", "127.0.0.1")
+    monkeypatch.setattr(settings, "mail_port", server.controller.port)
+    monkeypatch.setattr(settings, "mail_use_tls", False)
+    yield server
+    server.controller.stop()

@@ -52,6 +52,14 @@ def paginate_statement(
 def fetch_page(
     paginated: PaginatedStatement, schema: type[ItemT], query: PageQuery, **parameters: object
 ) -> Page[ItemT]:
+    rows, next_cursor = fetch_page_rows(paginated, query, **parameters)
+    return Page(items=[schema.model_validate(row) for row in rows], next_cursor=next_cursor)
+
+
+def fetch_page_rows(
+    paginated: PaginatedStatement, query: PageQuery, **parameters: object
+) -> tuple[list[dict[str, Any]], str | None]:
+    """Return the rows of one page and the cursor of the next."""
     # One extra row tells whether a next page exists.
     parameters["row_limit"] = query.limit + 1
     if query.cursor:
@@ -60,10 +68,7 @@ def fetch_page(
     rows = fetch_rows(paginated.next_page if query.cursor else paginated.first_page, parameters)
 
     page_rows = rows[: query.limit]
-    return Page(
-        items=[schema.model_validate(row) for row in page_rows],
-        next_cursor=build_cursor(page_rows[-1]) if len(rows) > query.limit else None,
-    )
+    return page_rows, build_cursor(page_rows[-1]) if len(rows) > query.limit else None
 
 
 def build_cursor(row: dict[str, Any]) -> str:

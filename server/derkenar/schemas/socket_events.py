@@ -1,6 +1,8 @@
 """Socket payloads by event name. They enter the OpenAPI file, so the app's types cover them."""
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
+
+from derkenar.schemas.notifications import NotificationsChangedSchema, PushMessageSchema
 
 
 class ClientEvents(BaseModel):
@@ -13,3 +15,6 @@ class ClientEventResults(BaseModel):
 
 class ServerEvents(BaseModel):
     """What the server sends."""
+
+    notifications_changed: NotificationsChangedSchema = Field(alias="notifications:changed")
+    push_message: PushMessageSchema = Field(alias="push:message")

@@ -2,8 +2,9 @@
 
 from datetime import timedelta
 
-from derkenar.tasks import sessions
+from derkenar.tasks import mail, sessions
 
 TASK_INTERVALS = [
+    (mail.send_due_mail, timedelta(seconds=2)),
     (sessions.delete_expired_sessions, timedelta(hours=1)),
 ]

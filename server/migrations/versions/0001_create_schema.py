@@ -220,6 +220,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "likes",
+                "comments",
+                "mentions",
+                "follows",
+                "messages",
+                "clubs",
+                "events",
+                "readings",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_mail_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_settings_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
         "outgoing_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -407,6 +434,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_clubs_cover_key"), "clubs", ["cover_key"], unique=False)
     op.create_index(op.f("ix_clubs_owner_id"), "clubs", ["owner_id"], unique=False)
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_device_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -650,11 +697,110 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
     )
     op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "post_liked",
+                "post_commented",
+                "mentioned",
+                "followed",
+                "direct_message",
+                "club_message",
+                "join_requested",
+                "join_accepted",
+                "join_declined",
+                "admin_appointed",
+                "ownership_transferred",
+                "announcement_pinned",
+                "call_started",
+                "event_created",
+                "event_changed",
+                "event_cancelled",
+                "event_day_reminder",
+                "event_hour_reminder",
+                "waitlist_promoted",
+                "poll_opened",
+                "poll_closed",
+                "poll_tied",
+                "reading_started",
+                "checkpoint_reminder",
+                "note_replied",
+                "report_actioned",
+                "report_dismissed",
+                "content_removed",
+                "content_restored",
+                "account_suspended",
+                "suspension_lifted",
+                "appeal_rejected",
+                "suggestion_approved",
+                "suggestion_rejected",
+                "correction_applied",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column("occurs_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("group_key", sa.Text(), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_notifications_comment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_notifications_message_id")
+        ),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_notifications_post_id")),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_notifications_recipient_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "recipient_id",
+            "deduplication_key",
+            name=op.f("uq_notifications_recipient_id_deduplication_key"),
+        ),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id_group_key_created_at_id"),
+        "notifications",
+        ["recipient_id", "group_key", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["recipient_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.create_foreign_key(op.f("fk_users_avatar_key"), "users", "media", ["avatar_key"], ["key"])
 
 
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_avatar_key"), "users", type_="foreignkey")
+    op.drop_table("notifications")
     op.drop_table("rsvps")
     op.drop_table("post_photos")
     op.drop_table("likes")
@@ -664,10 +810,12 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_table("events")
     op.drop_table("messages")
+    op.drop_table("device_tokens")
     op.drop_table("clubs")
     op.drop_table("books")
     op.drop_table("user_sessions")
     op.drop_table("outgoing_mails")
+    op.drop_table("notification_settings")
     op.drop_table("media")
     op.drop_table("follows")
     op.drop_table("conversations")

@@ -2,6 +2,16 @@
 // @ts-nocheck: the client runtime refers to DOM types.
 
 export const limits = {
+    RegisterDeviceRequest: {
+        token: {
+            maxLength: 500,
+            minLength: 1
+        },
+        platform: {
+            maxLength: 20,
+            minLength: 1
+        }
+    },
     SignInRequest: {
         password: {
             maxLength: 128,

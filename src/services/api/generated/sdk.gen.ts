@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses } from './types.gen';
+import type { AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -64,6 +64,19 @@ export const signUp = <ThrowOnError extends boolean = true>(options?: Options<Si
 });
 
 /**
+ * Register Device
+ */
+export const registerDevice = <ThrowOnError extends boolean = true>(options?: Options<RegisterDeviceData, ThrowOnError>) => (options?.client ?? client).post<RegisterDeviceResponses, RegisterDeviceErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/devices',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
  * Check Liveness
  */
 export const checkLiveness = <ThrowOnError extends boolean = true>(options?: Options<CheckLivenessData, ThrowOnError>) => (options?.client ?? client).get<CheckLivenessResponses, CheckLivenessErrors, ThrowOnError>({ url: '/health', ...options });
@@ -93,11 +106,68 @@ export const updateCurrentUser = <ThrowOnError extends boolean = true>(options?:
 });
 
 /**
+ * Get Notification Settings
+ */
+export const getNotificationSettings = <ThrowOnError extends boolean = true>(options?: Options<GetNotificationSettingsData, ThrowOnError>) => (options?.client ?? client).get<GetNotificationSettingsResponses, GetNotificationSettingsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/notification-settings',
+    ...options
+});
+
+/**
+ * Set Notification Setting
+ */
+export const setNotificationSetting = <ThrowOnError extends boolean = true>(options?: Options<SetNotificationSettingData, ThrowOnError>) => (options?.client ?? client).put<SetNotificationSettingResponses, SetNotificationSettingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/notification-settings',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
  * Accept Rules
  */
 export const acceptRules = <ThrowOnError extends boolean = true>(options?: Options<AcceptRulesData, ThrowOnError>) => (options?.client ?? client).put<AcceptRulesResponses, AcceptRulesErrors, ThrowOnError>({
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/me/rules-acceptance',
+    ...options
+});
+
+/**
+ * List Notifications
+ */
+export const listNotifications = <ThrowOnError extends boolean = true>(options?: Options<ListNotificationsData, ThrowOnError>) => (options?.client ?? client).get<ListNotificationsResponses, ListNotificationsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notifications',
+    ...options
+});
+
+/**
+ * Mark Notifications Read
+ */
+export const markNotificationsRead = <ThrowOnError extends boolean = true>(options?: Options<MarkNotificationsReadData, ThrowOnError>) => (options?.client ?? client).put<MarkNotificationsReadResponses, MarkNotificationsReadErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notifications/read-marker',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Count Unread Notifications
+ */
+export const countUnreadNotifications = <ThrowOnError extends boolean = true>(options?: Options<CountUnreadNotificationsData, ThrowOnError>) => (options?.client ?? client).get<CountUnreadNotificationsResponses, CountUnreadNotificationsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notifications/unread-count',
     ...options
 });

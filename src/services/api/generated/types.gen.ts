@@ -115,7 +115,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'email_taken' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'media_not_found' | 'method_not_allowed' | 'not_found' | 'payload_too_large' | 'rate_limited' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized';
+export type ErrorCode = 'account_suspended' | 'email_taken' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'media_not_found' | 'members_only' | 'method_not_allowed' | 'not_found' | 'payload_too_large' | 'rate_limited' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized';
 
 /**
  * HandleAvailabilitySchema
@@ -133,12 +133,166 @@ export type HandleAvailability = {
 export type Locale = 'tr' | 'en';
 
 /**
+ * MarkNotificationsReadRequest
+ */
+export type MarkNotificationsReadRequest = {
+    /**
+     * Until
+     */
+    until: string;
+};
+
+/**
+ * NotificationSchema
+ *
+ * The newest notification of a group. `link` is the app path that a tap opens.
+ */
+export type Notification = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: NotificationKind;
+    /**
+     * Text
+     */
+    text: string;
+    actor: UserSummary | null;
+    /**
+     * Actorcount
+     */
+    actorCount: number;
+    /**
+     * Preview
+     */
+    preview: string | null;
+    /**
+     * Isspoiler
+     */
+    isSpoiler: boolean;
+    /**
+     * Link
+     */
+    link: string;
+    /**
+     * Occursat
+     */
+    occursAt: string | null;
+    /**
+     * Isread
+     */
+    isRead: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * NotificationCategory
+ *
+ * A group of kinds that one toggle controls.
+ */
+export type NotificationCategory = 'likes' | 'comments' | 'mentions' | 'follows' | 'messages' | 'clubs' | 'events' | 'readings';
+
+/**
+ * NotificationKind
+ */
+export type NotificationKind = 'post_liked' | 'post_commented' | 'mentioned' | 'followed' | 'direct_message' | 'club_message' | 'join_requested' | 'join_accepted' | 'join_declined' | 'admin_appointed' | 'ownership_transferred' | 'announcement_pinned' | 'call_started' | 'event_created' | 'event_changed' | 'event_cancelled' | 'event_day_reminder' | 'event_hour_reminder' | 'waitlist_promoted' | 'poll_opened' | 'poll_closed' | 'poll_tied' | 'reading_started' | 'checkpoint_reminder' | 'note_replied' | 'report_actioned' | 'report_dismissed' | 'content_removed' | 'content_restored' | 'account_suspended' | 'suspension_lifted' | 'appeal_rejected' | 'suggestion_approved' | 'suggestion_rejected' | 'correction_applied';
+
+/**
+ * Page[NotificationSchema]
+ */
+export type NotificationPage = {
+    /**
+     * Items
+     */
+    items: Array<Notification>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * NotificationSettingSchema
+ */
+export type NotificationSetting = {
+    category: NotificationCategory;
+    /**
+     * Isenabled
+     */
+    isEnabled: boolean;
+    /**
+     * Ismailenabled
+     */
+    isMailEnabled: boolean;
+    /**
+     * Hasmail
+     */
+    hasMail: boolean;
+};
+
+/**
+ * NotificationSettingsSchema
+ */
+export type NotificationSettings = {
+    /**
+     * Categories
+     */
+    categories: Array<NotificationSetting>;
+};
+
+/**
+ * NotificationsChangedSchema
+ *
+ * The inbox has changed; the client fetches it again.
+ */
+export type NotificationsChanged = {
+    [key: string]: unknown;
+};
+
+/**
+ * PushMessageSchema
+ */
+export type PushMessage = {
+    kind: NotificationKind;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Body
+     */
+    body: string;
+    /**
+     * Link
+     */
+    link: string;
+};
+
+/**
+ * RegisterDeviceRequest
+ */
+export type RegisterDeviceRequest = {
+    /**
+     * Token
+     */
+    token: string;
+    /**
+     * Platform
+     */
+    platform: string;
+};
+
+/**
  * ServerEvents
  *
  * What the server sends.
  */
 export type ServerEvents = {
-    [key: string]: unknown;
+    'notifications:changed': NotificationsChanged;
+    'push:message': PushMessage;
 };
 
 /**
@@ -150,6 +304,21 @@ export type Session = {
      */
     token: string;
     user: CurrentUser;
+};
+
+/**
+ * SetNotificationSettingRequest
+ */
+export type SetNotificationSettingRequest = {
+    category: NotificationCategory;
+    /**
+     * Isenabled
+     */
+    isEnabled: boolean;
+    /**
+     * Ismailenabled
+     */
+    isMailEnabled: boolean;
 };
 
 /**
@@ -191,6 +360,16 @@ export type SignUpRequest = {
 };
 
 /**
+ * UnreadNotificationCountSchema
+ */
+export type UnreadNotificationCount = {
+    /**
+     * Count
+     */
+    count: number;
+};
+
+/**
  * UpdateCurrentUserRequest
  */
 export type UpdateCurrentUserRequest = {
@@ -219,6 +398,36 @@ export type UserRole = 'reader' | 'moderator';
  * UserStatus
  */
 export type UserStatus = 'active' | 'suspended' | 'deleted';
+
+/**
+ * UserSummarySchema
+ */
+export type UserSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Avatarurl
+     */
+    readonly avatarUrl: string | null;
+};
 
 /**
  * ClientEventResults
@@ -295,11 +504,71 @@ export type CurrentUserWritable = {
 };
 
 /**
- * ServerEvents
+ * NotificationSchema
  *
- * What the server sends.
+ * The newest notification of a group. `link` is the app path that a tap opens.
  */
-export type ServerEventsWritable = {
+export type NotificationWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: NotificationKind;
+    /**
+     * Text
+     */
+    text: string;
+    actor: UserSummaryWritable | null;
+    /**
+     * Actorcount
+     */
+    actorCount: number;
+    /**
+     * Preview
+     */
+    preview: string | null;
+    /**
+     * Isspoiler
+     */
+    isSpoiler: boolean;
+    /**
+     * Link
+     */
+    link: string;
+    /**
+     * Occursat
+     */
+    occursAt: string | null;
+    /**
+     * Isread
+     */
+    isRead: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[NotificationSchema]
+ */
+export type NotificationPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<NotificationWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * NotificationsChangedSchema
+ *
+ * The inbox has changed; the client fetches it again.
+ */
+export type NotificationsChangedWritable = {
     [key: string]: unknown;
 };
 
@@ -312,6 +581,32 @@ export type SessionWritable = {
      */
     token: string;
     user: CurrentUserWritable;
+};
+
+/**
+ * UserSummarySchema
+ */
+export type UserSummaryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
 };
 
 export type GetHandleAvailabilityData = {
@@ -419,6 +714,31 @@ export type SignUpResponses = {
 
 export type SignUpResponse = SignUpResponses[keyof SignUpResponses];
 
+export type RegisterDeviceData = {
+    body?: RegisterDeviceRequest;
+    path?: never;
+    query?: never;
+    url: '/devices';
+};
+
+export type RegisterDeviceErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type RegisterDeviceError = RegisterDeviceErrors[keyof RegisterDeviceErrors];
+
+export type RegisterDeviceResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type RegisterDeviceResponse = RegisterDeviceResponses[keyof RegisterDeviceResponses];
+
 export type CheckLivenessData = {
     body?: never;
     path?: never;
@@ -494,6 +814,56 @@ export type UpdateCurrentUserResponses = {
 
 export type UpdateCurrentUserResponse = UpdateCurrentUserResponses[keyof UpdateCurrentUserResponses];
 
+export type GetNotificationSettingsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/notification-settings';
+};
+
+export type GetNotificationSettingsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetNotificationSettingsError = GetNotificationSettingsErrors[keyof GetNotificationSettingsErrors];
+
+export type GetNotificationSettingsResponses = {
+    /**
+     * Successful response
+     */
+    200: NotificationSettings;
+};
+
+export type GetNotificationSettingsResponse = GetNotificationSettingsResponses[keyof GetNotificationSettingsResponses];
+
+export type SetNotificationSettingData = {
+    body?: SetNotificationSettingRequest;
+    path?: never;
+    query?: never;
+    url: '/me/notification-settings';
+};
+
+export type SetNotificationSettingErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SetNotificationSettingError = SetNotificationSettingErrors[keyof SetNotificationSettingErrors];
+
+export type SetNotificationSettingResponses = {
+    /**
+     * Successful response
+     */
+    200: NotificationSettings;
+};
+
+export type SetNotificationSettingResponse = SetNotificationSettingResponses[keyof SetNotificationSettingResponses];
+
 export type AcceptRulesData = {
     body?: never;
     path?: never;
@@ -518,3 +888,88 @@ export type AcceptRulesResponses = {
 };
 
 export type AcceptRulesResponse = AcceptRulesResponses[keyof AcceptRulesResponses];
+
+export type ListNotificationsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        locale?: Locale | null;
+    };
+    url: '/notifications';
+};
+
+export type ListNotificationsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListNotificationsError = ListNotificationsErrors[keyof ListNotificationsErrors];
+
+export type ListNotificationsResponses = {
+    /**
+     * Successful response
+     */
+    200: NotificationPage;
+};
+
+export type ListNotificationsResponse = ListNotificationsResponses[keyof ListNotificationsResponses];
+
+export type MarkNotificationsReadData = {
+    body?: MarkNotificationsReadRequest;
+    path?: never;
+    query?: never;
+    url: '/notifications/read-marker';
+};
+
+export type MarkNotificationsReadErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type MarkNotificationsReadError = MarkNotificationsReadErrors[keyof MarkNotificationsReadErrors];
+
+export type MarkNotificationsReadResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type MarkNotificationsReadResponse = MarkNotificationsReadResponses[keyof MarkNotificationsReadResponses];
+
+export type CountUnreadNotificationsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/notifications/unread-count';
+};
+
+export type CountUnreadNotificationsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CountUnreadNotificationsError = CountUnreadNotificationsErrors[keyof CountUnreadNotificationsErrors];
+
+export type CountUnreadNotificationsResponses = {
+    /**
+     * Successful response
+     */
+    200: UnreadNotificationCount;
+};
+
+export type CountUnreadNotificationsResponse = CountUnreadNotificationsResponses[keyof CountUnreadNotificationsResponses];

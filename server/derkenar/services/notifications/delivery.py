@@ -1,0 +1,118 @@
+"""`notify_users` is the one way to notify: it reaches the inbox, push and mail."""
+
+from collections.abc import Sequence
+from uuid import UUID, uuid4
+
+from sqlalchemy import Select, and_, exists, select
+from sqlalchemy.dialects.postgresql import insert
+
+from derkenar.access.posts import is_post_visible
+from derkenar.access.users import is_not_blocked
+from derkenar.extensions import db
+from derkenar.integrations.push import send_push
+from derkenar.models.device_token import DeviceToken
+from derkenar.models.notification import Notification, NotificationSetting
+from derkenar.models.post import Post
+from derkenar.models.user import Locale, User, UserStatus
+from derkenar.queries.notifications import PREVIEW_LENGTH
+from derkenar.schemas.notifications import NotificationsChangedSchema, PushMessageSchema
+from derkenar.services.mail import queue_mail
+from derkenar.services.notifications.content import (
+    NotificationContent,
+    format_body,
+    format_mail_body,
+    format_title,
+)
+from derkenar.services.notifications.policies import POLICIES
+from derkenar.services.realtime import UserIds, emit_to_users
+
+
+def notify_users(user_ids: UserIds, content: NotificationContent) -> None:
+    """Notify those of `user_ids` who may see `content` and have its category turned on."""
+    policy = POLICIES[content.kind]
+    recipient_ids = db.session.scalars(select_recipient_ids(user_ids, content)).all()
+    if recipient_ids and policy.is_stored:
+        recipient_ids = store_notifications(recipient_ids, content)
+    if not recipient_ids:
+        return
+    push_notification(recipient_ids, content)
+    if policy.is_mailed:
+        mail_notification(recipient_ids, content)
+
+
+def select_recipient_ids(user_ids: UserIds, content: NotificationContent) -> Select[UUID]:
+    is_turned_off = exists().where(
+        NotificationSetting.user_id == User.id,
+        NotificationSetting.category == POLICIES[content.kind].category,
+        ~NotificationSetting.is_enabled,
+    )
+    statement = select(User.id).where(
+        User.id.in_(user_ids), User.status != UserStatus.DELETED, ~is_turned_off
+    )
+    if content.actor:
+        statement = statement.where(
+            User.id != content.actor.id, is_not_blocked(User.id, content.actor.id)
+        )
+    if content.post:
+        can_see_post = and_(Post.id == content.post.id, is_post_visible(User.id))
+        statement = statement.where(exists().where(can_see_post))
+    return statement
+
+
+def store_notifications(
+    recipient_ids: Sequence[UUID], content: NotificationContent
+) -> Sequence[UUID]:
+    """Add inbox rows and return the recipients for whom the notification is new."""
+    policy = POLICIES[content.kind]
+    actor_id = content.actor and content.actor.id
+    subject_key = f"{content.kind}:{content.link}"
+    values = {
+        "kind": content.kind,
+        "actor_id": actor_id,
+        "link": content.link,
+        "subject": content.subject,
+        "detail": content.detail,
+        "occurs_at": content.occurs_at,
+        "post_id": content.post and content.post.id,
+        "comment_id": content.comment and content.comment.id,
+        "message_id": content.message and content.message.id,
+        "group_key": subject_key if policy.is_grouped else uuid4().hex,
+        "deduplication_key": f"{subject_key}:{actor_id}" if policy.is_once_per_actor else None,
+    }
+    notified_ids = db.session.scalars(
+        insert(Notification).on_conflict_do_nothing().returning(Notification.recipient_id),
+        [values | {"recipient_id": recipient_id} for recipient_id in recipient_ids],
+    ).all()
+    emit_to_users(notified_ids, "notifications:changed", NotificationsChangedSchema())
+    return notified_ids
+
+
+def push_notification(recipient_ids: Sequence[UUID], content: NotificationContent) -> None:
+    rows = db.session.execute(
+        select(DeviceToken, User.locale)
+        .join(User, User.id == DeviceToken.user_id)
+        .where(User.id.in_(recipient_ids))
+    ).all()
+    for locale in Locale:
+        message = PushMessageSchema(
+            kind=content.kind,
+            title=format_title(content, locale),
+            body=format_body(content, locale)[:PREVIEW_LENGTH],
+            link=content.link,
+        )
+        send_push([device for device, user_locale in rows if user_locale == locale], message)
+
+
+def mail_notification(recipient_ids: Sequence[UUID], content: NotificationContent) -> None:
+    is_mail_turned_off = exists().where(
+        NotificationSetting.user_id == User.id,
+        NotificationSetting.category == POLICIES[content.kind].category,
+        ~NotificationSetting.is_mail_enabled,
+    )
+    recipients = db.session.scalars(
+        select(User).where(
+            User.id.in_(recipient_ids), User.email_verified_at.is_not(None), ~is_mail_turned_off
+        )
+    )
+    for user in recipients.all():
+        queue_mail(user, format_title(content, user.locale), format_mail_body(content, user.locale))
