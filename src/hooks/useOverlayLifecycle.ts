@@ -1,6 +1,6 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useLayoutEffect} from 'react';
-import {BackHandler, Keyboard} from 'react-native';
+import {BackHandler, Keyboard, Platform} from 'react-native';
 
 import {registerOverlay} from '../stores/overlayStore';
 import {useLatestRef} from './useLatestRef';
@@ -29,14 +29,14 @@ export const useOverlayLifecycle = (
     Keyboard.dismiss();
     const unregisterOverlay = registerOverlay();
     const removeBlurListener = navigation?.addListener('blur', handleClose);
-    const backSubscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      handleClose,
-    );
+    const backSubscription =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', handleClose)
+        : undefined;
     return () => {
       unregisterOverlay();
       removeBlurListener?.();
-      backSubscription.remove();
+      backSubscription?.remove();
     };
-  }, [isOpen, navigation]);
+  }, [isOpen, navigation, onCloseRef]);
 };

@@ -25,16 +25,16 @@ export const darkColors = {
   accent: '#1DA1F2',
   accentContainer: '#0C2A40',
   star: '#FFC53D',
-  starEmpty: '#3E444B',
+  inactive: '#3E444B',
   error: '#FF6570',
   errorContainer: '#3A1418',
   success: '#00BA7C',
   successContainer: '#062B20',
   warning: '#FFD400',
   warningContainer: '#3A2E05',
-  skeleton: '#22262B',
+  skeleton: '#282D33',
   pressed: 'rgba(255, 255, 255, 0.08)',
-  backdrop: 'rgba(0, 0, 0, 0.7)',
+  backdrop: 'rgba(0, 0, 0, 0.62)',
 };
 
 export type ColorToken = keyof typeof darkColors;
@@ -51,7 +51,7 @@ export const lightColors: ThemeColors = {
   accent: '#0963AC',
   accentContainer: '#D8E9F8',
   star: '#B86200',
-  starEmpty: '#C3CCD9',
+  inactive: '#C3CCD9',
   error: '#C2143C',
   errorContainer: '#FCE4E8',
   success: '#0F7435',

@@ -70,7 +70,6 @@ export const bannerPalettes: CoverPalette[] = [
   coverPalettes.navy,
   coverPalettes.purple,
   coverPalettes.orange,
-  coverPalettes.olive,
 ];
 
 export const avatarColors = [

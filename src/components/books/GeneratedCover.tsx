@@ -14,7 +14,7 @@ import {
 } from './coverLayout';
 import type {CoverPattern} from './coverPatterns';
 
-const TEXT_CENTER_X = 52;
+const TEXT_CENTER_X = 52.5;
 const AUTHOR_TOP = 10;
 const TITLE_TOP = 26;
 const TITLE_TOP_WITHOUT_AUTHOR = 17;

@@ -51,7 +51,7 @@ const Stars = ({rating, size}: Props) => {
 
   return (
     <View style={[styles.stars, {width: size * STAR_COUNT}]}>
-      <StarStrip size={size} color={colors.starEmpty} />
+      <StarStrip size={size} color={colors.inactive} />
       <View style={[styles.fill, {width: filledCells * size}]}>
         <StarStrip size={size} color={colors.star} />
       </View>

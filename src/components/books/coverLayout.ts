@@ -3,12 +3,13 @@ import {getInitial, splitWords} from '../../utils/text';
 /** Every length in this module is in units of this view box. */
 export const COVER_VIEW_BOX = '0 0 100 150';
 export const COVER_HEIGHT_RATIO = 1.5;
-export const TEXT_WIDTH = 82;
+export const TEXT_WIDTH = 84;
 export const TITLE_HEIGHT = 54;
 export const TITLE_LINE_HEIGHT = 1.17;
 
 const MIN_TITLE_FONT_SIZE = 6;
-const TITLE_FONT_SIZES = [14, 13, 12, 11, 10, 9, 8, 7, MIN_TITLE_FONT_SIZE];
+const MAX_TITLE_FONT_SIZE = 14;
+const FONT_SIZE_STEP = 0.5;
 const SHORT_TITLE_FONT_SIZE = 24;
 const SHORT_TITLE_MAX_LENGTH = 4;
 const AUTHOR_FONT_SIZE = 6.8;
@@ -95,7 +96,11 @@ export const layOutTitle = (title: string): TextLayout => {
     return shrinkToWidth([title], SHORT_TITLE_FONT_SIZE);
   }
   const words = splitWords(title);
-  for (const fontSize of TITLE_FONT_SIZES) {
+  for (
+    let fontSize = MAX_TITLE_FONT_SIZE;
+    fontSize >= MIN_TITLE_FONT_SIZE;
+    fontSize -= FONT_SIZE_STEP
+  ) {
     const lines = wrapWords(words, fontSize);
     if (
       lines.length <= getMaxLineCount(fontSize) &&

@@ -38,7 +38,7 @@ const AppTextInput = ({
 };
 
 const styles = StyleSheet.create({
-  input: {minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid'},
+  input: {minWidth: 0, padding: 0},
 });
 
 export default AppTextInput;

@@ -92,7 +92,7 @@ const BottomSheetPanel = ({
   };
 
   return (
-    <View style={[styles.container, {paddingTop: insets.top + spacing.xl}]}>
+    <View style={[styles.container, {paddingTop: insets.top + spacing.sm}]}>
       <Animated.View
         role="dialog"
         aria-label={title}

@@ -41,7 +41,7 @@ const IconIllustration = ({icon, tone = 'accent'}: Props) => {
           />
           <Path
             d="M57 25h30M57 38h46M57 77h30M57 90h20"
-            stroke={colors.starEmpty}
+            stroke={colors.inactive}
             strokeWidth={4}
           />
           <Path

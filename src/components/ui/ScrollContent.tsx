@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
 
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {layout, spacing} from '../../theme/metrics';
+import {flexStyles} from './flexStyles';
 
 type Props = ScrollViewProps & {
   /** Adds the gutters and a gap between the children. */
@@ -28,6 +29,7 @@ const ScrollContent = ({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       refreshControl={refreshControl}
+      style={flexStyles.fill}
       {...scrollViewProps}
       contentContainerStyle={[
         styles.content,

@@ -20,7 +20,7 @@ const SkeletonGroup = ({count = 1, children, ...columnProps}: Props) => {
   const [phase] = useState(() => new Animated.Value(0));
   const opacity = phase.interpolate({
     inputRange: [0, 0.5, 1],
-    outputRange: [1, 0.55, 1],
+    outputRange: [1, 0.65, 1],
   });
 
   useEffect(() => {

@@ -32,8 +32,9 @@ const Tag = ({label, tone = 'neutral', icon}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', flexShrink: 1},
+  row: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
   pill: {
+    flexShrink: 1,
     gap: 6,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
