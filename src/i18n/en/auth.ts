@@ -22,6 +22,7 @@ const auth: Translation<typeof tr> = {
       'Your shelf, your clubs and your reading friends in one place.',
     handleRules: '3–20 characters: a–z, digits and underscores.',
     handleAvailable: '@{{handle}} is available.',
+    cityHint: 'We show clubs and readers near you first.',
   },
   signInForm: {
     heading: 'Welcome back',

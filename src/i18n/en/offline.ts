@@ -3,6 +3,7 @@ import type {Translation} from '../types';
 
 const offline: Translation<typeof tr> = {
   title: 'Offline',
+  waiting: 'Waiting for a connection',
   pendingCount_one: '{{count, number}} change waiting',
   pendingCount_other: '{{count, number}} changes waiting',
   refusedCount_one: '{{count, number}} change couldn’t be sent',

@@ -18,6 +18,7 @@ const auth = {
     description: 'Rafın, kulüplerin ve okur dostların tek yerde.',
     handleRules: '3–20 karakter: a–z, rakam ve alt çizgi.',
     handleAvailable: '@{{handle}} senin olabilir.',
+    cityHint: 'Yakınındaki kulüpleri ve okurları önce gösteririz.',
   },
   signInForm: {
     heading: 'Yeniden hoş geldin',

@@ -1,5 +1,6 @@
 const offline = {
   title: 'Çevrim dışı',
+  waiting: 'Bağlantı bekleniyor',
   pendingCount_one: '{{count, number}} değişiklik bekliyor',
   pendingCount_other: '{{count, number}} değişiklik bekliyor',
   refusedCount_one: '{{count, number}} değişiklik gönderilemedi',

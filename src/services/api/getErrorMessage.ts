@@ -1,11 +1,12 @@
 import i18next from 'i18next';
 
+import {formatDate} from '../../utils/dates';
 import {ApiError} from './ApiError';
 
 export const getSuspensionMessage = (suspendedUntil: string | null): string =>
   suspendedUntil
     ? i18next.t('auth.suspension.until', {
-        date: new Date(suspendedUntil).toLocaleString(i18next.language),
+        date: formatDate(suspendedUntil, 'dateTime'),
       })
     : i18next.t('auth.suspension.permanent');
 

@@ -1,0 +1,73 @@
+import type {ApiErrorDetails} from '../api/ApiError';
+import type {LocalPhoto} from '../device/photos';
+
+export type BookSummary = {
+  id: string;
+  title: string;
+  authors: string[];
+  coverUrl: string | null;
+};
+
+export type ShelfChanges = {
+  shelf?: 'read' | 'reading' | 'want';
+  rating?: number | null;
+  finishedAt?: string | null;
+  currentPage?: number | null;
+  pageCount?: number | null;
+};
+
+export type PostFields = {
+  kind: 'thought' | 'review';
+  text: string;
+  bookId?: string | null;
+  rating?: number | null;
+  clubId?: string | null;
+  isSpoiler?: boolean;
+};
+
+/** `key` is set once the photo is uploaded, so that a retry skips it. */
+export type OutboxPhoto = LocalPhoto & {key?: string};
+
+type OutboxItemBase = {
+  /** For a post, also its idempotency key. */
+  id: string;
+  createdAt: string;
+  /** Why the server refused the item. Replay skips it until it is retried. */
+  error?: ApiErrorDetails;
+};
+
+export type ShelfOutboxItem = OutboxItemBase & {
+  type: 'shelf';
+  book: BookSummary;
+  /** Null removes the book from the shelf. */
+  changes: ShelfChanges | null;
+};
+
+export type PostContent = {
+  fields: PostFields;
+  photos: OutboxPhoto[];
+  book?: BookSummary | null;
+};
+
+export type PostOutboxItem = OutboxItemBase & PostContent & {type: 'post'};
+
+export type OutboxItem = ShelfOutboxItem | PostOutboxItem;
+
+export type OutboxState = {items: OutboxItem[]};
+
+export type OutboxStore = {
+  getState: () => OutboxState;
+  save: (state: Partial<OutboxState>) => Promise<void>;
+  subscribe: (listener: () => void) => () => void;
+};
+
+export const updateOutboxItem = (
+  store: OutboxStore,
+  id: string,
+  update: Partial<Omit<PostOutboxItem, 'id' | 'type' | 'book'>>,
+): Promise<void> =>
+  store.save({
+    items: store
+      .getState()
+      .items.map(item => (item.id === id ? {...item, ...update} : item)),
+  });

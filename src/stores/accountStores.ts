@@ -1,0 +1,7 @@
+import {useOutboxStore} from './outboxStore';
+
+/**
+ * The persisted stores that belong to the signed-in account. They are loaded
+ * before its first screen, kept when its session expires, and erased on sign-out.
+ */
+export const accountStores = [useOutboxStore];

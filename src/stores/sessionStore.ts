@@ -1,0 +1,120 @@
+import {ApiError} from '../services/api/ApiError';
+import {getCurrentUser} from '../services/api/generated/sdk.gen';
+import type {CurrentUser} from '../services/api/generated/types.gen';
+import type {DeviceServices} from '../services/device/DeviceServices';
+import {accountStores} from './accountStores';
+import {createPersistedStore} from './createPersistedStore';
+import {deleteOutboxPhotos, useOutboxStore} from './outboxStore';
+
+type SessionState = {
+  user: CurrentUser | null;
+  /** Whether the server, not the user, ended the last session. */
+  hasExpired: boolean;
+};
+type Session = {token: string; user: CurrentUser};
+
+/** The signed-in user, persisted so that the app can start offline. */
+export const useSessionStore = createPersistedStore<SessionState>({
+  name: 'session',
+  version: 1,
+  initialState: {user: null, hasExpired: false},
+});
+
+export const selectIsOnboarded = ({user}: SessionState): boolean =>
+  Boolean(user?.rulesAcceptedAt);
+
+// Outside the store, because only the keystore may persist it.
+let sessionToken: string | null = null;
+
+export const getToken = (): string | null => sessionToken;
+
+/** Ignores a late response that belongs to an account that has signed out. */
+export const setCurrentUser = (user: CurrentUser): void => {
+  if (useSessionStore.getState().user?.id === user.id) {
+    useSessionStore.setState({user});
+  }
+};
+
+const openAccount = async (services: DeviceServices, user: CurrentUser) => {
+  await Promise.all(
+    accountStores.map(store => store.load(services.keyValueStorage, user.id)),
+  );
+  await useSessionStore.save({user});
+};
+
+export const startSession = async (
+  services: DeviceServices,
+  {token, user}: Session,
+): Promise<void> => {
+  await services.tokenStorage.setToken(token);
+  sessionToken = token;
+  await openAccount(services, user);
+};
+
+/** Signs out, but keeps the account's stored outbox and drafts for its return. */
+const closeSession = async (
+  services: DeviceServices,
+  {hasExpired}: Pick<SessionState, 'hasExpired'>,
+): Promise<void> => {
+  sessionToken = null;
+  await Promise.all([
+    useSessionStore.save({user: null, hasExpired}),
+    services.tokenStorage.deleteToken(),
+  ]);
+  accountStores.forEach(store => store.unload());
+};
+
+/** Signs out and erases the account's data from the device. */
+export const endSession = async (services: DeviceServices): Promise<void> => {
+  const {items} = useOutboxStore.getState();
+  accountStores.forEach(store => store.erase());
+  await closeSession(services, {hasExpired: false});
+  await Promise.all(
+    items.map(item => deleteOutboxPhotos(item, services.photos)),
+  );
+};
+
+const fetchUserOrNull = async (): Promise<CurrentUser | null> => {
+  try {
+    return (await getCurrentUser()).data;
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return null;
+    }
+    throw error;
+  }
+};
+
+/** Resumes the stored session. It needs no connection when a user is cached. */
+export const restoreSession = async (
+  services: DeviceServices,
+): Promise<void> => {
+  accountStores.forEach(store => store.unload());
+  [sessionToken] = await Promise.all([
+    services.tokenStorage.getToken(),
+    useSessionStore.load(services.keyValueStorage),
+  ]);
+  // The iOS keychain outlives a reinstall, which erases the cached user.
+  const user = sessionToken
+    ? (useSessionStore.getState().user ?? (await fetchUserOrNull()))
+    : null;
+
+  await (user ? openAccount(services, user) : useSessionStore.save({user}));
+};
+
+/** Applies what a failed request reveals about the session. */
+export const handleSessionError = (
+  services: DeviceServices,
+  error: ApiError,
+): void => {
+  const {user} = useSessionStore.getState();
+  if (error.code === 'unauthorized') {
+    closeSession(services, {hasExpired: true});
+  } else if (user && error.code === 'account_suspended') {
+    setCurrentUser({
+      ...user,
+      status: 'suspended',
+      suspendedUntil: error.suspendedUntil,
+    });
+  }
+};
