@@ -1,3 +1,76 @@
-const SignUpScreen = () => null;
+import {useTranslation} from 'react-i18next';
+
+import FormCityField from '../../components/ui/form/FormCityField';
+import FormScreen from '../../components/ui/form/FormScreen';
+import FormTextField from '../../components/ui/form/FormTextField';
+import {useSignUp} from '../../hooks/useAuth';
+import {getLanguage} from '../../i18n/i18n';
+import {limits} from '../../services/api/generated/limits.gen';
+import {setFieldErrors} from '../../services/api/setFieldErrors';
+import AuthHeading from './AuthHeading';
+import {EMAIL_INPUT_PROPS} from './emailInputProps';
+import HandleField from './HandleField';
+import {useSignUpForm} from './useSignUpForm';
+
+const {displayName, password} = limits.SignUpRequest;
+
+const SignUpScreen = () => {
+  const {t} = useTranslation();
+  const signUp = useSignUp();
+  const form = useSignUpForm();
+
+  const handleError = (error: Error) =>
+    setFieldErrors(form, error, {email_taken: 'email', handle_taken: 'handle'});
+  const handleSubmit = form.handleSubmit(values =>
+    signUp.mutate({...values, locale: getLanguage()}, {onError: handleError}),
+  );
+
+  return (
+    <FormScreen
+      title={t('auth.createAccount')}
+      submitLabel={t('common.continue')}
+      onSubmit={handleSubmit}
+      isSubmitting={signUp.isPending}
+      hasUnsavedChanges={form.formState.isDirty}>
+      <AuthHeading
+        title={t('auth.signUpForm.heading')}
+        description={t('auth.signUpForm.description')}
+      />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('auth.fields.displayName')}
+        characterLimit={displayName.maxLength}
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('handle')}
+      />
+      <HandleField form={form} />
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={form.control}
+        name="email"
+        label={t('auth.fields.email')}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        secureTextEntry
+        control={form.control}
+        name="password"
+        label={t('auth.fields.password')}
+        hint={t('common.validation.minLength', {count: password.minLength})}
+        autoComplete="new-password"
+        returnKeyType="done"
+      />
+      <FormCityField
+        control={form.control}
+        name="city"
+        hint={t('auth.signUpForm.cityHint')}
+      />
+    </FormScreen>
+  );
+};
 
 export default SignUpScreen;

@@ -1,0 +1,89 @@
+import {timeoutManager} from '@tanstack/react-query';
+import {
+  cleanup,
+  configure,
+  render,
+  waitFor,
+} from '@testing-library/react-native';
+import {
+  clearInterval,
+  clearTimeout,
+  setInterval,
+  setTimeout,
+} from 'node:timers';
+import {Linking} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import App from '../../src/App';
+import {startSession} from '../../src/stores/sessionStore';
+import {SESSION_TOKEN} from '../api/fixtures/auth';
+import {StandInApi} from '../api/StandInApi';
+import {createFakeServices, type FakeServices} from './createFakeServices';
+
+/** The stand-in server, started afresh for each test of the importing file. */
+export const api = new StandInApi();
+
+// Untyped, because React Native's global timer types shadow those of Node.
+const nodeTimers = jest.requireActual('node:timers');
+// The query cache's garbage collection timers must not keep Jest running.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  ...nodeTimers,
+  setTimeout: (callback, delayMs) =>
+    nodeTimers.setTimeout(callback, delayMs).unref(),
+});
+
+beforeEach(() => api.start());
+afterEach(async () => {
+  cleanup();
+  await api.stop();
+});
+
+configure({asyncUtilTimeout: 10_000});
+
+type RenderAppOptions = {
+  /** The path of the link that starts the app, such as `books/ID`. */
+  link?: string;
+  /** Signs in as `api.records.currentUser`. */
+  isSignedIn?: boolean;
+  isOnline?: boolean;
+};
+
+/** Cold-starts the app on what `services` has stored, closing a running one first. */
+export const restartApp = async (
+  services: FakeServices,
+  link?: string,
+): Promise<void> => {
+  cleanup();
+  services.hideSplashScreen.mockClear();
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValue(link ? `derkenar://${link}` : null);
+
+  render(
+    <SafeAreaProvider>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+  await waitFor(() => expect(services.hideSplashScreen).toHaveBeenCalled());
+};
+
+/** Renders the real app in English, on fake services and the stand-in server. */
+export const renderApp = async ({
+  link,
+  isSignedIn = true,
+  isOnline = true,
+}: RenderAppOptions = {}): Promise<FakeServices> => {
+  const services = createFakeServices({apiUrl: api.url, isOnline});
+  if (isSignedIn) {
+    await startSession(services, {
+      token: SESSION_TOKEN,
+      user: api.records.currentUser,
+    });
+  }
+  await restartApp(services, link);
+  return services;
+};
+
+/** Call before `api.emit`, which reaches only a connected app. */
+export const waitForSocket = (): Promise<void> =>
+  waitFor(() => expect(api.getSocketCount()).toBe(1));

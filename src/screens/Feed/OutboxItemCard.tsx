@@ -1,0 +1,102 @@
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet} from 'react-native';
+
+import BookCover from '../../components/books/BookCover';
+import OutboxItemStatus from '../../components/offline/OutboxItemStatus';
+import AppText from '../../components/ui/AppText';
+import Card from '../../components/ui/Card';
+import Column from '../../components/ui/Column';
+import Row from '../../components/ui/Row';
+import {useServices} from '../../context/ServicesContext';
+import type {
+  OutboxItem,
+  PostOutboxItem,
+  ShelfChanges,
+  ShelfOutboxItem,
+} from '../../services/outbox/outboxItem';
+import {radius} from '../../theme/metrics';
+import {formatDate, formatShortAge} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+
+const describeShelfChanges = (
+  changes: ShelfChanges | null,
+  t: TFunction,
+): string => {
+  if (!changes) {
+    return t('offline.outbox.shelfRemoval');
+  }
+  const {shelf, rating, currentPage, finishedAt} = changes;
+  const description = joinDetails(
+    shelf && t(`offline.outbox.shelves.${shelf}`),
+    rating ? t('offline.outbox.rating', {rating}) : null,
+    currentPage ? t('offline.outbox.currentPage', {page: currentPage}) : null,
+    finishedAt && formatDate(finishedAt),
+  );
+  return description || t('offline.outbox.shelfUpdate');
+};
+
+const ShelfChangeSummary = ({item}: {item: ShelfOutboxItem}) => {
+  const {t} = useTranslation();
+
+  return (
+    <Row gap="md">
+      <BookCover book={item.book} width={44} />
+      <Column flex>
+        <AppText variant="name" numberOfLines={2}>
+          {item.book.title}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {describeShelfChanges(item.changes, t)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+};
+
+const PostSummary = ({item}: {item: PostOutboxItem}) => {
+  const {t} = useTranslation();
+  const {photos} = useServices();
+  const {kind = 'thought', text} = item.fields;
+
+  return (
+    <>
+      <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+        {joinDetails(
+          t(`offline.outbox.postKinds.${kind}`),
+          formatShortAge(item.createdAt),
+          item.book?.title,
+        )}
+      </AppText>
+      <AppText numberOfLines={4}>{text}</AppText>
+      {item.photos.length > 0 && (
+        <Row gap="sm">
+          {item.photos.map(photo => (
+            <Image
+              key={photo.fileName}
+              source={{uri: photos.getPhotoUri(photo)}}
+              style={styles.thumbnail}
+            />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+};
+
+const OutboxItemCard = ({item}: {item: OutboxItem}) => (
+  <Card gap="sm">
+    {item.type === 'post' ? (
+      <PostSummary item={item} />
+    ) : (
+      <ShelfChangeSummary item={item} />
+    )}
+    <OutboxItemStatus item={item} />
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  thumbnail: {width: 56, height: 56, borderRadius: radius.small},
+});
+
+export default OutboxItemCard;
