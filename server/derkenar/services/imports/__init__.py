@@ -1,0 +1,1 @@
+"""Catalog import, and shelf import and export."""
