@@ -28,10 +28,12 @@ export const runCommand = (
   if (error) {
     exitWithError(`Cannot run ${command}: ${error.message}`);
   }
+  const capturedOutput = stdout?.toString() ?? '';
   if (status !== 0) {
+    process.stderr.write(capturedOutput);
     process.exit(status ?? 1);
   }
-  return stdout?.toString() ?? '';
+  return capturedOutput;
 };
 
 /** Like `runCommand`, with the interpreter of the server's environment. */

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import {runCommand, runPython} from './commands';
 import {getMailDirectory, type Stack} from './environment';
-import {PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY} from './paths';
+import {PYTHON_PATH, ROOT_DIRECTORY} from './paths';
 
 type ServerCommands = Record<'api' | 'worker' | 'scheduler' | 'mail', string>;
 
@@ -37,7 +37,7 @@ export const getServerCommands = (stack: Stack): ServerCommands => {
 export const prepareStorage = (stack: Stack, env: NodeJS.ProcessEnv): void => {
   mkdirSync(stack.dataDirectory, {recursive: true});
   runPython(['dev/scripts/storage.py', 'create'], {env});
-  runPython(['-m', 'flask', 'db', 'upgrade'], {env, cwd: SERVER_DIRECTORY});
+  runPython(['-m', 'flask', 'db', 'upgrade'], {env});
 };
 
 export const seedEmptyDatabase = (env: NodeJS.ProcessEnv): void => {

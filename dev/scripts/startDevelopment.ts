@@ -1,6 +1,7 @@
 import concurrently from 'concurrently';
 
 import {findMediaAddress, isJanusInstalled} from '../janus/janusProcess';
+import {moderatorHandle, password} from '../seed/users.json';
 import {exitWithError} from './commands';
 import {
   DEVELOPMENT_STACK,
@@ -76,4 +77,7 @@ const environment = getDevelopmentEnvironment();
 prepareStorage(DEVELOPMENT_STACK, environment);
 seedEmptyDatabase(environment);
 buildVideoRoom();
+console.log(
+  `Sign in as elifokur@example.com or ${moderatorHandle}@example.com (moderator) with the password ${password}.`,
+);
 startProcesses(processNames, environment);

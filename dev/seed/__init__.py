@@ -1,0 +1,1 @@
+"""Sample data for development, created through the server's services."""
