@@ -1,4 +1,5 @@
 /** Renders the launcher icons and the splash logo from the SVG layers in this directory. */
+import {Buffer} from 'node:buffer';
 import path from 'node:path';
 import sharp from 'sharp';
 

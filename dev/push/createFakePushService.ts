@@ -1,5 +1,5 @@
+import type {PushMessage} from '../../src/services/api/generated/types.gen';
 import type {
-  PushMessage,
   PushMessageHandler,
   PushService,
 } from '../../src/services/device/push';
@@ -27,11 +27,10 @@ export const createFakePushService = (): FakePushService => {
     emitMessage,
     emitEventCancelled: event =>
       emitMessage({
-        notificationId: `event-cancelled-${event.id}`,
         kind: 'event_cancelled',
         title: 'Event cancelled',
         body: event.title,
-        link: `derkenar://events/${event.id}`,
+        link: `events/${event.id}`,
       }),
   };
 };

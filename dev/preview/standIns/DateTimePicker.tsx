@@ -1,13 +1,22 @@
 import dayjs from 'dayjs';
 import {useRef, type KeyboardEvent} from 'react';
 
+import DateTimeSheet from '../../../src/components/ui/DateTimeSheet';
 import type {DateTimePickerProps} from '../../../src/services/device/dateTimePicker';
+import {layout, spacing} from '../../../src/theme/metrics';
 import {useInputStyle} from './useInputStyle';
 
 const INPUT_FORMATS = {date: 'YYYY-MM-DD', time: 'HH:mm'};
 
-const DateTimePicker = (props: DateTimePickerProps) => {
-  const {mode, title, value, minimumDate, maximumDate, onConfirm} = props;
+const DateTimePicker = ({
+  mode,
+  title,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps) => {
   const inputRef = useRef<HTMLInputElement>(null);
   const inputStyle = useInputStyle();
   const initialParts = {
@@ -33,18 +42,24 @@ const DateTimePicker = (props: DateTimePickerProps) => {
   };
 
   return (
-    <input
-      ref={inputRef}
-      required
-      data-testid="date-time-input"
-      aria-label={title}
-      type={mode}
-      defaultValue={initialParts[mode]}
-      min={formatBound(minimumDate)}
-      max={formatBound(maximumDate)}
-      onKeyDown={handleKeyDown}
-      style={inputStyle}
-    />
+    <DateTimeSheet title={title} onConfirm={handleConfirm} onCancel={onCancel}>
+      <input
+        ref={inputRef}
+        required
+        data-testid="date-time-input"
+        aria-label={title}
+        type={mode}
+        defaultValue={initialParts[mode]}
+        min={formatBound(minimumDate)}
+        max={formatBound(maximumDate)}
+        onKeyDown={handleKeyDown}
+        style={{
+          ...inputStyle,
+          marginInline: layout.gutter,
+          marginBlock: spacing.xs,
+        }}
+      />
+    </DateTimeSheet>
   );
 };
 

@@ -1,11 +1,4 @@
-export type PushMessage = {
-  notificationId: string;
-  kind: string;
-  title: string;
-  body: string;
-  /** Deep link to the notification's subject. */
-  link: string;
-};
+import type {PushMessage} from '../api/generated/types.gen';
 
 export type PushMessageHandler = (message: PushMessage) => void;
 
