@@ -27,6 +27,12 @@ class Settings(BaseSettings):
     mail_password: SecretStr | None = None
     mail_default_sender: str
 
+    janus_url: str | None = None
+    janus_api_secret: SecretStr = SecretStr("")
+    janus_admin_key: SecretStr = SecretStr("")
+    turn_urls: list[str] = []
+    turn_secret: SecretStr = SecretStr("")
+
     operator_name: str
     operator_email: str
 

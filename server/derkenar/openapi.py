@@ -15,6 +15,7 @@ from derkenar.api.blueprints import BLUEPRINTS
 from derkenar.errors.common import ApiError
 from derkenar.schemas.errors import ErrorBodySchema
 from derkenar.schemas.socket_events import ClientEventResults, ClientEvents, ServerEvents
+from derkenar.schemas.video import VideoClientEventResults, VideoClientEvents, VideoServerEvents
 
 JsonObject = dict[str, Any]
 
@@ -74,6 +75,9 @@ def build_unrouted_schemas() -> JsonObject:
         ClientEvents,
         ClientEventResults,
         ServerEvents,
+        VideoClientEvents,
+        VideoClientEventResults,
+        VideoServerEvents,
     ]
     _, root = models_json_schema(
         [(model, "validation") for model in models], ref_template=SCHEMA_PREFIX + "{model}"

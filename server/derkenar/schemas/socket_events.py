@@ -3,6 +3,7 @@
 from pydantic import BaseModel, Field
 
 from derkenar.schemas.notifications import NotificationsChangedSchema, PushMessageSchema
+from derkenar.schemas.video import ClubCallSchema
 
 
 class ClientEvents(BaseModel):
@@ -16,5 +17,6 @@ class ClientEventResults(BaseModel):
 class ServerEvents(BaseModel):
     """What the server sends."""
 
+    call_changed: ClubCallSchema = Field(alias="call:changed")
     notifications_changed: NotificationsChangedSchema = Field(alias="notifications:changed")
     push_message: PushMessageSchema = Field(alias="push:message")

@@ -2,9 +2,10 @@
 
 from datetime import timedelta
 
-from derkenar.tasks import mail, sessions
+from derkenar.tasks import mail, sessions, video
 
 TASK_INTERVALS = [
     (mail.send_due_mail, timedelta(seconds=2)),
     (sessions.delete_expired_sessions, timedelta(hours=1)),
+    (video.expire_call_state, timedelta(seconds=30)),
 ]

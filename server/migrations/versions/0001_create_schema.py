@@ -632,6 +632,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_shelf_entries_book_id"), "shelf_entries", ["book_id"], unique=False)
     op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("roster_version", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_calls_club_id")),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_calls_event_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+        sa.UniqueConstraint("event_id", name=op.f("uq_calls_event_id")),
+    )
+    op.create_index(op.f("ix_calls_club_id"), "calls", ["club_id"], unique=False)
+    op.create_index(
+        op.f("ix_calls_started_at"),
+        "calls",
+        ["started_at"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        "uq_calls_active_club_call",
+        "calls",
+        ["club_id"],
+        unique=True,
+        postgresql_where=sa.text("event_id IS NULL AND ended_at IS NULL"),
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -697,6 +725,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
     )
     op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_table(
+        "call_participants",
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("socket_id", sa.Text(), nullable=True),
+        sa.Column("feed_id", sa.Uuid(), nullable=False),
+        sa.Column("is_microphone_on", sa.Boolean(), nullable=False),
+        sa.Column("is_camera_on", sa.Boolean(), nullable=False),
+        sa.Column("hand_raised_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_participants_call_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_call_participants_user_id")
+        ),
+        sa.PrimaryKeyConstraint("call_id", "user_id", name=op.f("pk_call_participants")),
+    )
+    op.create_index(
+        op.f("ix_call_participants_last_seen_at"),
+        "call_participants",
+        ["last_seen_at"],
+        unique=False,
+        postgresql_where=sa.text("socket_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_call_participants_user_id"), "call_participants", ["user_id"], unique=False
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -795,16 +854,37 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("read_at IS NULL"),
     )
+    op.create_table(
+        "video_tickets",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_video_tickets_call_id")),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_video_tickets_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_video_tickets")),
+    )
+    op.create_index(
+        op.f("ix_video_tickets_session_id"), "video_tickets", ["session_id"], unique=False
+    )
     op.create_foreign_key(op.f("fk_users_avatar_key"), "users", "media", ["avatar_key"], ["key"])
 
 
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_avatar_key"), "users", type_="foreignkey")
+    op.drop_table("video_tickets")
     op.drop_table("notifications")
+    op.drop_table("call_participants")
     op.drop_table("rsvps")
     op.drop_table("post_photos")
     op.drop_table("likes")
     op.drop_table("comments")
+    op.drop_table("calls")
     op.drop_table("shelf_entries")
     op.drop_table("posts")
     op.drop_table("memberships")

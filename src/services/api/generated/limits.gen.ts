@@ -12,6 +12,12 @@ export const limits = {
             minLength: 1
         }
     },
+    SdpRequest: {
+        sdp: {
+            maxLength: 200000,
+            minLength: 1
+        }
+    },
     SignInRequest: {
         password: {
             maxLength: 128,
@@ -30,6 +36,11 @@ export const limits = {
         handle: {
             maxLength: 20,
             minLength: 3
+        }
+    },
+    SubscribeMediaRequest: {
+        videoFeedIds: {
+            maxItems: 6
         }
     },
     UpdateCurrentUserRequest: {

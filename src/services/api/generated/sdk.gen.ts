@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses } from './types.gen';
+import type { AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -64,6 +64,36 @@ export const signUp = <ThrowOnError extends boolean = true>(options?: Options<Si
 });
 
 /**
+ * Get Club Call
+ */
+export const getClubCall = <ThrowOnError extends boolean = true>(options: Options<GetClubCallData, ThrowOnError>) => (options.client ?? client).get<GetClubCallResponses, GetClubCallErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/call',
+    ...options
+});
+
+/**
+ * Start Club Call
+ */
+export const startClubCall = <ThrowOnError extends boolean = true>(options: Options<StartClubCallData, ThrowOnError>) => (options.client ?? client).put<StartClubCallResponses, StartClubCallErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/call',
+    ...options
+});
+
+/**
+ * Create Club Video Ticket
+ */
+export const createClubVideoTicket = <ThrowOnError extends boolean = true>(options: Options<CreateClubVideoTicketData, ThrowOnError>) => (options.client ?? client).post<CreateClubVideoTicketResponses, CreateClubVideoTicketErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/video-tickets',
+    ...options
+});
+
+/**
  * Register Device
  */
 export const registerDevice = <ThrowOnError extends boolean = true>(options?: Options<RegisterDeviceData, ThrowOnError>) => (options?.client ?? client).post<RegisterDeviceResponses, RegisterDeviceErrors, ThrowOnError>({
@@ -74,6 +104,16 @@ export const registerDevice = <ThrowOnError extends boolean = true>(options?: Op
         'Content-Type': 'application/json',
         ...options?.headers
     }
+});
+
+/**
+ * Create Event Video Ticket
+ */
+export const createEventVideoTicket = <ThrowOnError extends boolean = true>(options: Options<CreateEventVideoTicketData, ThrowOnError>) => (options.client ?? client).post<CreateEventVideoTicketResponses, CreateEventVideoTicketErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/events/{eventId}/video-tickets',
+    ...options
 });
 
 /**

@@ -6,6 +6,66 @@ export type ClientOptions = {
 };
 
 /**
+ * CallJoinResultSchema
+ */
+export type CallJoinResult = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Elapsedseconds
+     */
+    elapsedSeconds: number;
+    roster: CallRoster;
+    /**
+     * Blockeduserids
+     */
+    blockedUserIds: Array<string>;
+    /**
+     * Iceservers
+     */
+    iceServers: Array<IceServer>;
+};
+
+/**
+ * CallLobbySchema
+ */
+export type CallLobby = {
+    /**
+     * Title
+     */
+    title: string;
+    user: UserSummary;
+    /**
+     * Participantcount
+     */
+    participantCount: number;
+    /**
+     * Blockedusernames
+     */
+    blockedUserNames: Array<string>;
+};
+
+/**
+ * CallRosterSchema
+ */
+export type CallRoster = {
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Participants
+     */
+    participants: Array<RosterParticipant>;
+};
+
+/**
  * City
  *
  * The 81 provinces of Turkey, in plate code order.
@@ -28,6 +88,24 @@ export type ClientEventResults = {
  */
 export type ClientEvents = {
     [key: string]: unknown;
+};
+
+/**
+ * ClubCallSchema
+ */
+export type ClubCall = {
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Isactive
+     */
+    isActive: boolean;
+    /**
+     * Participantcount
+     */
+    participantCount: number;
 };
 
 /**
@@ -91,6 +169,13 @@ export type CurrentUser = {
 };
 
 /**
+ * EmptyCallRequest
+ */
+export type EmptyCallRequest = {
+    [key: string]: never;
+};
+
+/**
  * ErrorBodySchema
  */
 export type ErrorBody = {
@@ -115,7 +200,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'email_taken' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'media_not_found' | 'members_only' | 'method_not_allowed' | 'not_found' | 'payload_too_large' | 'rate_limited' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized';
+export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'email_taken' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'media_not_found' | 'members_only' | 'method_not_allowed' | 'not_found' | 'payload_too_large' | 'rate_limited' | 'removed_from_call' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * HandleAvailabilitySchema
@@ -125,6 +210,38 @@ export type HandleAvailability = {
      * Isavailable
      */
     isAvailable: boolean;
+};
+
+/**
+ * IceServerSchema
+ */
+export type IceServer = {
+    /**
+     * Urls
+     */
+    urls: Array<string>;
+    /**
+     * Username
+     */
+    username: string;
+    /**
+     * Credential
+     */
+    credential: string;
+};
+
+/**
+ * JoinCallRequest
+ */
+export type JoinCallRequest = {
+    /**
+     * Isrejoin
+     */
+    isRejoin?: boolean;
+    /**
+     * Acceptsblockedusers
+     */
+    acceptsBlockedUsers?: boolean;
 };
 
 /**
@@ -140,6 +257,51 @@ export type MarkNotificationsReadRequest = {
      * Until
      */
     until: string;
+};
+
+/**
+ * MediaAnswerSchema
+ */
+export type MediaAnswer = {
+    /**
+     * Sdp
+     */
+    sdp: string;
+};
+
+/**
+ * MediaOfferSchema
+ */
+export type MediaOffer = {
+    /**
+     * Sdp
+     */
+    sdp: string;
+    /**
+     * Feedidsbymid
+     */
+    feedIdsByMid: {
+        [key: string]: string;
+    };
+};
+
+/**
+ * MembershipRole
+ */
+export type MembershipRole = 'owner' | 'admin' | 'member';
+
+/**
+ * MuteParticipantRequest
+ */
+export type MuteParticipantRequest = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Ismuted
+     */
+    isMuted: boolean;
 };
 
 /**
@@ -286,11 +448,60 @@ export type RegisterDeviceRequest = {
 };
 
 /**
+ * RemoveParticipantRequest
+ */
+export type RemoveParticipantRequest = {
+    /**
+     * Userid
+     */
+    userId: string;
+};
+
+/**
+ * RosterParticipantSchema
+ */
+export type RosterParticipant = {
+    user: UserSummary;
+    /**
+     * Feedid
+     */
+    feedId: string;
+    role: MembershipRole;
+    /**
+     * Ismicrophoneon
+     */
+    isMicrophoneOn: boolean;
+    /**
+     * Iscameraon
+     */
+    isCameraOn: boolean;
+    /**
+     * Ismuted
+     */
+    isMuted: boolean;
+    /**
+     * Handraisedat
+     */
+    handRaisedAt: string | null;
+};
+
+/**
+ * SdpRequest
+ */
+export type SdpRequest = {
+    /**
+     * Sdp
+     */
+    sdp: string;
+};
+
+/**
  * ServerEvents
  *
  * What the server sends.
  */
 export type ServerEvents = {
+    'call:changed': ClubCall;
     'notifications:changed': NotificationsChanged;
     'push:message': PushMessage;
 };
@@ -360,6 +571,34 @@ export type SignUpRequest = {
 };
 
 /**
+ * SpeakerChangeSchema
+ */
+export type SpeakerChange = {
+    /**
+     * Feedid
+     */
+    feedId: string;
+    /**
+     * Istalking
+     */
+    isTalking: boolean;
+};
+
+/**
+ * SubscribeMediaRequest
+ */
+export type SubscribeMediaRequest = {
+    /**
+     * Videofeedids
+     */
+    videoFeedIds: Array<string>;
+    /**
+     * Quality
+     */
+    quality: 'low' | 'high';
+};
+
+/**
  * UnreadNotificationCountSchema
  */
 export type UnreadNotificationCount = {
@@ -387,6 +626,24 @@ export type UpdateCurrentUserRequest = {
      */
     avatarKey?: string | null;
     locale?: Locale;
+};
+
+/**
+ * UpdateParticipantRequest
+ */
+export type UpdateParticipantRequest = {
+    /**
+     * Ismicrophoneon
+     */
+    isMicrophoneOn?: boolean;
+    /**
+     * Iscameraon
+     */
+    isCameraOn?: boolean;
+    /**
+     * Ishandraised
+     */
+    isHandRaised?: boolean;
 };
 
 /**
@@ -427,6 +684,133 @@ export type UserSummary = {
      * Avatarurl
      */
     readonly avatarUrl: string | null;
+};
+
+/**
+ * VideoClientEventResults
+ *
+ * The `data` of an acknowledgement. It is null for the events that are not listed.
+ */
+export type VideoClientEventResults = {
+    'call:preview': CallLobby;
+    'call:join': CallJoinResult;
+    'call:heartbeat': CallRoster;
+    'media:publish': MediaAnswer;
+};
+
+/**
+ * VideoClientEvents
+ *
+ * What the video room page sends on the `/video` namespace.
+ */
+export type VideoClientEvents = {
+    'call:preview': EmptyCallRequest;
+    'call:join': JoinCallRequest;
+    'call:heartbeat': EmptyCallRequest;
+    'call:end': EmptyCallRequest;
+    'participant:update': UpdateParticipantRequest;
+    'participant:mute': MuteParticipantRequest;
+    'participant:remove': RemoveParticipantRequest;
+    'media:publish': SdpRequest;
+    'media:subscribe': SubscribeMediaRequest;
+    'media:answer': SdpRequest;
+};
+
+/**
+ * VideoServerEvents
+ *
+ * What the server sends on the `/video` namespace.
+ */
+export type VideoServerEvents = {
+    'call:roster': CallRoster;
+    /**
+     * Media:Feeds
+     */
+    'media:feeds': null;
+    'media:offer': MediaOffer;
+    'media:speaker': SpeakerChange;
+    /**
+     * Media:Closed
+     */
+    'media:closed': null;
+};
+
+/**
+ * VideoTicketSchema
+ */
+export type VideoTicket = {
+    /**
+     * Roomurl
+     */
+    roomUrl: string;
+    /**
+     * Ticket
+     */
+    ticket: string;
+    /**
+     * Expiresat
+     */
+    expiresAt: string;
+};
+
+/**
+ * CallJoinResultSchema
+ */
+export type CallJoinResultWritable = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Elapsedseconds
+     */
+    elapsedSeconds: number;
+    roster: CallRosterWritable;
+    /**
+     * Blockeduserids
+     */
+    blockedUserIds: Array<string>;
+    /**
+     * Iceservers
+     */
+    iceServers: Array<IceServer>;
+};
+
+/**
+ * CallLobbySchema
+ */
+export type CallLobbyWritable = {
+    /**
+     * Title
+     */
+    title: string;
+    user: UserSummaryWritable;
+    /**
+     * Participantcount
+     */
+    participantCount: number;
+    /**
+     * Blockedusernames
+     */
+    blockedUserNames: Array<string>;
+};
+
+/**
+ * CallRosterSchema
+ */
+export type CallRosterWritable = {
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Participants
+     */
+    participants: Array<RosterParticipantWritable>;
 };
 
 /**
@@ -504,6 +888,13 @@ export type CurrentUserWritable = {
 };
 
 /**
+ * EmptyCallRequest
+ */
+export type EmptyCallRequestWritable = {
+    [key: string]: never;
+};
+
+/**
  * NotificationSchema
  *
  * The newest notification of a group. `link` is the app path that a tap opens.
@@ -573,6 +964,34 @@ export type NotificationsChangedWritable = {
 };
 
 /**
+ * RosterParticipantSchema
+ */
+export type RosterParticipantWritable = {
+    user: UserSummaryWritable;
+    /**
+     * Feedid
+     */
+    feedId: string;
+    role: MembershipRole;
+    /**
+     * Ismicrophoneon
+     */
+    isMicrophoneOn: boolean;
+    /**
+     * Iscameraon
+     */
+    isCameraOn: boolean;
+    /**
+     * Ismuted
+     */
+    isMuted: boolean;
+    /**
+     * Handraisedat
+     */
+    handRaisedAt: string | null;
+};
+
+/**
  * SessionSchema
  */
 export type SessionWritable = {
@@ -607,6 +1026,37 @@ export type UserSummaryWritable = {
      * Isdeleted
      */
     isDeleted: boolean;
+};
+
+/**
+ * VideoClientEventResults
+ *
+ * The `data` of an acknowledgement. It is null for the events that are not listed.
+ */
+export type VideoClientEventResultsWritable = {
+    'call:preview': CallLobbyWritable;
+    'call:join': CallJoinResultWritable;
+    'call:heartbeat': CallRosterWritable;
+    'media:publish': MediaAnswer;
+};
+
+/**
+ * VideoServerEvents
+ *
+ * What the server sends on the `/video` namespace.
+ */
+export type VideoServerEventsWritable = {
+    'call:roster': CallRosterWritable;
+    /**
+     * Media:Feeds
+     */
+    'media:feeds': null;
+    'media:offer': MediaOffer;
+    'media:speaker': SpeakerChange;
+    /**
+     * Media:Closed
+     */
+    'media:closed': null;
 };
 
 export type GetHandleAvailabilityData = {
@@ -714,6 +1164,87 @@ export type SignUpResponses = {
 
 export type SignUpResponse = SignUpResponses[keyof SignUpResponses];
 
+export type GetClubCallData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/call';
+};
+
+export type GetClubCallErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetClubCallError = GetClubCallErrors[keyof GetClubCallErrors];
+
+export type GetClubCallResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubCall;
+};
+
+export type GetClubCallResponse = GetClubCallResponses[keyof GetClubCallResponses];
+
+export type StartClubCallData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/call';
+};
+
+export type StartClubCallErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type StartClubCallError = StartClubCallErrors[keyof StartClubCallErrors];
+
+export type StartClubCallResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubCall;
+};
+
+export type StartClubCallResponse = StartClubCallResponses[keyof StartClubCallResponses];
+
+export type CreateClubVideoTicketData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/video-tickets';
+};
+
+export type CreateClubVideoTicketErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateClubVideoTicketError = CreateClubVideoTicketErrors[keyof CreateClubVideoTicketErrors];
+
+export type CreateClubVideoTicketResponses = {
+    /**
+     * Successful response
+     */
+    201: VideoTicket;
+};
+
+export type CreateClubVideoTicketResponse = CreateClubVideoTicketResponses[keyof CreateClubVideoTicketResponses];
+
 export type RegisterDeviceData = {
     body?: RegisterDeviceRequest;
     path?: never;
@@ -738,6 +1269,33 @@ export type RegisterDeviceResponses = {
 };
 
 export type RegisterDeviceResponse = RegisterDeviceResponses[keyof RegisterDeviceResponses];
+
+export type CreateEventVideoTicketData = {
+    body?: never;
+    path: {
+        eventId: string;
+    };
+    query?: never;
+    url: '/events/{eventId}/video-tickets';
+};
+
+export type CreateEventVideoTicketErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateEventVideoTicketError = CreateEventVideoTicketErrors[keyof CreateEventVideoTicketErrors];
+
+export type CreateEventVideoTicketResponses = {
+    /**
+     * Successful response
+     */
+    201: VideoTicket;
+};
+
+export type CreateEventVideoTicketResponse = CreateEventVideoTicketResponses[keyof CreateEventVideoTicketResponses];
 
 export type CheckLivenessData = {
     body?: never;

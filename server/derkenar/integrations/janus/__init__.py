@@ -1,0 +1,1 @@
+"""Client of the Janus VideoRoom plugin, over its private WebSocket API."""
