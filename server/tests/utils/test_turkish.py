@@ -25,7 +25,9 @@ def test_to_turkish_lowercase_keeps_dotted_and_dotless_i_apart(text, expected):
     ],
 )
 def test_build_sort_key_orders_titles(expected):
-    assert sorted(reversed(expected), key=build_sort_key) == expected
+    titles = expected[::-1]
+
+    assert sorted(titles, key=build_sort_key) == expected
 
 
 @seed(1)
