@@ -1,5 +1,17 @@
+const PRESET = 'module:@react-native/babel-preset';
+
+const isNavigator = filePath => Boolean(filePath?.includes('/src/navigation/'));
+const isScreen = importPath => importPath.includes('/screens/');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [PRESET],
   // zod uses `export * as`, which React Native's preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
+  overrides: [
+    {
+      // A test loads only the screens that it opens.
+      test: isNavigator,
+      env: {test: {presets: [[PRESET, {lazyImportExportTransform: isScreen}]]}},
+    },
+  ],
 };

@@ -23,6 +23,8 @@ const projects = SIZES.flatMap(({suffix, viewport}) =>
 export default defineConfig<Preferences>(createBaseConfig('seed'), {
   testMatch: '*.screenshots.ts',
   fullyParallel: true,
+  // More workers could exceed the limit on concurrent sign-ins of one user.
+  workers: 2,
   use: {deviceScaleFactor: 2},
   projects,
 });

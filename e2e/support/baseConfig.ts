@@ -14,21 +14,21 @@ export const PHONE_VIEWPORT = {width: 390, height: 844};
 const createWebServers = (
   initialData: InitialData,
 ): PlaywrightTestConfig['webServer'] => {
-  const {api, worker, scheduler, mail} = getServerCommands(E2E_STACK);
-  const prepare = `npx tsx e2e/support/prepareStack.ts ${initialData}`;
+  const {worker, scheduler, mail} = getServerCommands(E2E_STACK);
+  const env = E2E_ENVIRONMENT;
+  const api = `npx tsx e2e/support/startApi.ts ${initialData}`;
   const build = 'npx vite build dev/preview --logLevel warn';
   const serve = `npx vite preview dev/preview --port ${E2E_STACK.previewPort}`;
   // Playwright starts these in order, so the later ones find the database.
   return [
-    {name: 'api', command: `${prepare} && ${api}`, url: `${API_URL}/health`},
+    {name: 'api', command: api, url: `${API_URL}/health`},
     {name: 'mail', command: mail, port: E2E_STACK.mailPort},
-    {name: 'worker', command: worker},
-    {name: 'scheduler', command: scheduler},
-    {name: 'preview', command: `${build} && ${serve}`, url: PREVIEW_URL},
+    {name: 'worker', command: worker, env},
+    {name: 'scheduler', command: scheduler, env},
+    {name: 'preview', command: `${build} && ${serve}`, url: PREVIEW_URL, env},
   ].map(server => ({
     ...server,
     cwd: ROOT_DIRECTORY,
-    env: E2E_ENVIRONMENT,
     timeout: 240_000,
   }));
 };

@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import type {AxiosError} from 'axios';
 
 import {
   type Client,
@@ -20,8 +21,20 @@ export type TestUser = CurrentUser & {
 
 export const PASSWORD = 'end-to-end-password';
 
-export const createApiClient = (token?: string): Client =>
-  createClient({baseURL: API_URL, auth: token, throwOnError: true});
+const throwWithResponseBody = (error: AxiosError): never => {
+  error.message += `: ${error.config?.url} ${JSON.stringify(error.response?.data)}`;
+  throw error;
+};
+
+export const createApiClient = (token?: string): Client => {
+  const client = createClient({
+    baseURL: API_URL,
+    auth: token,
+    throwOnError: true,
+  });
+  client.instance.interceptors.response.use(undefined, throwWithResponseBody);
+  return client;
+};
 
 export const toTestUser = ({user, token}: Session): TestUser => ({
   ...user,
