@@ -1,16 +1,10 @@
 import {timeoutManager} from '@tanstack/react-query';
 import {
-  cleanup,
+  cleanupAsync,
   configure,
   render,
   waitFor,
 } from '@testing-library/react-native';
-import {
-  clearInterval,
-  clearTimeout,
-  setInterval,
-  setTimeout,
-} from 'node:timers';
 import {Linking} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
@@ -32,9 +26,13 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
     nodeTimers.setTimeout(callback, delayMs).unref(),
 });
 
-beforeEach(() => api.start());
+beforeEach(() => {
+  // Responses and animation frames arrive outside act(); tests wait for the result.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+  return api.start();
+});
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await api.stop();
 });
 
@@ -53,7 +51,7 @@ export const restartApp = async (
   services: FakeServices,
   link?: string,
 ): Promise<void> => {
-  cleanup();
+  await cleanupAsync();
   services.hideSplashScreen.mockClear();
   jest
     .mocked(Linking.getInitialURL)
