@@ -2,10 +2,12 @@ from collections.abc import Collection
 
 from sqlalchemy import select
 
+from derkenar.errors.common import NotFoundError
 from derkenar.errors.media import MediaNotFoundError
 from derkenar.extensions import db
 from derkenar.models.media import Media
 from derkenar.models.user import User
+from derkenar.utils.media_urls import is_signature_valid
 
 
 def require_own_media(actor: User, keys: Collection[str]) -> None:
@@ -19,3 +21,9 @@ def require_own_media(actor: User, keys: Collection[str]) -> None:
     )
     if set(own_keys) != set(keys):
         raise MediaNotFoundError
+
+
+def require_signed_url(key: str, expires: int, signature: str) -> None:
+    media = db.session.get(Media, key)
+    if media is None or not is_signature_valid(key, expires, signature, media.is_restricted):
+        raise NotFoundError

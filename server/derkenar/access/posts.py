@@ -1,11 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 
 from derkenar.access.clubs import is_club_member
 from derkenar.access.lookup import get_row
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID, IdValue
+from derkenar.errors.common import ForbiddenError, NotFoundError
+from derkenar.errors.posts import ContentRemovedError
+from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.comment import Comment
 from derkenar.models.post import Post
@@ -31,5 +34,41 @@ def is_comment_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
     )
 
 
+LOCK_VISIBLE_POST = (
+    select(Post)
+    .where(Post.id == bindparam("post_id"), is_post_visible())
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+
 def get_visible_post(viewer: User, post_id: UUID) -> Post:
     return get_row(Post, Post.id == post_id, is_post_visible(viewer.id))
+
+
+def lock_visible_post(viewer: User, post_id: UUID) -> Post:
+    """Load the post and block other writers of it, its counters included, until commit."""
+    post = db.session.scalar(LOCK_VISIBLE_POST, {"post_id": post_id, "viewer_id": viewer.id})
+    if post is None:
+        raise NotFoundError
+    return post
+
+
+def get_visible_comment(viewer: User, comment_id: UUID) -> Comment:
+    return get_row(
+        Comment,
+        Comment.id == comment_id,
+        is_comment_visible(viewer.id),
+        Post.id == Comment.post_id,
+        is_post_visible(viewer.id),
+    )
+
+
+def require_author(actor: User, content: Post | Comment) -> None:
+    if content.author_id != actor.id:
+        raise ForbiddenError("Only the author can change this content")
+
+
+def require_not_removed(content: Post | Comment) -> None:
+    if content.state == ContentState.REMOVED:
+        raise ContentRemovedError

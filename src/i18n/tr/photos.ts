@@ -1,5 +1,13 @@
 const photos = {
-  errors: {},
+  errors: {
+    media_not_found: 'Fotoğraf sunucuda bulunamadı. Yeniden ekler misin?',
+    media_storage_full:
+      'Sunucuda fotoğraflar için yer kalmadı. Biraz sonra yeniden dene.',
+    photo_corrupt: 'Fotoğraf dosyası bozuk ya da eksik.',
+    photo_format_unsupported: 'Yalnızca JPEG ve PNG fotoğraflar eklenebilir.',
+    photo_resolution_too_high: 'Fotoğraf en fazla 50 megapiksel olabilir.',
+    photo_too_large: 'Fotoğraf en fazla 10 MB olabilir.',
+  },
 } as const;
 
 export default photos;

@@ -1,5 +1,5 @@
 const posts = {
-  errors: {},
+  errors: { content_removed: 'Kaldırılan içerik değiştirilemez.' },
 } as const;
 
 export default posts;

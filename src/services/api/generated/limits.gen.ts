@@ -2,6 +2,25 @@
 // @ts-nocheck: the client runtime refers to DOM types.
 
 export const limits = {
+    CommentRequest: {
+        text: {
+            maxLength: 500,
+            minLength: 1
+        }
+    },
+    CreatePostRequest: {
+        text: {
+            maxLength: 2000,
+            minLength: 1
+        },
+        photoKeys: {
+            maxItems: 4
+        },
+        rating: {
+            maximum: 5,
+            minimum: 0.5
+        }
+    },
     RegisterDeviceRequest: {
         token: {
             maxLength: 500,
@@ -54,6 +73,19 @@ export const limits = {
         avatarKey: {
             maxLength: 100,
             minLength: 1
+        }
+    },
+    UpdatePostRequest: {
+        text: {
+            maxLength: 2000,
+            minLength: 1
+        },
+        photoKeys: {
+            maxItems: 4
+        },
+        rating: {
+            maximum: 5,
+            minimum: 0.5
         }
     }
 } as const;

@@ -1,9 +1,9 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 // @ts-nocheck: the client runtime refers to DOM types.
 
-import type { Client, Options as Options2, TDataShape } from './client';
+import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses } from './types.gen';
+import type { AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreatePostData, CreatePostErrors, CreatePostResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, LikePostData, LikePostErrors, LikePostResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -64,6 +64,16 @@ export const signUp = <ThrowOnError extends boolean = true>(options?: Options<Si
 });
 
 /**
+ * List Book Reviews
+ */
+export const listBookReviews = <ThrowOnError extends boolean = true>(options: Options<ListBookReviewsData, ThrowOnError>) => (options.client ?? client).get<ListBookReviewsResponses, ListBookReviewsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/books/{bookId}/reviews',
+    ...options
+});
+
+/**
  * Get Club Call
  */
 export const getClubCall = <ThrowOnError extends boolean = true>(options: Options<GetClubCallData, ThrowOnError>) => (options.client ?? client).get<GetClubCallResponses, GetClubCallErrors, ThrowOnError>({
@@ -84,6 +94,16 @@ export const startClubCall = <ThrowOnError extends boolean = true>(options: Opti
 });
 
 /**
+ * List Club Posts
+ */
+export const listClubPosts = <ThrowOnError extends boolean = true>(options: Options<ListClubPostsData, ThrowOnError>) => (options.client ?? client).get<ListClubPostsResponses, ListClubPostsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/posts',
+    ...options
+});
+
+/**
  * Create Club Video Ticket
  */
 export const createClubVideoTicket = <ThrowOnError extends boolean = true>(options: Options<CreateClubVideoTicketData, ThrowOnError>) => (options.client ?? client).post<CreateClubVideoTicketResponses, CreateClubVideoTicketErrors, ThrowOnError>({
@@ -91,6 +111,29 @@ export const createClubVideoTicket = <ThrowOnError extends boolean = true>(optio
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/clubs/{clubId}/video-tickets',
     ...options
+});
+
+/**
+ * Delete Comment
+ */
+export const deleteComment = <ThrowOnError extends boolean = true>(options: Options<DeleteCommentData, ThrowOnError>) => (options.client ?? client).delete<DeleteCommentResponses, DeleteCommentErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/comments/{commentId}',
+    ...options
+});
+
+/**
+ * Update Comment
+ */
+export const updateComment = <ThrowOnError extends boolean = true>(options: Options<UpdateCommentData, ThrowOnError>) => (options.client ?? client).patch<UpdateCommentResponses, UpdateCommentErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/comments/{commentId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**
@@ -107,12 +150,32 @@ export const registerDevice = <ThrowOnError extends boolean = true>(options?: Op
 });
 
 /**
+ * Get Discover Feed
+ */
+export const getDiscoverFeed = <ThrowOnError extends boolean = true>(options?: Options<GetDiscoverFeedData, ThrowOnError>) => (options?.client ?? client).get<GetDiscoverFeedResponses, GetDiscoverFeedErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/discover',
+    ...options
+});
+
+/**
  * Create Event Video Ticket
  */
 export const createEventVideoTicket = <ThrowOnError extends boolean = true>(options: Options<CreateEventVideoTicketData, ThrowOnError>) => (options.client ?? client).post<CreateEventVideoTicketResponses, CreateEventVideoTicketErrors, ThrowOnError>({
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/events/{eventId}/video-tickets',
+    ...options
+});
+
+/**
+ * Get Feed
+ */
+export const getFeed = <ThrowOnError extends boolean = true>(options?: Options<GetFeedData, ThrowOnError>) => (options?.client ?? client).get<GetFeedResponses, GetFeedErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/feed',
     ...options
 });
 
@@ -180,6 +243,30 @@ export const acceptRules = <ThrowOnError extends boolean = true>(options?: Optio
 });
 
 /**
+ * Upload Media
+ */
+export const uploadMedia = <ThrowOnError extends boolean = true>(options?: Options<UploadMediaData, ThrowOnError>) => (options?.client ?? client).post<UploadMediaResponses, UploadMediaErrors, ThrowOnError>({
+    ...formDataBodySerializer,
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/media',
+    ...options,
+    headers: {
+        'Content-Type': null,
+        ...options?.headers
+    }
+});
+
+/**
+ * Download Media
+ */
+export const downloadMedia = <ThrowOnError extends boolean = true>(options: Options<DownloadMediaData, ThrowOnError>) => (options.client ?? client).get<DownloadMediaResponses, DownloadMediaErrors, ThrowOnError>({
+    responseType: 'blob',
+    url: '/media/{key}',
+    ...options
+});
+
+/**
  * List Notifications
  */
 export const listNotifications = <ThrowOnError extends boolean = true>(options?: Options<ListNotificationsData, ThrowOnError>) => (options?.client ?? client).get<ListNotificationsResponses, ListNotificationsErrors, ThrowOnError>({
@@ -209,5 +296,106 @@ export const countUnreadNotifications = <ThrowOnError extends boolean = true>(op
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/notifications/unread-count',
+    ...options
+});
+
+/**
+ * Create Post
+ */
+export const createPost = <ThrowOnError extends boolean = true>(options: Options<CreatePostData, ThrowOnError>) => (options.client ?? client).post<CreatePostResponses, CreatePostErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Post
+ */
+export const deletePost = <ThrowOnError extends boolean = true>(options: Options<DeletePostData, ThrowOnError>) => (options.client ?? client).delete<DeletePostResponses, DeletePostErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}',
+    ...options
+});
+
+/**
+ * Get Post
+ */
+export const getPost = <ThrowOnError extends boolean = true>(options: Options<GetPostData, ThrowOnError>) => (options.client ?? client).get<GetPostResponses, GetPostErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}',
+    ...options
+});
+
+/**
+ * Update Post
+ */
+export const updatePost = <ThrowOnError extends boolean = true>(options: Options<UpdatePostData, ThrowOnError>) => (options.client ?? client).patch<UpdatePostResponses, UpdatePostErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Comments
+ */
+export const listComments = <ThrowOnError extends boolean = true>(options: Options<ListCommentsData, ThrowOnError>) => (options.client ?? client).get<ListCommentsResponses, ListCommentsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}/comments',
+    ...options
+});
+
+/**
+ * Create Comment
+ */
+export const createComment = <ThrowOnError extends boolean = true>(options: Options<CreateCommentData, ThrowOnError>) => (options.client ?? client).post<CreateCommentResponses, CreateCommentErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}/comments',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Unlike Post
+ */
+export const unlikePost = <ThrowOnError extends boolean = true>(options: Options<UnlikePostData, ThrowOnError>) => (options.client ?? client).delete<UnlikePostResponses, UnlikePostErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}/like',
+    ...options
+});
+
+/**
+ * Like Post
+ */
+export const likePost = <ThrowOnError extends boolean = true>(options: Options<LikePostData, ThrowOnError>) => (options.client ?? client).put<LikePostResponses, LikePostErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/posts/{postId}/like',
+    ...options
+});
+
+/**
+ * List User Posts
+ */
+export const listUserPosts = <ThrowOnError extends boolean = true>(options: Options<ListUserPostsData, ThrowOnError>) => (options.client ?? client).get<ListUserPostsResponses, ListUserPostsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/posts',
     ...options
 });

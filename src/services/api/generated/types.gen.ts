@@ -6,6 +6,67 @@ export type ClientOptions = {
 };
 
 /**
+ * BookStatus
+ */
+export type BookStatus = 'published' | 'pending' | 'rejected';
+
+/**
+ * BookSummarySchema
+ */
+export type BookSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Isbn13
+     */
+    isbn13: string | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Translators
+     */
+    translators: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher: string | null;
+    /**
+     * Year
+     */
+    year: number | null;
+    /**
+     * Pages
+     */
+    pages: number | null;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+    status: BookStatus;
+    shelfEntry: OwnShelfEntry | null;
+    /**
+     * Coverurl
+     */
+    readonly coverUrl: string | null;
+};
+
+/**
  * CallJoinResultSchema
  */
 export type CallJoinResult = {
@@ -109,6 +170,124 @@ export type ClubCall = {
 };
 
 /**
+ * ClubSummarySchema
+ */
+export type ClubSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Coverurl
+     */
+    readonly coverUrl: string | null;
+};
+
+/**
+ * CommentSchema
+ *
+ * Only its author receives a comment whose `state` is `removed`.
+ */
+export type Comment = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Postid
+     */
+    postId: string;
+    /**
+     * Authorid
+     */
+    authorId: string;
+    author: UserSummary;
+    /**
+     * Text
+     */
+    text: string;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Editedat
+     */
+    editedAt: string | null;
+};
+
+/**
+ * Page[CommentSchema]
+ */
+export type CommentPage = {
+    /**
+     * Items
+     */
+    items: Array<Comment>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * CommentRequest
+ */
+export type CommentRequest = {
+    /**
+     * Text
+     */
+    text: string;
+};
+
+/**
+ * ContentState
+ */
+export type ContentState = 'visible' | 'removed';
+
+/**
+ * CreatePostRequest
+ *
+ * A review needs `bookId`, and only a review has a `rating`.
+ */
+export type CreatePostRequest = {
+    kind?: PostKind;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Isspoiler
+     */
+    isSpoiler?: boolean;
+    /**
+     * Photokeys
+     */
+    photoKeys?: Array<string>;
+    /**
+     * Bookid
+     */
+    bookId?: string | null;
+    /**
+     * Rating
+     */
+    rating?: number | null;
+    /**
+     * Clubid
+     */
+    clubId?: string | null;
+};
+
+/**
  * CurrentUserSchema
  *
  * The signed-in user's own account, private fields included.
@@ -200,7 +379,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'email_taken' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'media_not_found' | 'members_only' | 'method_not_allowed' | 'not_found' | 'payload_too_large' | 'rate_limited' | 'removed_from_call' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'content_removed' | 'email_taken' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'method_not_allowed' | 'not_found' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'removed_from_call' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * HandleAvailabilitySchema
@@ -242,6 +421,20 @@ export type JoinCallRequest = {
      * Acceptsblockedusers
      */
     acceptsBlockedUsers?: boolean;
+};
+
+/**
+ * LikeStateSchema
+ */
+export type LikeState = {
+    /**
+     * Isliked
+     */
+    isLiked: boolean;
+    /**
+     * Likecount
+     */
+    likeCount: number;
 };
 
 /**
@@ -415,6 +608,183 @@ export type NotificationsChanged = {
 };
 
 /**
+ * OwnShelfEntrySchema
+ *
+ * The viewer's own entry for a book. It is never sent to another user.
+ */
+export type OwnShelfEntry = {
+    shelf: Shelf;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Currentpage
+     */
+    currentPage: number | null;
+    /**
+     * Pagecount
+     */
+    pageCount: number | null;
+};
+
+/**
+ * PhotoSchema
+ */
+export type Photo = {
+    /**
+     * Key
+     */
+    key: string;
+    /**
+     * Width
+     */
+    width: number;
+    /**
+     * Height
+     */
+    height: number;
+    /**
+     * Url
+     */
+    readonly url: string;
+    /**
+     * Feedurl
+     */
+    readonly feedUrl: string;
+};
+
+/**
+ * PostSchema
+ *
+ * Only its author receives a post whose `state` is `removed`.
+ */
+export type Post = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Authorid
+     */
+    authorId: string;
+    author: PostAuthor;
+    kind: PostKind;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Isspoiler
+     */
+    isSpoiler: boolean;
+    /**
+     * Photos
+     */
+    photos: Array<Photo>;
+    /**
+     * Bookid
+     */
+    bookId: string | null;
+    book: BookSummary | null;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Clubid
+     */
+    clubId: string | null;
+    club: ClubSummary | null;
+    /**
+     * Ismembersonly
+     */
+    isMembersOnly: boolean;
+    /**
+     * Likecount
+     */
+    likeCount: number;
+    /**
+     * Commentcount
+     */
+    commentCount: number;
+    /**
+     * Isliked
+     */
+    isLiked: boolean;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Editedat
+     */
+    editedAt: string | null;
+    /**
+     * Photokeys
+     */
+    readonly photoKeys: Array<string>;
+};
+
+/**
+ * PostAuthorSchema
+ */
+export type PostAuthor = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Isfollowing
+     */
+    isFollowing: boolean;
+    /**
+     * Avatarurl
+     */
+    readonly avatarUrl: string | null;
+};
+
+/**
+ * PostKind
+ */
+export type PostKind = 'thought' | 'review';
+
+/**
+ * Page[PostSchema]
+ */
+export type PostPage = {
+    /**
+     * Items
+     */
+    items: Array<Post>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * PushMessageSchema
  */
 export type PushMessage = {
@@ -456,6 +826,11 @@ export type RemoveParticipantRequest = {
      */
     userId: string;
 };
+
+/**
+ * ReviewScope
+ */
+export type ReviewScope = 'edition' | 'work';
 
 /**
  * RosterParticipantSchema
@@ -531,6 +906,11 @@ export type SetNotificationSettingRequest = {
      */
     isMailEnabled: boolean;
 };
+
+/**
+ * Shelf
+ */
+export type Shelf = 'read' | 'reading' | 'want';
 
 /**
  * SignInRequest
@@ -647,6 +1027,45 @@ export type UpdateParticipantRequest = {
 };
 
 /**
+ * UpdatePostRequest
+ *
+ * The club is fixed, because it decides who can read the post's comments.
+ */
+export type UpdatePostRequest = {
+    kind?: PostKind;
+    /**
+     * Text
+     */
+    text?: string;
+    /**
+     * Isspoiler
+     */
+    isSpoiler?: boolean;
+    /**
+     * Photokeys
+     */
+    photoKeys?: Array<string> | null;
+    /**
+     * Bookid
+     */
+    bookId?: string | null;
+    /**
+     * Rating
+     */
+    rating?: number | null;
+};
+
+/**
+ * UploadMediaRequest
+ */
+export type UploadMediaRequest = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
  * UserRole
  */
 export type UserRole = 'reader' | 'moderator';
@@ -754,6 +1173,58 @@ export type VideoTicket = {
 };
 
 /**
+ * BookSummarySchema
+ */
+export type BookSummaryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Isbn13
+     */
+    isbn13: string | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Translators
+     */
+    translators: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher: string | null;
+    /**
+     * Year
+     */
+    year: number | null;
+    /**
+     * Pages
+     */
+    pages: number | null;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+    status: BookStatus;
+    shelfEntry: OwnShelfEntry | null;
+};
+
+/**
  * CallJoinResultSchema
  */
 export type CallJoinResultWritable = {
@@ -829,6 +1300,72 @@ export type ClientEventResultsWritable = {
  */
 export type ClientEventsWritable = {
     [key: string]: unknown;
+};
+
+/**
+ * ClubSummarySchema
+ */
+export type ClubSummaryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+};
+
+/**
+ * CommentSchema
+ *
+ * Only its author receives a comment whose `state` is `removed`.
+ */
+export type CommentWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Postid
+     */
+    postId: string;
+    /**
+     * Authorid
+     */
+    authorId: string;
+    author: UserSummaryWritable;
+    /**
+     * Text
+     */
+    text: string;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Editedat
+     */
+    editedAt: string | null;
+};
+
+/**
+ * Page[CommentSchema]
+ */
+export type CommentPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<CommentWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -961,6 +1498,137 @@ export type NotificationPageWritable = {
  */
 export type NotificationsChangedWritable = {
     [key: string]: unknown;
+};
+
+/**
+ * PhotoSchema
+ */
+export type PhotoWritable = {
+    /**
+     * Key
+     */
+    key: string;
+    /**
+     * Width
+     */
+    width: number;
+    /**
+     * Height
+     */
+    height: number;
+};
+
+/**
+ * PostSchema
+ *
+ * Only its author receives a post whose `state` is `removed`.
+ */
+export type PostWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Authorid
+     */
+    authorId: string;
+    author: PostAuthorWritable;
+    kind: PostKind;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Isspoiler
+     */
+    isSpoiler: boolean;
+    /**
+     * Photos
+     */
+    photos: Array<PhotoWritable>;
+    /**
+     * Bookid
+     */
+    bookId: string | null;
+    book: BookSummaryWritable | null;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Clubid
+     */
+    clubId: string | null;
+    club: ClubSummaryWritable | null;
+    /**
+     * Ismembersonly
+     */
+    isMembersOnly: boolean;
+    /**
+     * Likecount
+     */
+    likeCount: number;
+    /**
+     * Commentcount
+     */
+    commentCount: number;
+    /**
+     * Isliked
+     */
+    isLiked: boolean;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Editedat
+     */
+    editedAt: string | null;
+};
+
+/**
+ * PostAuthorSchema
+ */
+export type PostAuthorWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Isfollowing
+     */
+    isFollowing: boolean;
+};
+
+/**
+ * Page[PostSchema]
+ */
+export type PostPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<PostWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -1164,6 +1832,43 @@ export type SignUpResponses = {
 
 export type SignUpResponse = SignUpResponses[keyof SignUpResponses];
 
+export type ListBookReviewsData = {
+    body?: never;
+    path: {
+        bookId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        scope?: ReviewScope;
+    };
+    url: '/books/{bookId}/reviews';
+};
+
+export type ListBookReviewsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListBookReviewsError = ListBookReviewsErrors[keyof ListBookReviewsErrors];
+
+export type ListBookReviewsResponses = {
+    /**
+     * Successful response
+     */
+    200: PostPage;
+};
+
+export type ListBookReviewsResponse = ListBookReviewsResponses[keyof ListBookReviewsResponses];
+
 export type GetClubCallData = {
     body?: never;
     path: {
@@ -1218,6 +1923,42 @@ export type StartClubCallResponses = {
 
 export type StartClubCallResponse = StartClubCallResponses[keyof StartClubCallResponses];
 
+export type ListClubPostsData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/clubs/{clubId}/posts';
+};
+
+export type ListClubPostsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListClubPostsError = ListClubPostsErrors[keyof ListClubPostsErrors];
+
+export type ListClubPostsResponses = {
+    /**
+     * Successful response
+     */
+    200: PostPage;
+};
+
+export type ListClubPostsResponse = ListClubPostsResponses[keyof ListClubPostsResponses];
+
 export type CreateClubVideoTicketData = {
     body?: never;
     path: {
@@ -1245,6 +1986,60 @@ export type CreateClubVideoTicketResponses = {
 
 export type CreateClubVideoTicketResponse = CreateClubVideoTicketResponses[keyof CreateClubVideoTicketResponses];
 
+export type DeleteCommentData = {
+    body?: never;
+    path: {
+        commentId: string;
+    };
+    query?: never;
+    url: '/comments/{commentId}';
+};
+
+export type DeleteCommentErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteCommentError = DeleteCommentErrors[keyof DeleteCommentErrors];
+
+export type DeleteCommentResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteCommentResponse = DeleteCommentResponses[keyof DeleteCommentResponses];
+
+export type UpdateCommentData = {
+    body?: CommentRequest;
+    path: {
+        commentId: string;
+    };
+    query?: never;
+    url: '/comments/{commentId}';
+};
+
+export type UpdateCommentErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UpdateCommentError = UpdateCommentErrors[keyof UpdateCommentErrors];
+
+export type UpdateCommentResponses = {
+    /**
+     * Successful response
+     */
+    200: Comment;
+};
+
+export type UpdateCommentResponse = UpdateCommentResponses[keyof UpdateCommentResponses];
+
 export type RegisterDeviceData = {
     body?: RegisterDeviceRequest;
     path?: never;
@@ -1269,6 +2064,40 @@ export type RegisterDeviceResponses = {
 };
 
 export type RegisterDeviceResponse = RegisterDeviceResponses[keyof RegisterDeviceResponses];
+
+export type GetDiscoverFeedData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/discover';
+};
+
+export type GetDiscoverFeedErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetDiscoverFeedError = GetDiscoverFeedErrors[keyof GetDiscoverFeedErrors];
+
+export type GetDiscoverFeedResponses = {
+    /**
+     * Successful response
+     */
+    200: PostPage;
+};
+
+export type GetDiscoverFeedResponse = GetDiscoverFeedResponses[keyof GetDiscoverFeedResponses];
 
 export type CreateEventVideoTicketData = {
     body?: never;
@@ -1296,6 +2125,40 @@ export type CreateEventVideoTicketResponses = {
 };
 
 export type CreateEventVideoTicketResponse = CreateEventVideoTicketResponses[keyof CreateEventVideoTicketResponses];
+
+export type GetFeedData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/feed';
+};
+
+export type GetFeedErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetFeedError = GetFeedErrors[keyof GetFeedErrors];
+
+export type GetFeedResponses = {
+    /**
+     * Successful response
+     */
+    200: PostPage;
+};
+
+export type GetFeedResponse = GetFeedResponses[keyof GetFeedResponses];
 
 export type CheckLivenessData = {
     body?: never;
@@ -1447,6 +2310,71 @@ export type AcceptRulesResponses = {
 
 export type AcceptRulesResponse = AcceptRulesResponses[keyof AcceptRulesResponses];
 
+export type UploadMediaData = {
+    body?: UploadMediaRequest;
+    path?: never;
+    query?: never;
+    url: '/media';
+};
+
+export type UploadMediaErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UploadMediaError = UploadMediaErrors[keyof UploadMediaErrors];
+
+export type UploadMediaResponses = {
+    /**
+     * Successful response
+     */
+    201: Photo;
+};
+
+export type UploadMediaResponse = UploadMediaResponses[keyof UploadMediaResponses];
+
+export type DownloadMediaData = {
+    body?: never;
+    path: {
+        key: string;
+    };
+    query?: {
+        /**
+         * Size
+         */
+        size?: 'full' | 'feed' | 'thumbnail';
+        /**
+         * Expires
+         */
+        expires?: number;
+        /**
+         * Signature
+         */
+        signature?: string;
+    };
+    url: '/media/{key}';
+};
+
+export type DownloadMediaErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DownloadMediaError = DownloadMediaErrors[keyof DownloadMediaErrors];
+
+export type DownloadMediaResponses = {
+    /**
+     * Successful response
+     */
+    200: Blob | File;
+};
+
+export type DownloadMediaResponse = DownloadMediaResponses[keyof DownloadMediaResponses];
+
 export type ListNotificationsData = {
     body?: never;
     path?: never;
@@ -1531,3 +2459,275 @@ export type CountUnreadNotificationsResponses = {
 };
 
 export type CountUnreadNotificationsResponse = CountUnreadNotificationsResponses[keyof CountUnreadNotificationsResponses];
+
+export type CreatePostData = {
+    body?: CreatePostRequest;
+    headers: {
+        /**
+         * Idempotency Key
+         */
+        'Idempotency-Key': string;
+    };
+    path?: never;
+    query?: never;
+    url: '/posts';
+};
+
+export type CreatePostErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreatePostError = CreatePostErrors[keyof CreatePostErrors];
+
+export type CreatePostResponses = {
+    /**
+     * Successful response
+     */
+    201: Post;
+};
+
+export type CreatePostResponse = CreatePostResponses[keyof CreatePostResponses];
+
+export type DeletePostData = {
+    body?: never;
+    path: {
+        postId: string;
+    };
+    query?: never;
+    url: '/posts/{postId}';
+};
+
+export type DeletePostErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeletePostError = DeletePostErrors[keyof DeletePostErrors];
+
+export type DeletePostResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeletePostResponse = DeletePostResponses[keyof DeletePostResponses];
+
+export type GetPostData = {
+    body?: never;
+    path: {
+        postId: string;
+    };
+    query?: never;
+    url: '/posts/{postId}';
+};
+
+export type GetPostErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetPostError = GetPostErrors[keyof GetPostErrors];
+
+export type GetPostResponses = {
+    /**
+     * Successful response
+     */
+    200: Post;
+};
+
+export type GetPostResponse = GetPostResponses[keyof GetPostResponses];
+
+export type UpdatePostData = {
+    body?: UpdatePostRequest;
+    path: {
+        postId: string;
+    };
+    query?: never;
+    url: '/posts/{postId}';
+};
+
+export type UpdatePostErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UpdatePostError = UpdatePostErrors[keyof UpdatePostErrors];
+
+export type UpdatePostResponses = {
+    /**
+     * Successful response
+     */
+    200: Post;
+};
+
+export type UpdatePostResponse = UpdatePostResponses[keyof UpdatePostResponses];
+
+export type ListCommentsData = {
+    body?: never;
+    path: {
+        postId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/posts/{postId}/comments';
+};
+
+export type ListCommentsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListCommentsError = ListCommentsErrors[keyof ListCommentsErrors];
+
+export type ListCommentsResponses = {
+    /**
+     * Successful response
+     */
+    200: CommentPage;
+};
+
+export type ListCommentsResponse = ListCommentsResponses[keyof ListCommentsResponses];
+
+export type CreateCommentData = {
+    body?: CommentRequest;
+    headers?: {
+        /**
+         * Idempotency Key
+         */
+        'Idempotency-Key'?: string;
+    };
+    path: {
+        postId: string;
+    };
+    query?: never;
+    url: '/posts/{postId}/comments';
+};
+
+export type CreateCommentErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateCommentError = CreateCommentErrors[keyof CreateCommentErrors];
+
+export type CreateCommentResponses = {
+    /**
+     * Successful response
+     */
+    201: Comment;
+};
+
+export type CreateCommentResponse = CreateCommentResponses[keyof CreateCommentResponses];
+
+export type UnlikePostData = {
+    body?: never;
+    path: {
+        postId: string;
+    };
+    query?: never;
+    url: '/posts/{postId}/like';
+};
+
+export type UnlikePostErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UnlikePostError = UnlikePostErrors[keyof UnlikePostErrors];
+
+export type UnlikePostResponses = {
+    /**
+     * Successful response
+     */
+    200: LikeState;
+};
+
+export type UnlikePostResponse = UnlikePostResponses[keyof UnlikePostResponses];
+
+export type LikePostData = {
+    body?: never;
+    path: {
+        postId: string;
+    };
+    query?: never;
+    url: '/posts/{postId}/like';
+};
+
+export type LikePostErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type LikePostError = LikePostErrors[keyof LikePostErrors];
+
+export type LikePostResponses = {
+    /**
+     * Successful response
+     */
+    200: LikeState;
+};
+
+export type LikePostResponse = LikePostResponses[keyof LikePostResponses];
+
+export type ListUserPostsData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        kind?: PostKind | null;
+    };
+    url: '/users/{userId}/posts';
+};
+
+export type ListUserPostsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListUserPostsError = ListUserPostsErrors[keyof ListUserPostsErrors];
+
+export type ListUserPostsResponses = {
+    /**
+     * Successful response
+     */
+    200: PostPage;
+};
+
+export type ListUserPostsResponse = ListUserPostsResponses[keyof ListUserPostsResponses];

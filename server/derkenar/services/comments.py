@@ -1,0 +1,88 @@
+"""Every comment write locks the post, which keeps `comment_count` exact."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import insert
+
+from derkenar.access.lookup import get_row
+from derkenar.access.posts import (
+    get_visible_comment,
+    lock_visible_post,
+    require_author,
+    require_not_removed,
+)
+from derkenar.access.users import require_social_write_access
+from derkenar.database import lock_row, update_row
+from derkenar.errors.common import NotFoundError
+from derkenar.extensions import db
+from derkenar.models.base import ContentState
+from derkenar.models.comment import Comment
+from derkenar.models.notification import NotificationKind
+from derkenar.models.post import Post
+from derkenar.models.user import User
+from derkenar.services.mentions import find_mentioned_user_ids
+from derkenar.services.posts import notify_about_post
+from derkenar.utils.clock import get_current_time
+
+COMMENT_BY_IDEMPOTENCY_KEY = select(Comment).where(
+    Comment.author_id == bindparam("author_id"),
+    Comment.idempotency_key == bindparam("idempotency_key"),
+)
+INSERT_COMMENT = insert(Comment).on_conflict_do_nothing().returning(Comment)
+
+
+def create_comment(actor: User, post_id: UUID, text: str, idempotency_key: str) -> Comment:
+    """A repeated `idempotency_key` returns the first comment."""
+    require_social_write_access(actor)
+    post = lock_visible_post(actor, post_id)
+    require_not_removed(post)
+
+    identity = {"author_id": actor.id, "idempotency_key": idempotency_key}
+    comment = db.session.scalar(INSERT_COMMENT, identity | {"post_id": post.id, "text": text})
+    if comment is None:
+        return db.session.scalars(COMMENT_BY_IDEMPOTENCY_KEY, identity).one()
+
+    update_row(post, {"comment_count": post.comment_count + 1})
+    notify_about_comment(actor, post, comment)
+    return comment
+
+
+def notify_about_comment(actor: User, post: Post, comment: Comment) -> None:
+    mentioned_ids = find_mentioned_user_ids(comment.text)
+    notify_about_post(actor, post, NotificationKind.MENTIONED, mentioned_ids, comment)
+    if post.author_id not in mentioned_ids:
+        notify_about_post(actor, post, NotificationKind.POST_COMMENTED, [post.author_id], comment)
+
+
+def update_comment(actor: User, comment_id: UUID, text: str) -> None:
+    require_social_write_access(actor)
+    comment = get_visible_comment(actor, comment_id)
+    require_author(actor, comment)
+    post = lock_visible_post(actor, comment.post_id)
+    lock_row(comment)
+    if comment.deleted_at:
+        raise NotFoundError
+    require_not_removed(comment)
+    if text == comment.text:
+        return
+
+    mentioned_ids = find_mentioned_user_ids(text, previous_text=comment.text)
+    update_row(comment, {"text": text, "edited_at": get_current_time()})
+    notify_about_post(actor, post, NotificationKind.MENTIONED, mentioned_ids, comment)
+
+
+def delete_comment(actor: User, comment_id: UUID) -> None:
+    """The comment's author and the post's author can delete it."""
+    comment = get_row(Comment, Comment.id == comment_id)
+    post = get_row(Post, Post.id == comment.post_id)
+    if actor.id not in (comment.author_id, post.author_id):
+        require_author(actor, get_visible_comment(actor, comment_id))
+    lock_row(post)
+    lock_row(comment)
+    if comment.deleted_at:
+        return
+
+    update_row(comment, {"text": "", "deleted_at": get_current_time()})
+    if comment.state == ContentState.VISIBLE:
+        update_row(post, {"comment_count": post.comment_count - 1})

@@ -1,0 +1,153 @@
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from derkenar.access.clubs import get_visible_club, require_club_member
+from derkenar.access.lookup import get_row
+from derkenar.access.media import require_own_media
+from derkenar.access.posts import (
+    get_visible_post,
+    lock_visible_post,
+    require_author,
+    require_not_removed,
+)
+from derkenar.access.users import require_social_write_access
+from derkenar.database import lock_row, update_row
+from derkenar.errors.common import InvalidInputError
+from derkenar.extensions import db
+from derkenar.models.book import Book
+from derkenar.models.club import ClubVisibility
+from derkenar.models.comment import Comment
+from derkenar.models.notification import NotificationKind
+from derkenar.models.post import Like, Post, PostKind, PostPhoto
+from derkenar.models.user import User
+from derkenar.schemas.posts import CreatePostRequest, UpdatePostRequest
+from derkenar.services.mentions import find_mentioned_user_ids
+from derkenar.services.notifications.content import NotificationContent
+from derkenar.services.notifications.delivery import notify_users
+from derkenar.utils.clock import get_current_time
+
+POST_BY_IDEMPOTENCY_KEY = select(Post).where(
+    Post.author_id == bindparam("author_id"), Post.idempotency_key == bindparam("idempotency_key")
+)
+INSERT_POST = insert(Post).on_conflict_do_nothing().returning(Post)
+
+
+def create_post(actor: User, body: CreatePostRequest, idempotency_key: str) -> Post:
+    """A repeated `idempotency_key` returns the first post, even if it would be refused now."""
+    identity = {"author_id": actor.id, "idempotency_key": idempotency_key}
+    if existing_post := db.session.scalar(POST_BY_IDEMPOTENCY_KEY, identity):
+        return existing_post
+
+    post = db.session.scalar(INSERT_POST, identity | validate_new_post(actor, body))
+    if post is None:
+        # A concurrent request with the same key committed first.
+        return db.session.scalars(POST_BY_IDEMPOTENCY_KEY, identity).one()
+
+    attach_photos(post, body.photo_keys)
+    notify_about_post(actor, post, NotificationKind.MENTIONED, find_mentioned_user_ids(post.text))
+    return post
+
+
+def validate_new_post(actor: User, body: CreatePostRequest) -> dict[str, Any]:
+    """Return the column values of the post."""
+    require_social_write_access(actor)
+    validate_review_fields(body.kind, body.book_id, body.rating)
+    values = body.model_dump(exclude={"photo_keys"})
+    if body.club_id:
+        club = get_visible_club(actor, body.club_id)
+        # Without the lock, a post could stay public in a club that starts to require approval.
+        lock_row(club)
+        require_club_member(actor, club)
+        values["is_members_only"] = club.visibility == ClubVisibility.APPROVAL
+    if body.book_id:
+        values["book_id"] = get_row(Book, Book.id == body.book_id).id
+    require_own_media(actor, body.photo_keys)
+    return values
+
+
+def validate_review_fields(kind: PostKind, book_id: UUID | None, rating: float | None) -> None:
+    if kind == PostKind.REVIEW and book_id is None:
+        raise InvalidInputError(fields={"bookId": "Required when kind is review"})
+    if kind != PostKind.REVIEW and rating is not None:
+        raise InvalidInputError(fields={"rating": "Allowed only when kind is review"})
+
+
+def update_post(actor: User, post_id: UUID, body: UpdatePostRequest) -> None:
+    require_social_write_access(actor)
+    post = get_visible_post(actor, post_id)
+    require_author(actor, post)
+
+    values = body.model_dump(exclude_unset=True, exclude={"photo_keys"})
+    if body.book_id and body.book_id != post.book_id:
+        values["book_id"] = get_row(Book, Book.id == body.book_id).id
+
+    post = lock_visible_post(actor, post_id)
+    require_not_removed(post)
+    changes = {name: value for name, value in values.items() if value != getattr(post, name)}
+    if changes:
+        apply_changes(actor, post, changes)
+    if "photo_keys" in body.model_fields_set:
+        replace_photos(actor, post, body.photo_keys or [])
+
+
+def apply_changes(actor: User, post: Post, changes: dict[str, Any]) -> None:
+    validate_review_fields(
+        changes.get("kind", post.kind),
+        changes.get("book_id", post.book_id),
+        changes.get("rating", post.rating),
+    )
+    mentioned_ids = find_mentioned_user_ids(changes.get("text", ""), previous_text=post.text)
+    update_row(post, changes | {"edited_at": get_current_time()})
+    notify_about_post(actor, post, NotificationKind.MENTIONED, mentioned_ids)
+
+
+def replace_photos(actor: User, post: Post, keys: list[str]) -> None:
+    current_keys = db.session.scalars(
+        select(PostPhoto.media_key).where(PostPhoto.post_id == post.id).order_by(PostPhoto.position)
+    )
+    if list(current_keys) == keys:
+        return
+    require_own_media(actor, keys)
+    db.session.execute(delete(PostPhoto).where(PostPhoto.post_id == post.id))
+    attach_photos(post, keys)
+    update_row(post, {"edited_at": get_current_time()})
+
+
+def attach_photos(post: Post, keys: list[str]) -> None:
+    db.session.add_all(
+        PostPhoto(post_id=post.id, position=index, media_key=key) for index, key in enumerate(keys)
+    )
+    db.session.flush()
+
+
+def delete_post(actor: User, post_id: UUID) -> None:
+    """Erase the post with its likes and comments. A review's shelf rating stays."""
+    post = get_row(Post, Post.id == post_id)
+    if post.author_id != actor.id:
+        require_author(actor, get_visible_post(actor, post_id))
+    lock_row(post)
+    if post.deleted_at:
+        return
+
+    erased = {"text": "", "deleted_at": get_current_time()}
+    db.session.execute(delete(PostPhoto).where(PostPhoto.post_id == post.id))
+    db.session.execute(delete(Like).where(Like.post_id == post.id))
+    db.session.execute(update(Comment).where(Comment.post_id == post.id).values(erased))
+    update_row(post, erased | {"rating": None, "like_count": 0, "comment_count": 0})
+
+
+def notify_about_post(
+    actor: User,
+    post: Post,
+    kind: NotificationKind,
+    user_ids: Sequence[UUID],
+    comment: Comment | None = None,
+) -> None:
+    recipient_ids = [user_id for user_id in user_ids if user_id != actor.id]
+    if recipient_ids:
+        content = NotificationContent(kind, f"posts/{post.id}", actor, post=post, comment=comment)
+        notify_users(recipient_ids, content)

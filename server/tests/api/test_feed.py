@@ -1,0 +1,121 @@
+from datetime import UTC, datetime, timedelta
+from random import Random
+
+import pytest
+
+from derkenar.models.base import ContentState
+from tests.factories.books import create_book
+from tests.factories.clubs import add_member, create_club
+from tests.factories.posts import create_post, create_review
+from tests.factories.users import create_follow, create_user
+from tests.support.clients import create_client
+from tests.support.database import record_statements
+
+
+@pytest.fixture
+def viewer():
+    return create_user()
+
+
+@pytest.fixture
+def client(viewer):
+    return create_client(viewer)
+
+
+def create_followee(viewer):
+    followee = create_user()
+    create_follow(viewer, followee)
+    return followee
+
+
+def get_texts(items):
+    return [post["text"] for post in items]
+
+
+def test_feed_of_a_new_account_is_empty(client):
+    create_post(create_user())
+
+    assert client.get("/feed").json == {"items": [], "nextCursor": None}
+
+
+def test_feed_merges_own_followed_and_club_posts_newest_first(viewer, client):
+    club = create_club(viewer)
+    create_post(viewer, text="own")
+    create_post(create_followee(viewer), text="followed")
+    create_post(add_member(club), text="club", club_id=club.id)
+
+    assert get_texts(client.get_all_items("/feed")) == ["club", "followed", "own"]
+
+
+def test_feed_lists_the_club_post_of_a_followee_once(viewer, client):
+    create_post(create_followee(viewer), club_id=create_club(viewer).id)
+
+    assert len(client.get_all_items("/feed")) == 1
+
+
+def test_paging_has_no_repeat_or_gap_while_posts_arrive(viewer, client):
+    followee = create_followee(viewer)
+    for text in "abcd":
+        create_post(followee, text=text)
+    cursor = client.get("/feed?limit=2").json["nextCursor"]
+
+    create_post(followee, text="new")
+
+    assert get_texts(client.get_all_items("/feed", cursor=cursor)) == ["b", "a"]
+
+
+@pytest.mark.parametrize("limit", [1, 3, 20])
+def test_pages_equal_a_sort_of_all_visible_posts(viewer, client, limit):
+    random = Random(limit)
+    authors = [create_followee(viewer) for _ in range(8)]
+    club_ids = [None, None, create_club(viewer).id]
+    posts = [
+        create_post(
+            random.choice(authors),
+            club_id=random.choice(club_ids),
+            state=random.choice(list(ContentState)),
+            created_at=datetime(2026, 1, 1, tzinfo=UTC) + timedelta(hours=random.randrange(15)),
+        )
+        for _ in range(60)
+    ]
+    posts.sort(key=lambda post: (post.created_at, post.id), reverse=True)
+    expected = [str(post.id) for post in posts if post.state == ContentState.VISIBLE]
+
+    assert [post["id"] for post in client.get_all_items("/feed", limit=limit)] == expected
+
+
+def test_discover_tells_which_authors_the_viewer_follows(viewer, client):
+    create_post(create_followee(viewer))
+    create_post(create_user())
+
+    items = client.get_all_items("/discover")
+
+    assert [post["author"]["isFollowing"] for post in items] == [False, True]
+
+
+@pytest.mark.parametrize("path", ["/feed", "/discover"])
+def test_list_runs_two_statements(viewer, client, path):
+    for _ in range(5):
+        create_review(create_followee(viewer), create_book(), club_id=create_club().id)
+
+    with record_statements() as statements:
+        client.get(path)
+
+    assert len(statements) == 2
+
+
+def test_user_posts_can_be_filtered_by_kind(viewer, client):
+    create_review(viewer, create_book(), text="review")
+    create_post(viewer, text="thought")
+    path = f"/users/{viewer.id}/posts"
+
+    assert get_texts(client.get_all_items(path)) == ["thought", "review"]
+    assert get_texts(client.get_all_items(path, kind="review")) == ["review"]
+
+
+def test_book_reviews_exclude_thoughts_about_the_book(viewer, client):
+    book = create_book()
+    create_review(viewer, book, text="review")
+    create_post(viewer, book_id=book.id)
+
+    assert get_texts(client.get_all_items(f"/books/{book.id}/reviews")) == ["review"]
