@@ -4,6 +4,7 @@ import {Badge as PaperBadge} from 'react-native-paper';
 import {useAppTheme} from '../../context/ThemeContext';
 import {fonts} from '../../theme/typography';
 
+const BADGE_SIZE = 18;
 const MAX_COUNT = 99;
 
 type Props = {
@@ -24,7 +25,8 @@ const Badge = ({count, tone = 'error', style}: Props) => {
 
   return (
     <PaperBadge
-      size={18}
+      size={BADGE_SIZE}
+      allowFontScaling={false}
       style={[styles.badge, {backgroundColor, color: colors.onFill}, style]}>
       {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
     </PaperBadge>
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
   badge: {
     fontFamily: fonts.sansBold,
     fontSize: 11,
+    lineHeight: BADGE_SIZE,
     paddingHorizontal: 5,
     alignSelf: 'auto',
   },

@@ -143,7 +143,7 @@ const styles = StyleSheet.create({
   small: {minHeight: 34, paddingHorizontal: 14, borderRadius: radius.sheet},
   medium: {minHeight: layout.touchTarget},
   large: {minHeight: 52},
-  narrow: {paddingHorizontal: spacing.sm},
+  narrow: {paddingHorizontal: spacing.xs},
   unpadded: {paddingHorizontal: 0},
   content: {
     flexDirection: 'row',

@@ -1,0 +1,22 @@
+import {renderHook} from '@testing-library/react-native';
+
+import {useNextPageLoader} from './useNextPageLoader';
+
+it('defers the next page until a running refetch has finished', () => {
+  const query = {
+    hasNextPage: true,
+    isFetching: true,
+    isFetchingNextPage: false,
+    isFetchNextPageError: false,
+    fetchNextPage: jest.fn(),
+  };
+  const {result, rerender} = renderHook(useNextPageLoader, {
+    initialProps: query,
+  });
+
+  result.current();
+  expect(query.fetchNextPage).not.toHaveBeenCalled();
+
+  rerender({...query, isFetching: false});
+  expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
+});

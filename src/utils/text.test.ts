@@ -1,0 +1,68 @@
+import {CITIES} from '../config/cities';
+import {
+  compareTurkish,
+  countCodePoints,
+  foldText,
+  getInitial,
+  joinDetails,
+  matchesQuery,
+  toTurkishLowerCase,
+  toTurkishUpperCase,
+} from './text';
+
+it.each([
+  ['Çalıkuşu', 'calikusu'],
+  ['İNCE', 'ince'],
+  ['IŞIK', 'isik'],
+  ['Şikâyet', 'sikayet'],
+])('folds %s to %s', (text, expected) => {
+  expect(foldText(text)).toBe(expected);
+});
+
+it.each([
+  ['memed ince', true],
+  ['  ', true],
+  ['ince ali', false],
+])('matches the query "%s" against İnce Memed: %s', (query, expected) => {
+  expect(matchesQuery('İnce Memed', query)).toBe(expected);
+});
+
+it('keeps the dot when it converts i to upper case', () => {
+  expect(toTurkishUpperCase('ilık')).toBe('İLIK');
+});
+
+it('adds no dot when it converts I to lower case', () => {
+  expect(toTurkishLowerCase('İLIK')).toBe('ilık');
+});
+
+it('sorts in the order of the Turkish alphabet', () => {
+  const titles = ['İnce Memed', 'Dava', 'Çalıkuşu', 'Irazca', 'Cemile'];
+
+  expect(titles.sort(compareTurkish)).toEqual([
+    'Cemile',
+    'Çalıkuşu',
+    'Dava',
+    'Irazca',
+    'İnce Memed',
+  ]);
+});
+
+it('agrees with the order of the city list', () => {
+  expect([...CITIES].sort(compareTurkish)).toEqual(CITIES);
+});
+
+it('counts an emoji as one code point', () => {
+  expect(countCodePoints('ş📚')).toBe(2);
+});
+
+it.each([
+  [' irem', 'İ'],
+  ['📚 kurdu', '📚'],
+  ['', ''],
+])('gives "%s" the initial "%s"', (name, expected) => {
+  expect(getInitial(name)).toBe(expected);
+});
+
+it('joins only the details that have a value', () => {
+  expect(joinDetails('Can', null, 2017, false, '')).toBe('Can · 2017');
+});
