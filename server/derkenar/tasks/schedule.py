@@ -2,10 +2,11 @@
 
 from datetime import timedelta
 
-from derkenar.tasks import mail, sessions, video
+from derkenar.tasks import mail, media, sessions, video
 
 TASK_INTERVALS = [
     (mail.send_due_mail, timedelta(seconds=2)),
+    (media.purge_unattached_media, timedelta(hours=1)),
     (sessions.delete_expired_sessions, timedelta(hours=1)),
     (video.expire_call_state, timedelta(seconds=30)),
 ]
