@@ -2,7 +2,7 @@ import {useMutation, QueryClient} from '@tanstack/react-query';
 
 import {signIn} from '../../src/services/api/generated/sdk.gen';
 import type {DeviceServices} from '../../src/services/device/DeviceServices';
-import {startSession} from '../../src/stores/sessionStore';
+import {startSession, useSessionStore} from '../../src/stores/sessionStore';
 import seed from '../seed/users.json';
 
 const READER_LOGIN_COUNT = 4;
@@ -24,7 +24,10 @@ const PhoneFrame = ({services}: Props) => {
           baseURL: services.apiUrl,
           body: {email: `${handle}@example.com`, password: seed.password},
         }),
-      onSuccess: ({data}) => startSession(services, data),
+      onSuccess: async ({data}) => {
+        await useSessionStore.load(services.keyValueStorage);
+        await startSession(services, data);
+      },
     },
     queryClient,
   );

@@ -9,7 +9,7 @@ import {Linking} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import App from '../../src/App';
-import {startSession} from '../../src/stores/sessionStore';
+import {startSession, useSessionStore} from '../../src/stores/sessionStore';
 import {SESSION_TOKEN} from '../api/fixtures/auth';
 import {StandInApi} from '../api/StandInApi';
 import {createFakeServices, type FakeServices} from './createFakeServices';
@@ -73,6 +73,7 @@ export const renderApp = async ({
 }: RenderAppOptions = {}): Promise<FakeServices> => {
   const services = createFakeServices({apiUrl: api.url, isOnline});
   if (isSignedIn) {
+    await useSessionStore.load(services.keyValueStorage);
     await startSession(services, {
       token: SESSION_TOKEN,
       user: api.records.currentUser,
