@@ -30,6 +30,7 @@ export const useSignOut = () => {
       title: t('auth.signOut.title'),
       message: t('auth.signOut.message', {count: unsentCount}),
       confirmLabel: t('auth.signOut.confirm'),
+      loading: isPending,
       onConfirm: () => mutate(),
       onClose: () => setIsConfirming(false),
     },

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {SESSION_TOKEN} from '../../../dev/api/fixtures/auth';
 import {api, renderApp} from '../../../dev/testing/renderApp';
-import {submitSignInForm} from '../../../dev/testing/signInForm';
+import {submitSignInForm} from '../../../dev/testing/authForms';
 
 const renderSignIn = () => renderApp({isSignedIn: false, link: 'sign-in'});
 

@@ -1,0 +1,77 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Platform, StatusBar} from 'react-native';
+
+import {enqueueThought} from '../dev/testing/outbox';
+import {api, renderApp} from '../dev/testing/renderApp';
+import {pressAndroidBack, setAppState} from '../dev/testing/systemEvents';
+import {setThemePreference} from './stores/preferencesStore';
+
+it.each([
+  ['dark', 'light-content'],
+  ['light', 'dark-content'],
+])('gives the %s theme a %s status bar', async (theme, expected) => {
+  await renderApp({link: 'outbox'});
+
+  act(() => setThemePreference(theme));
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(expected);
+});
+
+it('refreshes the account on returning to the foreground', async () => {
+  api.setRoute('getCurrentUser', ({records}) => ({
+    ...records.currentUser,
+    status: 'suspended',
+  }));
+  await renderApp({link: 'outbox'});
+  const banner = await screen.findByText(
+    'Your account is permanently suspended.',
+  );
+  await setAppState('background');
+  api.resetRoute('getCurrentUser');
+
+  await setAppState('active');
+
+  await waitFor(() => expect(banner).not.toBeOnTheScreen());
+});
+
+it('pops to the root when the active tab is pressed', async () => {
+  await renderApp({isOnline: false});
+  await enqueueThought('Unsent');
+  fireEvent.press(screen.getByRole('button', {name: 'Show'}));
+  const heading = await screen.findByRole('heading', {name: 'Outbox'});
+
+  fireEvent.press(screen.getByRole('tab', {name: 'Feed'}));
+
+  await waitFor(() => expect(heading).not.toBeOnTheScreen());
+});
+
+if (Platform.OS === 'android') {
+  describe('the back button', () => {
+    it('returns to the previous screen', async () => {
+      await renderApp({link: 'outbox'});
+
+      await pressAndroidBack();
+
+      expect(await screen.findByRole('tab', {name: 'Feed'})).toBeSelected();
+    });
+
+    it('returns from another tab to the feed', async () => {
+      await renderApp({link: 'library'});
+
+      await pressAndroidBack();
+
+      expect(screen.getByRole('tab', {name: 'Feed'})).toBeSelected();
+    });
+
+    it('closes an open sheet before its screen', async () => {
+      await renderApp({isSignedIn: false, link: 'sign-up'});
+      fireEvent.press(screen.getByRole('button', {name: /City/}));
+      const citySearch = await screen.findByPlaceholderText('Search cities');
+
+      await pressAndroidBack();
+
+      await waitFor(() => expect(citySearch).not.toBeOnTheScreen());
+      expect(screen.getByLabelText('Handle')).toBeOnTheScreen();
+    });
+  });
+}
