@@ -18,7 +18,7 @@ type Props = {
   label?: string;
 };
 
-const StarRatingInput = ({value, onChange, size = 36, label}: Props) => {
+const StarRatingInput = ({value, onChange, size = 32, label}: Props) => {
   const {t} = useTranslation();
 
   const changeRating = (rating: number | null) => {
