@@ -16,6 +16,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_channels")),
     )
     op.create_table(
+        "search_words",
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -284,8 +289,7 @@ def upgrade() -> None:
         sa.Column("pages", sa.Integer(), nullable=True),
         sa.Column("description", sa.Text(), nullable=True),
         sa.Column("cover_key", sa.Text(), nullable=True),
-        sa.Column("rating_sum", sa.Double(), nullable=False),
-        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -294,10 +298,30 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("suggested_by_id", sa.Uuid(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("merged_into_id", sa.Uuid(), nullable=True),
+        sa.Column("shelf_count", sa.Integer(), nullable=False),
+        sa.Column("rating_sum", sa.Double(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("rating_distribution", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column(
+            "weighted_rating",
+            sa.Double(),
+            sa.Computed("(rating_sum + 15) / (rating_count + 5)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("work_id", sa.Uuid(), nullable=False),
+        sa.Column("title_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("work_key", sa.Text(collation="C"), nullable=True),
+        sa.Column("original_work_key", sa.Text(collation="C"), nullable=True),
+        sa.Column("is_work_locked", sa.Boolean(), nullable=False),
         sa.CheckConstraint("isbn13 ~ '^[0-9]{13}$'", name=op.f("ck_books_isbn13_format")),
         sa.CheckConstraint("rating_count >= 0", name=op.f("ck_books_rating_count_not_negative")),
+        sa.CheckConstraint("shelf_count >= 0", name=op.f("ck_books_shelf_count_not_negative")),
         sa.ForeignKeyConstraint(["cover_key"], ["media.key"], name=op.f("fk_books_cover_key")),
+        sa.ForeignKeyConstraint(
+            ["merged_into_id"], ["books.id"], name=op.f("fk_books_merged_into_id")
+        ),
         sa.ForeignKeyConstraint(
             ["suggested_by_id"], ["users.id"], name=op.f("fk_books_suggested_by_id")
         ),
@@ -305,7 +329,45 @@ def upgrade() -> None:
         sa.UniqueConstraint("isbn13", name=op.f("uq_books_isbn13")),
     )
     op.create_index(op.f("ix_books_cover_key"), "books", ["cover_key"], unique=False)
+    op.create_index(
+        op.f("ix_books_created_at_id"),
+        "books",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'published' AND merged_into_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_books_merged_into_id"),
+        "books",
+        ["merged_into_id"],
+        unique=False,
+        postgresql_where=sa.text("merged_into_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_books_original_work_key"),
+        "books",
+        ["original_work_key"],
+        unique=False,
+        postgresql_where=sa.text("original_work_key IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_books_shelf_count_id"),
+        "books",
+        ["shelf_count", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'published' AND merged_into_id IS NULL"),
+    )
     op.create_index(op.f("ix_books_suggested_by_id"), "books", ["suggested_by_id"], unique=False)
+    op.create_index(op.f("ix_books_title_key"), "books", ["title_key"], unique=False)
+    op.create_index(
+        op.f("ix_books_weighted_rating_id"),
+        "books",
+        ["weighted_rating", "id"],
+        unique=False,
+        postgresql_where=sa.text("rating_count > 0"),
+    )
+    op.create_index(op.f("ix_books_work_id"), "books", ["work_id"], unique=False)
+    op.create_index(op.f("ix_books_work_key"), "books", ["work_key"], unique=False)
     op.create_table(
         "clubs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -484,6 +546,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_messages_photo_key"), "messages", ["photo_key"], unique=False)
     op.create_table(
+        "contributions",
+        sa.Column("name_key", sa.Text(collation="C"), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("author", "translator", name="contributorrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title_sort_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("book_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_contributions_book_id")),
+        sa.PrimaryKeyConstraint(
+            "name_key", "role", "title_sort_key", "book_id", name=op.f("pk_contributions")
+        ),
+    )
+    op.create_index(op.f("ix_contributions_book_id"), "contributions", ["book_id"], unique=False)
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -609,6 +687,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
     op.create_table(
+        "search_documents",
+        sa.Column("book_id", sa.Uuid(), nullable=False),
+        sa.Column("work_id", sa.Uuid(), nullable=False),
+        sa.Column("title_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("lexemes", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("completeness", sa.SmallInteger(), nullable=False),
+        sa.Column("popularity", sa.Integer(), nullable=False),
+        sa.Column("tier", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["book_id"], ["books.id"], name=op.f("fk_search_documents_book_id")
+        ),
+        sa.PrimaryKeyConstraint("book_id", name=op.f("pk_search_documents")),
+    )
+    op.create_index(
+        "ix_search_documents_lexemes_default",
+        "search_documents",
+        ["lexemes"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("tier = 2"),
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.create_index(
+        "ix_search_documents_lexemes_popular",
+        "search_documents",
+        ["lexemes"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("tier = 1"),
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.create_index(
+        "ix_search_documents_lexemes_top",
+        "search_documents",
+        ["lexemes"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("tier = 0"),
+        postgresql_with={"gin_pending_list_limit": 512},
+    )
+    op.create_index(
+        op.f("ix_search_documents_title_key_popularity"),
+        "search_documents",
+        ["title_key", "popularity"],
+        unique=False,
+    )
+    op.create_table(
         "shelf_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -620,10 +745,26 @@ def upgrade() -> None:
         ),
         sa.Column("rating", sa.Double(), nullable=True),
         sa.Column("finished_at", sa.Date(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("current_page", sa.Integer(), nullable=True),
         sa.Column("page_count", sa.Integer(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "finish_sort_key",
+            sa.Date(),
+            sa.Computed("coalesce(finished_at, DATE '0001-01-01')", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "rating_sort_key",
+            sa.Double(),
+            sa.Computed("coalesce(rating, 0)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("title_sort_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("author_sort_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
+        sa.Column("is_book_rejected", sa.Boolean(), nullable=False),
         sa.CheckConstraint("rating BETWEEN 0.5 AND 5", name=op.f("ck_shelf_entries_rating_range")),
         sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_shelf_entries_book_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_shelf_entries_user_id")),
@@ -631,6 +772,55 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "book_id", name=op.f("uq_shelf_entries_user_id_book_id")),
     )
     op.create_index(op.f("ix_shelf_entries_book_id"), "shelf_entries", ["book_id"], unique=False)
+    op.create_index(
+        "ix_shelf_entries_by_author",
+        "shelf_entries",
+        ["user_id", "shelf", "author_sort_key", "title_sort_key", "book_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_shelf_entries_by_finish_date",
+        "shelf_entries",
+        ["user_id", "shelf", "finish_sort_key", "updated_at", "book_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_shelf_entries_by_rating",
+        "shelf_entries",
+        ["user_id", "shelf", "rating_sort_key", "updated_at", "book_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_shelf_entries_by_title",
+        "shelf_entries",
+        ["user_id", "shelf", "title_sort_key", "book_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_shelf_entries_by_update_time",
+        "shelf_entries",
+        ["user_id", "shelf", "updated_at", "book_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_shelf_entries_user_id_shelf_is_book_rejected"),
+        "shelf_entries",
+        ["user_id", "shelf", "is_book_rejected"],
+        unique=False,
+    )
+    op.create_table(
+        "shelf_entry_versions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("book_id", sa.Uuid(), nullable=False),
+        sa.Column("timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["book_id"], ["books.id"], name=op.f("fk_shelf_entry_versions_book_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_shelf_entry_versions_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "book_id", name=op.f("pk_shelf_entry_versions")),
+    )
     op.create_table(
         "calls",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -885,10 +1075,13 @@ def downgrade() -> None:
     op.drop_table("likes")
     op.drop_table("comments")
     op.drop_table("calls")
+    op.drop_table("shelf_entry_versions")
     op.drop_table("shelf_entries")
+    op.drop_table("search_documents")
     op.drop_table("posts")
     op.drop_table("memberships")
     op.drop_table("events")
+    op.drop_table("contributions")
     op.drop_table("messages")
     op.drop_table("device_tokens")
     op.drop_table("clubs")
@@ -901,4 +1094,5 @@ def downgrade() -> None:
     op.drop_table("conversations")
     op.drop_table("blocks")
     op.drop_table("users")
+    op.drop_table("search_words")
     op.drop_table("chat_channels")

@@ -37,6 +37,23 @@ export const limits = {
             minLength: 1
         }
     },
+    SetShelfEntryRequest: {
+        rating: {
+            maximum: 5,
+            minimum: 0.5
+        },
+        currentPage: {
+            maximum: 50000,
+            minimum: 0
+        },
+        pageCount: {
+            maximum: 50000,
+            minimum: 1
+        },
+        note: {
+            maxLength: 50000
+        }
+    },
     SignInRequest: {
         password: {
             maxLength: 128,

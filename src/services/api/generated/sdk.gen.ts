@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreatePostData, CreatePostErrors, CreatePostResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, LikePostData, LikePostErrors, LikePostResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
+import type { AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreatePostData, CreatePostErrors, CreatePostResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, LikePostData, LikePostErrors, LikePostResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -391,11 +391,68 @@ export const likePost = <ThrowOnError extends boolean = true>(options: Options<L
 });
 
 /**
+ * Remove Shelf Entry
+ */
+export const removeShelfEntry = <ThrowOnError extends boolean = true>(options: Options<RemoveShelfEntryData, ThrowOnError>) => (options.client ?? client).delete<RemoveShelfEntryResponses, RemoveShelfEntryErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shelf/{bookId}',
+    ...options
+});
+
+/**
+ * Set Shelf Entry
+ */
+export const setShelfEntry = <ThrowOnError extends boolean = true>(options: Options<SetShelfEntryData, ThrowOnError>) => (options.client ?? client).put<SetShelfEntryResponses, SetShelfEntryErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shelf/{bookId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Switch Shelf Edition
+ */
+export const switchShelfEdition = <ThrowOnError extends boolean = true>(options: Options<SwitchShelfEditionData, ThrowOnError>) => (options.client ?? client).put<SwitchShelfEditionResponses, SwitchShelfEditionErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shelf/{bookId}/edition',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * List User Posts
  */
 export const listUserPosts = <ThrowOnError extends boolean = true>(options: Options<ListUserPostsData, ThrowOnError>) => (options.client ?? client).get<ListUserPostsResponses, ListUserPostsErrors, ThrowOnError>({
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/users/{userId}/posts',
+    ...options
+});
+
+/**
+ * List Shelf Entries
+ */
+export const listShelfEntries = <ThrowOnError extends boolean = true>(options: Options<ListShelfEntriesData, ThrowOnError>) => (options.client ?? client).get<ListShelfEntriesResponses, ListShelfEntriesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/shelf',
+    ...options
+});
+
+/**
+ * Count Shelf Entries
+ */
+export const countShelfEntries = <ThrowOnError extends boolean = true>(options: Options<CountShelfEntriesData, ThrowOnError>) => (options.client ?? client).get<CountShelfEntriesResponses, CountShelfEntriesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/{userId}/shelf-counts',
     ...options
 });

@@ -379,7 +379,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'content_removed' | 'email_taken' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'method_not_allowed' | 'not_found' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'removed_from_call' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'content_removed' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'removed_from_call' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * HandleAvailabilitySchema
@@ -785,6 +785,50 @@ export type PostPage = {
 };
 
 /**
+ * PrivateShelfEntrySchema
+ */
+export type PrivateShelfEntry = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Bookid
+     */
+    bookId: string;
+    shelf: Shelf;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    book: BookSummary;
+    /**
+     * Currentpage
+     */
+    currentPage: number | null;
+    /**
+     * Pagecount
+     */
+    pageCount: number | null;
+    /**
+     * Note
+     */
+    note: string | null;
+};
+
+/**
  * PushMessageSchema
  */
 export type PushMessage = {
@@ -908,9 +952,115 @@ export type SetNotificationSettingRequest = {
 };
 
 /**
+ * SetShelfEntryRequest
+ */
+export type SetShelfEntryRequest = {
+    /**
+     * Changedat
+     */
+    changedAt?: string | null;
+    /**
+     * Sentat
+     */
+    sentAt?: string | null;
+    shelf?: Shelf;
+    /**
+     * Rating
+     */
+    rating?: number | null;
+    /**
+     * Finishedat
+     */
+    finishedAt?: string | null;
+    /**
+     * Currentpage
+     */
+    currentPage?: number | null;
+    /**
+     * Pagecount
+     */
+    pageCount?: number | null;
+    /**
+     * Note
+     */
+    note?: string | null;
+};
+
+/**
  * Shelf
  */
 export type Shelf = 'read' | 'reading' | 'want';
+
+/**
+ * ShelfCountsSchema
+ */
+export type ShelfCounts = {
+    /**
+     * Read
+     */
+    read: number;
+    /**
+     * Reading
+     */
+    reading: number;
+    /**
+     * Want
+     */
+    want: number;
+};
+
+/**
+ * ShelfEntrySchema
+ *
+ * The public part of an entry. `book.shelfEntry` is always the viewer's own entry.
+ */
+export type ShelfEntry = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Bookid
+     */
+    bookId: string;
+    shelf: Shelf;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    book: BookSummary;
+};
+
+/**
+ * Page[ShelfEntrySchema]
+ */
+export type ShelfEntryPage = {
+    /**
+     * Items
+     */
+    items: Array<ShelfEntry>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ShelfSort
+ */
+export type ShelfSort = 'recent' | 'finished' | 'rating' | 'title' | 'author';
 
 /**
  * SignInRequest
@@ -976,6 +1126,16 @@ export type SubscribeMediaRequest = {
      * Quality
      */
     quality: 'low' | 'high';
+};
+
+/**
+ * SwitchEditionRequest
+ */
+export type SwitchEditionRequest = {
+    /**
+     * Bookid
+     */
+    bookId: string;
 };
 
 /**
@@ -1632,6 +1792,50 @@ export type PostPageWritable = {
 };
 
 /**
+ * PrivateShelfEntrySchema
+ */
+export type PrivateShelfEntryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Bookid
+     */
+    bookId: string;
+    shelf: Shelf;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    book: BookSummaryWritable;
+    /**
+     * Currentpage
+     */
+    currentPage: number | null;
+    /**
+     * Pagecount
+     */
+    pageCount: number | null;
+    /**
+     * Note
+     */
+    note: string | null;
+};
+
+/**
  * RosterParticipantSchema
  */
 export type RosterParticipantWritable = {
@@ -1668,6 +1872,54 @@ export type SessionWritable = {
      */
     token: string;
     user: CurrentUserWritable;
+};
+
+/**
+ * ShelfEntrySchema
+ *
+ * The public part of an entry. `book.shelfEntry` is always the viewer's own entry.
+ */
+export type ShelfEntryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Bookid
+     */
+    bookId: string;
+    shelf: Shelf;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    book: BookSummaryWritable;
+};
+
+/**
+ * Page[ShelfEntrySchema]
+ */
+export type ShelfEntryPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ShelfEntryWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -2695,6 +2947,96 @@ export type LikePostResponses = {
 
 export type LikePostResponse = LikePostResponses[keyof LikePostResponses];
 
+export type RemoveShelfEntryData = {
+    body?: never;
+    path: {
+        bookId: string;
+    };
+    query?: {
+        /**
+         * Changedat
+         */
+        changedAt?: string | null;
+        /**
+         * Sentat
+         */
+        sentAt?: string | null;
+    };
+    url: '/shelf/{bookId}';
+};
+
+export type RemoveShelfEntryErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type RemoveShelfEntryError = RemoveShelfEntryErrors[keyof RemoveShelfEntryErrors];
+
+export type RemoveShelfEntryResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type RemoveShelfEntryResponse = RemoveShelfEntryResponses[keyof RemoveShelfEntryResponses];
+
+export type SetShelfEntryData = {
+    body?: SetShelfEntryRequest;
+    path: {
+        bookId: string;
+    };
+    query?: never;
+    url: '/shelf/{bookId}';
+};
+
+export type SetShelfEntryErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SetShelfEntryError = SetShelfEntryErrors[keyof SetShelfEntryErrors];
+
+export type SetShelfEntryResponses = {
+    /**
+     * Successful response
+     */
+    200: PrivateShelfEntry;
+};
+
+export type SetShelfEntryResponse = SetShelfEntryResponses[keyof SetShelfEntryResponses];
+
+export type SwitchShelfEditionData = {
+    body?: SwitchEditionRequest;
+    path: {
+        bookId: string;
+    };
+    query?: never;
+    url: '/shelf/{bookId}/edition';
+};
+
+export type SwitchShelfEditionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SwitchShelfEditionError = SwitchShelfEditionErrors[keyof SwitchShelfEditionErrors];
+
+export type SwitchShelfEditionResponses = {
+    /**
+     * Successful response
+     */
+    200: PrivateShelfEntry;
+};
+
+export type SwitchShelfEditionResponse = SwitchShelfEditionResponses[keyof SwitchShelfEditionResponses];
+
 export type ListUserPostsData = {
     body?: never;
     path: {
@@ -2731,3 +3073,77 @@ export type ListUserPostsResponses = {
 };
 
 export type ListUserPostsResponse = ListUserPostsResponses[keyof ListUserPostsResponses];
+
+export type ListShelfEntriesData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: {
+        /**
+         * Q
+         */
+        q?: string;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        shelf?: Shelf | null;
+        sort?: ShelfSort;
+    };
+    url: '/users/{userId}/shelf';
+};
+
+export type ListShelfEntriesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListShelfEntriesError = ListShelfEntriesErrors[keyof ListShelfEntriesErrors];
+
+export type ListShelfEntriesResponses = {
+    /**
+     * Successful response
+     */
+    200: ShelfEntryPage;
+};
+
+export type ListShelfEntriesResponse = ListShelfEntriesResponses[keyof ListShelfEntriesResponses];
+
+export type CountShelfEntriesData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: {
+        /**
+         * Q
+         */
+        q?: string;
+    };
+    url: '/users/{userId}/shelf-counts';
+};
+
+export type CountShelfEntriesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CountShelfEntriesError = CountShelfEntriesErrors[keyof CountShelfEntriesErrors];
+
+export type CountShelfEntriesResponses = {
+    /**
+     * Successful response
+     */
+    200: ShelfCounts;
+};
+
+export type CountShelfEntriesResponse = CountShelfEntriesResponses[keyof CountShelfEntriesResponses];

@@ -1,0 +1,66 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, exists, func, or_, select
+from sqlalchemy.orm import aliased
+
+from derkenar.access.viewer import VIEWER_ID, IdValue
+from derkenar.errors.common import NotFoundError
+from derkenar.extensions import db
+from derkenar.models.book import Book, BookStatus
+from derkenar.models.shelf import ShelfEntry
+from derkenar.models.user import User, UserRole
+
+BOOK_ID = bindparam("book_id", type_=Uuid())
+
+
+def is_book_listed(book: type[Book] = Book) -> ColumnElement[bool]:
+    """True for the books that search, collections and edition lists show."""
+    return and_(book.status == BookStatus.PUBLISHED, book.merged_into_id.is_(None))
+
+
+def is_book_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
+    """A rejected book stays visible to its suggester, to users who shelved it and to moderators."""
+    entry, viewer = aliased(ShelfEntry), aliased(User)
+    return or_(
+        Book.status != BookStatus.REJECTED,
+        Book.suggested_by_id == viewer_id,
+        exists().where(entry.book_id == Book.id, entry.user_id == viewer_id),
+        exists().where(viewer.id == viewer_id, viewer.role == UserRole.MODERATOR),
+    )
+
+
+def is_shelf_entry_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
+    """Applies to the entries of a user who is visible to the viewer."""
+    return or_(ShelfEntry.user_id == viewer_id, ~ShelfEntry.is_book_rejected)
+
+
+def resolve_book_id(book_id: IdValue = BOOK_ID) -> ColumnElement[UUID]:
+    """Select `book_id` itself, or the id of the book that it was merged into."""
+    book = aliased(Book)
+    resolved_id: ColumnElement[UUID] = func.coalesce(book.merged_into_id, book.id).cast(Uuid())
+    return select(resolved_id).where(book.id == book_id).correlate_except(book).scalar_subquery()
+
+
+VISIBLE_BOOK = select(Book).where(Book.id == resolve_book_id(), is_book_visible())
+LOCKED_BOOK = VISIBLE_BOOK.with_for_update(key_share=True, of=Book).execution_options(
+    populate_existing=True
+)
+
+
+def get_visible_book(viewer: User, book_id: UUID) -> Book:
+    """The id of the result differs from `book_id` when that book was merged into another."""
+    return _fetch_book(VISIBLE_BOOK, viewer, book_id)
+
+
+def lock_visible_book(viewer: User, book_id: UUID) -> Book:
+    """Like `get_visible_book`; the lock serializes all shelf writes for the book."""
+    book = _fetch_book(LOCKED_BOOK, viewer, book_id)
+    # A merge may have committed while this transaction waited for the lock.
+    return lock_visible_book(viewer, book.merged_into_id) if book.merged_into_id else book
+
+
+def _fetch_book(statement: Select[Book], viewer: User, book_id: UUID) -> Book:
+    book = db.session.scalar(statement, {"viewer_id": viewer.id, "book_id": book_id})
+    if book is None:
+        raise NotFoundError
+    return book
