@@ -16,7 +16,7 @@ const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {...haste, defaultPlatform: platform},
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/video-room'],
   testMatch,
   transform: {...transform, '\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
