@@ -7,17 +7,31 @@
   <uses-permission android:name="android.permission.RECORD_AUDIO" />
   <uses-permission android:name="android.permission.MODIFY_AUDIO_SETTINGS" />
 
-  <!-- Libraries declare these for features that the app does not use. -->
-  <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
-  <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
-  <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
-  <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
-  <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+  <uses-permission
+    android:name="android.permission.ACCESS_WIFI_STATE"
+    tools:node="remove" />
+  <uses-permission
+    android:name="android.permission.READ_EXTERNAL_STORAGE"
+    tools:node="remove" />
+  <uses-permission
+    android:name="android.permission.WRITE_EXTERNAL_STORAGE"
+    tools:node="remove" />
+  <uses-permission
+    android:name="android.permission.USE_BIOMETRIC"
+    tools:node="remove" />
+  <uses-permission
+    android:name="android.permission.USE_FINGERPRINT"
+    tools:node="remove" />
 
-  <!-- CAMERA and RECORD_AUDIO would otherwise make this hardware an installation requirement. -->
-  <uses-feature android:name="android.hardware.camera" android:required="false" />
-  <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
-  <uses-feature android:name="android.hardware.microphone" android:required="false" />
+  <uses-feature
+    android:name="android.hardware.camera"
+    android:required="false" />
+  <uses-feature
+    android:name="android.hardware.camera.autofocus"
+    android:required="false" />
+  <uses-feature
+    android:name="android.hardware.microphone"
+    android:required="false" />
 
   <application
     android:name=".MainApplication"
@@ -51,7 +65,6 @@
       </intent-filter>
     </activity>
 
-    <!-- Installs the backported system photo picker on devices that lack it. -->
     <service
       android:name="com.google.android.gms.metadata.ModuleDependencies"
       android:enabled="false"
@@ -60,7 +73,9 @@
       <intent-filter>
         <action android:name="com.google.android.gms.metadata.MODULE_DEPENDENCIES" />
       </intent-filter>
-      <meta-data android:name="photopicker_activity:0:required" android:value="" />
+      <meta-data
+        android:name="photopicker_activity:0:required"
+        android:value="" />
     </service>
   </application>
 </manifest>
