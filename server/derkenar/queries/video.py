@@ -2,11 +2,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, func, select
 
-from derkenar.access.clubs import get_visible_club, require_club_member
+from derkenar.access.clubs import get_visible_club, is_club_member
 from derkenar.access.video import CallAccess
+from derkenar.errors.clubs import MembersOnlyError
 from derkenar.extensions import db
 from derkenar.models.block import Block
-from derkenar.models.club import Membership
+from derkenar.models.club import Club, Membership
 from derkenar.models.user import User
 from derkenar.models.video import Call, CallParticipant
 from derkenar.queries.rows import fetch_all
@@ -40,6 +41,18 @@ ROSTER = (
         IS_CONNECTED,
     )
     .order_by(CallParticipant.joined_at, CallParticipant.user_id)
+)
+
+CLUB_CALL = (
+    select(
+        Club.id.label("club_id"),
+        (func.count(Call.id) > 0).label("is_active"),
+        func.count(CallParticipant.socket_id).label("participant_count"),
+    )
+    .outerjoin(Call, and_(Call.club_id == Club.id, IS_ACTIVE_CLUB_CALL))
+    .outerjoin(CallParticipant, CallParticipant.call_id == Call.id)
+    .where(Club.id == bindparam("club_id"), is_club_member(Club.id))
+    .group_by(Club.id)
 )
 
 
@@ -78,16 +91,8 @@ def find_club_call(club_id: UUID) -> Call | None:
 
 
 def get_club_call(viewer: User, club_id: UUID) -> ClubCallSchema:
-    require_club_member(viewer, get_visible_club(viewer, club_id))
-    participant_count = db.session.scalar(
-        select(func.count(CallParticipant.socket_id))
-        .select_from(Call)
-        .outerjoin(CallParticipant)
-        .where(Call.club_id == club_id, IS_ACTIVE_CLUB_CALL)
-        .group_by(Call.id)
-    )
-    return ClubCallSchema(
-        club_id=club_id,
-        is_active=participant_count is not None,
-        participant_count=participant_count or 0,
-    )
+    rows = fetch_all(CLUB_CALL, ClubCallSchema, viewer_id=viewer.id, club_id=club_id)
+    if not rows:
+        get_visible_club(viewer, club_id)
+        raise MembersOnlyError
+    return rows[0]

@@ -100,9 +100,9 @@ it('says that video is unavailable offline', async () => {
 
   act(() => openLinkPath(link));
 
-  expect(
-    await screen.findByText('Video is unavailable offline'),
-  ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByText('Video is unavailable offline')).toBeOnTheScreen(),
+  );
 });
 
 it.each([
