@@ -78,6 +78,8 @@ const declareCapture = (
 
     await waitUntilIdle(page, pendingRequests);
     await page.screenshot({path: getScreenshotPath(), animations: 'disabled'});
+    // A handler that is still running would fail when the page closes.
+    await page.unrouteAll({behavior: 'ignoreErrors'});
   });
 };
 
