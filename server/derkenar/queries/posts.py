@@ -3,8 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import JSON, ColumnElement, ScalarSelect, bindparam, exists, func, or_, select
 
+from derkenar.access.books import get_visible_book
 from derkenar.access.clubs import get_visible_club, require_club_member
-from derkenar.access.lookup import get_row
 from derkenar.access.posts import is_post_visible
 from derkenar.access.users import get_visible_user
 from derkenar.access.viewer import VIEWER_ID
@@ -28,7 +28,7 @@ from derkenar.queries.summaries import (
     select_photo,
 )
 from derkenar.schemas.base import Page, PageQuery
-from derkenar.schemas.posts import BookReviewsQuery, PostSchema, UserPostsQuery
+from derkenar.schemas.posts import BookReviewsQuery, PostSchema, ReviewScope, UserPostsQuery
 
 KIND = bindparam("kind", type_=Post.kind.type)
 
@@ -88,6 +88,10 @@ USER_POSTS = paginate_posts(
 )
 CLUB_POSTS = paginate_posts(Post.club_id == bindparam("club_id"))
 EDITION_REVIEWS = paginate_posts(Post.kind == PostKind.REVIEW, Post.book_id == bindparam("book_id"))
+WORK_REVIEWS = paginate_posts(
+    Post.kind == PostKind.REVIEW,
+    Post.book_id.in_(select(Book.id).where(Book.work_id == bindparam("work_id"))),
+)
 
 
 def get_post(viewer: User, post_id: UUID) -> PostSchema:
@@ -113,5 +117,9 @@ def list_club_posts(viewer: User, club_id: UUID, query: PageQuery) -> Page[PostS
 
 
 def list_book_reviews(viewer: User, book_id: UUID, query: BookReviewsQuery) -> Page[PostSchema]:
-    book = get_row(Book, Book.id == book_id)
+    book = get_visible_book(viewer, book_id)
+    if query.scope == ReviewScope.WORK:
+        return fetch_page(
+            WORK_REVIEWS, PostSchema, query, viewer_id=viewer.id, work_id=book.work_id
+        )
     return fetch_page(EDITION_REVIEWS, PostSchema, query, viewer_id=viewer.id, book_id=book.id)

@@ -9,6 +9,7 @@ from derkenar.models.base import ContentState
 from derkenar.models.post import PostKind
 from derkenar.schemas.base import OMITTED, PageQuery, RequestModel, ResponseModel
 from derkenar.schemas.fields import MediaKey, Rating
+from derkenar.schemas.shelf import ChangeTiming
 from derkenar.schemas.summaries import (
     BookSummarySchema,
     ClubSummarySchema,
@@ -20,7 +21,7 @@ PostText = Annotated[str, StringConstraints(min_length=1, max_length=2000)]
 PhotoKeys = Annotated[list[MediaKey], Field(max_length=4)]
 
 
-class CreatePostRequest(RequestModel):
+class CreatePostRequest(ChangeTiming):
     """A review needs `bookId`, and only a review has a `rating`."""
 
     kind: PostKind = PostKind.THOUGHT

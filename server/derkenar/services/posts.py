@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from derkenar.access.books import get_visible_book
 from derkenar.access.clubs import get_visible_club, require_club_member
 from derkenar.access.lookup import get_row
 from derkenar.access.media import require_own_media
@@ -18,16 +19,17 @@ from derkenar.access.users import require_social_write_access
 from derkenar.database import lock_row, update_row
 from derkenar.errors.common import InvalidInputError
 from derkenar.extensions import db
-from derkenar.models.book import Book
 from derkenar.models.club import ClubVisibility
 from derkenar.models.comment import Comment
 from derkenar.models.notification import NotificationKind
 from derkenar.models.post import Like, Post, PostKind, PostPhoto
 from derkenar.models.user import User
 from derkenar.schemas.posts import CreatePostRequest, UpdatePostRequest
+from derkenar.schemas.shelf import ChangeTiming
 from derkenar.services.mentions import find_mentioned_user_ids
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
+from derkenar.services.shelf.entries import rate_book
 from derkenar.utils.clock import get_current_time
 
 POST_BY_IDEMPOTENCY_KEY = select(Post).where(
@@ -48,6 +50,8 @@ def create_post(actor: User, body: CreatePostRequest, idempotency_key: str) -> P
         return db.session.scalars(POST_BY_IDEMPOTENCY_KEY, identity).one()
 
     attach_photos(post, body.photo_keys)
+    if post.book_id and post.rating:
+        rate_book(actor, post.book_id, post.rating, body)
     notify_about_post(actor, post, NotificationKind.MENTIONED, find_mentioned_user_ids(post.text))
     return post
 
@@ -64,7 +68,7 @@ def validate_new_post(actor: User, body: CreatePostRequest) -> dict[str, Any]:
         require_club_member(actor, club)
         values["is_members_only"] = club.visibility == ClubVisibility.APPROVAL
     if body.book_id:
-        values["book_id"] = get_row(Book, Book.id == body.book_id).id
+        values["book_id"] = get_visible_book(actor, body.book_id).id
     require_own_media(actor, body.photo_keys)
     return values
 
@@ -83,7 +87,11 @@ def update_post(actor: User, post_id: UUID, body: UpdatePostRequest) -> None:
 
     values = body.model_dump(exclude_unset=True, exclude={"photo_keys"})
     if body.book_id and body.book_id != post.book_id:
-        values["book_id"] = get_row(Book, Book.id == body.book_id).id
+        values["book_id"] = get_visible_book(actor, body.book_id).id
+    book_id, rating = values.get("book_id", post.book_id), values.get("rating", post.rating)
+    if book_id and rating and (book_id, rating) != (post.book_id, post.rating):
+        # This locks the book, so it precedes the lock of the post.
+        rate_book(actor, book_id, rating, ChangeTiming())
 
     post = lock_visible_post(actor, post_id)
     require_not_removed(post)

@@ -260,6 +260,14 @@ export type ContentState = 'visible' | 'removed';
  * A review needs `bookId`, and only a review has a `rating`.
  */
 export type CreatePostRequest = {
+    /**
+     * Changedat
+     */
+    changedAt?: string | null;
+    /**
+     * Sentat
+     */
+    sentAt?: string | null;
     kind?: PostKind;
     /**
      * Text
