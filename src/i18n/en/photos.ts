@@ -2,6 +2,24 @@ import type tr from '../tr/photos';
 import type {Translation} from '../types';
 
 const photos: Translation<typeof tr> = {
+  pickFromGallery: 'Choose from gallery',
+  takePhoto: 'Take a photo',
+  remove: 'Remove photo',
+  removeAt: 'Remove photo {{position}}',
+  position: 'Photo {{position}} of {{total}}',
+  viewer: 'Photo viewer',
+  preparing: 'Preparing photos',
+  uploading: 'Uploading photo',
+  permissionReason: {
+    camera:
+      'Derkenar needs the camera to take a photo. You can allow it in Settings.',
+    photos:
+      'Derkenar needs your photo library to add a photo. You can allow it in Settings.',
+  },
+  pickFailed: {
+    camera: 'Couldn’t take a photo. Try the gallery instead.',
+    photos: 'Couldn’t open that photo. Try another one.',
+  },
   errors: {
     media_not_found: 'The server no longer has that photo. Add it again.',
     media_storage_full:

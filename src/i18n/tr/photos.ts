@@ -1,4 +1,22 @@
 const photos = {
+  pickFromGallery: 'Galeriden seç',
+  takePhoto: 'Fotoğraf çek',
+  remove: 'Fotoğrafı kaldır',
+  removeAt: '{{position}}. fotoğrafı kaldır',
+  position: 'Fotoğraf {{position}} / {{total}}',
+  viewer: 'Fotoğraf görüntüleyici',
+  preparing: 'Fotoğraflar hazırlanıyor',
+  uploading: 'Fotoğraf yükleniyor',
+  permissionReason: {
+    camera:
+      'Fotoğraf çekebilmen için kameraya erişmemiz gerekiyor. İzni Ayarlar’dan verebilirsin.',
+    photos:
+      'Fotoğraf ekleyebilmen için galerine erişmemiz gerekiyor. İzni Ayarlar’dan verebilirsin.',
+  },
+  pickFailed: {
+    camera: 'Fotoğraf çekilemedi. Galeriden seçmeyi dene.',
+    photos: 'Bu fotoğraf açılamadı. Başka birini dene.',
+  },
   errors: {
     media_not_found: 'Fotoğraf sunucuda bulunamadı. Yeniden ekler misin?',
     media_storage_full:

@@ -1,14 +1,12 @@
-import {buildUploadOptions} from '../api/apiClient';
 import {hasErrorCode} from '../api/ApiError';
-import {client} from '../api/generated/client.gen';
+import {createPost} from '../api/generated/sdk.gen';
+import {uploadPhoto} from '../api/uploadPhoto';
 import type {FileService} from '../device/files';
 import {
   updateOutboxItem,
   type OutboxStore,
   type PostOutboxItem,
 } from './outboxItem';
-
-const security = [{scheme: 'bearer', type: 'http'}] as const;
 
 type SendPostOptions = {
   store: OutboxStore;
@@ -28,17 +26,12 @@ const uploadPhotos = async (
       keys.push(photo.key);
       continue;
     }
-    const upload = buildUploadOptions(
-      files.buildPhotoFormData(photo),
-      fraction => onProgress((keys.length + fraction) / item.photos.length),
-    );
-    const {data} = await client.post<{201: {key: string}}, unknown, true>({
-      url: '/media',
-      security,
-      ...upload,
+    const {key} = await uploadPhoto(files, photo, {
       signal,
+      onProgress: fraction =>
+        onProgress((keys.length + fraction) / item.photos.length),
     });
-    keys.push(data.key);
+    keys.push(key);
     await updateOutboxItem(store, item.id, {
       photos: item.photos.map((stored, index) => ({
         ...stored,
@@ -60,10 +53,13 @@ const uploadAndCreatePost = async (
   if (isDiscarded) {
     return null;
   }
-  const {data} = await client.post<{201: {id: string}}, unknown, true>({
-    url: '/posts',
-    security,
-    body: {...item.fields, photoKeys},
+  const {data} = await createPost({
+    body: {
+      ...item.fields,
+      photoKeys,
+      changedAt: item.createdAt,
+      sentAt: new Date().toISOString(),
+    },
     headers: {'Idempotency-Key': item.id},
     signal: options.signal,
   });

@@ -1,0 +1,31 @@
+import {useServices} from '../../context/ServicesContext';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import type {PostOutboxItem} from '../../services/outbox/outboxItem';
+import OutboxItemStatus from '../offline/OutboxItemStatus';
+import Card from '../ui/Card';
+import Row from '../ui/Row';
+import AuthorLink from './AuthorLink';
+import PostBody from './PostBody';
+
+type Props = {item: PostOutboxItem};
+
+const PendingPostCard = ({item}: Props) => {
+  const services = useServices();
+  const author = useCurrentUser();
+  const photos = item.photos.map(photo => {
+    const url = services.photos.getPhotoUri(photo);
+    return {...photo, url, feedUrl: url};
+  });
+
+  return (
+    <Card role="article" gap="sm">
+      <Row>
+        <AuthorLink content={{author, createdAt: item.createdAt}} />
+      </Row>
+      <PostBody post={{...item.fields, id: item.id, photos}} />
+      <OutboxItemStatus item={item} />
+    </Card>
+  );
+};
+
+export default PendingPostCard;

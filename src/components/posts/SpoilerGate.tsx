@@ -1,0 +1,44 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useRevealedSpoilerStore} from '../../stores/spoilerStore';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import IconTile from '../ui/IconTile';
+import Row from '../ui/Row';
+
+type Props = PropsWithChildren<{postId: string; isSpoiler: boolean}>;
+
+/** Renders a spoiler's children only after a tap, which reveals the post on every screen. */
+const SpoilerGate = ({postId, isSpoiler, children}: Props) => {
+  const {t} = useTranslation();
+  const spoilerKey = `${useCurrentUser().id}:${postId}`;
+  const isRevealed = useRevealedSpoilerStore(state => state[spoilerKey]);
+
+  if (!isSpoiler || isRevealed) {
+    return children;
+  }
+
+  return (
+    <Card
+      variant="inner"
+      onPress={() => useRevealedSpoilerStore.setState({[spoilerKey]: true})}>
+      <Row gap="md">
+        <IconTile icon="eye-off" tone="warning" />
+        <Column flex>
+          <AppText variant="bodyStrong">{t('posts.spoiler.title')}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t('posts.spoiler.hint')}
+          </AppText>
+        </Column>
+        <AppText variant="secondaryStrong" color="accent">
+          {t('common.show')}
+        </AppText>
+      </Row>
+    </Card>
+  );
+};
+
+export default SpoilerGate;

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+
+import IconButton from '../../components/ui/IconButton';
+import TabHeader from '../../components/ui/TabHeader';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+
+const FeedHeader = () => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <TabHeader title={t('common.appName')}>
+      <IconButton
+        variant="round"
+        icon="search"
+        label={t('posts.feed.searchUsers')}
+        onPress={() => navigation.navigate('UserSearch')}
+      />
+      <IconButton
+        variant="primary"
+        icon="plus"
+        label={t('posts.feed.compose')}
+        onPress={() => navigation.navigate('Composer')}
+      />
+    </TabHeader>
+  );
+};
+
+export default FeedHeader;

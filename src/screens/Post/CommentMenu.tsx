@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+
+import MenuButton from '../../components/posts/MenuButton';
+import BottomSheet from '../../components/ui/BottomSheet';
+import ConfirmDialog from '../../components/ui/ConfirmDialog';
+import {useDeleteComment} from '../../hooks/useComments';
+import {useCopyText} from '../../hooks/useCopyText';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import type {Comment} from '../../services/api/generated/types.gen';
+import CommentEditor from './CommentEditor';
+
+type Props = {comment: Comment; postAuthorId: string};
+
+const CommentMenu = ({comment, postAuthorId}: Props) => {
+  const {t} = useTranslation();
+  const userId = useCurrentUser().id;
+  const copyText = useCopyText();
+  const editSheet = useDisclosure();
+  const deleteDialog = useDisclosure();
+  const deletion = useDeleteComment(comment);
+  const isOwn = userId === comment.authorId;
+  const isVisible = comment.state === 'visible';
+  const canDelete = isOwn || userId === postAuthorId;
+
+  return (
+    <>
+      <MenuButton
+        label={t('posts.comments.menuLabel')}
+        actions={[
+          isOwn &&
+            isVisible && {
+              icon: 'pencil',
+              label: t('common.edit'),
+              onPress: editSheet.open,
+            },
+          isVisible && {
+            icon: 'copy',
+            label: t('posts.menu.copyText'),
+            onPress: () => copyText(comment.text),
+          },
+          canDelete && {
+            icon: 'trash',
+            label: t('common.delete'),
+            destructive: true,
+            onPress: deleteDialog.open,
+          },
+        ]}
+      />
+      <BottomSheet
+        visible={editSheet.isOpen}
+        title={t('posts.comments.editTitle')}
+        onClose={editSheet.close}>
+        <CommentEditor comment={comment} onSaved={editSheet.close} />
+      </BottomSheet>
+      <ConfirmDialog
+        visible={deleteDialog.isOpen}
+        title={t('posts.comments.deleteTitle')}
+        message={t('posts.comments.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        loading={deletion.isPending}
+        onConfirm={() => deletion.mutate()}
+        onClose={deleteDialog.close}
+      />
+    </>
+  );
+};
+
+export default CommentMenu;
