@@ -11,6 +11,7 @@ from sqlalchemy import make_url
 from derkenar.api.blueprints import BLUEPRINTS
 from derkenar.api.error_handlers import register_error_handlers
 from derkenar.api.json_provider import PydanticJsonProvider
+from derkenar.api.request_class import ApiRequest
 from derkenar.api.request_hooks import register_request_hooks
 from derkenar.cli.command_groups import COMMAND_GROUPS
 from derkenar.config import Settings
@@ -30,6 +31,7 @@ def create_app(settings: Settings | None = None, *, use_message_queue: bool = Tr
     settings = settings or Settings()
     app = APIFlask("derkenar", title="Derkenar", spec_path=None, docs_path=None, json_errors=False)
     app.json = PydanticJsonProvider(app)
+    app.request_class = ApiRequest
     app.config.update(
         SETTINGS=settings,
         SECRET_KEY=settings.secret_key.get_secret_value(),

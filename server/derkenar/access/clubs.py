@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 from sqlalchemy.orm import aliased
 
 from derkenar.access.lookup import get_row
+from derkenar.access.users import require_social_write_access
 from derkenar.access.viewer import VIEWER_ID, IdColumn, IdValue
 from derkenar.errors.clubs import MembersOnlyError
-from derkenar.errors.common import ForbiddenError
+from derkenar.errors.common import ForbiddenError, NotFoundError
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.club import Club, Membership, MembershipRole, MembershipState
@@ -30,6 +31,16 @@ def select_member_club_ids(viewer_id: IdValue = VIEWER_ID) -> Select[UUID]:
     )
 
 
+def select_member_ids(club_id: IdValue) -> Select[UUID]:
+    return select(Membership.user_id).where(
+        Membership.club_id == club_id, Membership.state == MembershipState.ACTIVE
+    )
+
+
+def select_admin_ids(club_id: IdValue) -> Select[UUID]:
+    return select_member_ids(club_id).where(Membership.role != MembershipRole.MEMBER)
+
+
 def is_club_member(club_id: IdColumn, viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
     return club_id.in_(select_member_club_ids(viewer_id))
 
@@ -46,8 +57,36 @@ def get_visible_club(viewer: User, club_id: UUID) -> Club:
     return get_row(Club, Club.id == club_id, is_club_visible(viewer.id))
 
 
+LOCK_VISIBLE_CLUB = (
+    select(Club)
+    .where(Club.id == bindparam("club_id"), is_club_visible())
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+
+def lock_visible_club(viewer: User, club_id: UUID) -> Club:
+    """Load the club. The lock serializes all writes to its memberships, events and RSVPs."""
+    club = db.session.scalar(LOCK_VISIBLE_CLUB, {"club_id": club_id, "viewer_id": viewer.id})
+    if club is None:
+        raise NotFoundError
+    return club
+
+
+def lock_administered_club(actor: User, club_id: UUID) -> Club:
+    """Like `lock_visible_club`, for a write that only the club's admins may make."""
+    require_social_write_access(actor)
+    club = lock_visible_club(actor, club_id)
+    require_club_admin(actor, club)
+    return club
+
+
+def find_membership(club: Club, user_id: UUID) -> Membership | None:
+    return db.session.get(Membership, (club.id, user_id), populate_existing=True)
+
+
 def require_club_member(actor: User, club: Club) -> Membership:
-    membership = db.session.get(Membership, (club.id, actor.id), populate_existing=True)
+    membership = find_membership(club, actor.id)
     is_club_active = club.state == ContentState.VISIBLE and club.deleted_at is None
     if membership is None or membership.state != MembershipState.ACTIVE or not is_club_active:
         raise MembersOnlyError

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from derkenar.models.base import Base, CreationTime, PrimaryKey
@@ -29,7 +29,8 @@ class Event(Base):
     __table_args__ = (
         CheckConstraint("ends_at > starts_at", name="ends_after_start"),
         CheckConstraint("going_count <= capacity", name="going_within_capacity"),
-        Index(None, "club_id", "starts_at", "id"),
+        UniqueConstraint("club_id", "idempotency_key"),
+        Index(None, "club_id", "ends_at"),
     )
 
     id: Mapped[PrimaryKey]
@@ -45,13 +46,30 @@ class Event(Base):
     book_id: Mapped[UUID | None] = mapped_column(ForeignKey("books.id"), index=True)
     state: Mapped[EventState] = mapped_column(default=EventState.SCHEDULED)
     going_count: Mapped[int] = mapped_column(default=0)
+    # Counts edits, so that a calendar replaces an older copy of the event.
+    revision: Mapped[int] = mapped_column(default=0)
+    reminder_due_at: Mapped[datetime | None] = mapped_column(index=True)
+    idempotency_key: Mapped[str | None]
     created_at: Mapped[CreationTime]
 
 
 class Rsvp(Base):
     __tablename__ = "rsvps"
+    __table_args__ = (Index(None, "event_id", "answer", "created_at", "user_id"),)
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
     answer: Mapped[RsvpAnswer]
+    created_at: Mapped[CreationTime]
+
+
+class WaitlistEntry(Base):
+    """Entries receive freed seats in the order of their ids."""
+
+    __tablename__ = "waitlist_entries"
+    __table_args__ = (UniqueConstraint("event_id", "user_id"),)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[CreationTime]

@@ -4,7 +4,15 @@ from collections.abc import Mapping
 from itertools import chain
 from typing import Any
 
-from sqlalchemy import JSON, ColumnElement, Executable, SQLColumnExpression, func, literal_column
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Executable,
+    Select,
+    SQLColumnExpression,
+    func,
+    literal_column,
+)
 
 from derkenar.errors.common import NotFoundError
 from derkenar.extensions import db
@@ -15,6 +23,11 @@ def build_json_object(**fields: SQLColumnExpression[Any]) -> ColumnElement[Any]:
     """Build a nested model in SQL, so that a list needs one statement whatever it embeds."""
     pairs = ((literal_column(f"'{name}'", JSON), value) for name, value in fields.items())
     return func.json_build_object(*chain.from_iterable(pairs), type_=JSON)
+
+
+def build_json_array(statement: Select[Any]) -> ColumnElement[Any]:
+    """Collect the single column of `statement` into a list, keeping its order and limit."""
+    return func.to_json(func.array(statement.scalar_subquery()), type_=JSON)
 
 
 def fetch_rows(statement: Executable, parameters: Mapping[str, object]) -> list[dict[str, Any]]:

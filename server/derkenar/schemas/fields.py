@@ -20,3 +20,9 @@ class IdempotencyHeaders(BaseModel):
     """Repeating a request with the same `Idempotency-Key` returns the first result."""
 
     idempotency_key: ClientKey
+
+
+class OptionalIdempotencyHeaders(BaseModel):
+    """Like `IdempotencyHeaders`; without the header each request creates a row."""
+
+    idempotency_key: ClientKey | None = None

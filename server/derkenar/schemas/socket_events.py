@@ -2,6 +2,7 @@
 
 from pydantic import BaseModel, Field
 
+from derkenar.schemas.clubs import ClubChangedSchema
 from derkenar.schemas.notifications import NotificationsChangedSchema, PushMessageSchema
 from derkenar.schemas.video import ClubCallSchema
 
@@ -18,5 +19,6 @@ class ServerEvents(BaseModel):
     """What the server sends."""
 
     call_changed: ClubCallSchema = Field(alias="call:changed")
+    club_changed: ClubChangedSchema = Field(alias="club:changed")
     notifications_changed: NotificationsChangedSchema = Field(alias="notifications:changed")
     push_message: PushMessageSchema = Field(alias="push:message")

@@ -372,6 +372,7 @@ def upgrade() -> None:
         "clubs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column(
             "city",
@@ -483,6 +484,9 @@ def upgrade() -> None:
             sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("invitation_code", sa.Text(), nullable=True),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("member_count >= 0", name=op.f("ck_clubs_member_count_not_negative")),
@@ -490,9 +494,14 @@ def upgrade() -> None:
             ["chat_channel_id"], ["chat_channels.id"], name=op.f("fk_clubs_chat_channel_id")
         ),
         sa.ForeignKeyConstraint(["cover_key"], ["media.key"], name=op.f("fk_clubs_cover_key")),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_clubs_creator_id")),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_clubs_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
         sa.UniqueConstraint("chat_channel_id", name=op.f("uq_clubs_chat_channel_id")),
+        sa.UniqueConstraint(
+            "creator_id", "idempotency_key", name=op.f("uq_clubs_creator_id_idempotency_key")
+        ),
+        sa.UniqueConstraint("invitation_code", name=op.f("uq_clubs_invitation_code")),
     )
     op.create_index(op.f("ix_clubs_cover_key"), "clubs", ["cover_key"], unique=False)
     op.create_index(op.f("ix_clubs_owner_id"), "clubs", ["owner_id"], unique=False)
@@ -584,20 +593,24 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("going_count", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_events_ends_after_start")),
         sa.CheckConstraint("going_count <= capacity", name=op.f("ck_events_going_within_capacity")),
         sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_events_book_id")),
         sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_events_club_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint(
+            "club_id", "idempotency_key", name=op.f("uq_events_club_id_idempotency_key")
+        ),
     )
     op.create_index(op.f("ix_events_book_id"), "events", ["book_id"], unique=False)
     op.create_index(
-        op.f("ix_events_club_id_starts_at_id"),
-        "events",
-        ["club_id", "starts_at", "id"],
-        unique=False,
+        op.f("ix_events_club_id_ends_at"), "events", ["club_id", "ends_at"], unique=False
     )
+    op.create_index(op.f("ix_events_reminder_due_at"), "events", ["reminder_due_at"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -623,9 +636,25 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "role_rank",
+            sa.Integer(),
+            sa.Computed(
+                "CASE role WHEN 'owner' THEN 0 WHEN 'admin' THEN 1 ELSE 2 END", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("request_note", sa.Text(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_memberships_club_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
         sa.PrimaryKeyConstraint("club_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(
+        "ix_memberships_listing",
+        "memberships",
+        ["club_id", "state", "role_rank", "changed_at", "user_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_memberships_user_id_state"), "memberships", ["user_id", "state"], unique=False
@@ -914,7 +943,33 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rsvps_user_id")),
         sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
     )
+    op.create_index(
+        op.f("ix_rsvps_event_id_answer_created_at_user_id"),
+        "rsvps",
+        ["event_id", "answer", "created_at", "user_id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_table(
+        "waitlist_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_waitlist_entries_event_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_waitlist_entries_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waitlist_entries")),
+        sa.UniqueConstraint(
+            "event_id", "user_id", name=op.f("uq_waitlist_entries_event_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_waitlist_entries_user_id"), "waitlist_entries", ["user_id"], unique=False
+    )
     op.create_table(
         "call_participants",
         sa.Column("call_id", sa.Uuid(), nullable=False),
@@ -1070,6 +1125,7 @@ def downgrade() -> None:
     op.drop_table("video_tickets")
     op.drop_table("notifications")
     op.drop_table("call_participants")
+    op.drop_table("waitlist_entries")
     op.drop_table("rsvps")
     op.drop_table("post_photos")
     op.drop_table("likes")

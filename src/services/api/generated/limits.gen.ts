@@ -8,6 +8,50 @@ export const limits = {
             minLength: 1
         }
     },
+    CreateClubRequest: {
+        name: {
+            maxLength: 60,
+            minLength: 3
+        },
+        description: {
+            maxLength: 1000
+        },
+        coverKey: {
+            maxLength: 100,
+            minLength: 1
+        },
+        rules: {
+            maxLength: 2000
+        }
+    },
+    CreateEventRequest: {
+        title: {
+            maxLength: 100,
+            minLength: 1
+        },
+        description: {
+            maxLength: 2000
+        },
+        location: {
+            maxLength: 200,
+            minLength: 1
+        },
+        capacity: {
+            maximum: 10000,
+            minimum: 1
+        }
+    },
+    JoinClubRequest: {
+        note: {
+            maxLength: 300
+        }
+    },
+    JoinDecisionRequest: {
+        userIds: {
+            maxItems: 100,
+            minItems: 1
+        }
+    },
     CreatePostRequest: {
         text: {
             maxLength: 2000,
@@ -79,6 +123,22 @@ export const limits = {
             maxItems: 6
         }
     },
+    UpdateClubRequest: {
+        name: {
+            maxLength: 60,
+            minLength: 3
+        },
+        description: {
+            maxLength: 1000
+        },
+        coverKey: {
+            maxLength: 100,
+            minLength: 1
+        },
+        rules: {
+            maxLength: 2000
+        }
+    },
     UpdateCurrentUserRequest: {
         displayName: {
             maxLength: 50,
@@ -90,6 +150,23 @@ export const limits = {
         avatarKey: {
             maxLength: 100,
             minLength: 1
+        }
+    },
+    UpdateEventRequest: {
+        title: {
+            maxLength: 100,
+            minLength: 1
+        },
+        description: {
+            maxLength: 2000
+        },
+        location: {
+            maxLength: 200,
+            minLength: 1
+        },
+        capacity: {
+            maximum: 10000,
+            minimum: 1
         }
     },
     UpdatePostRequest: {

@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreatePostData, CreatePostErrors, CreatePostResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, LikePostData, LikePostErrors, LikePostResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
+import type { AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubData, CreateClubErrors, CreateClubInvitationData, CreateClubInvitationErrors, CreateClubInvitationResponses, CreateClubResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreatePostData, CreatePostErrors, CreatePostResponses, DecideJoinRequestsData, DecideJoinRequestsErrors, DecideJoinRequestsResponses, DeleteClubData, DeleteClubErrors, DeleteClubResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetClubData, GetClubErrors, GetClubInvitationData, GetClubInvitationErrors, GetClubInvitationResponses, GetClubResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetEventCalendarData, GetEventCalendarErrors, GetEventCalendarResponses, GetEventData, GetEventErrors, GetEventResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetInvitingClubData, GetInvitingClubErrors, GetInvitingClubResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, JoinClubData, JoinClubErrors, JoinClubResponses, JoinWaitlistData, JoinWaitlistErrors, JoinWaitlistResponses, LeaveClubData, LeaveClubErrors, LeaveClubResponses, LeaveWaitlistData, LeaveWaitlistErrors, LeaveWaitlistResponses, LikePostData, LikePostErrors, LikePostResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListClubEventsData, ListClubEventsErrors, ListClubEventsResponses, ListClubMembersData, ListClubMembersErrors, ListClubMembersResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListClubsData, ListClubsErrors, ListClubsResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListEventAttendeesData, ListEventAttendeesErrors, ListEventAttendeesResponses, ListManagedMembersData, ListManagedMembersErrors, ListManagedMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOwnClubsData, ListOwnClubsErrors, ListOwnClubsResponses, ListOwnEventsData, ListOwnEventsErrors, ListOwnEventsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveClubMemberData, RemoveClubMemberErrors, RemoveClubMemberResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, RevokeClubInvitationData, RevokeClubInvitationErrors, RevokeClubInvitationResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetRsvpData, SetRsvpErrors, SetRsvpResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateClubData, UpdateClubErrors, UpdateClubMemberData, UpdateClubMemberErrors, UpdateClubMemberResponses, UpdateClubResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateEventData, UpdateEventErrors, UpdateEventResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -74,6 +74,63 @@ export const listBookReviews = <ThrowOnError extends boolean = true>(options: Op
 });
 
 /**
+ * List Clubs
+ */
+export const listClubs = <ThrowOnError extends boolean = true>(options?: Options<ListClubsData, ThrowOnError>) => (options?.client ?? client).get<ListClubsResponses, ListClubsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs',
+    ...options
+});
+
+/**
+ * Create Club
+ */
+export const createClub = <ThrowOnError extends boolean = true>(options?: Options<CreateClubData, ThrowOnError>) => (options?.client ?? client).post<CreateClubResponses, CreateClubErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Delete Club
+ */
+export const deleteClub = <ThrowOnError extends boolean = true>(options: Options<DeleteClubData, ThrowOnError>) => (options.client ?? client).delete<DeleteClubResponses, DeleteClubErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}',
+    ...options
+});
+
+/**
+ * Get Club
+ */
+export const getClub = <ThrowOnError extends boolean = true>(options: Options<GetClubData, ThrowOnError>) => (options.client ?? client).get<GetClubResponses, GetClubErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}',
+    ...options
+});
+
+/**
+ * Update Club
+ */
+export const updateClub = <ThrowOnError extends boolean = true>(options: Options<UpdateClubData, ThrowOnError>) => (options.client ?? client).patch<UpdateClubResponses, UpdateClubErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * Get Club Call
  */
 export const getClubCall = <ThrowOnError extends boolean = true>(options: Options<GetClubCallData, ThrowOnError>) => (options.client ?? client).get<GetClubCallResponses, GetClubCallErrors, ThrowOnError>({
@@ -90,6 +147,138 @@ export const startClubCall = <ThrowOnError extends boolean = true>(options: Opti
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/clubs/{clubId}/call',
+    ...options
+});
+
+/**
+ * List Club Events
+ */
+export const listClubEvents = <ThrowOnError extends boolean = true>(options: Options<ListClubEventsData, ThrowOnError>) => (options.client ?? client).get<ListClubEventsResponses, ListClubEventsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/events',
+    ...options
+});
+
+/**
+ * Create Event
+ */
+export const createEvent = <ThrowOnError extends boolean = true>(options: Options<CreateEventData, ThrowOnError>) => (options.client ?? client).post<CreateEventResponses, CreateEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/events',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Revoke Club Invitation
+ */
+export const revokeClubInvitation = <ThrowOnError extends boolean = true>(options: Options<RevokeClubInvitationData, ThrowOnError>) => (options.client ?? client).delete<RevokeClubInvitationResponses, RevokeClubInvitationErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/invitation',
+    ...options
+});
+
+/**
+ * Get Club Invitation
+ */
+export const getClubInvitation = <ThrowOnError extends boolean = true>(options: Options<GetClubInvitationData, ThrowOnError>) => (options.client ?? client).get<GetClubInvitationResponses, GetClubInvitationErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/invitation',
+    ...options
+});
+
+/**
+ * Create Club Invitation
+ */
+export const createClubInvitation = <ThrowOnError extends boolean = true>(options: Options<CreateClubInvitationData, ThrowOnError>) => (options.client ?? client).put<CreateClubInvitationResponses, CreateClubInvitationErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/invitation',
+    ...options
+});
+
+/**
+ * Decide Join Requests
+ */
+export const decideJoinRequests = <ThrowOnError extends boolean = true>(options: Options<DecideJoinRequestsData, ThrowOnError>) => (options.client ?? client).post<DecideJoinRequestsResponses, DecideJoinRequestsErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/join-decisions',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Club Members
+ */
+export const listClubMembers = <ThrowOnError extends boolean = true>(options: Options<ListClubMembersData, ThrowOnError>) => (options.client ?? client).get<ListClubMembersResponses, ListClubMembersErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/members',
+    ...options
+});
+
+/**
+ * Remove Club Member
+ */
+export const removeClubMember = <ThrowOnError extends boolean = true>(options: Options<RemoveClubMemberData, ThrowOnError>) => (options.client ?? client).delete<RemoveClubMemberResponses, RemoveClubMemberErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/members/{userId}',
+    ...options
+});
+
+/**
+ * Update Club Member
+ */
+export const updateClubMember = <ThrowOnError extends boolean = true>(options: Options<UpdateClubMemberData, ThrowOnError>) => (options.client ?? client).patch<UpdateClubMemberResponses, UpdateClubMemberErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/members/{userId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Leave Club
+ */
+export const leaveClub = <ThrowOnError extends boolean = true>(options: Options<LeaveClubData, ThrowOnError>) => (options.client ?? client).delete<LeaveClubResponses, LeaveClubErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/membership',
+    ...options
+});
+
+/**
+ * Join Club
+ */
+export const joinClub = <ThrowOnError extends boolean = true>(options: Options<JoinClubData, ThrowOnError>) => (options.client ?? client).put<JoinClubResponses, JoinClubErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/membership',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Managed Members
+ */
+export const listManagedMembers = <ThrowOnError extends boolean = true>(options: Options<ListManagedMembersData, ThrowOnError>) => (options.client ?? client).get<ListManagedMembersResponses, ListManagedMembersErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/memberships',
     ...options
 });
 
@@ -160,12 +349,100 @@ export const getDiscoverFeed = <ThrowOnError extends boolean = true>(options?: O
 });
 
 /**
+ * Get Event
+ */
+export const getEvent = <ThrowOnError extends boolean = true>(options: Options<GetEventData, ThrowOnError>) => (options.client ?? client).get<GetEventResponses, GetEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/events/{eventId}',
+    ...options
+});
+
+/**
+ * Update Event
+ */
+export const updateEvent = <ThrowOnError extends boolean = true>(options: Options<UpdateEventData, ThrowOnError>) => (options.client ?? client).patch<UpdateEventResponses, UpdateEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/events/{eventId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Event Attendees
+ */
+export const listEventAttendees = <ThrowOnError extends boolean = true>(options: Options<ListEventAttendeesData, ThrowOnError>) => (options.client ?? client).get<ListEventAttendeesResponses, ListEventAttendeesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/events/{eventId}/attendees',
+    ...options
+});
+
+/**
+ * Get Event Calendar
+ */
+export const getEventCalendar = <ThrowOnError extends boolean = true>(options: Options<GetEventCalendarData, ThrowOnError>) => (options.client ?? client).get<GetEventCalendarResponses, GetEventCalendarErrors, ThrowOnError>({
+    responseType: 'text',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/events/{eventId}/calendar',
+    ...options
+});
+
+/**
+ * Cancel Event
+ */
+export const cancelEvent = <ThrowOnError extends boolean = true>(options: Options<CancelEventData, ThrowOnError>) => (options.client ?? client).put<CancelEventResponses, CancelEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/events/{eventId}/cancellation',
+    ...options
+});
+
+/**
+ * Set Rsvp
+ */
+export const setRsvp = <ThrowOnError extends boolean = true>(options: Options<SetRsvpData, ThrowOnError>) => (options.client ?? client).put<SetRsvpResponses, SetRsvpErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/events/{eventId}/rsvp',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * Create Event Video Ticket
  */
 export const createEventVideoTicket = <ThrowOnError extends boolean = true>(options: Options<CreateEventVideoTicketData, ThrowOnError>) => (options.client ?? client).post<CreateEventVideoTicketResponses, CreateEventVideoTicketErrors, ThrowOnError>({
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/events/{eventId}/video-tickets',
+    ...options
+});
+
+/**
+ * Leave Waitlist
+ */
+export const leaveWaitlist = <ThrowOnError extends boolean = true>(options: Options<LeaveWaitlistData, ThrowOnError>) => (options.client ?? client).delete<LeaveWaitlistResponses, LeaveWaitlistErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/events/{eventId}/waitlist',
+    ...options
+});
+
+/**
+ * Join Waitlist
+ */
+export const joinWaitlist = <ThrowOnError extends boolean = true>(options: Options<JoinWaitlistData, ThrowOnError>) => (options.client ?? client).put<JoinWaitlistResponses, JoinWaitlistErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/events/{eventId}/waitlist',
     ...options
 });
 
@@ -183,6 +460,26 @@ export const getFeed = <ThrowOnError extends boolean = true>(options?: Options<G
  * Check Liveness
  */
 export const checkLiveness = <ThrowOnError extends boolean = true>(options?: Options<CheckLivenessData, ThrowOnError>) => (options?.client ?? client).get<CheckLivenessResponses, CheckLivenessErrors, ThrowOnError>({ url: '/health', ...options });
+
+/**
+ * Get Inviting Club
+ */
+export const getInvitingClub = <ThrowOnError extends boolean = true>(options: Options<GetInvitingClubData, ThrowOnError>) => (options.client ?? client).get<GetInvitingClubResponses, GetInvitingClubErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/invitations/{code}',
+    ...options
+});
+
+/**
+ * Accept Invitation
+ */
+export const acceptInvitation = <ThrowOnError extends boolean = true>(options: Options<AcceptInvitationData, ThrowOnError>) => (options.client ?? client).put<AcceptInvitationResponses, AcceptInvitationErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/invitations/{code}/acceptance',
+    ...options
+});
 
 /**
  * Get Current User
@@ -206,6 +503,26 @@ export const updateCurrentUser = <ThrowOnError extends boolean = true>(options?:
         'Content-Type': 'application/json',
         ...options?.headers
     }
+});
+
+/**
+ * List Own Clubs
+ */
+export const listOwnClubs = <ThrowOnError extends boolean = true>(options?: Options<ListOwnClubsData, ThrowOnError>) => (options?.client ?? client).get<ListOwnClubsResponses, ListOwnClubsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/clubs',
+    ...options
+});
+
+/**
+ * List Own Events
+ */
+export const listOwnEvents = <ThrowOnError extends boolean = true>(options?: Options<ListOwnEventsData, ThrowOnError>) => (options?.client ?? client).get<ListOwnEventsResponses, ListOwnEventsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/events',
+    ...options
 });
 
 /**

@@ -152,6 +152,73 @@ export type ClientEvents = {
 };
 
 /**
+ * ClubSchema
+ *
+ * Only its owner receives a club whose `state` is `removed`.
+ */
+export type Club = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Description
+     */
+    description: string;
+    city: City | null;
+    visibility: ClubVisibility;
+    format: ClubFormat;
+    /**
+     * Rules
+     */
+    rules: string;
+    /**
+     * Membercount
+     */
+    memberCount: number;
+    /**
+     * Chatchannelid
+     */
+    chatChannelId: string;
+    /**
+     * Ownerid
+     */
+    ownerId: string;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * The viewer's own membership
+     */
+    membership: Membership | null;
+    /**
+     * Memberpreview
+     */
+    memberPreview: Array<UserSummary>;
+    /**
+     * Requestcount
+     *
+     * Pending requests; 0 unless the viewer is an admin
+     */
+    requestCount: number;
+    nextEvent: NextEvent | null;
+    /**
+     * Coverurl
+     */
+    readonly coverUrl: string | null;
+};
+
+/**
  * ClubCallSchema
  */
 export type ClubCall = {
@@ -167,6 +234,168 @@ export type ClubCall = {
      * Participantcount
      */
     participantCount: number;
+};
+
+/**
+ * ClubChangedSchema
+ *
+ * The club, one of its events or the recipient's membership has changed.
+ */
+export type ClubChanged = {
+    /**
+     * Clubid
+     */
+    clubId: string;
+};
+
+/**
+ * ClubEventSchema
+ *
+ * `description`, `location`, `roomUrl` and `attendeePreview` are empty for non-members.
+ */
+export type ClubEvent = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Clubid
+     */
+    clubId: string;
+    club: ClubSummary | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description: string;
+    kind: EventKind;
+    /**
+     * Isonline
+     */
+    isOnline: boolean;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+    /**
+     * Location
+     */
+    location: string | null;
+    /**
+     * Capacity
+     */
+    capacity: number | null;
+    /**
+     * Bookid
+     */
+    bookId: string | null;
+    book: BookSummary | null;
+    state: EventState;
+    /**
+     * Goingcount
+     */
+    goingCount: number;
+    /**
+     * Waitlistcount
+     */
+    waitlistCount: number;
+    /**
+     * Attendeepreview
+     */
+    attendeePreview: Array<UserSummary>;
+    /**
+     * Null unless an active member
+     */
+    viewerRole: MembershipRole | null;
+    /**
+     * The viewer's own RSVP
+     */
+    answer: RsvpAnswer | null;
+    /**
+     * Waitlistposition
+     *
+     * The viewer's own position, from 1
+     */
+    waitlistPosition: number | null;
+    /**
+     * Roomurl
+     */
+    readonly roomUrl: string | null;
+};
+
+/**
+ * Page[ClubEventSchema]
+ */
+export type ClubEventPage = {
+    /**
+     * Items
+     */
+    items: Array<ClubEvent>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ClubFormat
+ */
+export type ClubFormat = 'online' | 'in_person' | 'both';
+
+/**
+ * ClubMemberSchema
+ */
+export type ClubMember = {
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    role: MembershipRole;
+    state: MembershipState;
+    /**
+     * Joinedat
+     */
+    joinedAt: string | null;
+    user: UserSummary;
+};
+
+/**
+ * Page[ClubMemberSchema]
+ */
+export type ClubMemberPage = {
+    /**
+     * Items
+     */
+    items: Array<ClubMember>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ClubSchema]
+ */
+export type ClubPage = {
+    /**
+     * Items
+     */
+    items: Array<Club>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -190,6 +419,11 @@ export type ClubSummary = {
      */
     readonly coverUrl: string | null;
 };
+
+/**
+ * ClubVisibility
+ */
+export type ClubVisibility = 'open' | 'approval';
 
 /**
  * CommentSchema
@@ -253,6 +487,72 @@ export type CommentRequest = {
  * ContentState
  */
 export type ContentState = 'visible' | 'removed';
+
+/**
+ * CreateClubRequest
+ */
+export type CreateClubRequest = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Description
+     */
+    description?: string;
+    city?: City | null;
+    /**
+     * Coverkey
+     */
+    coverKey?: string | null;
+    visibility?: ClubVisibility;
+    format?: ClubFormat;
+    /**
+     * Rules
+     */
+    rules?: string;
+};
+
+/**
+ * CreateEventRequest
+ *
+ * `isOnline` applies to a workshop. An in-person event needs `location`.
+ */
+export type CreateEventRequest = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description?: string;
+    kind: EventKind;
+    /**
+     * Isonline
+     */
+    isOnline?: boolean;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+    /**
+     * Location
+     */
+    location?: string | null;
+    /**
+     * Capacity
+     */
+    capacity?: number | null;
+    /**
+     * Bookid
+     */
+    bookId?: string | null;
+};
 
 /**
  * CreatePostRequest
@@ -387,7 +687,21 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'content_removed' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'removed_from_call' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'removed_from_call' | 'removed_from_club' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+
+/**
+ * EventKind
+ */
+export type EventKind = 'meetup' | 'online' | 'workshop';
+
+/**
+ * EventState
+ */
+export type EventState = 'scheduled' | 'cancelled';
+
+export type Generated = {
+    [key: string]: never;
+};
 
 /**
  * HandleAvailabilitySchema
@@ -418,6 +732,22 @@ export type IceServer = {
 };
 
 /**
+ * InvitationSchema
+ *
+ * Both fields are null while the club has no invitation.
+ */
+export type Invitation = {
+    /**
+     * Code
+     */
+    code: string | null;
+    /**
+     * Url
+     */
+    readonly url: string | null;
+};
+
+/**
  * JoinCallRequest
  */
 export type JoinCallRequest = {
@@ -429,6 +759,32 @@ export type JoinCallRequest = {
      * Acceptsblockedusers
      */
     acceptsBlockedUsers?: boolean;
+};
+
+/**
+ * JoinClubRequest
+ */
+export type JoinClubRequest = {
+    /**
+     * Note
+     */
+    note?: string;
+};
+
+/**
+ * JoinDecision
+ */
+export type JoinDecision = 'accept' | 'decline';
+
+/**
+ * JoinDecisionRequest
+ */
+export type JoinDecisionRequest = {
+    /**
+     * Userids
+     */
+    userIds: Array<string>;
+    decision: JoinDecision;
 };
 
 /**
@@ -449,6 +805,51 @@ export type LikeState = {
  * Locale
  */
 export type Locale = 'tr' | 'en';
+
+/**
+ * ManagedMemberSchema
+ *
+ * What a club's admins see. `note` is the text of a pending request.
+ */
+export type ManagedMember = {
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    role: MembershipRole;
+    state: MembershipState;
+    /**
+     * Joinedat
+     */
+    joinedAt: string | null;
+    user: UserSummary;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Changedat
+     */
+    changedAt: string;
+};
+
+/**
+ * Page[ManagedMemberSchema]
+ */
+export type ManagedMemberPage = {
+    /**
+     * Items
+     */
+    items: Array<ManagedMember>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
 
 /**
  * MarkNotificationsReadRequest
@@ -487,9 +888,34 @@ export type MediaOffer = {
 };
 
 /**
+ * MembershipSchema
+ */
+export type Membership = {
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    role: MembershipRole;
+    state: MembershipState;
+    /**
+     * Joinedat
+     */
+    joinedAt: string | null;
+};
+
+/**
  * MembershipRole
  */
 export type MembershipRole = 'owner' | 'admin' | 'member';
+
+/**
+ * MembershipState
+ */
+export type MembershipState = 'requested' | 'active' | 'left' | 'removed';
 
 /**
  * MuteParticipantRequest
@@ -503,6 +929,24 @@ export type MuteParticipantRequest = {
      * Ismuted
      */
     isMuted: boolean;
+};
+
+/**
+ * NextEventSchema
+ */
+export type NextEvent = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Startsat
+     */
+    startsAt: string;
 };
 
 /**
@@ -913,6 +1357,18 @@ export type RosterParticipant = {
 };
 
 /**
+ * RsvpAnswer
+ */
+export type RsvpAnswer = 'going' | 'not_going';
+
+/**
+ * RsvpRequest
+ */
+export type RsvpRequest = {
+    answer: RsvpAnswer;
+};
+
+/**
  * SdpRequest
  */
 export type SdpRequest = {
@@ -929,6 +1385,7 @@ export type SdpRequest = {
  */
 export type ServerEvents = {
     'call:changed': ClubCall;
+    'club:changed': ClubChanged;
     'notifications:changed': NotificationsChanged;
     'push:message': PushMessage;
 };
@@ -1157,6 +1614,31 @@ export type UnreadNotificationCount = {
 };
 
 /**
+ * UpdateClubRequest
+ */
+export type UpdateClubRequest = {
+    /**
+     * Name
+     */
+    name?: string;
+    /**
+     * Description
+     */
+    description?: string;
+    city?: City | null;
+    /**
+     * Coverkey
+     */
+    coverKey?: string | null;
+    visibility?: ClubVisibility;
+    format?: ClubFormat;
+    /**
+     * Rules
+     */
+    rules?: string;
+};
+
+/**
  * UpdateCurrentUserRequest
  */
 export type UpdateCurrentUserRequest = {
@@ -1174,6 +1656,58 @@ export type UpdateCurrentUserRequest = {
      */
     avatarKey?: string | null;
     locale?: Locale;
+};
+
+/**
+ * UpdateEventRequest
+ */
+export type UpdateEventRequest = {
+    /**
+     * Title
+     */
+    title?: string;
+    /**
+     * Description
+     */
+    description?: string;
+    kind?: EventKind;
+    /**
+     * Isonline
+     */
+    isOnline?: boolean;
+    /**
+     * Startsat
+     */
+    startsAt?: string;
+    /**
+     * Endsat
+     */
+    endsAt?: string;
+    /**
+     * Location
+     */
+    location?: string | null;
+    /**
+     * Capacity
+     */
+    capacity?: number | null;
+    /**
+     * Bookid
+     */
+    bookId?: string | null;
+};
+
+/**
+ * UpdateMemberRequest
+ *
+ * `role: owner` transfers ownership.
+ *
+ * `state: active` accepts a request, `left` declines one or lets a removed member rejoin,
+ * and `removed` removes a member.
+ */
+export type UpdateMemberRequest = {
+    role?: MembershipRole;
+    state?: MembershipState;
 };
 
 /**
@@ -1271,6 +1805,20 @@ export type UserSummary = {
      * Avatarurl
      */
     readonly avatarUrl: string | null;
+};
+
+/**
+ * Page[UserSummarySchema]
+ */
+export type UserSummaryPage = {
+    /**
+     * Items
+     */
+    items: Array<UserSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -1471,6 +2019,210 @@ export type ClientEventsWritable = {
 };
 
 /**
+ * ClubSchema
+ *
+ * Only its owner receives a club whose `state` is `removed`.
+ */
+export type ClubWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Description
+     */
+    description: string;
+    city: City | null;
+    visibility: ClubVisibility;
+    format: ClubFormat;
+    /**
+     * Rules
+     */
+    rules: string;
+    /**
+     * Membercount
+     */
+    memberCount: number;
+    /**
+     * Chatchannelid
+     */
+    chatChannelId: string;
+    /**
+     * Ownerid
+     */
+    ownerId: string;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * The viewer's own membership
+     */
+    membership: Membership | null;
+    /**
+     * Memberpreview
+     */
+    memberPreview: Array<UserSummaryWritable>;
+    /**
+     * Requestcount
+     *
+     * Pending requests; 0 unless the viewer is an admin
+     */
+    requestCount: number;
+    nextEvent: NextEvent | null;
+};
+
+/**
+ * ClubEventSchema
+ *
+ * `description`, `location`, `roomUrl` and `attendeePreview` are empty for non-members.
+ */
+export type ClubEventWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Clubid
+     */
+    clubId: string;
+    club: ClubSummaryWritable | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description: string;
+    kind: EventKind;
+    /**
+     * Isonline
+     */
+    isOnline: boolean;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+    /**
+     * Location
+     */
+    location: string | null;
+    /**
+     * Capacity
+     */
+    capacity: number | null;
+    /**
+     * Bookid
+     */
+    bookId: string | null;
+    book: BookSummaryWritable | null;
+    state: EventState;
+    /**
+     * Goingcount
+     */
+    goingCount: number;
+    /**
+     * Waitlistcount
+     */
+    waitlistCount: number;
+    /**
+     * Attendeepreview
+     */
+    attendeePreview: Array<UserSummaryWritable>;
+    /**
+     * Null unless an active member
+     */
+    viewerRole: MembershipRole | null;
+    /**
+     * The viewer's own RSVP
+     */
+    answer: RsvpAnswer | null;
+    /**
+     * Waitlistposition
+     *
+     * The viewer's own position, from 1
+     */
+    waitlistPosition: number | null;
+};
+
+/**
+ * Page[ClubEventSchema]
+ */
+export type ClubEventPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ClubEventWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ClubMemberSchema
+ */
+export type ClubMemberWritable = {
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    role: MembershipRole;
+    state: MembershipState;
+    /**
+     * Joinedat
+     */
+    joinedAt: string | null;
+    user: UserSummaryWritable;
+};
+
+/**
+ * Page[ClubMemberSchema]
+ */
+export type ClubMemberPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ClubMemberWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ClubSchema]
+ */
+export type ClubPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ClubWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * ClubSummarySchema
  */
 export type ClubSummaryWritable = {
@@ -1597,6 +2349,67 @@ export type CurrentUserWritable = {
  */
 export type EmptyCallRequestWritable = {
     [key: string]: never;
+};
+
+export type GeneratedWritable = {
+    [key: string]: never;
+};
+
+/**
+ * InvitationSchema
+ *
+ * Both fields are null while the club has no invitation.
+ */
+export type InvitationWritable = {
+    /**
+     * Code
+     */
+    code: string | null;
+};
+
+/**
+ * ManagedMemberSchema
+ *
+ * What a club's admins see. `note` is the text of a pending request.
+ */
+export type ManagedMemberWritable = {
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    role: MembershipRole;
+    state: MembershipState;
+    /**
+     * Joinedat
+     */
+    joinedAt: string | null;
+    user: UserSummaryWritable;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Changedat
+     */
+    changedAt: string;
+};
+
+/**
+ * Page[ManagedMemberSchema]
+ */
+export type ManagedMemberPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ManagedMemberWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -1957,6 +2770,20 @@ export type UserSummaryWritable = {
 };
 
 /**
+ * Page[UserSummarySchema]
+ */
+export type UserSummaryPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<UserSummaryWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * VideoClientEventResults
  *
  * The `data` of an acknowledgement. It is null for the events that are not listed.
@@ -2129,6 +2956,158 @@ export type ListBookReviewsResponses = {
 
 export type ListBookReviewsResponse = ListBookReviewsResponses[keyof ListBookReviewsResponses];
 
+export type ListClubsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Q
+         */
+        q?: string;
+        city?: City | null;
+        format?: ClubFormat | null;
+    };
+    url: '/clubs';
+};
+
+export type ListClubsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListClubsError = ListClubsErrors[keyof ListClubsErrors];
+
+export type ListClubsResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubPage;
+};
+
+export type ListClubsResponse = ListClubsResponses[keyof ListClubsResponses];
+
+export type CreateClubData = {
+    body?: CreateClubRequest;
+    headers?: {
+        /**
+         * Idempotency Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/clubs';
+};
+
+export type CreateClubErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateClubError = CreateClubErrors[keyof CreateClubErrors];
+
+export type CreateClubResponses = {
+    /**
+     * Successful response
+     */
+    201: Club;
+};
+
+export type CreateClubResponse = CreateClubResponses[keyof CreateClubResponses];
+
+export type DeleteClubData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}';
+};
+
+export type DeleteClubErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteClubError = DeleteClubErrors[keyof DeleteClubErrors];
+
+export type DeleteClubResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteClubResponse = DeleteClubResponses[keyof DeleteClubResponses];
+
+export type GetClubData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}';
+};
+
+export type GetClubErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetClubError = GetClubErrors[keyof GetClubErrors];
+
+export type GetClubResponses = {
+    /**
+     * Successful response
+     */
+    200: Club;
+};
+
+export type GetClubResponse = GetClubResponses[keyof GetClubResponses];
+
+export type UpdateClubData = {
+    body?: UpdateClubRequest;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}';
+};
+
+export type UpdateClubErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UpdateClubError = UpdateClubErrors[keyof UpdateClubErrors];
+
+export type UpdateClubResponses = {
+    /**
+     * Successful response
+     */
+    200: Club;
+};
+
+export type UpdateClubResponse = UpdateClubResponses[keyof UpdateClubResponses];
+
 export type GetClubCallData = {
     body?: never;
     path: {
@@ -2182,6 +3161,366 @@ export type StartClubCallResponses = {
 };
 
 export type StartClubCallResponse = StartClubCallResponses[keyof StartClubCallResponses];
+
+export type ListClubEventsData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/clubs/{clubId}/events';
+};
+
+export type ListClubEventsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListClubEventsError = ListClubEventsErrors[keyof ListClubEventsErrors];
+
+export type ListClubEventsResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubEventPage;
+};
+
+export type ListClubEventsResponse = ListClubEventsResponses[keyof ListClubEventsResponses];
+
+export type CreateEventData = {
+    body?: CreateEventRequest;
+    headers?: {
+        /**
+         * Idempotency Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/events';
+};
+
+export type CreateEventErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateEventError = CreateEventErrors[keyof CreateEventErrors];
+
+export type CreateEventResponses = {
+    /**
+     * Successful response
+     */
+    201: ClubEvent;
+};
+
+export type CreateEventResponse = CreateEventResponses[keyof CreateEventResponses];
+
+export type RevokeClubInvitationData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/invitation';
+};
+
+export type RevokeClubInvitationErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type RevokeClubInvitationError = RevokeClubInvitationErrors[keyof RevokeClubInvitationErrors];
+
+export type RevokeClubInvitationResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type RevokeClubInvitationResponse = RevokeClubInvitationResponses[keyof RevokeClubInvitationResponses];
+
+export type GetClubInvitationData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/invitation';
+};
+
+export type GetClubInvitationErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetClubInvitationError = GetClubInvitationErrors[keyof GetClubInvitationErrors];
+
+export type GetClubInvitationResponses = {
+    /**
+     * Successful response
+     */
+    200: Invitation;
+};
+
+export type GetClubInvitationResponse = GetClubInvitationResponses[keyof GetClubInvitationResponses];
+
+export type CreateClubInvitationData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/invitation';
+};
+
+export type CreateClubInvitationErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateClubInvitationError = CreateClubInvitationErrors[keyof CreateClubInvitationErrors];
+
+export type CreateClubInvitationResponses = {
+    /**
+     * Successful response
+     */
+    200: Invitation;
+};
+
+export type CreateClubInvitationResponse = CreateClubInvitationResponses[keyof CreateClubInvitationResponses];
+
+export type DecideJoinRequestsData = {
+    body?: JoinDecisionRequest;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/join-decisions';
+};
+
+export type DecideJoinRequestsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DecideJoinRequestsError = DecideJoinRequestsErrors[keyof DecideJoinRequestsErrors];
+
+export type DecideJoinRequestsResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DecideJoinRequestsResponse = DecideJoinRequestsResponses[keyof DecideJoinRequestsResponses];
+
+export type ListClubMembersData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/clubs/{clubId}/members';
+};
+
+export type ListClubMembersErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListClubMembersError = ListClubMembersErrors[keyof ListClubMembersErrors];
+
+export type ListClubMembersResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubMemberPage;
+};
+
+export type ListClubMembersResponse = ListClubMembersResponses[keyof ListClubMembersResponses];
+
+export type RemoveClubMemberData = {
+    body?: never;
+    path: {
+        clubId: string;
+        userId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/members/{userId}';
+};
+
+export type RemoveClubMemberErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type RemoveClubMemberError = RemoveClubMemberErrors[keyof RemoveClubMemberErrors];
+
+export type RemoveClubMemberResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type RemoveClubMemberResponse = RemoveClubMemberResponses[keyof RemoveClubMemberResponses];
+
+export type UpdateClubMemberData = {
+    body?: UpdateMemberRequest;
+    path: {
+        clubId: string;
+        userId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/members/{userId}';
+};
+
+export type UpdateClubMemberErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UpdateClubMemberError = UpdateClubMemberErrors[keyof UpdateClubMemberErrors];
+
+export type UpdateClubMemberResponses = {
+    /**
+     * Successful response
+     */
+    200: Membership;
+};
+
+export type UpdateClubMemberResponse = UpdateClubMemberResponses[keyof UpdateClubMemberResponses];
+
+export type LeaveClubData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/membership';
+};
+
+export type LeaveClubErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type LeaveClubError = LeaveClubErrors[keyof LeaveClubErrors];
+
+export type LeaveClubResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type LeaveClubResponse = LeaveClubResponses[keyof LeaveClubResponses];
+
+export type JoinClubData = {
+    body?: JoinClubRequest;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/membership';
+};
+
+export type JoinClubErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type JoinClubError = JoinClubErrors[keyof JoinClubErrors];
+
+export type JoinClubResponses = {
+    /**
+     * Successful response
+     */
+    200: Membership;
+};
+
+export type JoinClubResponse = JoinClubResponses[keyof JoinClubResponses];
+
+export type ListManagedMembersData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        state?: MembershipState;
+    };
+    url: '/clubs/{clubId}/memberships';
+};
+
+export type ListManagedMembersErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListManagedMembersError = ListManagedMembersErrors[keyof ListManagedMembersErrors];
+
+export type ListManagedMembersResponses = {
+    /**
+     * Successful response
+     */
+    200: ManagedMemberPage;
+};
+
+export type ListManagedMembersResponse = ListManagedMembersResponses[keyof ListManagedMembersResponses];
 
 export type ListClubPostsData = {
     body?: never;
@@ -2359,6 +3698,177 @@ export type GetDiscoverFeedResponses = {
 
 export type GetDiscoverFeedResponse = GetDiscoverFeedResponses[keyof GetDiscoverFeedResponses];
 
+export type GetEventData = {
+    body?: never;
+    path: {
+        eventId: string;
+    };
+    query?: never;
+    url: '/events/{eventId}';
+};
+
+export type GetEventErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetEventError = GetEventErrors[keyof GetEventErrors];
+
+export type GetEventResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubEvent;
+};
+
+export type GetEventResponse = GetEventResponses[keyof GetEventResponses];
+
+export type UpdateEventData = {
+    body?: UpdateEventRequest;
+    path: {
+        eventId: string;
+    };
+    query?: never;
+    url: '/events/{eventId}';
+};
+
+export type UpdateEventErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UpdateEventError = UpdateEventErrors[keyof UpdateEventErrors];
+
+export type UpdateEventResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubEvent;
+};
+
+export type UpdateEventResponse = UpdateEventResponses[keyof UpdateEventResponses];
+
+export type ListEventAttendeesData = {
+    body?: never;
+    path: {
+        eventId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/events/{eventId}/attendees';
+};
+
+export type ListEventAttendeesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListEventAttendeesError = ListEventAttendeesErrors[keyof ListEventAttendeesErrors];
+
+export type ListEventAttendeesResponses = {
+    /**
+     * Successful response
+     */
+    200: UserSummaryPage;
+};
+
+export type ListEventAttendeesResponse = ListEventAttendeesResponses[keyof ListEventAttendeesResponses];
+
+export type GetEventCalendarData = {
+    body?: never;
+    path: {
+        eventId: string;
+    };
+    query?: never;
+    url: '/events/{eventId}/calendar';
+};
+
+export type GetEventCalendarErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetEventCalendarError = GetEventCalendarErrors[keyof GetEventCalendarErrors];
+
+export type GetEventCalendarResponses = {
+    /**
+     * Successful response
+     */
+    200: Generated;
+};
+
+export type GetEventCalendarResponse = GetEventCalendarResponses[keyof GetEventCalendarResponses];
+
+export type CancelEventData = {
+    body?: never;
+    path: {
+        eventId: string;
+    };
+    query?: never;
+    url: '/events/{eventId}/cancellation';
+};
+
+export type CancelEventErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CancelEventError = CancelEventErrors[keyof CancelEventErrors];
+
+export type CancelEventResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubEvent;
+};
+
+export type CancelEventResponse = CancelEventResponses[keyof CancelEventResponses];
+
+export type SetRsvpData = {
+    body?: RsvpRequest;
+    path: {
+        eventId: string;
+    };
+    query?: never;
+    url: '/events/{eventId}/rsvp';
+};
+
+export type SetRsvpErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SetRsvpError = SetRsvpErrors[keyof SetRsvpErrors];
+
+export type SetRsvpResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubEvent;
+};
+
+export type SetRsvpResponse = SetRsvpResponses[keyof SetRsvpResponses];
+
 export type CreateEventVideoTicketData = {
     body?: never;
     path: {
@@ -2385,6 +3895,60 @@ export type CreateEventVideoTicketResponses = {
 };
 
 export type CreateEventVideoTicketResponse = CreateEventVideoTicketResponses[keyof CreateEventVideoTicketResponses];
+
+export type LeaveWaitlistData = {
+    body?: never;
+    path: {
+        eventId: string;
+    };
+    query?: never;
+    url: '/events/{eventId}/waitlist';
+};
+
+export type LeaveWaitlistErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type LeaveWaitlistError = LeaveWaitlistErrors[keyof LeaveWaitlistErrors];
+
+export type LeaveWaitlistResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubEvent;
+};
+
+export type LeaveWaitlistResponse = LeaveWaitlistResponses[keyof LeaveWaitlistResponses];
+
+export type JoinWaitlistData = {
+    body?: never;
+    path: {
+        eventId: string;
+    };
+    query?: never;
+    url: '/events/{eventId}/waitlist';
+};
+
+export type JoinWaitlistErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type JoinWaitlistError = JoinWaitlistErrors[keyof JoinWaitlistErrors];
+
+export type JoinWaitlistResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubEvent;
+};
+
+export type JoinWaitlistResponse = JoinWaitlistResponses[keyof JoinWaitlistResponses];
 
 export type GetFeedData = {
     body?: never;
@@ -2445,6 +4009,60 @@ export type CheckLivenessResponses = {
 
 export type CheckLivenessResponse = CheckLivenessResponses[keyof CheckLivenessResponses];
 
+export type GetInvitingClubData = {
+    body?: never;
+    path: {
+        code: string;
+    };
+    query?: never;
+    url: '/invitations/{code}';
+};
+
+export type GetInvitingClubErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetInvitingClubError = GetInvitingClubErrors[keyof GetInvitingClubErrors];
+
+export type GetInvitingClubResponses = {
+    /**
+     * Successful response
+     */
+    200: Club;
+};
+
+export type GetInvitingClubResponse = GetInvitingClubResponses[keyof GetInvitingClubResponses];
+
+export type AcceptInvitationData = {
+    body?: never;
+    path: {
+        code: string;
+    };
+    query?: never;
+    url: '/invitations/{code}/acceptance';
+};
+
+export type AcceptInvitationErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type AcceptInvitationError = AcceptInvitationErrors[keyof AcceptInvitationErrors];
+
+export type AcceptInvitationResponses = {
+    /**
+     * Successful response
+     */
+    200: Membership;
+};
+
+export type AcceptInvitationResponse = AcceptInvitationResponses[keyof AcceptInvitationResponses];
+
 export type GetCurrentUserData = {
     body?: never;
     path?: never;
@@ -2494,6 +4112,78 @@ export type UpdateCurrentUserResponses = {
 };
 
 export type UpdateCurrentUserResponse = UpdateCurrentUserResponses[keyof UpdateCurrentUserResponses];
+
+export type ListOwnClubsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Includerequested
+         */
+        includeRequested?: boolean;
+    };
+    url: '/me/clubs';
+};
+
+export type ListOwnClubsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListOwnClubsError = ListOwnClubsErrors[keyof ListOwnClubsErrors];
+
+export type ListOwnClubsResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubPage;
+};
+
+export type ListOwnClubsResponse = ListOwnClubsResponses[keyof ListOwnClubsResponses];
+
+export type ListOwnEventsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/events';
+};
+
+export type ListOwnEventsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListOwnEventsError = ListOwnEventsErrors[keyof ListOwnEventsErrors];
+
+export type ListOwnEventsResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubEventPage;
+};
+
+export type ListOwnEventsResponse = ListOwnEventsResponses[keyof ListOwnEventsResponses];
 
 export type GetNotificationSettingsData = {
     body?: never;

@@ -1,0 +1,70 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, case, select
+
+from derkenar.access.clubs import get_visible_club, require_club_admin, require_club_member
+from derkenar.access.users import is_not_blocked
+from derkenar.models.club import ClubVisibility, Membership, MembershipState
+from derkenar.models.user import User
+from derkenar.queries.pagination import fetch_page, paginate_statement
+from derkenar.queries.summaries import Fields, label_fields, select_user_summary
+from derkenar.schemas.base import Page, PageQuery
+from derkenar.schemas.clubs import ClubMemberSchema, ManagedMemberSchema, MembershipsQuery
+
+MEMBER_ORDER = (Membership.role_rank, Membership.changed_at, Membership.user_id)
+
+
+def get_membership_fields(membership: type[Membership] = Membership) -> Fields:
+    return {
+        "club_id": membership.club_id,
+        "user_id": membership.user_id,
+        "role": membership.role,
+        "state": membership.state,
+        "joined_at": membership.joined_at,
+    }
+
+
+CLUB_MEMBERSHIPS = select(
+    *label_fields(get_membership_fields()), select_user_summary(Membership.user_id).label("user")
+).where(Membership.club_id == bindparam("club_id"))
+
+VISIBLE_MEMBERS = paginate_statement(
+    CLUB_MEMBERSHIPS.where(
+        Membership.state == MembershipState.ACTIVE, is_not_blocked(Membership.user_id)
+    ),
+    order_by=MEMBER_ORDER,
+    descending=False,
+)
+MANAGED_MEMBERS = paginate_statement(
+    CLUB_MEMBERSHIPS.add_columns(
+        case((is_not_blocked(Membership.user_id), Membership.request_note), else_="").label("note"),
+        Membership.changed_at,
+    ).where(Membership.state == bindparam("state")),
+    order_by=MEMBER_ORDER,
+    descending=False,
+)
+
+
+def list_members(viewer: User, club_id: UUID, query: PageQuery) -> Page[ClubMemberSchema]:
+    club = get_visible_club(viewer, club_id)
+    if club.visibility == ClubVisibility.APPROVAL:
+        require_club_member(viewer, club)
+    return fetch_page(
+        VISIBLE_MEMBERS, ClubMemberSchema, query, viewer_id=viewer.id, club_id=club.id
+    )
+
+
+def list_managed_members(
+    viewer: User, club_id: UUID, query: MembershipsQuery
+) -> Page[ManagedMemberSchema]:
+    """Includes users who have a block with the viewer, without the notes of their requests."""
+    club = get_visible_club(viewer, club_id)
+    require_club_admin(viewer, club)
+    return fetch_page(
+        MANAGED_MEMBERS,
+        ManagedMemberSchema,
+        query,
+        viewer_id=viewer.id,
+        club_id=club.id,
+        state=query.state,
+    )

@@ -1,0 +1,93 @@
+"""Creates, edits, closes and deletes clubs."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+
+from derkenar.access.clubs import get_visible_club, lock_administered_club, select_member_ids
+from derkenar.access.events import IS_UPCOMING, lock_events
+from derkenar.access.lookup import get_row
+from derkenar.access.media import require_own_media
+from derkenar.access.users import require_social_write_access
+from derkenar.database import insert_row, lock_row, update_row
+from derkenar.errors.common import ForbiddenError
+from derkenar.extensions import db
+from derkenar.models.chat import ChatChannel
+from derkenar.models.club import Club, ClubVisibility, Membership, MembershipRole
+from derkenar.models.event import Event
+from derkenar.models.post import Post
+from derkenar.models.user import User
+from derkenar.schemas.clubs import CreateClubRequest, UpdateClubRequest
+from derkenar.services.clubs.changes import emit_club_change
+from derkenar.services.clubs.join_requests import accept_requests, list_requests
+from derkenar.services.clubs.memberships import activate_memberships
+from derkenar.services.events.lifecycle import apply_cancellation
+from derkenar.services.video.calls import end_club_calls
+from derkenar.utils.clock import get_current_time
+
+
+def create_club(actor: User, body: CreateClubRequest, idempotency_key: str | None = None) -> Club:
+    """A repeated `idempotency_key` returns the first club."""
+    require_social_write_access(actor)
+    # Serializes concurrent retries, so the second one finds the club of the first.
+    lock_row(actor)
+    identity = {"creator_id": actor.id, "idempotency_key": idempotency_key}
+    if idempotency_key and (club := db.session.scalar(select(Club).filter_by(**identity))):
+        return club
+
+    if body.cover_key:
+        require_own_media(actor, [body.cover_key])
+    channel = insert_row(ChatChannel())
+    club = insert_row(
+        Club(owner_id=actor.id, chat_channel_id=channel.id, **identity, **body.model_dump())
+    )
+    ownership = Membership(club_id=club.id, user_id=actor.id, role=MembershipRole.OWNER)
+    activate_memberships(club, [ownership])
+    return club
+
+
+def update_club(actor: User, club_id: UUID, body: UpdateClubRequest) -> None:
+    club = lock_administered_club(actor, club_id)
+    if body.cover_key and body.cover_key != club.cover_key:
+        require_own_media(actor, [body.cover_key])
+
+    previous_visibility = club.visibility
+    update_row(club, body.model_dump(exclude_unset=True))
+    if club.visibility != previous_visibility:
+        apply_visibility(club)
+    emit_club_change(select_member_ids(club.id), club.id)
+
+
+def apply_visibility(club: Club) -> None:
+    if club.visibility == ClubVisibility.APPROVAL:
+        db.session.execute(update(Post).where(Post.club_id == club.id).values(is_members_only=True))
+    else:
+        accept_requests(club, list_requests(club))
+
+
+def delete_club(actor: User, club_id: UUID) -> None:
+    require_social_write_access(actor)
+    club = get_row(Club, Club.id == club_id)
+    lock_row(club)
+    if club.owner_id != actor.id:
+        # A club that is hidden from the actor answers 404 instead.
+        get_visible_club(actor, club_id)
+        raise ForbiddenError("Only the owner can delete the club")
+    if club.deleted_at is None:
+        erase_club(club)
+
+
+def close_club(club: Club) -> None:
+    """Cancel the upcoming events and end the calls of a club whose lock the caller holds."""
+    for event in lock_events(Event.club_id == club.id, IS_UPCOMING):
+        apply_cancellation(event)
+    end_club_calls(club.id)
+    emit_club_change(select_member_ids(club.id), club.id)
+
+
+def erase_club(club: Club) -> None:
+    """Delete a club whose lock the caller holds. Its row stays, since posts refer to it."""
+    close_club(club)
+    db.session.execute(delete(Membership).where(Membership.club_id == club.id))
+    erased = {"description": "", "rules": "", "cover_key": None, "invitation_code": None}
+    update_row(club, {**erased, "member_count": 0, "deleted_at": get_current_time()})

@@ -1,0 +1,122 @@
+"""Creates, edits and cancels events."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+
+from derkenar.access.books import get_visible_book
+from derkenar.access.clubs import lock_administered_club, require_club_admin, select_member_ids
+from derkenar.access.events import lock_visible_event, require_upcoming
+from derkenar.access.users import require_social_write_access
+from derkenar.database import insert_row, update_row
+from derkenar.errors.common import InvalidInputError
+from derkenar.errors.events import CapacityTooLowError
+from derkenar.extensions import db
+from derkenar.models.club import Membership
+from derkenar.models.event import Event, EventKind, EventState
+from derkenar.models.notification import NotificationKind
+from derkenar.models.user import User
+from derkenar.schemas.events import CreateEventRequest, UpdateEventRequest
+from derkenar.services.clubs.changes import emit_club_change
+from derkenar.services.events.notifications import notify_about_event, select_attendee_ids
+from derkenar.services.events.reminders import get_next_reminder_time
+from derkenar.services.events.rsvps import promote_waitlist
+from derkenar.services.video.calls import end_event_call
+from derkenar.utils.clock import get_current_time
+
+EventValues = dict[str, Any]
+
+NOTIFIED_FIELDS = {"starts_at", "ends_at", "location", "is_online"}
+
+
+def create_event(
+    actor: User, club_id: UUID, body: CreateEventRequest, idempotency_key: str | None = None
+) -> Event:
+    """A repeated `idempotency_key` returns the first event."""
+    club = lock_administered_club(actor, club_id)
+    identity = {"club_id": club.id, "idempotency_key": idempotency_key}
+    if idempotency_key and (event := db.session.scalar(select(Event).filter_by(**identity))):
+        return event
+
+    values = validate_values(body.model_dump() | resolve_book(actor, body.book_id))
+    reminder_due_at = get_next_reminder_time(body.starts_at, get_current_time())
+    event = insert_row(Event(**identity, **values, reminder_due_at=reminder_due_at))
+    other_member_ids = select_member_ids(club.id).where(Membership.user_id != actor.id)
+    notify_about_event(other_member_ids, event, NotificationKind.EVENT_CREATED)
+    emit_club_change(other_member_ids, club.id)
+    return event
+
+
+def update_event(actor: User, event_id: UUID, body: UpdateEventRequest) -> None:
+    event = lock_administered_event(actor, event_id)
+    require_upcoming(event)
+
+    stored_values = {name: getattr(event, name) for name in UpdateEventRequest.model_fields}
+    values = validate_values(stored_values | body.model_dump(exclude_unset=True))
+    if body.book_id != event.book_id:
+        values |= resolve_book(actor, body.book_id)
+    if body.capacity is not None and body.capacity < event.going_count:
+        raise CapacityTooLowError
+
+    changes = {name: value for name, value in values.items() if value != stored_values[name]}
+    if changes:
+        apply_changes(event, changes)
+
+
+def apply_changes(event: Event, changes: EventValues) -> None:
+    if "starts_at" in changes:
+        event.reminder_due_at = get_next_reminder_time(changes["starts_at"], get_current_time())
+    update_row(event, changes | {"revision": event.revision + 1})
+    if changes.keys() & NOTIFIED_FIELDS:
+        notify_about_event(select_attendee_ids(event), event, NotificationKind.EVENT_CHANGED)
+    if "capacity" in changes:
+        promote_waitlist(event)
+    if not event.is_online:
+        end_event_call(event.id)
+    emit_club_change(select_member_ids(event.club_id), event.club_id)
+
+
+def cancel_event(actor: User, event_id: UUID) -> None:
+    event = lock_administered_event(actor, event_id)
+    if event.state == EventState.CANCELLED:
+        return
+    require_upcoming(event)
+    apply_cancellation(event)
+    emit_club_change(select_member_ids(event.club_id), event.club_id)
+
+
+def apply_cancellation(event: Event) -> None:
+    """The caller holds the lock of `event`."""
+    update_row(
+        event,
+        {"state": EventState.CANCELLED, "reminder_due_at": None, "revision": event.revision + 1},
+    )
+    notify_about_event(select_attendee_ids(event), event, NotificationKind.EVENT_CANCELLED)
+    end_event_call(event.id)
+
+
+def lock_administered_event(actor: User, event_id: UUID) -> Event:
+    require_social_write_access(actor)
+    club, event = lock_visible_event(actor, event_id)
+    require_club_admin(actor, club)
+    return event
+
+
+def resolve_book(actor: User, book_id: UUID | None) -> EventValues:
+    return {"book_id": get_visible_book(actor, book_id).id} if book_id else {}
+
+
+def validate_values(values: EventValues) -> EventValues:
+    """Return `values` with the `is_online` and `location` that follow from their `kind`."""
+    if values["ends_at"] <= values["starts_at"]:
+        raise InvalidInputError(fields={"endsAt": "Must be after startsAt"})
+    if values["ends_at"] <= get_current_time():
+        raise InvalidInputError(fields={"endsAt": "Must be in the future"})
+
+    is_online_workshop = values["kind"] == EventKind.WORKSHOP and values["is_online"]
+    if values["kind"] == EventKind.ONLINE or is_online_workshop:
+        return values | {"is_online": True, "location": None}
+    if values["location"] is None:
+        raise InvalidInputError(fields={"location": "Required for an in-person event"})
+    return values | {"is_online": False}
