@@ -1,46 +1,67 @@
 """The one way to write books, so that everything derived from them stays current."""
 
 from collections.abc import Sequence
-from uuid import uuid4
 
-from sqlalchemy import delete, func, inspect, select
+from sqlalchemy import ColumnDefault, delete, func, inspect, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import make_transient_to_detached
 
 from derkenar.extensions import db
-from derkenar.models.book import Book, BookStatus
+from derkenar.models.book import Book
 from derkenar.models.book_index import Contribution, ContributorRole, SearchDocument, SearchWord
+from derkenar.services.books.bulk_insert import insert_rows
 from derkenar.services.books.grouping import assign_works
 from derkenar.services.shelf.book_columns import refresh_book_columns
 from derkenar.utils.book_keys import build_name_key, build_title_sort_key, strip_title_suffixes
 from derkenar.utils.search_lexemes import build_tsvector, split_document_words
 
+INSERTED_COLUMN_NAMES = [column.name for column in inspect(Book).columns if not column.computed]
+COLUMN_DEFAULTS = {
+    column.name: column.default
+    for column in inspect(Book).columns
+    if isinstance(column.default, ColumnDefault)
+}
+
 
 def save_books(books: Sequence[Book]) -> None:
     """Insert the new `books` and flush the changed ones, with their works and index rows.
 
-    The statement count is fixed, so pass up to a few thousand books at once.
+    Pass new books without adding them to the session. The statement count is fixed, so a batch
+    can hold a few thousand books.
     """
     stored_books = [book for book in books if inspect(book).persistent]
-    for book in books:
+    new_books = [book for book in books if inspect(book).transient]
+    for book in new_books:
         _apply_defaults(book)
     with db.session.no_autoflush:
         assign_works(books)
-    db.session.add_all(books)
     db.session.flush()
+    insert_rows(Book, [_get_column_values(book) for book in new_books])
 
     if stored_books:
         _delete_index_rows(stored_books)
         refresh_book_columns(stored_books)
     if listed_books := [book for book in books if book.is_listed]:
         _insert_search_documents(listed_books)
-        _insert_contributions(listed_books)
+        insert_rows(
+            Contribution, [row for book in listed_books for row in _build_contributions(book)]
+        )
+
+    for book in new_books:
+        make_transient_to_detached(book)
+    db.session.add_all(new_books)
 
 
 def _apply_defaults(book: Book) -> None:
-    """Grouping reads these columns before the INSERT would set their defaults."""
-    book.id = book.id or uuid4()
-    book.work_id = book.work_id or uuid4()
-    book.status = book.status or BookStatus.PUBLISHED
+    values = inspect(book).dict
+    for name, default in COLUMN_DEFAULTS.items():
+        if values.get(name) is None:
+            setattr(book, name, default.arg(None) if default.is_callable else default.arg)
+
+
+def _get_column_values(book: Book) -> dict[str, object]:
+    values = inspect(book).dict
+    return {name: values.get(name) for name in INSERTED_COLUMN_NAMES}
 
 
 def _delete_index_rows(books: Sequence[Book]) -> None:
@@ -66,7 +87,7 @@ def _insert_search_documents(books: Sequence[Book]) -> None:
                 "popularity": book.shelf_count,
             }
         )
-    db.session.execute(insert(SearchDocument), documents)
+    insert_rows(SearchDocument, documents)
 
     # Sorted, so that two concurrent batches cannot deadlock on their new words.
     word_rows = select(func.string_to_table(" ".join(sorted(vocabulary)), " "))
@@ -77,12 +98,6 @@ def _measure_completeness(book: Book) -> int:
     has_plain_title = strip_title_suffixes(book.title) == book.title
     details = [book.cover_key, book.description, book.translators, book.publisher, book.year]
     return 2 * has_plain_title + sum(map(bool, details))
-
-
-def _insert_contributions(books: Sequence[Book]) -> None:
-    rows = [row for book in books for row in _build_contributions(book)]
-    if rows:
-        db.session.execute(insert(Contribution), rows)
 
 
 def _build_contributions(book: Book) -> list[dict[str, object]]:

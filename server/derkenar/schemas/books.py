@@ -1,0 +1,86 @@
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints
+
+from derkenar.models.book_index import ContributorRole
+from derkenar.schemas.base import PageQuery, RequestModel
+from derkenar.schemas.fields import SearchText
+from derkenar.schemas.shelf import MAX_PAGE_COUNT
+from derkenar.schemas.summaries import BookSummarySchema, UserSummarySchema
+from derkenar.utils.isbn import parse_isbn
+
+
+def convert_to_isbn13(text: str) -> str:
+    isbn13 = parse_isbn(text)
+    if isbn13 is None:
+        raise ValueError("Not an ISBN-10 or ISBN-13 with a valid checksum")
+    return isbn13
+
+
+Isbn = Annotated[str, StringConstraints(max_length=30), AfterValidator(convert_to_isbn13)]
+BookTitle = Annotated[str, StringConstraints(min_length=1, max_length=500)]
+ContributorName = Annotated[str, StringConstraints(min_length=1, max_length=200)]
+Authors = Annotated[list[ContributorName], Field(min_length=1, max_length=50)]
+Translators = Annotated[list[ContributorName], Field(max_length=50)]
+Publisher = Annotated[str, StringConstraints(min_length=1, max_length=200)]
+PublicationYear = Annotated[int, Field(ge=1000, le=2100, strict=True)]
+PageCount = Annotated[int, Field(ge=1, le=MAX_PAGE_COUNT, strict=True)]
+BookDescription = Annotated[str, StringConstraints(min_length=1, max_length=20_000)]
+
+
+class SuggestBookRequest(RequestModel):
+    title: BookTitle
+    authors: Authors
+    isbn13: Isbn | None = None
+    original_title: BookTitle | None = None
+    translators: Translators = Field(default_factory=list)
+    publisher: Publisher | None = None
+    year: PublicationYear | None = None
+    pages: PageCount | None = None
+    description: BookDescription | None = None
+
+
+class JoinWorksRequest(RequestModel):
+    book_id: UUID
+
+
+class BookSearchQuery(PageQuery):
+    q: SearchText = ""
+
+
+class ContributorBooksQuery(PageQuery):
+    name: ContributorName
+    role: ContributorRole = ContributorRole.AUTHOR
+
+
+class BookCollection(StrEnum):
+    POPULAR = "popular"
+    FOLLOWING = "following"
+    TOP_RATED = "top_rated"
+    NEW = "new"
+
+
+class BookCollectionQuery(PageQuery):
+    collection: BookCollection
+
+
+class WorkSummarySchema(BookSummarySchema):
+    """One edition that stands for its work."""
+
+    edition_count: int
+
+
+class BookSchema(WorkSummarySchema):
+    work_id: UUID
+    original_title: str | None
+    description: str | None
+    shelf_count: int
+    rating_distribution: list[int] = Field(description="Rating counts for 1 to 5 stars")
+    rejection_reason: str | None
+    shelf_note: str | None = Field(description="The viewer's own private note")
+
+
+class BookReaderSchema(UserSummarySchema):
+    rating: float | None
