@@ -2,9 +2,10 @@
 
 from datetime import timedelta
 
-from derkenar.tasks import events, mail, media, sessions, video
+from derkenar.tasks import books, events, mail, media, sessions, video
 
 TASK_INTERVALS = [
+    (books.refresh_search_popularity, timedelta(minutes=15)),
     (events.send_event_reminders, timedelta(seconds=30)),
     (mail.send_due_mail, timedelta(seconds=2)),
     (media.purge_unattached_media, timedelta(hours=1)),

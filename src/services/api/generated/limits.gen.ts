@@ -123,6 +123,42 @@ export const limits = {
             maxItems: 6
         }
     },
+    SuggestBookRequest: {
+        title: {
+            maxLength: 500,
+            minLength: 1
+        },
+        authors: {
+            maxItems: 50,
+            minItems: 1
+        },
+        isbn13: {
+            maxLength: 30
+        },
+        originalTitle: {
+            maxLength: 500,
+            minLength: 1
+        },
+        translators: {
+            maxItems: 50
+        },
+        publisher: {
+            maxLength: 200,
+            minLength: 1
+        },
+        year: {
+            maximum: 2100,
+            minimum: 1000
+        },
+        pages: {
+            maximum: 50000,
+            minimum: 1
+        },
+        description: {
+            maxLength: 20000,
+            minLength: 1
+        }
+    },
     UpdateClubRequest: {
         name: {
             maxLength: 60,

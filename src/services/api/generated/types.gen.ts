@@ -6,6 +6,151 @@ export type ClientOptions = {
 };
 
 /**
+ * BookSchema
+ */
+export type Book = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Isbn13
+     */
+    isbn13: string | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Translators
+     */
+    translators: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher: string | null;
+    /**
+     * Year
+     */
+    year: number | null;
+    /**
+     * Pages
+     */
+    pages: number | null;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+    status: BookStatus;
+    shelfEntry: OwnShelfEntry | null;
+    /**
+     * Editioncount
+     */
+    editionCount: number;
+    /**
+     * Workid
+     */
+    workId: string;
+    /**
+     * Originaltitle
+     */
+    originalTitle: string | null;
+    /**
+     * Description
+     */
+    description: string | null;
+    /**
+     * Shelfcount
+     */
+    shelfCount: number;
+    /**
+     * Ratingdistribution
+     *
+     * Rating counts for 1 to 5 stars
+     */
+    ratingDistribution: Array<number>;
+    /**
+     * Rejectionreason
+     */
+    rejectionReason: string | null;
+    /**
+     * Shelfnote
+     *
+     * The viewer's own private note
+     */
+    shelfNote: string | null;
+    /**
+     * Coverurl
+     */
+    readonly coverUrl: string | null;
+};
+
+/**
+ * BookCollection
+ */
+export type BookCollection = 'popular' | 'following' | 'top_rated' | 'new';
+
+/**
+ * BookReaderSchema
+ */
+export type BookReader = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Avatarurl
+     */
+    readonly avatarUrl: string | null;
+};
+
+/**
+ * Page[BookReaderSchema]
+ */
+export type BookReaderPage = {
+    /**
+     * Items
+     */
+    items: Array<BookReader>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * BookStatus
  */
 export type BookStatus = 'published' | 'pending' | 'rejected';
@@ -64,6 +209,20 @@ export type BookSummary = {
      * Coverurl
      */
     readonly coverUrl: string | null;
+};
+
+/**
+ * Page[BookSummarySchema]
+ */
+export type BookSummaryPage = {
+    /**
+     * Items
+     */
+    items: Array<BookSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -489,6 +648,11 @@ export type CommentRequest = {
 export type ContentState = 'visible' | 'removed';
 
 /**
+ * ContributorRole
+ */
+export type ContributorRole = 'author' | 'translator';
+
+/**
  * CreateClubRequest
  */
 export type CreateClubRequest = {
@@ -785,6 +949,16 @@ export type JoinDecisionRequest = {
      */
     userIds: Array<string>;
     decision: JoinDecision;
+};
+
+/**
+ * JoinWorksRequest
+ */
+export type JoinWorksRequest = {
+    /**
+     * Bookid
+     */
+    bookId: string;
 };
 
 /**
@@ -1594,6 +1768,48 @@ export type SubscribeMediaRequest = {
 };
 
 /**
+ * SuggestBookRequest
+ */
+export type SuggestBookRequest = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Isbn13
+     */
+    isbn13?: string | null;
+    /**
+     * Originaltitle
+     */
+    originalTitle?: string | null;
+    /**
+     * Translators
+     */
+    translators?: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher?: string | null;
+    /**
+     * Year
+     */
+    year?: number | null;
+    /**
+     * Pages
+     */
+    pages?: number | null;
+    /**
+     * Description
+     */
+    description?: string | null;
+};
+
+/**
  * SwitchEditionRequest
  */
 export type SwitchEditionRequest = {
@@ -1889,6 +2105,214 @@ export type VideoTicket = {
 };
 
 /**
+ * WorkSummarySchema
+ *
+ * One edition that stands for its work.
+ */
+export type WorkSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Isbn13
+     */
+    isbn13: string | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Translators
+     */
+    translators: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher: string | null;
+    /**
+     * Year
+     */
+    year: number | null;
+    /**
+     * Pages
+     */
+    pages: number | null;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+    status: BookStatus;
+    shelfEntry: OwnShelfEntry | null;
+    /**
+     * Editioncount
+     */
+    editionCount: number;
+    /**
+     * Coverurl
+     */
+    readonly coverUrl: string | null;
+};
+
+/**
+ * Page[WorkSummarySchema]
+ */
+export type WorkSummaryPage = {
+    /**
+     * Items
+     */
+    items: Array<WorkSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * BookSchema
+ */
+export type BookWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Isbn13
+     */
+    isbn13: string | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Translators
+     */
+    translators: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher: string | null;
+    /**
+     * Year
+     */
+    year: number | null;
+    /**
+     * Pages
+     */
+    pages: number | null;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+    status: BookStatus;
+    shelfEntry: OwnShelfEntry | null;
+    /**
+     * Editioncount
+     */
+    editionCount: number;
+    /**
+     * Workid
+     */
+    workId: string;
+    /**
+     * Originaltitle
+     */
+    originalTitle: string | null;
+    /**
+     * Description
+     */
+    description: string | null;
+    /**
+     * Shelfcount
+     */
+    shelfCount: number;
+    /**
+     * Ratingdistribution
+     *
+     * Rating counts for 1 to 5 stars
+     */
+    ratingDistribution: Array<number>;
+    /**
+     * Rejectionreason
+     */
+    rejectionReason: string | null;
+    /**
+     * Shelfnote
+     *
+     * The viewer's own private note
+     */
+    shelfNote: string | null;
+};
+
+/**
+ * BookReaderSchema
+ */
+export type BookReaderWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Rating
+     */
+    rating: number | null;
+};
+
+/**
+ * Page[BookReaderSchema]
+ */
+export type BookReaderPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<BookReaderWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * BookSummarySchema
  */
 export type BookSummaryWritable = {
@@ -1938,6 +2362,20 @@ export type BookSummaryWritable = {
     ratingCount: number;
     status: BookStatus;
     shelfEntry: OwnShelfEntry | null;
+};
+
+/**
+ * Page[BookSummarySchema]
+ */
+export type BookSummaryPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<BookSummaryWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -2814,6 +3252,78 @@ export type VideoServerEventsWritable = {
     'media:closed': null;
 };
 
+/**
+ * WorkSummarySchema
+ *
+ * One edition that stands for its work.
+ */
+export type WorkSummaryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Isbn13
+     */
+    isbn13: string | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Translators
+     */
+    translators: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher: string | null;
+    /**
+     * Year
+     */
+    year: number | null;
+    /**
+     * Pages
+     */
+    pages: number | null;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+    status: BookStatus;
+    shelfEntry: OwnShelfEntry | null;
+    /**
+     * Editioncount
+     */
+    editionCount: number;
+};
+
+/**
+ * Page[WorkSummarySchema]
+ */
+export type WorkSummaryPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<WorkSummaryWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
 export type GetHandleAvailabilityData = {
     body?: never;
     path?: never;
@@ -2918,6 +3428,203 @@ export type SignUpResponses = {
 };
 
 export type SignUpResponse = SignUpResponses[keyof SignUpResponses];
+
+export type ListCollectionBooksData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        collection: BookCollection;
+    };
+    url: '/book-collections';
+};
+
+export type ListCollectionBooksErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListCollectionBooksError = ListCollectionBooksErrors[keyof ListCollectionBooksErrors];
+
+export type ListCollectionBooksResponses = {
+    /**
+     * Successful response
+     */
+    200: BookSummaryPage;
+};
+
+export type ListCollectionBooksResponse = ListCollectionBooksResponses[keyof ListCollectionBooksResponses];
+
+export type SearchBooksData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Q
+         */
+        q?: string;
+    };
+    url: '/books';
+};
+
+export type SearchBooksErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SearchBooksError = SearchBooksErrors[keyof SearchBooksErrors];
+
+export type SearchBooksResponses = {
+    /**
+     * Successful response
+     */
+    200: WorkSummaryPage;
+};
+
+export type SearchBooksResponse = SearchBooksResponses[keyof SearchBooksResponses];
+
+export type SuggestBookData = {
+    body?: SuggestBookRequest;
+    path?: never;
+    query?: never;
+    url: '/books';
+};
+
+export type SuggestBookErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SuggestBookError = SuggestBookErrors[keyof SuggestBookErrors];
+
+export type SuggestBookResponses = {
+    /**
+     * Successful response
+     */
+    201: Book;
+};
+
+export type SuggestBookResponse = SuggestBookResponses[keyof SuggestBookResponses];
+
+export type GetBookData = {
+    body?: never;
+    path: {
+        bookId: string;
+    };
+    query?: never;
+    url: '/books/{bookId}';
+};
+
+export type GetBookErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetBookError = GetBookErrors[keyof GetBookErrors];
+
+export type GetBookResponses = {
+    /**
+     * Successful response
+     */
+    200: Book;
+};
+
+export type GetBookResponse = GetBookResponses[keyof GetBookResponses];
+
+export type ListOtherEditionsData = {
+    body?: never;
+    path: {
+        bookId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/books/{bookId}/editions';
+};
+
+export type ListOtherEditionsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListOtherEditionsError = ListOtherEditionsErrors[keyof ListOtherEditionsErrors];
+
+export type ListOtherEditionsResponses = {
+    /**
+     * Successful response
+     */
+    200: BookSummaryPage;
+};
+
+export type ListOtherEditionsResponse = ListOtherEditionsResponses[keyof ListOtherEditionsResponses];
+
+export type ListFollowedReadersData = {
+    body?: never;
+    path: {
+        bookId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/books/{bookId}/readers';
+};
+
+export type ListFollowedReadersErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListFollowedReadersError = ListFollowedReadersErrors[keyof ListFollowedReadersErrors];
+
+export type ListFollowedReadersResponses = {
+    /**
+     * Successful response
+     */
+    200: BookReaderPage;
+};
+
+export type ListFollowedReadersResponse = ListFollowedReadersResponses[keyof ListFollowedReadersResponses];
 
 export type ListBookReviewsData = {
     body?: never;
@@ -3639,6 +4346,45 @@ export type UpdateCommentResponses = {
 
 export type UpdateCommentResponse = UpdateCommentResponses[keyof UpdateCommentResponses];
 
+export type ListContributorWorksData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Name
+         */
+        name: string;
+        role?: ContributorRole;
+    };
+    url: '/contributor-works';
+};
+
+export type ListContributorWorksErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListContributorWorksError = ListContributorWorksErrors[keyof ListContributorWorksErrors];
+
+export type ListContributorWorksResponses = {
+    /**
+     * Successful response
+     */
+    200: WorkSummaryPage;
+};
+
+export type ListContributorWorksResponse = ListContributorWorksResponses[keyof ListContributorWorksResponses];
+
 export type RegisterDeviceData = {
     body?: RegisterDeviceRequest;
     path?: never;
@@ -4324,6 +5070,60 @@ export type DownloadMediaResponses = {
 };
 
 export type DownloadMediaResponse = DownloadMediaResponses[keyof DownloadMediaResponses];
+
+export type SplitEditionData = {
+    body?: never;
+    path: {
+        bookId: string;
+    };
+    query?: never;
+    url: '/moderation/books/{bookId}/work';
+};
+
+export type SplitEditionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SplitEditionError = SplitEditionErrors[keyof SplitEditionErrors];
+
+export type SplitEditionResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type SplitEditionResponse = SplitEditionResponses[keyof SplitEditionResponses];
+
+export type JoinWorksData = {
+    body?: JoinWorksRequest;
+    path: {
+        bookId: string;
+    };
+    query?: never;
+    url: '/moderation/books/{bookId}/work';
+};
+
+export type JoinWorksErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type JoinWorksError = JoinWorksErrors[keyof JoinWorksErrors];
+
+export type JoinWorksResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type JoinWorksResponse = JoinWorksResponses[keyof JoinWorksResponses];
 
 export type ListNotificationsData = {
     body?: never;
