@@ -46,6 +46,20 @@ it('asks first when an item is unsent', async () => {
   expect(result.current.isSigningOut).toBe(false);
 });
 
+it('erases unsent items when the session was already revoked', async () => {
+  api.failRoute('signOut', {status: 401, code: 'unauthorized'});
+  const {result, services} = await renderSignOut();
+  await enqueueThought('Unsent');
+
+  act(() => result.current.dialogProps.onConfirm());
+
+  await waitFor(() =>
+    expect([...services.keyValueStorage.items.values()].join()).not.toContain(
+      'Unsent',
+    ),
+  );
+});
+
 it('erases unsent items and their photos once confirmed', async () => {
   const {result, services} = await renderSignOut();
   const {photos} = await services.photos.takePhoto();

@@ -2,20 +2,32 @@ import {
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
-import type { ComponentType, ReactElement } from 'react';
-import type { RouteName, RouteParams, ScreenProps } from './routes';
+import type {ComponentType, ReactElement} from 'react';
+import type {RouteName, RouteParams, ScreenProps} from './routes';
+import ScreenErrorBoundary from './ScreenErrorBoundary';
 
 export const Stack = createStackNavigator<RouteParams>();
 
 export const STACK_OPTIONS: StackNavigationOptions = {
   headerShown: false,
-  cardStyle: { flex: 1 },
+  cardStyle: {flex: 1},
 };
 
-/**
- * `getComponent` defers loading a screen's module until it opens. The route id
- * makes `navigate` push a second book or profile, not replace the open one.
- */
+const IDENTIFYING_PARAM_PATTERN =
+  /Id$|^(code|collection|handle|name|relation)$/;
+
+/** Makes `navigate` push a second book or profile instead of replacing the open one. */
+const getRouteId = ({params = {}}: {params?: object}): string =>
+  Object.entries(params)
+    .filter(([key, value]) => value && IDENTIFYING_PARAM_PATTERN.test(key))
+    .sort()
+    .join();
+
+const renderLayout = ({children}: {children: ReactElement}) => (
+  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+);
+
+/** `getComponent` defers loading a screen's module until the screen opens. */
 export const defineScreen = <Name extends RouteName>(
   name: Name,
   getComponent: () => ComponentType<ScreenProps<Name>>,
@@ -25,7 +37,8 @@ export const defineScreen = <Name extends RouteName>(
     key={name}
     name={name}
     getComponent={getComponent}
-    getId={({ params }) => JSON.stringify(params)}
+    getId={getRouteId}
+    layout={renderLayout}
     options={options}
   />
 );

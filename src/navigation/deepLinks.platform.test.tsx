@@ -36,6 +36,25 @@ it('opens a web link while the app is running', async () => {
   expect(await findLinkedScreen()).toBeOnTheScreen();
 });
 
+it('returns to the existing tabs for a link to a tab', async () => {
+  await renderApp({link: 'outbox'});
+
+  await openLink('derkenar://clubs?tab=discover');
+
+  expect(await screen.findByRole('tab', {name: 'Clubs'})).toBeSelected();
+  expect(
+    screen.getAllByRole('tab', {name: 'Feed', includeHiddenElements: true}),
+  ).toHaveLength(1);
+});
+
+it('shows an error screen for a link without its parameters', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  await renderApp({link: 'call'});
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});
+
 it('opens the feed for an unknown link', async () => {
   await renderApp({link: 'no/such/path'});
 

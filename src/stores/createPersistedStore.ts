@@ -17,7 +17,7 @@ export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
   load: (storage: StateStorage, accountId?: string) => Promise<void>;
   /** Resets the state in memory and leaves the stored state as it is. */
   unload: () => void;
-  /** Like `unload`, but also removes the stored state. */
+  /** Like `unload`, but also removes the last loaded state from storage. */
   erase: () => void;
   /** Like `setState`, but resolves only when the change is in storage. */
   save: (changes: Partial<State>) => Promise<void>;
@@ -47,6 +47,8 @@ export const createPersistedStore = <State extends object>({
     }),
   );
 
+  let removeStoredState = (): unknown => undefined;
+
   const unload = (): void => {
     store.persist.setOptions({
       storage: createJSONStorage(() => DETACHED_STORAGE),
@@ -55,14 +57,16 @@ export const createPersistedStore = <State extends object>({
   };
 
   const erase = (): void => {
-    store.persist.clearStorage();
+    removeStoredState();
     unload();
   };
 
   const load = async (storage: StateStorage, accountId?: string) => {
+    const key = getStorageKey(name, accountId);
     unload();
+    removeStoredState = () => storage.removeItem(key);
     store.persist.setOptions({
-      name: getStorageKey(name, accountId),
+      name: key,
       storage: createJSONStorage(() => storage),
     });
     await store.persist.rehydrate();

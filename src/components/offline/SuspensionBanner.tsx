@@ -11,13 +11,17 @@ const SuspensionBanner = () => {
   const navigation = useAppNavigation();
   const route = useRoute();
   const {status, suspendedUntil} = useCurrentUser();
+  // The cached account can be older than the end of its suspension.
+  const hasEnded =
+    suspendedUntil !== null && new Date(suspendedUntil) <= new Date();
   const action = {
     label: t('auth.suspension.details'),
     onPress: () => navigation.navigate('Sanctions'),
   };
 
   return (
-    status === 'suspended' && (
+    status === 'suspended' &&
+    !hasEnded && (
       <Banner
         tone="error"
         icon="ban"

@@ -12,7 +12,7 @@ const COVER_WIDTH = 112;
 // Alternating lengths stagger the columns, since each is centered vertically.
 const COLUMNS = [
   ['mountains', 'rings', 'arches', 'sunrise'],
-  ['tiles', 'cypresses', 'waves', 'sailboat', 'mountains'],
+  ['tiles', 'sailboat', 'waves', 'arches', 'mountains'],
   ['mountains', 'sunrise', 'cypresses', 'tiles'],
   ['waves', 'arches', 'rings', 'sailboat', 'sunrise'],
   ['cypresses', 'tiles', 'mountains', 'waves'],
