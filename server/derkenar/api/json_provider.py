@@ -11,4 +11,5 @@ class PydanticJsonProvider(JSONProvider):
         return to_json(obj).decode()
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        return from_json(s, allow_inf_nan=False)
+        # An absent body reads as null, so a request whose fields are all optional needs none.
+        return from_json(s or "null", allow_inf_nan=False)

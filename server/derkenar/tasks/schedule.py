@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from derkenar.tasks import books, events, mail, media, sessions, video
+from derkenar.tasks import books, events, mail, media, sessions, shelf_imports, video
 
 TASK_INTERVALS = [
     (books.refresh_search_popularity, timedelta(minutes=15)),
@@ -10,5 +10,7 @@ TASK_INTERVALS = [
     (mail.send_due_mail, timedelta(seconds=2)),
     (media.purge_unattached_media, timedelta(hours=1)),
     (sessions.delete_expired_sessions, timedelta(hours=1)),
+    (shelf_imports.process_shelf_imports, timedelta(seconds=1)),
+    (shelf_imports.delete_expired_shelf_imports, timedelta(hours=1)),
     (video.expire_call_state, timedelta(seconds=30)),
 ]

@@ -267,6 +267,38 @@ def upgrade() -> None:
     op.create_index(op.f("ix_outgoing_mails_due_at"), "outgoing_mails", ["due_at"], unique=False)
     op.create_index(op.f("ix_outgoing_mails_user_id"), "outgoing_mails", ["user_id"], unique=False)
     op.create_table(
+        "shelf_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "matching",
+                "awaiting_confirmation",
+                "applying",
+                "completed",
+                "failed",
+                name="shelfimportstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("advanced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_shelf_imports_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shelf_imports")),
+    )
+    op.create_index(
+        op.f("ix_shelf_imports_advanced_at"),
+        "shelf_imports",
+        ["advanced_at"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('matching', 'applying')"),
+    )
+    op.create_index(op.f("ix_shelf_imports_user_id"), "shelf_imports", ["user_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -554,6 +586,34 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_messages_photo_key"), "messages", ["photo_key"], unique=False)
+    op.create_table(
+        "book_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("book_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_book_corrections_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["book_id"], ["books.id"], name=op.f("fk_book_corrections_book_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_book_corrections")),
+    )
+    op.create_index(
+        op.f("ix_book_corrections_author_id"), "book_corrections", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_book_corrections_book_id"), "book_corrections", ["book_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_book_corrections_created_at_id"),
+        "book_corrections",
+        ["created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "contributions",
         sa.Column("name_key", sa.Text(collation="C"), nullable=False),
@@ -851,6 +911,99 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "book_id", name=op.f("pk_shelf_entry_versions")),
     )
     op.create_table(
+        "shelf_import_rows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("line_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "matched",
+                "uncertain",
+                "new",
+                "unreadable",
+                name="shelfimportrowstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "added",
+                "updated",
+                "unchanged",
+                "skipped",
+                name="shelfimportrowoutcome",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "malformed_row",
+                "missing_title",
+                "missing_author",
+                "text_too_long",
+                "invalid_isbn",
+                "rounded_isbn",
+                "unknown_isbn",
+                "duplicate_row",
+                "invalid_number",
+                "invalid_rating",
+                "invalid_date",
+                "ambiguous_date",
+                "partial_date",
+                "rejected_book",
+                "unmapped_shelf",
+                "note_kept",
+                name="rowerrorcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("book_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("book_id", sa.Uuid(), nullable=True),
+        sa.Column("exported_book_id", sa.Uuid(), nullable=True),
+        sa.Column("candidate_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "shelf",
+            sa.Enum("read", "reading", "want", name="shelf", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("custom_shelf", sa.Text(), nullable=True),
+        sa.Column("rating", sa.Double(), nullable=True),
+        sa.Column("finished_at", sa.Date(), nullable=True),
+        sa.Column("current_page", sa.Integer(), nullable=True),
+        sa.Column("page_count", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("last_activity_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["book_id"], ["books.id"], name=op.f("fk_shelf_import_rows_book_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["shelf_imports.id"],
+            name=op.f("fk_shelf_import_rows_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shelf_import_rows")),
+    )
+    op.create_index(
+        op.f("ix_shelf_import_rows_book_id"), "shelf_import_rows", ["book_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shelf_import_rows_import_id_line_number_id"),
+        "shelf_import_rows",
+        ["import_id", "line_number", "id"],
+        unique=False,
+    )
+    op.create_table(
         "calls",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -1131,6 +1284,7 @@ def downgrade() -> None:
     op.drop_table("likes")
     op.drop_table("comments")
     op.drop_table("calls")
+    op.drop_table("shelf_import_rows")
     op.drop_table("shelf_entry_versions")
     op.drop_table("shelf_entries")
     op.drop_table("search_documents")
@@ -1138,11 +1292,13 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_table("events")
     op.drop_table("contributions")
+    op.drop_table("book_corrections")
     op.drop_table("messages")
     op.drop_table("device_tokens")
     op.drop_table("clubs")
     op.drop_table("books")
     op.drop_table("user_sessions")
+    op.drop_table("shelf_imports")
     op.drop_table("outgoing_mails")
     op.drop_table("notification_settings")
     op.drop_table("media")

@@ -5,11 +5,11 @@ from dataclasses import dataclass, field
 from itertools import islice
 from typing import IO
 
-from sqlalchemy import select
-
-from derkenar.extensions import db
 from derkenar.models.book import Book
+from derkenar.services.books.indexing import save_books
+from derkenar.services.imports.book_lookup import resolve_book_ids
 from derkenar.services.imports.book_rows import CATALOG_SCHEMA, BookValues, map_catalog_record
+from derkenar.services.shelf.totals import lock_books
 from derkenar.utils.tables.errors import RowError, RowErrorCode
 from derkenar.utils.tables.header import override_columns
 from derkenar.utils.tables.parser import TableRecord, parse_table
@@ -74,10 +74,7 @@ def write_books(
     values_by_line_number: Mapping[int, BookValues], result: BatchResult, *, overwrite: bool
 ) -> None:
     isbns = [values.isbn13 for values in values_by_line_number.values()]
-    stored_books = db.session.scalars(
-        select(Book).where(Book.isbn13.in_(isbns)).order_by(Book.id).with_for_update(key_share=True)
-    )
-    book_by_isbn = {book.isbn13: book for book in stored_books}
+    book_by_isbn = lock_books_by_isbn(isbns)
 
     changed_books = []
     for line_number, values in values_by_line_number.items():
@@ -88,13 +85,19 @@ def write_books(
         elif book is None:
             changed_books.append(Book(**vars(values)))
             result.added_count += 1
-        elif copy_values(vars(values), book, overwrite=overwrite):
+        # The ISBN of a merged duplicate is known, but its row does not describe the kept book.
+        elif book.isbn13 == values.isbn13 and copy_values(vars(values), book, overwrite=overwrite):
             changed_books.append(book)
             result.updated_count += 1
         else:
             result.unchanged_count += 1
-    db.session.add_all(changed_books)
-    db.session.flush()
+    save_books(changed_books)
+
+
+def lock_books_by_isbn(isbns: list[str | None]) -> dict[str | None, Book]:
+    id_by_isbn = resolve_book_ids(Book.isbn13, isbns)
+    book_by_id = {book.id: book for book in lock_books(list(id_by_isbn.values()))}
+    return {isbn: book_by_id[book_id] for isbn, book_id in id_by_isbn.items()}
 
 
 def copy_values(values: Mapping[str, object], book: Book, *, overwrite: bool) -> bool:

@@ -32,6 +32,8 @@ class RowErrorCode(StrEnum):
     AMBIGUOUS_DATE = "ambiguous_date"
     PARTIAL_DATE = "partial_date"
     REJECTED_BOOK = "rejected_book"
+    UNMAPPED_SHELF = "unmapped_shelf"
+    NOTE_KEPT = "note_kept"
 
 
 class RowError(Exception):

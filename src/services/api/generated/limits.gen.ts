@@ -81,6 +81,12 @@ export const limits = {
             minLength: 1
         }
     },
+    IsbnImportRequest: {
+        text: {
+            maxLength: 50000,
+            minLength: 1
+        }
+    },
     SetShelfEntryRequest: {
         rating: {
             maximum: 5,
@@ -96,6 +102,16 @@ export const limits = {
         },
         note: {
             maxLength: 50000
+        }
+    },
+    ShelfMappingRequest: {
+        name: {
+            maxLength: 100
+        }
+    },
+    ConfirmShelfImportRequest: {
+        shelfMappings: {
+            maxItems: 50
         }
     },
     SignInRequest: {

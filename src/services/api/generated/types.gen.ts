@@ -643,6 +643,18 @@ export type CommentRequest = {
 };
 
 /**
+ * ConfirmShelfImportRequest
+ *
+ * Rows on a custom shelf that `shelf_mappings` omits are skipped.
+ */
+export type ConfirmShelfImportRequest = {
+    /**
+     * Shelfmappings
+     */
+    shelfMappings?: Array<ShelfMappingRequest>;
+};
+
+/**
  * ContentState
  */
 export type ContentState = 'visible' | 'removed';
@@ -820,6 +832,22 @@ export type CurrentUser = {
 };
 
 /**
+ * CustomShelfSchema
+ *
+ * `name` is empty for the rows that name no shelf.
+ */
+export type CustomShelf = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Rowcount
+     */
+    rowCount: number;
+};
+
+/**
  * EmptyCallRequest
  */
 export type EmptyCallRequest = {
@@ -851,7 +879,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'removed_from_call' | 'removed_from_club' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'removed_from_call' | 'removed_from_club' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * EventKind
@@ -909,6 +937,17 @@ export type Invitation = {
      * Url
      */
     readonly url: string | null;
+};
+
+/**
+ * IsbnImportRequest
+ */
+export type IsbnImportRequest = {
+    /**
+     * Text
+     */
+    text: string;
+    shelf: Shelf;
 };
 
 /**
@@ -1694,6 +1733,152 @@ export type ShelfEntryPage = {
      * Nextcursor
      */
     nextCursor: string | null;
+};
+
+/**
+ * ShelfFileRequest
+ */
+export type ShelfFileRequest = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
+ * ShelfImportSchema
+ */
+export type ShelfImport = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Filename
+     */
+    fileName: string | null;
+    state: ShelfImportState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Rowcount
+     */
+    rowCount: number;
+    statusCounts: ShelfImportStatusCounts;
+    outcomeCounts: ShelfImportOutcomeCounts;
+    /**
+     * Customshelves
+     */
+    customShelves: Array<CustomShelf>;
+};
+
+/**
+ * ShelfImportOutcomeCountsSchema
+ */
+export type ShelfImportOutcomeCounts = {
+    /**
+     * Added
+     */
+    added: number;
+    /**
+     * Updated
+     */
+    updated: number;
+    /**
+     * Unchanged
+     */
+    unchanged: number;
+    /**
+     * Skipped
+     */
+    skipped: number;
+};
+
+/**
+ * Page[ShelfImportSchema]
+ */
+export type ShelfImportPage = {
+    /**
+     * Items
+     */
+    items: Array<ShelfImport>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ShelfImportRowBookRequest
+ *
+ * `book_id` is one of the row's candidates, or null to add the row as a new book.
+ */
+export type ShelfImportRowBookRequest = {
+    /**
+     * Bookid
+     */
+    bookId: string | null;
+};
+
+/**
+ * ShelfImportRowOutcome
+ */
+export type ShelfImportRowOutcome = 'added' | 'updated' | 'unchanged' | 'skipped';
+
+/**
+ * Page[ShelfImportRowSchema]
+ */
+export type ShelfImportRowPage = {
+    [key: string]: unknown;
+};
+
+/**
+ * ShelfImportRowStatus
+ */
+export type ShelfImportRowStatus = 'queued' | 'matched' | 'uncertain' | 'new' | 'unreadable';
+
+/**
+ * ShelfImportState
+ */
+export type ShelfImportState = 'matching' | 'awaiting_confirmation' | 'applying' | 'completed' | 'failed';
+
+/**
+ * ShelfImportStatusCountsSchema
+ */
+export type ShelfImportStatusCounts = {
+    /**
+     * Queued
+     */
+    queued: number;
+    /**
+     * Matched
+     */
+    matched: number;
+    /**
+     * Uncertain
+     */
+    uncertain: number;
+    /**
+     * New
+     */
+    new: number;
+    /**
+     * Unreadable
+     */
+    unreadable: number;
+};
+
+/**
+ * ShelfMappingRequest
+ */
+export type ShelfMappingRequest = {
+    /**
+     * Name
+     */
+    name: string;
+    shelf: Shelf;
 };
 
 /**
@@ -5444,6 +5629,262 @@ export type LikePostResponses = {
 };
 
 export type LikePostResponse = LikePostResponses[keyof LikePostResponses];
+
+export type ExportShelfData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/shelf-export';
+};
+
+export type ExportShelfErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ExportShelfError = ExportShelfErrors[keyof ExportShelfErrors];
+
+export type ExportShelfResponses = {
+    /**
+     * The shelf as CSV
+     */
+    200: string;
+};
+
+export type ExportShelfResponse = ExportShelfResponses[keyof ExportShelfResponses];
+
+export type ListShelfImportsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/shelf-imports';
+};
+
+export type ListShelfImportsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListShelfImportsError = ListShelfImportsErrors[keyof ListShelfImportsErrors];
+
+export type ListShelfImportsResponses = {
+    /**
+     * Successful response
+     */
+    200: ShelfImportPage;
+};
+
+export type ListShelfImportsResponse = ListShelfImportsResponses[keyof ListShelfImportsResponses];
+
+export type CreateShelfImportData = {
+    body?: ShelfFileRequest;
+    path?: never;
+    query?: never;
+    url: '/shelf-imports';
+};
+
+export type CreateShelfImportErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateShelfImportError = CreateShelfImportErrors[keyof CreateShelfImportErrors];
+
+export type CreateShelfImportResponses = {
+    /**
+     * Successful response
+     */
+    201: ShelfImport;
+};
+
+export type CreateShelfImportResponse = CreateShelfImportResponses[keyof CreateShelfImportResponses];
+
+export type CreateIsbnImportData = {
+    body?: IsbnImportRequest;
+    path?: never;
+    query?: never;
+    url: '/shelf-imports/isbns';
+};
+
+export type CreateIsbnImportErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateIsbnImportError = CreateIsbnImportErrors[keyof CreateIsbnImportErrors];
+
+export type CreateIsbnImportResponses = {
+    /**
+     * Successful response
+     */
+    201: ShelfImport;
+};
+
+export type CreateIsbnImportResponse = CreateIsbnImportResponses[keyof CreateIsbnImportResponses];
+
+export type DeleteShelfImportData = {
+    body?: never;
+    path: {
+        importId: string;
+    };
+    query?: never;
+    url: '/shelf-imports/{importId}';
+};
+
+export type DeleteShelfImportErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteShelfImportError = DeleteShelfImportErrors[keyof DeleteShelfImportErrors];
+
+export type DeleteShelfImportResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteShelfImportResponse = DeleteShelfImportResponses[keyof DeleteShelfImportResponses];
+
+export type GetShelfImportData = {
+    body?: never;
+    path: {
+        importId: string;
+    };
+    query?: never;
+    url: '/shelf-imports/{importId}';
+};
+
+export type GetShelfImportErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetShelfImportError = GetShelfImportErrors[keyof GetShelfImportErrors];
+
+export type GetShelfImportResponses = {
+    /**
+     * Successful response
+     */
+    200: ShelfImport;
+};
+
+export type GetShelfImportResponse = GetShelfImportResponses[keyof GetShelfImportResponses];
+
+export type ConfirmShelfImportData = {
+    body?: ConfirmShelfImportRequest;
+    path: {
+        importId: string;
+    };
+    query?: never;
+    url: '/shelf-imports/{importId}/confirmation';
+};
+
+export type ConfirmShelfImportErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ConfirmShelfImportError = ConfirmShelfImportErrors[keyof ConfirmShelfImportErrors];
+
+export type ConfirmShelfImportResponses = {
+    /**
+     * Successful response
+     */
+    200: ShelfImport;
+};
+
+export type ConfirmShelfImportResponse = ConfirmShelfImportResponses[keyof ConfirmShelfImportResponses];
+
+export type ListShelfImportRowsData = {
+    body?: never;
+    path: {
+        importId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        status?: ShelfImportRowStatus | null;
+        outcome?: ShelfImportRowOutcome | null;
+    };
+    url: '/shelf-imports/{importId}/rows';
+};
+
+export type ListShelfImportRowsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListShelfImportRowsError = ListShelfImportRowsErrors[keyof ListShelfImportRowsErrors];
+
+export type ListShelfImportRowsResponses = {
+    /**
+     * Successful response
+     */
+    200: ShelfImportRowPage;
+};
+
+export type ListShelfImportRowsResponse = ListShelfImportRowsResponses[keyof ListShelfImportRowsResponses];
+
+export type SetShelfImportRowBookData = {
+    body?: ShelfImportRowBookRequest;
+    path: {
+        importId: string;
+        rowId: string;
+    };
+    query?: never;
+    url: '/shelf-imports/{importId}/rows/{rowId}/book';
+};
+
+export type SetShelfImportRowBookErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SetShelfImportRowBookError = SetShelfImportRowBookErrors[keyof SetShelfImportRowBookErrors];
+
+export type SetShelfImportRowBookResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type SetShelfImportRowBookResponse = SetShelfImportRowBookResponses[keyof SetShelfImportRowBookResponses];
 
 export type RemoveShelfEntryData = {
     body?: never;
