@@ -1,6 +1,6 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import type { StackNavigationProp } from '@react-navigation/stack';
-import { useCallback } from 'react';
+import {CommonActions, useNavigation} from '@react-navigation/native';
+import type {StackNavigationProp} from '@react-navigation/stack';
+import {useCallback} from 'react';
 import type {
   RouteParams,
   TabRootName,
@@ -20,9 +20,9 @@ export const useOpenTab = () => {
     <Name extends TabRootName>(name: Name, params?: TabRootParams[Name]) => {
       const tab = {
         screen: `${name}Tab`,
-        params: { screen: name, params, pop: true },
+        params: {screen: name, params, pop: true},
       };
-      navigation.dispatch(CommonActions.navigate('Tabs', tab, { pop: true }));
+      navigation.dispatch(CommonActions.navigate('Tabs', tab, {pop: true}));
     },
     [navigation],
   );

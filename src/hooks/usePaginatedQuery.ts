@@ -6,7 +6,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-export type CursorPage = { items: unknown[]; nextCursor?: string | null };
+export type CursorPage = {items: unknown[]; nextCursor?: string | null};
 type Cursor = string | null;
 
 type PaginatedQueryOptions<Page> = Omit<
@@ -16,7 +16,7 @@ type PaginatedQueryOptions<Page> = Omit<
   fetchPage: (
     cursor: string | undefined,
     signal: AbortSignal,
-  ) => Promise<{ data: Page }>;
+  ) => Promise<{data: Page}>;
 };
 
 /** An infinite query over a route that answers `{items, nextCursor}`. */
@@ -26,7 +26,7 @@ export const usePaginatedQuery = <Page extends CursorPage>({
 }: PaginatedQueryOptions<Page>): UseInfiniteQueryResult<InfiniteData<Page>> =>
   useInfiniteQuery({
     ...options,
-    queryFn: async ({ pageParam, signal }) =>
+    queryFn: async ({pageParam, signal}) =>
       (await fetchPage(pageParam ?? undefined, signal)).data,
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,

@@ -25,7 +25,7 @@ import SanctionsScreen from '../screens/Settings/SanctionsScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import ShelfImportScreen from '../screens/Shelf/ShelfImportScreen';
 import VideoRoomScreen from '../screens/Video/VideoRoomScreen';
-import { defineScreen } from './Stack';
+import {defineScreen} from './Stack';
 
 /** Screens that cover the tab bar. */
 export const detailScreens = [
@@ -41,7 +41,7 @@ export const detailScreens = [
   defineScreen('ReadingHistory', () => ReadingHistoryScreen),
   defineScreen('EventDetail', () => EventDetailScreen),
   defineScreen('EventAttendees', () => EventAttendeesScreen),
-  defineScreen('VideoRoom', () => VideoRoomScreen, { gestureEnabled: false }),
+  defineScreen('VideoRoom', () => VideoRoomScreen, {gestureEnabled: false}),
   defineScreen('Conversation', () => ConversationScreen),
   defineScreen('Settings', () => SettingsScreen),
   defineScreen('NotificationSettings', () => NotificationSettingsScreen),

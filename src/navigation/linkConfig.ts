@@ -1,5 +1,5 @@
-import type { LinkingOptions } from '@react-navigation/native';
-import type { RouteParams } from './routes';
+import type {LinkingOptions} from '@react-navigation/native';
+import type {RouteParams} from './routes';
 
 type LinkConfig = NonNullable<LinkingOptions<RouteParams>['config']>;
 
@@ -20,11 +20,11 @@ export const MAIN_LINK_CONFIG: LinkConfig = {
   screens: {
     Tabs: {
       screens: {
-        FeedTab: { screens: { Feed: 'feed' } },
-        LibraryTab: { screens: { Library: 'library' } },
-        ClubsTab: { screens: { Clubs: 'clubs' } },
-        MessagesTab: { screens: { Messages: 'messages' } },
-        OwnProfileTab: { screens: { OwnProfile: 'profile' } },
+        FeedTab: {screens: {Feed: 'feed'}},
+        LibraryTab: {screens: {Library: 'library'}},
+        ClubsTab: {screens: {Clubs: 'clubs'}},
+        MessagesTab: {screens: {Messages: 'messages'}},
+        OwnProfileTab: {screens: {OwnProfile: 'profile'}},
       },
     },
 

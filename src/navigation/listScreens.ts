@@ -7,7 +7,7 @@ import FollowListScreen from '../screens/Profile/FollowListScreen';
 import ProfileScreen from '../screens/Profile/ProfileScreen';
 import UserSearchScreen from '../screens/Profile/UserSearchScreen';
 import ShelfScreen from '../screens/Shelf/ShelfScreen';
-import { defineScreen } from './Stack';
+import {defineScreen} from './Stack';
 
 /** Screens of every stack: they keep the tab bar when opened inside a tab. */
 export const listScreens = [

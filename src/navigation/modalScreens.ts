@@ -9,7 +9,7 @@ import ComposerScreen from '../screens/Post/ComposerScreen';
 import ProfileEditorScreen from '../screens/Profile/ProfileEditorScreen';
 import NoteEditorScreen from '../screens/Reading/NoteEditorScreen';
 import PollEditorScreen from '../screens/Reading/PollEditorScreen';
-import { defineScreen } from './Stack';
+import {defineScreen} from './Stack';
 
 /** Editors and pickers, which slide up over the current screen. */
 export const modalScreens = [

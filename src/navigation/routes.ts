@@ -1,10 +1,10 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { StackScreenProps } from '@react-navigation/stack';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {StackScreenProps} from '@react-navigation/stack';
 
 export type TabRootParams = {
   Feed: undefined;
   Library: undefined;
-  Clubs: { tab?: 'mine' | 'discover' } | undefined;
+  Clubs: {tab?: 'mine' | 'discover'} | undefined;
   Messages: undefined;
   OwnProfile: undefined;
 };
@@ -14,8 +14,7 @@ export type TabRootName = keyof TabRootParams;
 /** Each tab holds a stack and is named after that stack's root screen. */
 export type TabParams = {
   [Name in TabRootName as `${Name}Tab`]:
-    | NavigatorScreenParams<Pick<TabRootParams, Name>>
-    | undefined;
+    NavigatorScreenParams<Pick<TabRootParams, Name>> | undefined;
 };
 
 export type RouteParams = TabRootParams & {
@@ -24,11 +23,11 @@ export type RouteParams = TabRootParams & {
   Welcome: undefined;
   SignUp: undefined;
   SignIn: undefined;
-  PasswordReset: { email?: string } | undefined;
+  PasswordReset: {email?: string} | undefined;
   RulesAcceptance: undefined;
 
   Outbox: undefined;
-  PostDetail: { postId: string };
+  PostDetail: {postId: string};
   Composer:
     | {
         kind?: 'thought' | 'review';
@@ -40,45 +39,45 @@ export type RouteParams = TabRootParams & {
       }
     | undefined;
 
-  BookDetail: { bookId: string };
-  BookCollection: { collection: string };
-  Contributor: { name: string; role: 'author' | 'translator' };
-  BookSuggestion: { isbn?: string; title?: string } | undefined;
+  BookDetail: {bookId: string};
+  BookCollection: {collection: string};
+  Contributor: {name: string; role: 'author' | 'translator'};
+  BookSuggestion: {isbn?: string; title?: string} | undefined;
   BarcodeScanner: undefined;
 
-  Shelf: { userId?: string; shelf?: 'read' | 'reading' | 'want' } | undefined;
-  ShelfImport: { importId?: string } | undefined;
+  Shelf: {userId?: string; shelf?: 'read' | 'reading' | 'want'} | undefined;
+  ShelfImport: {importId?: string} | undefined;
 
-  ClubDetail: { clubId: string; tab?: 'chat' | 'events' | 'posts' | 'members' };
-  ClubEditor: { clubId?: string } | undefined;
-  MemberManager: { clubId: string };
-  ClubInvitation: { code?: string } | undefined;
+  ClubDetail: {clubId: string; tab?: 'chat' | 'events' | 'posts' | 'members'};
+  ClubEditor: {clubId?: string} | undefined;
+  MemberManager: {clubId: string};
+  ClubInvitation: {code?: string} | undefined;
 
-  MarginNotes: { readingId: string };
-  NoteDetail: { noteId: string };
-  NoteEditor: { readingId: string; noteId?: string };
-  ReadingSchedule: { readingId: string };
-  ReadingHistory: { clubId: string };
-  PollEditor: { clubId: string };
+  MarginNotes: {readingId: string};
+  NoteDetail: {noteId: string};
+  NoteEditor: {readingId: string; noteId?: string};
+  ReadingSchedule: {readingId: string};
+  ReadingHistory: {clubId: string};
+  PollEditor: {clubId: string};
 
-  EventDetail: { eventId: string };
-  EventAttendees: { eventId: string };
+  EventDetail: {eventId: string};
+  EventAttendees: {eventId: string};
   EventEditor: {
     clubId: string;
     eventId?: string;
     sourceEventId?: string;
     startsAt?: string;
   };
-  VideoRoom: { eventId: string } | { clubId: string };
+  VideoRoom: {eventId: string} | {clubId: string};
 
-  Conversation: { conversationId: string };
+  Conversation: {conversationId: string};
   MessageRequests: undefined;
   NewConversation: undefined;
 
   Notifications: undefined;
 
-  Profile: { userId: string } | { handle: string };
-  FollowList: { userId: string; relation: 'followers' | 'following' };
+  Profile: {userId: string} | {handle: string};
+  FollowList: {userId: string; relation: 'followers' | 'following'};
   UserSearch: undefined;
   ProfileEditor: undefined;
 
@@ -92,12 +91,12 @@ export type RouteParams = TabRootParams & {
   AccountDeletion: undefined;
   Sanctions: undefined;
 
-  ModerationQueue: { tab?: string } | undefined;
-  ReportGroup: { targetType: string; targetId: string };
+  ModerationQueue: {tab?: string} | undefined;
+  ReportGroup: {targetType: string; targetId: string};
   FlaggedTerms: undefined;
   CatalogEditor: undefined;
-  BookEditor: { bookId?: string } | undefined;
-  BookCorrection: { bookId: string };
+  BookEditor: {bookId?: string} | undefined;
+  BookCorrection: {bookId: string};
 };
 
 export type RouteName = keyof RouteParams;
