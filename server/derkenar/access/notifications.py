@@ -1,10 +1,10 @@
 from sqlalchemy import ColumnElement, and_, or_, select
 
+from derkenar.access.chat import is_message_readable
 from derkenar.access.clubs import is_club_member
 from derkenar.access.posts import is_comment_visible, is_post_visible
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID
-from derkenar.models.base import ContentState
 from derkenar.models.chat import Message
 from derkenar.models.club import Club
 from derkenar.models.comment import Comment
@@ -19,8 +19,7 @@ def is_notification_visible(notification: type[Notification] = Notification) -> 
     can_see_message = select(is_club_member(Club.id)).where(
         Club.chat_channel_id == Message.channel_id,
         Message.id == notification.message_id,
-        Message.state == ContentState.VISIBLE,
-        Message.deleted_at.is_(None),
+        is_message_readable(),
     )
     return and_(
         notification.recipient_id == VIEWER_ID,

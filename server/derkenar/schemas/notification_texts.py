@@ -1,5 +1,6 @@
 """The wording that the inbox, pushes and mails share."""
 
+from derkenar.models.chat import MessageKind
 from derkenar.models.notification import NotificationKind as Kind
 from derkenar.models.user import Locale
 
@@ -81,6 +82,10 @@ ENGLISH_TEXTS = {
 
 TEXTS = {Locale.TR: TURKISH_TEXTS, Locale.EN: ENGLISH_TEXTS}
 SPOILER_TEXTS = {Locale.TR: "Spoiler içeriyor", Locale.EN: "Contains a spoiler"}
+ATTACHMENT_TEXTS = {
+    MessageKind.PHOTO: {Locale.TR: "Bir fotoğraf gönderdi", Locale.EN: "Sent a photo"},
+    MessageKind.BOOK: {Locale.TR: "Bir kitap paylaştı", Locale.EN: "Shared a book"},
+}
 
 
 def format_notification_text(

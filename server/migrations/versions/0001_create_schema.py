@@ -161,12 +161,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "channel_user_states",
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["chat_channels.id"], name=op.f("fk_channel_user_states_channel_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_channel_user_states_user_id")
+        ),
+        sa.PrimaryKeyConstraint("channel_id", "user_id", name=op.f("pk_channel_user_states")),
+    )
+    op.create_index(
+        op.f("ix_channel_user_states_user_id"), "channel_user_states", ["user_id"], unique=False
+    )
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("first_user_id", sa.Uuid(), nullable=False),
         sa.Column("second_user_id", sa.Uuid(), nullable=False),
         sa.Column("chat_channel_id", sa.Uuid(), nullable=False),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "first_user_id < second_user_id", name=op.f("ck_conversations_ordered_participants")
         ),
@@ -538,6 +556,45 @@ def upgrade() -> None:
     op.create_index(op.f("ix_clubs_cover_key"), "clubs", ["cover_key"], unique=False)
     op.create_index(op.f("ix_clubs_owner_id"), "clubs", ["owner_id"], unique=False)
     op.create_table(
+        "conversation_participants",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "unlisted",
+                "requested",
+                "accepted",
+                name="conversationstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("cleared_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_participants_conversation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["peer_id"], ["users.id"], name=op.f("fk_conversation_participants_peer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversation_participants_user_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "conversation_id", "user_id", name=op.f("pk_conversation_participants")
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversation_participants_user_id_state"),
+        "conversation_participants",
+        ["user_id", "state"],
+        unique=False,
+    )
+    op.create_table(
         "device_tokens",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -557,35 +614,6 @@ def upgrade() -> None:
         op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
-    op.create_table(
-        "messages",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("channel_id", sa.Uuid(), nullable=False),
-        sa.Column("sequence", sa.Integer(), nullable=False),
-        sa.Column("sender_id", sa.Uuid(), nullable=False),
-        sa.Column("client_message_id", sa.Text(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("is_spoiler", sa.Boolean(), nullable=False),
-        sa.Column("photo_key", sa.Text(), nullable=True),
-        sa.Column(
-            "state",
-            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["channel_id"], ["chat_channels.id"], name=op.f("fk_messages_channel_id")
-        ),
-        sa.ForeignKeyConstraint(["photo_key"], ["media.key"], name=op.f("fk_messages_photo_key")),
-        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_messages_channel_id_sequence")),
-        sa.UniqueConstraint(
-            "sender_id", "client_message_id", name=op.f("uq_messages_sender_id_client_message_id")
-        ),
-    )
-    op.create_index(op.f("ix_messages_photo_key"), "messages", ["photo_key"], unique=False)
     op.create_table(
         "book_corrections",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -718,6 +746,76 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_memberships_user_id_state"), "memberships", ["user_id", "state"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("text", "photo", "book", name="messagekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("book_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("is_spoiler", sa.Boolean(), nullable=False),
+        sa.Column("spoiler_page", sa.Integer(), nullable=True),
+        sa.Column("spoiler_book_id", sa.Uuid(), nullable=True),
+        sa.Column("spoiler_page_count", sa.Integer(), nullable=True),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "is_spoiler OR spoiler_page IS NULL", name=op.f("ck_messages_page_only_on_spoiler")
+        ),
+        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_messages_book_id")),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["chat_channels.id"], name=op.f("fk_messages_channel_id")
+        ),
+        sa.ForeignKeyConstraint(["photo_key"], ["media.key"], name=op.f("fk_messages_photo_key")),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"], ["messages.id"], name=op.f("fk_messages_reply_to_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["spoiler_book_id"], ["books.id"], name=op.f("fk_messages_spoiler_book_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_messages_channel_id_sequence")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "channel_id",
+            "client_message_id",
+            name=op.f("uq_messages_sender_id_channel_id_client_message_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_book_id"),
+        "messages",
+        ["book_id"],
+        unique=False,
+        postgresql_where=sa.text("book_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_messages_photo_key"), "messages", ["photo_key"], unique=False)
+    op.create_index(
+        op.f("ix_messages_spoiler_book_id"),
+        "messages",
+        ["spoiler_book_id"],
+        unique=False,
+        postgresql_where=sa.text("spoiler_book_id IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_messages_pinned", "messages", ["channel_id"], unique=True, postgresql_where="is_pinned"
     )
     op.create_table(
         "posts",
@@ -1070,6 +1168,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
     op.create_table(
+        "message_reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "heart",
+                "thumbs_up",
+                "laugh",
+                "surprise",
+                "sad",
+                "thanks",
+                name="reactionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_message_reactions_message_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_message_reactions_user_id")
+        ),
+        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_message_reactions")),
+    )
+    op.create_index(
+        op.f("ix_message_reactions_user_id"), "message_reactions", ["user_id"], unique=False
+    )
+    op.create_table(
         "post_photos",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
@@ -1281,6 +1410,7 @@ def downgrade() -> None:
     op.drop_table("waitlist_entries")
     op.drop_table("rsvps")
     op.drop_table("post_photos")
+    op.drop_table("message_reactions")
     op.drop_table("likes")
     op.drop_table("comments")
     op.drop_table("calls")
@@ -1289,12 +1419,13 @@ def downgrade() -> None:
     op.drop_table("shelf_entries")
     op.drop_table("search_documents")
     op.drop_table("posts")
+    op.drop_table("messages")
     op.drop_table("memberships")
     op.drop_table("events")
     op.drop_table("contributions")
     op.drop_table("book_corrections")
-    op.drop_table("messages")
     op.drop_table("device_tokens")
+    op.drop_table("conversation_participants")
     op.drop_table("clubs")
     op.drop_table("books")
     op.drop_table("user_sessions")
@@ -1304,6 +1435,7 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_table("follows")
     op.drop_table("conversations")
+    op.drop_table("channel_user_states")
     op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("search_words")

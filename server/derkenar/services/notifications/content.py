@@ -9,7 +9,11 @@ from derkenar.models.comment import Comment
 from derkenar.models.notification import NotificationKind
 from derkenar.models.post import Post
 from derkenar.models.user import Locale, User
-from derkenar.schemas.notification_texts import SPOILER_TEXTS, format_notification_text
+from derkenar.schemas.notification_texts import (
+    ATTACHMENT_TEXTS,
+    SPOILER_TEXTS,
+    format_notification_text,
+)
 from derkenar.utils.links import build_app_link
 
 # The server does not know a device's time zone, so it names the one that it uses.
@@ -49,6 +53,8 @@ def format_title(content: NotificationContent, locale: Locale) -> str:
 def format_body(content: NotificationContent, locale: Locale) -> str:
     if any(source and source.is_spoiler for source in (content.post, content.message)):
         return SPOILER_TEXTS[locale]
+    if content.message and not content.message.text:
+        return ATTACHMENT_TEXTS[content.message.kind][locale]
     if source := content.comment or content.post or content.message:
         return source.text
 

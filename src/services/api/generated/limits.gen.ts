@@ -52,6 +52,15 @@ export const limits = {
             minItems: 1
         }
     },
+    MessageHistoryRequest: {
+        beforeSequence: {
+            minimum: 0
+        },
+        limit: {
+            maximum: 200,
+            minimum: 1
+        }
+    },
     CreatePostRequest: {
         text: {
             maxLength: 2000,
@@ -63,6 +72,11 @@ export const limits = {
         rating: {
             maximum: 5,
             minimum: 0.5
+        }
+    },
+    ReadChannelRequest: {
+        sequence: {
+            minimum: 0
         }
     },
     RegisterDeviceRequest: {
@@ -79,6 +93,19 @@ export const limits = {
         sdp: {
             maxLength: 200000,
             minLength: 1
+        }
+    },
+    SendMessageRequest: {
+        text: {
+            maxLength: 2000
+        },
+        photoKey: {
+            maxLength: 100,
+            minLength: 1
+        },
+        spoilerPage: {
+            maximum: 99999,
+            minimum: 1
         }
     },
     IsbnImportRequest: {

@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, ConfirmShelfImportData, ConfirmShelfImportErrors, ConfirmShelfImportResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubData, CreateClubErrors, CreateClubInvitationData, CreateClubInvitationErrors, CreateClubInvitationResponses, CreateClubResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreateIsbnImportData, CreateIsbnImportErrors, CreateIsbnImportResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateShelfImportData, CreateShelfImportErrors, CreateShelfImportResponses, DecideJoinRequestsData, DecideJoinRequestsErrors, DecideJoinRequestsResponses, DeleteClubData, DeleteClubErrors, DeleteClubResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteShelfImportData, DeleteShelfImportErrors, DeleteShelfImportResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, ExportShelfData, ExportShelfErrors, ExportShelfResponses, GetBookData, GetBookErrors, GetBookResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetClubData, GetClubErrors, GetClubInvitationData, GetClubInvitationErrors, GetClubInvitationResponses, GetClubResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetEventCalendarData, GetEventCalendarErrors, GetEventCalendarResponses, GetEventData, GetEventErrors, GetEventResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetInvitingClubData, GetInvitingClubErrors, GetInvitingClubResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, GetShelfImportData, GetShelfImportErrors, GetShelfImportResponses, JoinClubData, JoinClubErrors, JoinClubResponses, JoinWaitlistData, JoinWaitlistErrors, JoinWaitlistResponses, JoinWorksData, JoinWorksErrors, JoinWorksResponses, LeaveClubData, LeaveClubErrors, LeaveClubResponses, LeaveWaitlistData, LeaveWaitlistErrors, LeaveWaitlistResponses, LikePostData, LikePostErrors, LikePostResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListClubEventsData, ListClubEventsErrors, ListClubEventsResponses, ListClubMembersData, ListClubMembersErrors, ListClubMembersResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListClubsData, ListClubsErrors, ListClubsResponses, ListCollectionBooksData, ListCollectionBooksErrors, ListCollectionBooksResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListContributorWorksData, ListContributorWorksErrors, ListContributorWorksResponses, ListEventAttendeesData, ListEventAttendeesErrors, ListEventAttendeesResponses, ListFollowedReadersData, ListFollowedReadersErrors, ListFollowedReadersResponses, ListManagedMembersData, ListManagedMembersErrors, ListManagedMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOtherEditionsData, ListOtherEditionsErrors, ListOtherEditionsResponses, ListOwnClubsData, ListOwnClubsErrors, ListOwnClubsResponses, ListOwnEventsData, ListOwnEventsErrors, ListOwnEventsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListShelfImportRowsData, ListShelfImportRowsErrors, ListShelfImportRowsResponses, ListShelfImportsData, ListShelfImportsErrors, ListShelfImportsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveClubMemberData, RemoveClubMemberErrors, RemoveClubMemberResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, RevokeClubInvitationData, RevokeClubInvitationErrors, RevokeClubInvitationResponses, SearchBooksData, SearchBooksErrors, SearchBooksResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetRsvpData, SetRsvpErrors, SetRsvpResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SetShelfImportRowBookData, SetShelfImportRowBookErrors, SetShelfImportRowBookResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, SplitEditionData, SplitEditionErrors, SplitEditionResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, SuggestBookData, SuggestBookErrors, SuggestBookResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UpdateClubData, UpdateClubErrors, UpdateClubMemberData, UpdateClubMemberErrors, UpdateClubMemberResponses, UpdateClubResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateEventData, UpdateEventErrors, UpdateEventResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
+import type { AcceptConversationData, AcceptConversationErrors, AcceptConversationResponses, AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, ConfirmShelfImportData, ConfirmShelfImportErrors, ConfirmShelfImportResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubData, CreateClubErrors, CreateClubInvitationData, CreateClubInvitationErrors, CreateClubInvitationResponses, CreateClubResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreateIsbnImportData, CreateIsbnImportErrors, CreateIsbnImportResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateShelfImportData, CreateShelfImportErrors, CreateShelfImportResponses, DecideJoinRequestsData, DecideJoinRequestsErrors, DecideJoinRequestsResponses, DeleteClubData, DeleteClubErrors, DeleteClubResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteConversationData, DeleteConversationErrors, DeleteConversationResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteShelfImportData, DeleteShelfImportErrors, DeleteShelfImportResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, ExportShelfData, ExportShelfErrors, ExportShelfResponses, GetBookData, GetBookErrors, GetBookResponses, GetChatUnreadCountsData, GetChatUnreadCountsErrors, GetChatUnreadCountsResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetClubData, GetClubErrors, GetClubInvitationData, GetClubInvitationErrors, GetClubInvitationResponses, GetClubResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetEventCalendarData, GetEventCalendarErrors, GetEventCalendarResponses, GetEventData, GetEventErrors, GetEventResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetInvitingClubData, GetInvitingClubErrors, GetInvitingClubResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, GetShelfImportData, GetShelfImportErrors, GetShelfImportResponses, JoinClubData, JoinClubErrors, JoinClubResponses, JoinWaitlistData, JoinWaitlistErrors, JoinWaitlistResponses, JoinWorksData, JoinWorksErrors, JoinWorksResponses, LeaveClubData, LeaveClubErrors, LeaveClubResponses, LeaveWaitlistData, LeaveWaitlistErrors, LeaveWaitlistResponses, LikePostData, LikePostErrors, LikePostResponses, ListBlockedMessagesData, ListBlockedMessagesErrors, ListBlockedMessagesResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListClubEventsData, ListClubEventsErrors, ListClubEventsResponses, ListClubMembersData, ListClubMembersErrors, ListClubMembersResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListClubsData, ListClubsErrors, ListClubsResponses, ListCollectionBooksData, ListCollectionBooksErrors, ListCollectionBooksResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListContributorWorksData, ListContributorWorksErrors, ListContributorWorksResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListEventAttendeesData, ListEventAttendeesErrors, ListEventAttendeesResponses, ListFollowedReadersData, ListFollowedReadersErrors, ListFollowedReadersResponses, ListManagedMembersData, ListManagedMembersErrors, ListManagedMembersResponses, ListMessageReactionsData, ListMessageReactionsErrors, ListMessageReactionsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOtherEditionsData, ListOtherEditionsErrors, ListOtherEditionsResponses, ListOwnClubsData, ListOwnClubsErrors, ListOwnClubsResponses, ListOwnEventsData, ListOwnEventsErrors, ListOwnEventsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListShelfImportRowsData, ListShelfImportRowsErrors, ListShelfImportRowsResponses, ListShelfImportsData, ListShelfImportsErrors, ListShelfImportsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MuteChannelData, MuteChannelErrors, MuteChannelResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveClubMemberData, RemoveClubMemberErrors, RemoveClubMemberResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, RevokeClubInvitationData, RevokeClubInvitationErrors, RevokeClubInvitationResponses, SearchBooksData, SearchBooksErrors, SearchBooksResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetRsvpData, SetRsvpErrors, SetRsvpResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SetShelfImportRowBookData, SetShelfImportRowBookErrors, SetShelfImportRowBookResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, SplitEditionData, SplitEditionErrors, SplitEditionResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, StartConversationData, StartConversationErrors, StartConversationResponses, SuggestBookData, SuggestBookErrors, SuggestBookResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnmuteChannelData, UnmuteChannelErrors, UnmuteChannelResponses, UpdateClubData, UpdateClubErrors, UpdateClubMemberData, UpdateClubMemberErrors, UpdateClubMemberResponses, UpdateClubResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateEventData, UpdateEventErrors, UpdateEventResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -134,6 +134,46 @@ export const listBookReviews = <ThrowOnError extends boolean = true>(options: Op
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/books/{bookId}/reviews',
+    ...options
+});
+
+/**
+ * Get Chat Unread Counts
+ */
+export const getChatUnreadCounts = <ThrowOnError extends boolean = true>(options?: Options<GetChatUnreadCountsData, ThrowOnError>) => (options?.client ?? client).get<GetChatUnreadCountsResponses, GetChatUnreadCountsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/unread-counts',
+    ...options
+});
+
+/**
+ * List Blocked Messages
+ */
+export const listBlockedMessages = <ThrowOnError extends boolean = true>(options: Options<ListBlockedMessagesData, ThrowOnError>) => (options.client ?? client).get<ListBlockedMessagesResponses, ListBlockedMessagesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}/blocked-messages',
+    ...options
+});
+
+/**
+ * Unmute Channel
+ */
+export const unmuteChannel = <ThrowOnError extends boolean = true>(options: Options<UnmuteChannelData, ThrowOnError>) => (options.client ?? client).delete<UnmuteChannelResponses, UnmuteChannelErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}/mute',
+    ...options
+});
+
+/**
+ * Mute Channel
+ */
+export const muteChannel = <ThrowOnError extends boolean = true>(options: Options<MuteChannelData, ThrowOnError>) => (options.client ?? client).put<MuteChannelResponses, MuteChannelErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/channels/{channelId}/mute',
     ...options
 });
 
@@ -400,6 +440,59 @@ export const listContributorWorks = <ThrowOnError extends boolean = true>(option
 });
 
 /**
+ * List Conversations
+ */
+export const listConversations = <ThrowOnError extends boolean = true>(options?: Options<ListConversationsData, ThrowOnError>) => (options?.client ?? client).get<ListConversationsResponses, ListConversationsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations',
+    ...options
+});
+
+/**
+ * Start Conversation
+ */
+export const startConversation = <ThrowOnError extends boolean = true>(options?: Options<StartConversationData, ThrowOnError>) => (options?.client ?? client).post<StartConversationResponses, StartConversationErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Delete Conversation
+ */
+export const deleteConversation = <ThrowOnError extends boolean = true>(options: Options<DeleteConversationData, ThrowOnError>) => (options.client ?? client).delete<DeleteConversationResponses, DeleteConversationErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/{conversationId}',
+    ...options
+});
+
+/**
+ * Get Conversation
+ */
+export const getConversation = <ThrowOnError extends boolean = true>(options: Options<GetConversationData, ThrowOnError>) => (options.client ?? client).get<GetConversationResponses, GetConversationErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/{conversationId}',
+    ...options
+});
+
+/**
+ * Accept Conversation
+ */
+export const acceptConversation = <ThrowOnError extends boolean = true>(options: Options<AcceptConversationData, ThrowOnError>) => (options.client ?? client).put<AcceptConversationResponses, AcceptConversationErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/conversations/{conversationId}/acceptance',
+    ...options
+});
+
+/**
  * Register Device
  */
 export const registerDevice = <ThrowOnError extends boolean = true>(options?: Options<RegisterDeviceData, ThrowOnError>) => (options?.client ?? client).post<RegisterDeviceResponses, RegisterDeviceErrors, ThrowOnError>({
@@ -654,6 +747,16 @@ export const uploadMedia = <ThrowOnError extends boolean = true>(options?: Optio
 export const downloadMedia = <ThrowOnError extends boolean = true>(options: Options<DownloadMediaData, ThrowOnError>) => (options.client ?? client).get<DownloadMediaResponses, DownloadMediaErrors, ThrowOnError>({
     responseType: 'blob',
     url: '/media/{key}',
+    ...options
+});
+
+/**
+ * List Message Reactions
+ */
+export const listMessageReactions = <ThrowOnError extends boolean = true>(options: Options<ListMessageReactionsData, ThrowOnError>) => (options.client ?? client).get<ListMessageReactionsResponses, ListMessageReactionsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/messages/{messageId}/reactions',
     ...options
 });
 

@@ -286,6 +286,99 @@ export type CallRoster = {
 };
 
 /**
+ * ChannelSchema
+ *
+ * A channel's latest messages and the viewer's state in it.
+ */
+export type Channel = {
+    /**
+     * Items
+     */
+    items: Array<Message>;
+    /**
+     * Hasolder
+     */
+    hasOlder: boolean;
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Lastsequence
+     */
+    lastSequence: number;
+    /**
+     * Lastreadsequence
+     */
+    lastReadSequence: number;
+    /**
+     * Unreadcount
+     */
+    unreadCount: number;
+    /**
+     * Ismuted
+     */
+    isMuted: boolean;
+    /**
+     * Canmoderate
+     */
+    canModerate: boolean;
+    pinnedMessage: Message | null;
+};
+
+/**
+ * ChannelRequest
+ */
+export type ChannelRequest = {
+    /**
+     * Channel
+     */
+    channel: string;
+};
+
+/**
+ * ChannelStatusSchema
+ */
+export type ChannelStatus = {
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Lastsequence
+     */
+    lastSequence: number;
+    /**
+     * Lastreadsequence
+     */
+    lastReadSequence: number;
+    /**
+     * Unreadcount
+     */
+    unreadCount: number;
+    /**
+     * Ismuted
+     */
+    isMuted: boolean;
+};
+
+/**
+ * ChatUnreadCountsSchema
+ *
+ * `channels` holds the clubs and accepted conversations that have unread messages.
+ */
+export type ChatUnreadCounts = {
+    /**
+     * Channels
+     */
+    channels: Array<ChannelStatus>;
+    /**
+     * Requestcount
+     */
+    requestCount: number;
+};
+
+/**
  * City
  *
  * The 81 provinces of Turkey, in plate code order.
@@ -298,7 +391,23 @@ export type City = 'Adana' | 'Adıyaman' | 'Afyonkarahisar' | 'Ağrı' | 'Amasya
  * The `data` of each client event's acknowledgement.
  */
 export type ClientEventResults = {
-    [key: string]: unknown;
+    'channel:join': Channel;
+    'channel:read': ChannelStatus;
+    /**
+     * Message:Delete
+     */
+    'message:delete': null;
+    'message:get': Message;
+    'message:history': MessageHistory;
+    /**
+     * Message:Pin
+     */
+    'message:pin': null;
+    /**
+     * Message:React
+     */
+    'message:react': null;
+    'message:send': Message;
 };
 
 /**
@@ -307,7 +416,15 @@ export type ClientEventResults = {
  * What a client sends.
  */
 export type ClientEvents = {
-    [key: string]: unknown;
+    'channel:join': ChannelRequest;
+    'channel:read': ReadChannelRequest;
+    'message:delete': MessageRequest;
+    'message:get': MessageRequest;
+    'message:history': MessageHistoryRequest;
+    'message:pin': PinMessageRequest;
+    'message:react': ReactToMessageRequest;
+    'message:send': SendMessageRequest;
+    typing: TypingRequest;
 };
 
 /**
@@ -665,6 +782,56 @@ export type ContentState = 'visible' | 'removed';
 export type ContributorRole = 'author' | 'translator';
 
 /**
+ * ConversationSchema
+ */
+export type Conversation = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Participantids
+     */
+    participantIds: Array<string>;
+    /**
+     * Chatchannelid
+     */
+    chatChannelId: string;
+    peer: UserSummary;
+    lastMessage: MessageSummary | null;
+    /**
+     * Lastmessageat
+     */
+    lastMessageAt: string | null;
+    /**
+     * Unreadcount
+     */
+    unreadCount: number;
+    /**
+     * Ismuted
+     */
+    isMuted: boolean;
+    /**
+     * Isrequest
+     */
+    isRequest: boolean;
+};
+
+/**
+ * Page[ConversationSchema]
+ */
+export type ConversationPage = {
+    /**
+     * Items
+     */
+    items: Array<Conversation>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * CreateClubRequest
  */
 export type CreateClubRequest = {
@@ -879,7 +1046,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'removed_from_call' | 'removed_from_club' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * EventKind
@@ -1131,6 +1298,220 @@ export type MembershipRole = 'owner' | 'admin' | 'member';
 export type MembershipState = 'requested' | 'active' | 'left' | 'removed';
 
 /**
+ * MessageSchema
+ */
+export type Message = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Sequence
+     */
+    sequence: number;
+    sender: UserSummary;
+    kind: MessageKind;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Booktitle
+     */
+    bookTitle: string | null;
+    /**
+     * Isspoiler
+     */
+    isSpoiler: boolean;
+    /**
+     * Spoilerpage
+     */
+    spoilerPage: number | null;
+    /**
+     * Spoilerpagecount
+     */
+    spoilerPageCount: number | null;
+    /**
+     * Spoilerbookid
+     */
+    spoilerBookId: string | null;
+    state: ContentState;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Clientmessageid
+     */
+    clientMessageId: string;
+    /**
+     * Senderid
+     */
+    senderId: string;
+    photo: Photo | null;
+    book: BookSummary | null;
+    /**
+     * Replytoid
+     */
+    replyToId: string | null;
+    replyTo: MessageSummary | null;
+    /**
+     * Reactions
+     */
+    reactions: Array<ReactionCount>;
+    /**
+     * Ispinned
+     */
+    isPinned: boolean;
+};
+
+/**
+ * MessageChangedSchema
+ *
+ * Carries no content, since each viewer sees another version: read it with `message:get`.
+ */
+export type MessageChanged = {
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Messageid
+     */
+    messageId: string;
+    /**
+     * Affectsunreadcount
+     */
+    affectsUnreadCount: boolean;
+};
+
+/**
+ * MessageHistorySchema
+ *
+ * Consecutive messages in ascending `sequence`.
+ */
+export type MessageHistory = {
+    /**
+     * Items
+     */
+    items: Array<Message>;
+    /**
+     * Hasolder
+     */
+    hasOlder: boolean;
+};
+
+/**
+ * MessageHistoryRequest
+ */
+export type MessageHistoryRequest = {
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Beforesequence
+     */
+    beforeSequence?: number | null;
+    /**
+     * Limit
+     */
+    limit?: number;
+};
+
+/**
+ * MessageKind
+ */
+export type MessageKind = 'text' | 'photo' | 'book';
+
+/**
+ * Page[MessageSchema]
+ */
+export type MessagePage = {
+    /**
+     * Items
+     */
+    items: Array<Message>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * MessageRequest
+ */
+export type MessageRequest = {
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Messageid
+     */
+    messageId: string;
+};
+
+/**
+ * MessageSummarySchema
+ *
+ * A message in a quote or preview. Only its sender receives one whose `state` is `removed`.
+ */
+export type MessageSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Sequence
+     */
+    sequence: number;
+    sender: UserSummary;
+    kind: MessageKind;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Booktitle
+     */
+    bookTitle: string | null;
+    /**
+     * Isspoiler
+     */
+    isSpoiler: boolean;
+    /**
+     * Spoilerpage
+     */
+    spoilerPage: number | null;
+    /**
+     * Spoilerpagecount
+     */
+    spoilerPageCount: number | null;
+    /**
+     * Spoilerbookid
+     */
+    spoilerBookId: string | null;
+    state: ContentState;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
  * MuteParticipantRequest
  */
 export type MuteParticipantRequest = {
@@ -1324,6 +1705,24 @@ export type Photo = {
 };
 
 /**
+ * PinMessageRequest
+ */
+export type PinMessageRequest = {
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Messageid
+     */
+    messageId: string;
+    /**
+     * Ispinned
+     */
+    isPinned: boolean;
+};
+
+/**
  * PostSchema
  *
  * Only its author receives a post whose `state` is `removed`.
@@ -1513,6 +1912,79 @@ export type PushMessage = {
 };
 
 /**
+ * ReactToMessageRequest
+ *
+ * A user has one reaction to a message; null removes it.
+ */
+export type ReactToMessageRequest = {
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Messageid
+     */
+    messageId: string;
+    kind: ReactionKind | null;
+};
+
+/**
+ * ReactionSchema
+ */
+export type Reaction = {
+    kind: ReactionKind;
+    user: UserSummary;
+};
+
+/**
+ * ReactionCountSchema
+ */
+export type ReactionCount = {
+    kind: ReactionKind;
+    /**
+     * Count
+     */
+    count: number;
+    /**
+     * Isown
+     */
+    isOwn: boolean;
+};
+
+/**
+ * ReactionKind
+ */
+export type ReactionKind = 'heart' | 'thumbs_up' | 'laugh' | 'surprise' | 'sad' | 'thanks';
+
+/**
+ * Page[ReactionSchema]
+ */
+export type ReactionPage = {
+    /**
+     * Items
+     */
+    items: Array<Reaction>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ReadChannelRequest
+ */
+export type ReadChannelRequest = {
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Sequence
+     */
+    sequence: number;
+};
+
+/**
  * RegisterDeviceRequest
  */
 export type RegisterDeviceRequest = {
@@ -1592,15 +2064,63 @@ export type SdpRequest = {
 };
 
 /**
+ * SendMessageRequest
+ *
+ * Repeating a `clientMessageId` returns the first message. `text` captions an attachment.
+ */
+export type SendMessageRequest = {
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Clientmessageid
+     */
+    clientMessageId?: string;
+    /**
+     * Text
+     */
+    text?: string;
+    /**
+     * Photokey
+     */
+    photoKey?: string | null;
+    /**
+     * Bookid
+     */
+    bookId?: string | null;
+    /**
+     * Replytoid
+     */
+    replyToId?: string | null;
+    /**
+     * Isspoiler
+     */
+    isSpoiler?: boolean;
+    /**
+     * Spoilerpage
+     */
+    spoilerPage?: number | null;
+    /**
+     * Spoilerbookid
+     */
+    spoilerBookId?: string | null;
+};
+
+/**
  * ServerEvents
  *
  * What the server sends.
  */
 export type ServerEvents = {
     'call:changed': ClubCall;
+    'channel:status': ChannelStatus;
     'club:changed': ClubChanged;
+    'message:changed': MessageChanged;
+    'message:new': Message;
     'notifications:changed': NotificationsChanged;
     'push:message': PushMessage;
+    typing: Typing;
 };
 
 /**
@@ -1939,6 +2459,16 @@ export type SpeakerChange = {
 };
 
 /**
+ * StartConversationRequest
+ */
+export type StartConversationRequest = {
+    /**
+     * Userid
+     */
+    userId: string;
+};
+
+/**
  * SubscribeMediaRequest
  */
 export type SubscribeMediaRequest = {
@@ -2002,6 +2532,35 @@ export type SwitchEditionRequest = {
      * Bookid
      */
     bookId: string;
+};
+
+/**
+ * TypingSchema
+ */
+export type Typing = {
+    /**
+     * Channel
+     */
+    channel: string;
+    user: UserSummary;
+    /**
+     * Istyping
+     */
+    isTyping: boolean;
+};
+
+/**
+ * TypingRequest
+ */
+export type TypingRequest = {
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Istyping
+     */
+    isTyping?: boolean;
 };
 
 /**
@@ -2624,21 +3183,69 @@ export type CallRosterWritable = {
 };
 
 /**
+ * ChannelSchema
+ *
+ * A channel's latest messages and the viewer's state in it.
+ */
+export type ChannelWritable = {
+    /**
+     * Items
+     */
+    items: Array<MessageWritable>;
+    /**
+     * Hasolder
+     */
+    hasOlder: boolean;
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Lastsequence
+     */
+    lastSequence: number;
+    /**
+     * Lastreadsequence
+     */
+    lastReadSequence: number;
+    /**
+     * Unreadcount
+     */
+    unreadCount: number;
+    /**
+     * Ismuted
+     */
+    isMuted: boolean;
+    /**
+     * Canmoderate
+     */
+    canModerate: boolean;
+    pinnedMessage: MessageWritable | null;
+};
+
+/**
  * ClientEventResults
  *
  * The `data` of each client event's acknowledgement.
  */
 export type ClientEventResultsWritable = {
-    [key: string]: unknown;
-};
-
-/**
- * ClientEvents
- *
- * What a client sends.
- */
-export type ClientEventsWritable = {
-    [key: string]: unknown;
+    'channel:join': ChannelWritable;
+    'channel:read': ChannelStatus;
+    /**
+     * Message:Delete
+     */
+    'message:delete': null;
+    'message:get': MessageWritable;
+    'message:history': MessageHistoryWritable;
+    /**
+     * Message:Pin
+     */
+    'message:pin': null;
+    /**
+     * Message:React
+     */
+    'message:react': null;
+    'message:send': MessageWritable;
 };
 
 /**
@@ -2912,6 +3519,56 @@ export type CommentPageWritable = {
 };
 
 /**
+ * ConversationSchema
+ */
+export type ConversationWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Participantids
+     */
+    participantIds: Array<string>;
+    /**
+     * Chatchannelid
+     */
+    chatChannelId: string;
+    peer: UserSummaryWritable;
+    lastMessage: MessageSummaryWritable | null;
+    /**
+     * Lastmessageat
+     */
+    lastMessageAt: string | null;
+    /**
+     * Unreadcount
+     */
+    unreadCount: number;
+    /**
+     * Ismuted
+     */
+    isMuted: boolean;
+    /**
+     * Isrequest
+     */
+    isRequest: boolean;
+};
+
+/**
+ * Page[ConversationSchema]
+ */
+export type ConversationPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ConversationWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * CurrentUserSchema
  *
  * The signed-in user's own account, private fields included.
@@ -3033,6 +3690,163 @@ export type ManagedMemberPageWritable = {
      * Nextcursor
      */
     nextCursor: string | null;
+};
+
+/**
+ * MessageSchema
+ */
+export type MessageWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Sequence
+     */
+    sequence: number;
+    sender: UserSummaryWritable;
+    kind: MessageKind;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Booktitle
+     */
+    bookTitle: string | null;
+    /**
+     * Isspoiler
+     */
+    isSpoiler: boolean;
+    /**
+     * Spoilerpage
+     */
+    spoilerPage: number | null;
+    /**
+     * Spoilerpagecount
+     */
+    spoilerPageCount: number | null;
+    /**
+     * Spoilerbookid
+     */
+    spoilerBookId: string | null;
+    state: ContentState;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Channel
+     */
+    channel: string;
+    /**
+     * Clientmessageid
+     */
+    clientMessageId: string;
+    /**
+     * Senderid
+     */
+    senderId: string;
+    photo: PhotoWritable | null;
+    book: BookSummaryWritable | null;
+    /**
+     * Replytoid
+     */
+    replyToId: string | null;
+    replyTo: MessageSummaryWritable | null;
+    /**
+     * Reactions
+     */
+    reactions: Array<ReactionCount>;
+    /**
+     * Ispinned
+     */
+    isPinned: boolean;
+};
+
+/**
+ * MessageHistorySchema
+ *
+ * Consecutive messages in ascending `sequence`.
+ */
+export type MessageHistoryWritable = {
+    /**
+     * Items
+     */
+    items: Array<MessageWritable>;
+    /**
+     * Hasolder
+     */
+    hasOlder: boolean;
+};
+
+/**
+ * Page[MessageSchema]
+ */
+export type MessagePageWritable = {
+    /**
+     * Items
+     */
+    items: Array<MessageWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * MessageSummarySchema
+ *
+ * A message in a quote or preview. Only its sender receives one whose `state` is `removed`.
+ */
+export type MessageSummaryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Sequence
+     */
+    sequence: number;
+    sender: UserSummaryWritable;
+    kind: MessageKind;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Booktitle
+     */
+    bookTitle: string | null;
+    /**
+     * Isspoiler
+     */
+    isSpoiler: boolean;
+    /**
+     * Spoilerpage
+     */
+    spoilerPage: number | null;
+    /**
+     * Spoilerpagecount
+     */
+    spoilerPageCount: number | null;
+    /**
+     * Spoilerbookid
+     */
+    spoilerBookId: string | null;
+    state: ContentState;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
 };
 
 /**
@@ -3280,6 +4094,28 @@ export type PrivateShelfEntryWritable = {
 };
 
 /**
+ * ReactionSchema
+ */
+export type ReactionWritable = {
+    kind: ReactionKind;
+    user: UserSummaryWritable;
+};
+
+/**
+ * Page[ReactionSchema]
+ */
+export type ReactionPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ReactionWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * RosterParticipantSchema
  */
 export type RosterParticipantWritable = {
@@ -3305,6 +4141,22 @@ export type RosterParticipantWritable = {
      * Handraisedat
      */
     handRaisedAt: string | null;
+};
+
+/**
+ * ServerEvents
+ *
+ * What the server sends.
+ */
+export type ServerEventsWritable = {
+    'call:changed': ClubCall;
+    'channel:status': ChannelStatus;
+    'club:changed': ClubChanged;
+    'message:changed': MessageChanged;
+    'message:new': MessageWritable;
+    'notifications:changed': NotificationsChangedWritable;
+    'push:message': PushMessage;
+    typing: TypingWritable;
 };
 
 /**
@@ -3364,6 +4216,21 @@ export type ShelfEntryPageWritable = {
      * Nextcursor
      */
     nextCursor: string | null;
+};
+
+/**
+ * TypingSchema
+ */
+export type TypingWritable = {
+    /**
+     * Channel
+     */
+    channel: string;
+    user: UserSummaryWritable;
+    /**
+     * Istyping
+     */
+    isTyping: boolean;
 };
 
 /**
@@ -3847,6 +4714,121 @@ export type ListBookReviewsResponses = {
 };
 
 export type ListBookReviewsResponse = ListBookReviewsResponses[keyof ListBookReviewsResponses];
+
+export type GetChatUnreadCountsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/channels/unread-counts';
+};
+
+export type GetChatUnreadCountsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetChatUnreadCountsError = GetChatUnreadCountsErrors[keyof GetChatUnreadCountsErrors];
+
+export type GetChatUnreadCountsResponses = {
+    /**
+     * Successful response
+     */
+    200: ChatUnreadCounts;
+};
+
+export type GetChatUnreadCountsResponse = GetChatUnreadCountsResponses[keyof GetChatUnreadCountsResponses];
+
+export type ListBlockedMessagesData = {
+    body?: never;
+    path: {
+        channelId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/channels/{channelId}/blocked-messages';
+};
+
+export type ListBlockedMessagesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListBlockedMessagesError = ListBlockedMessagesErrors[keyof ListBlockedMessagesErrors];
+
+export type ListBlockedMessagesResponses = {
+    /**
+     * Successful response
+     */
+    200: MessagePage;
+};
+
+export type ListBlockedMessagesResponse = ListBlockedMessagesResponses[keyof ListBlockedMessagesResponses];
+
+export type UnmuteChannelData = {
+    body?: never;
+    path: {
+        channelId: string;
+    };
+    query?: never;
+    url: '/channels/{channelId}/mute';
+};
+
+export type UnmuteChannelErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UnmuteChannelError = UnmuteChannelErrors[keyof UnmuteChannelErrors];
+
+export type UnmuteChannelResponses = {
+    /**
+     * Successful response
+     */
+    200: ChannelStatus;
+};
+
+export type UnmuteChannelResponse = UnmuteChannelResponses[keyof UnmuteChannelResponses];
+
+export type MuteChannelData = {
+    body?: never;
+    path: {
+        channelId: string;
+    };
+    query?: never;
+    url: '/channels/{channelId}/mute';
+};
+
+export type MuteChannelErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type MuteChannelError = MuteChannelErrors[keyof MuteChannelErrors];
+
+export type MuteChannelResponses = {
+    /**
+     * Successful response
+     */
+    200: ChannelStatus;
+};
+
+export type MuteChannelResponse = MuteChannelResponses[keyof MuteChannelResponses];
 
 export type ListClubsData = {
     body?: never;
@@ -4570,6 +5552,154 @@ export type ListContributorWorksResponses = {
 
 export type ListContributorWorksResponse = ListContributorWorksResponses[keyof ListContributorWorksResponses];
 
+export type ListConversationsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Isrequest
+         */
+        isRequest?: boolean | null;
+        /**
+         * Q
+         */
+        q?: string;
+    };
+    url: '/conversations';
+};
+
+export type ListConversationsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListConversationsError = ListConversationsErrors[keyof ListConversationsErrors];
+
+export type ListConversationsResponses = {
+    /**
+     * Successful response
+     */
+    200: ConversationPage;
+};
+
+export type ListConversationsResponse = ListConversationsResponses[keyof ListConversationsResponses];
+
+export type StartConversationData = {
+    body?: StartConversationRequest;
+    path?: never;
+    query?: never;
+    url: '/conversations';
+};
+
+export type StartConversationErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type StartConversationError = StartConversationErrors[keyof StartConversationErrors];
+
+export type StartConversationResponses = {
+    /**
+     * Successful response
+     */
+    200: Conversation;
+};
+
+export type StartConversationResponse = StartConversationResponses[keyof StartConversationResponses];
+
+export type DeleteConversationData = {
+    body?: never;
+    path: {
+        conversationId: string;
+    };
+    query?: never;
+    url: '/conversations/{conversationId}';
+};
+
+export type DeleteConversationErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteConversationError = DeleteConversationErrors[keyof DeleteConversationErrors];
+
+export type DeleteConversationResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteConversationResponse = DeleteConversationResponses[keyof DeleteConversationResponses];
+
+export type GetConversationData = {
+    body?: never;
+    path: {
+        conversationId: string;
+    };
+    query?: never;
+    url: '/conversations/{conversationId}';
+};
+
+export type GetConversationErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetConversationError = GetConversationErrors[keyof GetConversationErrors];
+
+export type GetConversationResponses = {
+    /**
+     * Successful response
+     */
+    200: Conversation;
+};
+
+export type GetConversationResponse = GetConversationResponses[keyof GetConversationResponses];
+
+export type AcceptConversationData = {
+    body?: never;
+    path: {
+        conversationId: string;
+    };
+    query?: never;
+    url: '/conversations/{conversationId}/acceptance';
+};
+
+export type AcceptConversationErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type AcceptConversationError = AcceptConversationErrors[keyof AcceptConversationErrors];
+
+export type AcceptConversationResponses = {
+    /**
+     * Successful response
+     */
+    200: Conversation;
+};
+
+export type AcceptConversationResponse = AcceptConversationResponses[keyof AcceptConversationResponses];
+
 export type RegisterDeviceData = {
     body?: RegisterDeviceRequest;
     path?: never;
@@ -5255,6 +6385,42 @@ export type DownloadMediaResponses = {
 };
 
 export type DownloadMediaResponse = DownloadMediaResponses[keyof DownloadMediaResponses];
+
+export type ListMessageReactionsData = {
+    body?: never;
+    path: {
+        messageId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/messages/{messageId}/reactions';
+};
+
+export type ListMessageReactionsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListMessageReactionsError = ListMessageReactionsErrors[keyof ListMessageReactionsErrors];
+
+export type ListMessageReactionsResponses = {
+    /**
+     * Successful response
+     */
+    200: ReactionPage;
+};
+
+export type ListMessageReactionsResponse = ListMessageReactionsResponses[keyof ListMessageReactionsResponses];
 
 export type SplitEditionData = {
     body?: never;
