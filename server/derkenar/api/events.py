@@ -17,6 +17,8 @@ from derkenar.schemas.summaries import UserSummarySchema
 from derkenar.services.events import lifecycle, rsvps
 from derkenar.services.events.calendar_file import build_calendar_file
 
+TEXT_CONTENT = {"schema": {"type": "string"}}
+
 blueprint = APIBlueprint("events", __name__)
 
 
@@ -96,7 +98,9 @@ def list_event_attendees(event_id: UUID, query: PageQuery) -> Page[UserSummarySc
 
 
 @blueprint.get("/events/<uuid:event_id>/calendar")
-@blueprint.output({"type": "string"}, content_type="text/calendar")
+@blueprint.doc(
+    responses={200: {"description": "iCalendar file", "content": {"text/calendar": TEXT_CONTENT}}}
+)
 def get_event_calendar(event_id: UUID) -> Response:
     content = build_calendar_file(events.get_event(get_actor(), event_id))
     return Response(content, mimetype="text/calendar")

@@ -1058,10 +1058,6 @@ export type EventKind = 'meetup' | 'online' | 'workshop';
  */
 export type EventState = 'scheduled' | 'cancelled';
 
-export type Generated = {
-    [key: string]: never;
-};
-
 /**
  * HandleAvailabilitySchema
  */
@@ -3631,10 +3627,6 @@ export type EmptyCallRequestWritable = {
     [key: string]: never;
 };
 
-export type GeneratedWritable = {
-    [key: string]: never;
-};
-
 /**
  * InvitationSchema
  *
@@ -5869,9 +5861,9 @@ export type GetEventCalendarError = GetEventCalendarErrors[keyof GetEventCalenda
 
 export type GetEventCalendarResponses = {
     /**
-     * Successful response
+     * iCalendar file
      */
-    200: Generated;
+    200: string;
 };
 
 export type GetEventCalendarResponse = GetEventCalendarResponses[keyof GetEventCalendarResponses];

@@ -1,0 +1,29 @@
+import type {ListClubsData, MembershipState} from '../api/generated/types.gen';
+
+export type ClubFilters = Pick<
+  NonNullable<ListClubsData['query']>,
+  'q' | 'city' | 'format'
+>;
+
+export const clubKeys = {
+  lists: ['clubs', 'list'],
+  own: (includeRequested: boolean) => [
+    'clubs',
+    'list',
+    'own',
+    includeRequested,
+  ],
+  discover: (filters: ClubFilters) => ['clubs', 'list', 'discover', filters],
+  /** The prefix of every query about one club. */
+  club: (clubId: string) => ['clubs', clubId],
+  detail: (clubId: string) => ['clubs', clubId, 'detail'],
+  members: (clubId: string) => ['clubs', clubId, 'members'],
+  managedMembers: (clubId: string, state: MembershipState) => [
+    'clubs',
+    clubId,
+    'managedMembers',
+    state,
+  ],
+  invitation: (clubId: string) => ['clubs', clubId, 'invitation'],
+  invitingClub: (code: string) => ['clubs', 'invitations', code],
+};
