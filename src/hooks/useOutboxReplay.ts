@@ -9,24 +9,30 @@ import {sendPost} from '../services/outbox/sendPost';
 import {sendShelfChange} from '../services/outbox/sendShelfChange';
 import {startOutboxReplay} from '../services/outbox/startOutboxReplay';
 import {cachePublishedPost} from '../services/query/postCache';
-import {refreshShelfQueries} from '../services/query/shelfCache';
+import {
+  cacheShelfChange,
+  refreshShelfQueries,
+} from '../services/query/shelfCache';
 import {showErrorToast} from '../services/toast';
 import {
   deleteOutboxPhotos,
   useOutboxStore,
   useUploadProgressStore,
 } from '../stores/outboxStore';
+import {useCurrentUser} from './useCurrentUser';
 import {useIsOnline} from './useIsOnline';
 
 const createReplayOptions = (
   {files, photos}: DeviceServices,
   queryClient: QueryClient,
+  userId: string,
 ): ReplayOptions => ({
   store: useOutboxStore,
 
   async sendItem(item, signal) {
     if (item.type === 'shelf') {
-      await sendShelfChange(item, signal);
+      const storedEntry = await sendShelfChange(item, signal);
+      cacheShelfChange(queryClient, {userId, item, storedEntry});
       return;
     }
     const post = await sendPost(item, {
@@ -60,13 +66,14 @@ const createReplayOptions = (
 export const useOutboxReplay = (): void => {
   const services = useServices();
   const queryClient = useQueryClient();
+  const userId = useCurrentUser().id;
   const isOnline = useIsOnline();
 
   useEffect(
     () =>
       isOnline
-        ? startOutboxReplay(createReplayOptions(services, queryClient))
+        ? startOutboxReplay(createReplayOptions(services, queryClient, userId))
         : undefined,
-    [isOnline, services, queryClient],
+    [isOnline, services, queryClient, userId],
   );
 };

@@ -1,15 +1,15 @@
 import {v4 as generateUuid} from 'uuid';
 import {create} from 'zustand';
 
+import type {BookSummary} from '../services/api/generated/types.gen';
 import type {PhotoService} from '../services/device/photos';
 import {
   updateOutboxItem,
-  type BookSummary,
   type OutboxItem,
   type OutboxState,
   type PostContent,
-  type ShelfChanges,
 } from '../services/outbox/outboxItem';
+import type {ShelfChanges} from '../utils/shelfChanges';
 import {createPersistedStore} from './createPersistedStore';
 
 /** The signed-in account's unsent writes, oldest first. */

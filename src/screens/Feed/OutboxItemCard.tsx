@@ -12,9 +12,9 @@ import {useServices} from '../../context/ServicesContext';
 import type {
   OutboxItem,
   PostOutboxItem,
-  ShelfChanges,
   ShelfOutboxItem,
 } from '../../services/outbox/outboxItem';
+import type {ShelfChanges} from '../../utils/shelfChanges';
 import {radius} from '../../theme/metrics';
 import {formatDate, formatShortAge} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';

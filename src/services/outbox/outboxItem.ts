@@ -1,20 +1,7 @@
+import type {ShelfChanges} from '../../utils/shelfChanges';
 import type {ApiErrorDetails} from '../api/ApiError';
+import type {BookSummary} from '../api/generated/types.gen';
 import type {LocalPhoto} from '../device/photos';
-
-export type BookSummary = {
-  id: string;
-  title: string;
-  authors: string[];
-  coverUrl: string | null;
-};
-
-export type ShelfChanges = {
-  shelf?: 'read' | 'reading' | 'want';
-  rating?: number | null;
-  finishedAt?: string | null;
-  currentPage?: number | null;
-  pageCount?: number | null;
-};
 
 export type PostFields = {
   kind: 'thought' | 'review';

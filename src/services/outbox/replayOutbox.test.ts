@@ -1,3 +1,4 @@
+import {buildBook} from '../../../dev/api/fixtures/books';
 import {noop} from '@tanstack/react-query';
 import fc from 'fast-check';
 
@@ -11,7 +12,7 @@ import {
 import {ApiError, createNetworkError} from '../api/ApiError';
 import {replayOutbox} from './replayOutbox';
 
-const book = {id: 'book-1', title: 'Aylak Adam', authors: ['Yusuf Atılgan']};
+const book = buildBook();
 const otherBook = {...book, id: 'book-2'};
 let storage;
 
