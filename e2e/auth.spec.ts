@@ -1,7 +1,14 @@
 import {randomBytes} from 'node:crypto';
+import type {Page} from '@playwright/test';
 
 import {expect, test} from './support/fixtures';
 import {PASSWORD} from './support/users';
+
+const submitSignInForm = async (page: Page, email: string) => {
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password', {exact: true}).fill(PASSWORD);
+  await page.getByRole('button', {name: 'Sign in'}).click();
+};
 
 test('a new account accepts the rules and sees the empty feed', async ({
   openApp,
@@ -31,12 +38,22 @@ test('a user signs in and stays signed in after a restart', async ({
   user,
 }) => {
   const page = await openApp(null, '/sign-in');
-  await page.getByLabel('E-mail').fill(` ${user.email.toUpperCase()} `);
-  await page.getByLabel('Password', {exact: true}).fill(PASSWORD);
-  await page.getByRole('button', {name: 'Sign in'}).click();
+  await submitSignInForm(page, ` ${user.email.toUpperCase()} `);
   await page.getByRole('tab', {name: 'Feed'}).waitFor();
 
   await page.reload();
 
   await expect(page.getByRole('tab', {name: 'Feed'})).toBeVisible();
+});
+
+test('a link opened while signed out is followed after signing in', async ({
+  openApp,
+  user,
+}) => {
+  const page = await openApp(null, '/outbox');
+
+  await page.getByRole('button', {name: 'Sign in'}).click();
+  await submitSignInForm(page, user.email);
+
+  await expect(page.getByRole('heading', {name: 'Outbox'})).toBeVisible();
 });
