@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 _APOSTROPHE_PATTERN = re.compile("['`\u00b4\u02bc\u2018\u2019\uff07]")
 _WORD_PATTERN = re.compile(r"[^\W_]+")
@@ -11,13 +12,7 @@ _ASCII_EQUIVALENTS = str.maketrans({"ı": "i", "ø": "o", "ł": "l", "đ": "d", 
 
 def fold_text(text: str) -> str:
     """Return `text` without case or diacritics: "IŞIK" and "ışık" both become "isik"."""
-    if text.isascii():
-        return text.lower()
-    decomposed_text = unicodedata.normalize("NFKD", text)
-    base_text = "".join(
-        character for character in decomposed_text if not unicodedata.combining(character)
-    )
-    return base_text.casefold().translate(_ASCII_EQUIVALENTS)
+    return text.lower() if text.isascii() else "".join(map(_fold_character, text))
 
 
 def split_words(text: str) -> list[str]:
@@ -29,3 +24,10 @@ def split_index_words(text: str) -> list[str]:
     """Return the distinct words that index `text`: "Ali'nin" gives alinin, ali and nin."""
     word_parts = split_words(_APOSTROPHE_PATTERN.sub(" ", text))
     return list(dict.fromkeys(split_words(text) + word_parts))
+
+
+@lru_cache(maxsize=4096)
+def _fold_character(character: str) -> str:
+    parts = unicodedata.normalize("NFKD", character)
+    base_text = "".join(part for part in parts if not unicodedata.combining(part))
+    return base_text.casefold().translate(_ASCII_EQUIVALENTS)

@@ -3,6 +3,7 @@
 import re
 import string
 import unicodedata
+from functools import lru_cache
 
 from derkenar.utils.folding import fold_text
 
@@ -27,6 +28,7 @@ def build_sort_key(text: str) -> str:
     return " ".join(padded_text.split())
 
 
+@lru_cache(maxsize=4096)
 def _encode_character(character: str) -> str:
     if character in _SORT_CODES:
         return _SORT_CODES[character]

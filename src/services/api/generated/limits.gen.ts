@@ -2,9 +2,88 @@
 // @ts-nocheck: the client runtime refers to DOM types.
 
 export const limits = {
+    BookCorrectionRequest: {
+        title: {
+            maxLength: 500,
+            minLength: 1
+        },
+        authors: {
+            maxItems: 50,
+            minItems: 1
+        },
+        isbn13: {
+            maxLength: 30
+        },
+        originalTitle: {
+            maxLength: 500,
+            minLength: 1
+        },
+        translators: {
+            maxItems: 50
+        },
+        publisher: {
+            maxLength: 200,
+            minLength: 1
+        },
+        year: {
+            maximum: 2100,
+            minimum: 1000
+        },
+        pages: {
+            maximum: 50000,
+            minimum: 1
+        },
+        description: {
+            maxLength: 20000,
+            minLength: 1
+        },
+        note: {
+            maxLength: 1000
+        }
+    },
     CommentRequest: {
         text: {
             maxLength: 500,
+            minLength: 1
+        }
+    },
+    CreateBookRequest: {
+        title: {
+            maxLength: 500,
+            minLength: 1
+        },
+        authors: {
+            maxItems: 50,
+            minItems: 1
+        },
+        isbn13: {
+            maxLength: 30
+        },
+        originalTitle: {
+            maxLength: 500,
+            minLength: 1
+        },
+        translators: {
+            maxItems: 50
+        },
+        publisher: {
+            maxLength: 200,
+            minLength: 1
+        },
+        year: {
+            maximum: 2100,
+            minimum: 1000
+        },
+        pages: {
+            maximum: 50000,
+            minimum: 1
+        },
+        description: {
+            maxLength: 20000,
+            minLength: 1
+        },
+        coverKey: {
+            maxLength: 100,
             minLength: 1
         }
     },
@@ -199,6 +278,55 @@ export const limits = {
         },
         description: {
             maxLength: 20000,
+            minLength: 1
+        }
+    },
+    SuggestionDecisionRequest: {
+        bookIds: {
+            maxItems: 100,
+            minItems: 1
+        },
+        reason: {
+            maxLength: 300
+        }
+    },
+    UpdateBookRequest: {
+        title: {
+            maxLength: 500,
+            minLength: 1
+        },
+        authors: {
+            maxItems: 50,
+            minItems: 1
+        },
+        isbn13: {
+            maxLength: 30
+        },
+        originalTitle: {
+            maxLength: 500,
+            minLength: 1
+        },
+        translators: {
+            maxItems: 50
+        },
+        publisher: {
+            maxLength: 200,
+            minLength: 1
+        },
+        year: {
+            maximum: 2100,
+            minimum: 1000
+        },
+        pages: {
+            maximum: 50000,
+            minimum: 1
+        },
+        description: {
+            maxLength: 20000,
+            minLength: 1
+        },
+        coverKey: {
+            maxLength: 100,
             minLength: 1
         }
     },

@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptConversationData, AcceptConversationErrors, AcceptConversationResponses, AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, ConfirmShelfImportData, ConfirmShelfImportErrors, ConfirmShelfImportResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateClubData, CreateClubErrors, CreateClubInvitationData, CreateClubInvitationErrors, CreateClubInvitationResponses, CreateClubResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreateIsbnImportData, CreateIsbnImportErrors, CreateIsbnImportResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateShelfImportData, CreateShelfImportErrors, CreateShelfImportResponses, DecideJoinRequestsData, DecideJoinRequestsErrors, DecideJoinRequestsResponses, DeleteClubData, DeleteClubErrors, DeleteClubResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteConversationData, DeleteConversationErrors, DeleteConversationResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteShelfImportData, DeleteShelfImportErrors, DeleteShelfImportResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, ExportShelfData, ExportShelfErrors, ExportShelfResponses, GetBookData, GetBookErrors, GetBookResponses, GetChatUnreadCountsData, GetChatUnreadCountsErrors, GetChatUnreadCountsResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetClubData, GetClubErrors, GetClubInvitationData, GetClubInvitationErrors, GetClubInvitationResponses, GetClubResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetEventCalendarData, GetEventCalendarErrors, GetEventCalendarResponses, GetEventData, GetEventErrors, GetEventResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetInvitingClubData, GetInvitingClubErrors, GetInvitingClubResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, GetShelfImportData, GetShelfImportErrors, GetShelfImportResponses, JoinClubData, JoinClubErrors, JoinClubResponses, JoinWaitlistData, JoinWaitlistErrors, JoinWaitlistResponses, JoinWorksData, JoinWorksErrors, JoinWorksResponses, LeaveClubData, LeaveClubErrors, LeaveClubResponses, LeaveWaitlistData, LeaveWaitlistErrors, LeaveWaitlistResponses, LikePostData, LikePostErrors, LikePostResponses, ListBlockedMessagesData, ListBlockedMessagesErrors, ListBlockedMessagesResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListClubEventsData, ListClubEventsErrors, ListClubEventsResponses, ListClubMembersData, ListClubMembersErrors, ListClubMembersResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListClubsData, ListClubsErrors, ListClubsResponses, ListCollectionBooksData, ListCollectionBooksErrors, ListCollectionBooksResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListContributorWorksData, ListContributorWorksErrors, ListContributorWorksResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListEventAttendeesData, ListEventAttendeesErrors, ListEventAttendeesResponses, ListFollowedReadersData, ListFollowedReadersErrors, ListFollowedReadersResponses, ListManagedMembersData, ListManagedMembersErrors, ListManagedMembersResponses, ListMessageReactionsData, ListMessageReactionsErrors, ListMessageReactionsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOtherEditionsData, ListOtherEditionsErrors, ListOtherEditionsResponses, ListOwnClubsData, ListOwnClubsErrors, ListOwnClubsResponses, ListOwnEventsData, ListOwnEventsErrors, ListOwnEventsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListShelfImportRowsData, ListShelfImportRowsErrors, ListShelfImportRowsResponses, ListShelfImportsData, ListShelfImportsErrors, ListShelfImportsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MuteChannelData, MuteChannelErrors, MuteChannelResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveClubMemberData, RemoveClubMemberErrors, RemoveClubMemberResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, RevokeClubInvitationData, RevokeClubInvitationErrors, RevokeClubInvitationResponses, SearchBooksData, SearchBooksErrors, SearchBooksResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetRsvpData, SetRsvpErrors, SetRsvpResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SetShelfImportRowBookData, SetShelfImportRowBookErrors, SetShelfImportRowBookResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, SplitEditionData, SplitEditionErrors, SplitEditionResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, StartConversationData, StartConversationErrors, StartConversationResponses, SuggestBookData, SuggestBookErrors, SuggestBookResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnmuteChannelData, UnmuteChannelErrors, UnmuteChannelResponses, UpdateClubData, UpdateClubErrors, UpdateClubMemberData, UpdateClubMemberErrors, UpdateClubMemberResponses, UpdateClubResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateEventData, UpdateEventErrors, UpdateEventResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
+import type { AcceptConversationData, AcceptConversationErrors, AcceptConversationResponses, AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, ConfirmShelfImportData, ConfirmShelfImportErrors, ConfirmShelfImportResponses, CountCatalogQueueData, CountCatalogQueueErrors, CountCatalogQueueResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBookData, CreateBookErrors, CreateBookResponses, CreateClubData, CreateClubErrors, CreateClubInvitationData, CreateClubInvitationErrors, CreateClubInvitationResponses, CreateClubResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreateIsbnImportData, CreateIsbnImportErrors, CreateIsbnImportResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateShelfImportData, CreateShelfImportErrors, CreateShelfImportResponses, DecideBookCorrectionData, DecideBookCorrectionErrors, DecideBookCorrectionResponses, DecideBookSuggestionsData, DecideBookSuggestionsErrors, DecideBookSuggestionsResponses, DecideJoinRequestsData, DecideJoinRequestsErrors, DecideJoinRequestsResponses, DeleteClubData, DeleteClubErrors, DeleteClubResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteConversationData, DeleteConversationErrors, DeleteConversationResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteShelfImportData, DeleteShelfImportErrors, DeleteShelfImportResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, ExportShelfData, ExportShelfErrors, ExportShelfResponses, GetBookData, GetBookErrors, GetBookResponses, GetChatUnreadCountsData, GetChatUnreadCountsErrors, GetChatUnreadCountsResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetClubData, GetClubErrors, GetClubInvitationData, GetClubInvitationErrors, GetClubInvitationResponses, GetClubResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetEventCalendarData, GetEventCalendarErrors, GetEventCalendarResponses, GetEventData, GetEventErrors, GetEventResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetInvitingClubData, GetInvitingClubErrors, GetInvitingClubResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, GetShelfImportData, GetShelfImportErrors, GetShelfImportResponses, JoinClubData, JoinClubErrors, JoinClubResponses, JoinWaitlistData, JoinWaitlistErrors, JoinWaitlistResponses, JoinWorksData, JoinWorksErrors, JoinWorksResponses, LeaveClubData, LeaveClubErrors, LeaveClubResponses, LeaveWaitlistData, LeaveWaitlistErrors, LeaveWaitlistResponses, LikePostData, LikePostErrors, LikePostResponses, ListBlockedMessagesData, ListBlockedMessagesErrors, ListBlockedMessagesResponses, ListBookCorrectionsData, ListBookCorrectionsErrors, ListBookCorrectionsResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListBookSuggestionsData, ListBookSuggestionsErrors, ListBookSuggestionsResponses, ListClubEventsData, ListClubEventsErrors, ListClubEventsResponses, ListClubMembersData, ListClubMembersErrors, ListClubMembersResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListClubsData, ListClubsErrors, ListClubsResponses, ListCollectionBooksData, ListCollectionBooksErrors, ListCollectionBooksResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListContributorWorksData, ListContributorWorksErrors, ListContributorWorksResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListEventAttendeesData, ListEventAttendeesErrors, ListEventAttendeesResponses, ListFollowedReadersData, ListFollowedReadersErrors, ListFollowedReadersResponses, ListManagedMembersData, ListManagedMembersErrors, ListManagedMembersResponses, ListMessageReactionsData, ListMessageReactionsErrors, ListMessageReactionsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOtherEditionsData, ListOtherEditionsErrors, ListOtherEditionsResponses, ListOwnClubsData, ListOwnClubsErrors, ListOwnClubsResponses, ListOwnEventsData, ListOwnEventsErrors, ListOwnEventsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListShelfImportRowsData, ListShelfImportRowsErrors, ListShelfImportRowsResponses, ListShelfImportsData, ListShelfImportsErrors, ListShelfImportsResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MergeBookData, MergeBookErrors, MergeBookResponses, MuteChannelData, MuteChannelErrors, MuteChannelResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveClubMemberData, RemoveClubMemberErrors, RemoveClubMemberResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, RevokeClubInvitationData, RevokeClubInvitationErrors, RevokeClubInvitationResponses, SearchBooksData, SearchBooksErrors, SearchBooksResponses, SearchCatalogData, SearchCatalogErrors, SearchCatalogResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetRsvpData, SetRsvpErrors, SetRsvpResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SetShelfImportRowBookData, SetShelfImportRowBookErrors, SetShelfImportRowBookResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, SplitEditionData, SplitEditionErrors, SplitEditionResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, StartConversationData, StartConversationErrors, StartConversationResponses, SubmitBookCorrectionData, SubmitBookCorrectionErrors, SubmitBookCorrectionResponses, SuggestBookData, SuggestBookErrors, SuggestBookResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnmuteChannelData, UnmuteChannelErrors, UnmuteChannelResponses, UpdateBookData, UpdateBookErrors, UpdateBookResponses, UpdateClubData, UpdateClubErrors, UpdateClubMemberData, UpdateClubMemberErrors, UpdateClubMemberResponses, UpdateClubResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateEventData, UpdateEventErrors, UpdateEventResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -105,6 +105,19 @@ export const getBook = <ThrowOnError extends boolean = true>(options: Options<Ge
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/books/{bookId}',
     ...options
+});
+
+/**
+ * Submit Book Correction
+ */
+export const submitBookCorrection = <ThrowOnError extends boolean = true>(options: Options<SubmitBookCorrectionData, ThrowOnError>) => (options.client ?? client).post<SubmitBookCorrectionResponses, SubmitBookCorrectionErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/books/{bookId}/corrections',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**
@@ -758,6 +771,114 @@ export const listMessageReactions = <ThrowOnError extends boolean = true>(option
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/messages/{messageId}/reactions',
     ...options
+});
+
+/**
+ * Search Catalog
+ */
+export const searchCatalog = <ThrowOnError extends boolean = true>(options?: Options<SearchCatalogData, ThrowOnError>) => (options?.client ?? client).get<SearchCatalogResponses, SearchCatalogErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/books',
+    ...options
+});
+
+/**
+ * Create Book
+ */
+export const createBook = <ThrowOnError extends boolean = true>(options?: Options<CreateBookData, ThrowOnError>) => (options?.client ?? client).post<CreateBookResponses, CreateBookErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/books',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * List Book Corrections
+ */
+export const listBookCorrections = <ThrowOnError extends boolean = true>(options?: Options<ListBookCorrectionsData, ThrowOnError>) => (options?.client ?? client).get<ListBookCorrectionsResponses, ListBookCorrectionsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/books/corrections',
+    ...options
+});
+
+/**
+ * Decide Book Correction
+ */
+export const decideBookCorrection = <ThrowOnError extends boolean = true>(options: Options<DecideBookCorrectionData, ThrowOnError>) => (options.client ?? client).put<DecideBookCorrectionResponses, DecideBookCorrectionErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/books/corrections/{correctionId}/decision',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Count Catalog Queue
+ */
+export const countCatalogQueue = <ThrowOnError extends boolean = true>(options?: Options<CountCatalogQueueData, ThrowOnError>) => (options?.client ?? client).get<CountCatalogQueueResponses, CountCatalogQueueErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/books/queue-counts',
+    ...options
+});
+
+/**
+ * List Book Suggestions
+ */
+export const listBookSuggestions = <ThrowOnError extends boolean = true>(options?: Options<ListBookSuggestionsData, ThrowOnError>) => (options?.client ?? client).get<ListBookSuggestionsResponses, ListBookSuggestionsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/books/suggestions',
+    ...options
+});
+
+/**
+ * Decide Book Suggestions
+ */
+export const decideBookSuggestions = <ThrowOnError extends boolean = true>(options?: Options<DecideBookSuggestionsData, ThrowOnError>) => (options?.client ?? client).put<DecideBookSuggestionsResponses, DecideBookSuggestionsErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/books/suggestions/decision',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Update Book
+ */
+export const updateBook = <ThrowOnError extends boolean = true>(options: Options<UpdateBookData, ThrowOnError>) => (options.client ?? client).patch<UpdateBookResponses, UpdateBookErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/books/{bookId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Merge Book
+ */
+export const mergeBook = <ThrowOnError extends boolean = true>(options: Options<MergeBookData, ThrowOnError>) => (options.client ?? client).put<MergeBookResponses, MergeBookErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/books/{bookId}/merge',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**

@@ -103,6 +103,110 @@ export type Book = {
 export type BookCollection = 'popular' | 'following' | 'top_rated' | 'new';
 
 /**
+ * BookCorrectionSchema
+ */
+export type BookCorrection = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummary;
+    author: UserSummary;
+    /**
+     * Changes
+     */
+    changes: Array<BookFieldChange>;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[BookCorrectionSchema]
+ */
+export type BookCorrectionPage = {
+    /**
+     * Items
+     */
+    items: Array<BookCorrection>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * BookCorrectionRequest
+ */
+export type BookCorrectionRequest = {
+    /**
+     * Title
+     */
+    title?: string;
+    /**
+     * Authors
+     */
+    authors?: Array<string>;
+    /**
+     * Isbn13
+     */
+    isbn13?: string | null;
+    /**
+     * Originaltitle
+     */
+    originalTitle?: string | null;
+    /**
+     * Translators
+     */
+    translators?: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher?: string | null;
+    /**
+     * Year
+     */
+    year?: number | null;
+    /**
+     * Pages
+     */
+    pages?: number | null;
+    /**
+     * Description
+     */
+    description?: string | null;
+    /**
+     * Note
+     */
+    note?: string | null;
+};
+
+/**
+ * BookField
+ */
+export type BookField = 'title' | 'originalTitle' | 'authors' | 'translators' | 'isbn13' | 'publisher' | 'year' | 'pages' | 'description';
+
+/**
+ * BookFieldChangeSchema
+ */
+export type BookFieldChange = {
+    field: BookField;
+    /**
+     * Currenttext
+     */
+    currentText: string;
+    /**
+     * Proposedtext
+     */
+    proposedText: string;
+};
+
+/**
  * BookReaderSchema
  */
 export type BookReader = {
@@ -154,6 +258,89 @@ export type BookReaderPage = {
  * BookStatus
  */
 export type BookStatus = 'published' | 'pending' | 'rejected';
+
+/**
+ * BookSuggestionSchema
+ */
+export type BookSuggestion = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Isbn13
+     */
+    isbn13: string | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Translators
+     */
+    translators: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher: string | null;
+    /**
+     * Year
+     */
+    year: number | null;
+    /**
+     * Pages
+     */
+    pages: number | null;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+    status: BookStatus;
+    shelfEntry: OwnShelfEntry | null;
+    /**
+     * Description
+     */
+    description: string | null;
+    /**
+     * Shelfcount
+     */
+    shelfCount: number;
+    suggestedBy: UserSummary | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Coverurl
+     */
+    readonly coverUrl: string | null;
+};
+
+/**
+ * Page[BookSuggestionSchema]
+ */
+export type BookSuggestionPage = {
+    /**
+     * Items
+     */
+    items: Array<BookSuggestion>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
 
 /**
  * BookSummarySchema
@@ -283,6 +470,20 @@ export type CallRoster = {
      * Participants
      */
     participants: Array<RosterParticipant>;
+};
+
+/**
+ * CatalogQueueCountsSchema
+ */
+export type CatalogQueueCounts = {
+    /**
+     * Suggestioncount
+     */
+    suggestionCount: number;
+    /**
+     * Correctioncount
+     */
+    correctionCount: number;
 };
 
 /**
@@ -832,6 +1033,62 @@ export type ConversationPage = {
 };
 
 /**
+ * CorrectionDecisionRequest
+ */
+export type CorrectionDecisionRequest = {
+    /**
+     * Decision
+     */
+    decision: 'apply' | 'dismiss';
+};
+
+/**
+ * CreateBookRequest
+ */
+export type CreateBookRequest = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Isbn13
+     */
+    isbn13?: string | null;
+    /**
+     * Originaltitle
+     */
+    originalTitle?: string | null;
+    /**
+     * Translators
+     */
+    translators?: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher?: string | null;
+    /**
+     * Year
+     */
+    year?: number | null;
+    /**
+     * Pages
+     */
+    pages?: number | null;
+    /**
+     * Description
+     */
+    description?: string | null;
+    /**
+     * Coverkey
+     */
+    coverKey?: string | null;
+};
+
+/**
  * CreateClubRequest
  */
 export type CreateClubRequest = {
@@ -1046,7 +1303,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'rules_not_accepted' | 'service_unavailable' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'rules_not_accepted' | 'service_unavailable' | 'suggestion_already_decided' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * EventKind
@@ -1292,6 +1549,16 @@ export type MembershipRole = 'owner' | 'admin' | 'member';
  * MembershipState
  */
 export type MembershipState = 'requested' | 'active' | 'left' | 'removed';
+
+/**
+ * MergeBookRequest
+ */
+export type MergeBookRequest = {
+    /**
+     * Targetbookid
+     */
+    targetBookId: string;
+};
 
 /**
  * MessageSchema
@@ -2521,6 +2788,24 @@ export type SuggestBookRequest = {
 };
 
 /**
+ * SuggestionDecisionRequest
+ */
+export type SuggestionDecisionRequest = {
+    /**
+     * Bookids
+     */
+    bookIds: Array<string>;
+    /**
+     * Decision
+     */
+    decision: 'approve' | 'reject';
+    /**
+     * Reason
+     */
+    reason?: string | null;
+};
+
+/**
  * SwitchEditionRequest
  */
 export type SwitchEditionRequest = {
@@ -2567,6 +2852,52 @@ export type UnreadNotificationCount = {
      * Count
      */
     count: number;
+};
+
+/**
+ * UpdateBookRequest
+ */
+export type UpdateBookRequest = {
+    /**
+     * Title
+     */
+    title?: string;
+    /**
+     * Authors
+     */
+    authors?: Array<string>;
+    /**
+     * Isbn13
+     */
+    isbn13?: string | null;
+    /**
+     * Originaltitle
+     */
+    originalTitle?: string | null;
+    /**
+     * Translators
+     */
+    translators?: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher?: string | null;
+    /**
+     * Year
+     */
+    year?: number | null;
+    /**
+     * Pages
+     */
+    pages?: number | null;
+    /**
+     * Description
+     */
+    description?: string | null;
+    /**
+     * Coverkey
+     */
+    coverKey?: string | null;
 };
 
 /**
@@ -3009,6 +3340,44 @@ export type BookWritable = {
 };
 
 /**
+ * BookCorrectionSchema
+ */
+export type BookCorrectionWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummaryWritable;
+    author: UserSummaryWritable;
+    /**
+     * Changes
+     */
+    changes: Array<BookFieldChange>;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[BookCorrectionSchema]
+ */
+export type BookCorrectionPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<BookCorrectionWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * BookReaderSchema
  */
 export type BookReaderWritable = {
@@ -3046,6 +3415,85 @@ export type BookReaderPageWritable = {
      * Items
      */
     items: Array<BookReaderWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * BookSuggestionSchema
+ */
+export type BookSuggestionWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Isbn13
+     */
+    isbn13: string | null;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Translators
+     */
+    translators: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher: string | null;
+    /**
+     * Year
+     */
+    year: number | null;
+    /**
+     * Pages
+     */
+    pages: number | null;
+    /**
+     * Coverkey
+     */
+    coverKey: string | null;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+    status: BookStatus;
+    shelfEntry: OwnShelfEntry | null;
+    /**
+     * Description
+     */
+    description: string | null;
+    /**
+     * Shelfcount
+     */
+    shelfCount: number;
+    suggestedBy: UserSummaryWritable | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[BookSuggestionSchema]
+ */
+export type BookSuggestionPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<BookSuggestionWritable>;
     /**
      * Nextcursor
      */
@@ -4597,6 +5045,33 @@ export type GetBookResponses = {
 };
 
 export type GetBookResponse = GetBookResponses[keyof GetBookResponses];
+
+export type SubmitBookCorrectionData = {
+    body?: BookCorrectionRequest;
+    path: {
+        bookId: string;
+    };
+    query?: never;
+    url: '/books/{bookId}/corrections';
+};
+
+export type SubmitBookCorrectionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SubmitBookCorrectionError = SubmitBookCorrectionErrors[keyof SubmitBookCorrectionErrors];
+
+export type SubmitBookCorrectionResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type SubmitBookCorrectionResponse = SubmitBookCorrectionResponses[keyof SubmitBookCorrectionResponses];
 
 export type ListOtherEditionsData = {
     body?: never;
@@ -6413,6 +6888,268 @@ export type ListMessageReactionsResponses = {
 };
 
 export type ListMessageReactionsResponse = ListMessageReactionsResponses[keyof ListMessageReactionsResponses];
+
+export type SearchCatalogData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Q
+         */
+        q?: string;
+    };
+    url: '/moderation/books';
+};
+
+export type SearchCatalogErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SearchCatalogError = SearchCatalogErrors[keyof SearchCatalogErrors];
+
+export type SearchCatalogResponses = {
+    /**
+     * Successful response
+     */
+    200: BookSummaryPage;
+};
+
+export type SearchCatalogResponse = SearchCatalogResponses[keyof SearchCatalogResponses];
+
+export type CreateBookData = {
+    body?: CreateBookRequest;
+    path?: never;
+    query?: never;
+    url: '/moderation/books';
+};
+
+export type CreateBookErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateBookError = CreateBookErrors[keyof CreateBookErrors];
+
+export type CreateBookResponses = {
+    /**
+     * Successful response
+     */
+    201: Book;
+};
+
+export type CreateBookResponse = CreateBookResponses[keyof CreateBookResponses];
+
+export type ListBookCorrectionsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/moderation/books/corrections';
+};
+
+export type ListBookCorrectionsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListBookCorrectionsError = ListBookCorrectionsErrors[keyof ListBookCorrectionsErrors];
+
+export type ListBookCorrectionsResponses = {
+    /**
+     * Successful response
+     */
+    200: BookCorrectionPage;
+};
+
+export type ListBookCorrectionsResponse = ListBookCorrectionsResponses[keyof ListBookCorrectionsResponses];
+
+export type DecideBookCorrectionData = {
+    body?: CorrectionDecisionRequest;
+    path: {
+        correctionId: string;
+    };
+    query?: never;
+    url: '/moderation/books/corrections/{correctionId}/decision';
+};
+
+export type DecideBookCorrectionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DecideBookCorrectionError = DecideBookCorrectionErrors[keyof DecideBookCorrectionErrors];
+
+export type DecideBookCorrectionResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DecideBookCorrectionResponse = DecideBookCorrectionResponses[keyof DecideBookCorrectionResponses];
+
+export type CountCatalogQueueData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/moderation/books/queue-counts';
+};
+
+export type CountCatalogQueueErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CountCatalogQueueError = CountCatalogQueueErrors[keyof CountCatalogQueueErrors];
+
+export type CountCatalogQueueResponses = {
+    /**
+     * Successful response
+     */
+    200: CatalogQueueCounts;
+};
+
+export type CountCatalogQueueResponse = CountCatalogQueueResponses[keyof CountCatalogQueueResponses];
+
+export type ListBookSuggestionsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/moderation/books/suggestions';
+};
+
+export type ListBookSuggestionsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListBookSuggestionsError = ListBookSuggestionsErrors[keyof ListBookSuggestionsErrors];
+
+export type ListBookSuggestionsResponses = {
+    /**
+     * Successful response
+     */
+    200: BookSuggestionPage;
+};
+
+export type ListBookSuggestionsResponse = ListBookSuggestionsResponses[keyof ListBookSuggestionsResponses];
+
+export type DecideBookSuggestionsData = {
+    body?: SuggestionDecisionRequest;
+    path?: never;
+    query?: never;
+    url: '/moderation/books/suggestions/decision';
+};
+
+export type DecideBookSuggestionsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DecideBookSuggestionsError = DecideBookSuggestionsErrors[keyof DecideBookSuggestionsErrors];
+
+export type DecideBookSuggestionsResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DecideBookSuggestionsResponse = DecideBookSuggestionsResponses[keyof DecideBookSuggestionsResponses];
+
+export type UpdateBookData = {
+    body?: UpdateBookRequest;
+    path: {
+        bookId: string;
+    };
+    query?: never;
+    url: '/moderation/books/{bookId}';
+};
+
+export type UpdateBookErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UpdateBookError = UpdateBookErrors[keyof UpdateBookErrors];
+
+export type UpdateBookResponses = {
+    /**
+     * Successful response
+     */
+    200: Book;
+};
+
+export type UpdateBookResponse = UpdateBookResponses[keyof UpdateBookResponses];
+
+export type MergeBookData = {
+    body?: MergeBookRequest;
+    path: {
+        bookId: string;
+    };
+    query?: never;
+    url: '/moderation/books/{bookId}/merge';
+};
+
+export type MergeBookErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type MergeBookError = MergeBookErrors[keyof MergeBookErrors];
+
+export type MergeBookResponses = {
+    /**
+     * Successful response
+     */
+    200: Book;
+};
+
+export type MergeBookResponse = MergeBookResponses[keyof MergeBookResponses];
 
 export type SplitEditionData = {
     body?: never;

@@ -1,0 +1,1 @@
+"""What moderators do to book records: edit, review suggestions and corrections, merge."""
