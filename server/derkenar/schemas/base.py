@@ -43,6 +43,12 @@ class ResponseModel(BaseModel):
         json_schema_serialization_defaults_required=True,
     )
 
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        """APIFlask requests validation mode, which fails for a model that nests another twice."""
+        kwargs["mode"] = "serialization"
+        return super().model_json_schema(*args, **kwargs)
+
 
 ItemT = TypeVar("ItemT", bound=ResponseModel)
 

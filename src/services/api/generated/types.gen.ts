@@ -1344,6 +1344,34 @@ export type IceServer = {
 };
 
 /**
+ * ImportedBookSchema
+ *
+ * A book as the file describes it.
+ */
+export type ImportedBook = {
+    /**
+     * Isbn13
+     */
+    isbn13: string | null;
+    /**
+     * Title
+     */
+    title: string | null;
+    /**
+     * Authors
+     */
+    authors: Array<string>;
+    /**
+     * Publisher
+     */
+    publisher: string | null;
+    /**
+     * Year
+     */
+    year: number | null;
+};
+
+/**
  * InvitationSchema
  *
  * Both fields are null while the club has no invitation.
@@ -2305,6 +2333,11 @@ export type RosterParticipant = {
 };
 
 /**
+ * RowErrorCode
+ */
+export type RowErrorCode = 'malformed_row' | 'missing_title' | 'missing_author' | 'text_too_long' | 'invalid_isbn' | 'rounded_isbn' | 'unknown_isbn' | 'duplicate_row' | 'invalid_number' | 'invalid_rating' | 'invalid_date' | 'ambiguous_date' | 'partial_date' | 'rejected_book' | 'unmapped_shelf' | 'note_kept';
+
+/**
  * RsvpAnswer
  */
 export type RsvpAnswer = 'going' | 'not_going';
@@ -2594,6 +2627,46 @@ export type ShelfImportPage = {
 };
 
 /**
+ * ShelfImportRowSchema
+ */
+export type ShelfImportRow = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Linenumber
+     */
+    lineNumber: number;
+    status: ShelfImportRowStatus;
+    outcome: ShelfImportRowOutcome | null;
+    errorCode: RowErrorCode | null;
+    bookValues: ImportedBook;
+    book: BookSummary | null;
+    /**
+     * Candidates
+     */
+    candidates: Array<BookSummary>;
+    shelf: Shelf | null;
+    /**
+     * Customshelf
+     */
+    customShelf: string | null;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Hasnote
+     */
+    hasNote: boolean;
+};
+
+/**
  * ShelfImportRowBookRequest
  *
  * `book_id` is one of the row's candidates, or null to add the row as a new book.
@@ -2614,7 +2687,14 @@ export type ShelfImportRowOutcome = 'added' | 'updated' | 'unchanged' | 'skipped
  * Page[ShelfImportRowSchema]
  */
 export type ShelfImportRowPage = {
-    [key: string]: unknown;
+    /**
+     * Items
+     */
+    items: Array<ShelfImportRow>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -4652,6 +4732,60 @@ export type ShelfEntryPageWritable = {
      * Items
      */
     items: Array<ShelfEntryWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ShelfImportRowSchema
+ */
+export type ShelfImportRowWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Linenumber
+     */
+    lineNumber: number;
+    status: ShelfImportRowStatus;
+    outcome: ShelfImportRowOutcome | null;
+    errorCode: RowErrorCode | null;
+    bookValues: ImportedBook;
+    book: BookSummaryWritable | null;
+    /**
+     * Candidates
+     */
+    candidates: Array<BookSummaryWritable>;
+    shelf: Shelf | null;
+    /**
+     * Customshelf
+     */
+    customShelf: string | null;
+    /**
+     * Rating
+     */
+    rating: number | null;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Hasnote
+     */
+    hasNote: boolean;
+};
+
+/**
+ * Page[ShelfImportRowSchema]
+ */
+export type ShelfImportRowPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ShelfImportRowWritable>;
     /**
      * Nextcursor
      */
