@@ -11,8 +11,7 @@ import type {Records} from './createRecords';
 type Sdk = typeof sdk;
 
 /** The name of an SDK function or of a client socket event. */
-export type RouteName =
-  keyof Sdk | (string extends keyof ClientEvents ? never : keyof ClientEvents);
+export type RouteName = keyof Sdk | keyof ClientEvents;
 
 type HttpInput<Options> = Required<
   Pick<Options, keyof Options & ('path' | 'query' | 'body')>
@@ -29,7 +28,7 @@ type RouteResult<Name extends RouteName> = Name extends keyof Sdk
     ? ClientEventResults[Name]
     : void;
 
-export type EmitEvent = <Name extends keyof ServerEvents & string>(
+export type EmitEvent = <Name extends keyof ServerEvents>(
   name: Name,
   payload: ServerEvents[Name],
 ) => void;

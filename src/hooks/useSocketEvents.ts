@@ -6,7 +6,7 @@ import {subscribeToEvent} from '../services/socket/socket';
 import {useLatestRef} from './useLatestRef';
 
 /** Calls the latest `handler` for each event while the component is mounted. */
-export const useSocketEvent = <Name extends keyof ServerEvents & string>(
+export const useSocketEvent = <Name extends keyof ServerEvents>(
   name: Name,
   handler: (payload: ServerEvents[Name]) => void,
 ): void => {

@@ -21,7 +21,6 @@ const offline: Translation<typeof tr> = {
     discardTitle: 'Discard this change?',
     discardMessage: 'It won’t be sent, and you can’t get it back.',
     postKinds: {thought: 'Thought', review: 'Review'},
-    shelves: {read: 'Read', reading: 'Reading', want: 'Want to read'},
     shelfRemoval: 'Remove from shelf',
     shelfUpdate: 'Update shelf entry',
     rating: 'Rated {{rating, number}}',

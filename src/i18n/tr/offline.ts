@@ -19,7 +19,6 @@ const offline = {
     discardTitle: 'Bu değişiklik silinsin mi?',
     discardMessage: 'Gönderilmeyecek ve geri alınamayacak.',
     postKinds: {thought: 'Düşünce', review: 'İnceleme'},
-    shelves: {read: 'Okudum', reading: 'Okuyorum', want: 'Okuyacağım'},
     shelfRemoval: 'Raftan kaldırılacak',
     shelfUpdate: 'Raf kaydı güncellenecek',
     rating: '{{rating, number}} yıldız',

@@ -28,7 +28,7 @@ const describeShelfChanges = (
   }
   const {shelf, rating, currentPage, finishedAt} = changes;
   const description = joinDetails(
-    shelf && t(`offline.outbox.shelves.${shelf}`),
+    shelf && t(`shelf.names.${shelf}`),
     rating ? t('offline.outbox.rating', {rating}) : null,
     currentPage ? t('offline.outbox.currentPage', {page: currentPage}) : null,
     finishedAt && formatDate(finishedAt),

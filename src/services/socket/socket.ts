@@ -28,7 +28,7 @@ export const createSocket = (
   });
 
 /** Returns the function that unsubscribes `handler`. */
-export const subscribeToEvent = <Name extends keyof ServerEvents & string>(
+export const subscribeToEvent = <Name extends keyof ServerEvents>(
   socket: Socket,
   name: Name,
   handler: (payload: ServerEvents[Name]) => void,
@@ -38,7 +38,7 @@ export const subscribeToEvent = <Name extends keyof ServerEvents & string>(
 };
 
 /** Emits an unacknowledged event, or drops it while disconnected. */
-export const emitEvent = <Name extends keyof ClientEvents & string>(
+export const emitEvent = <Name extends keyof ClientEvents>(
   socket: Socket,
   name: Name,
   payload: ClientEvents[Name],
@@ -50,7 +50,7 @@ export const emitEvent = <Name extends keyof ClientEvents & string>(
 
 /** Resolves with the server's result, or rejects with an ApiError. */
 export const emitWithAck = async <
-  Name extends keyof ClientEvents & string & keyof ClientEventResults,
+  Name extends keyof ClientEvents & keyof ClientEventResults,
 >(
   socket: Socket,
   name: Name,
