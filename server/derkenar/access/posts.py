@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 
 from derkenar.access.clubs import is_club_member
 from derkenar.access.lookup import get_row
@@ -34,21 +34,21 @@ def is_comment_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
     )
 
 
-LOCK_VISIBLE_POST = (
-    select(Post)
-    .where(Post.id == bindparam("post_id"), is_post_visible())
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
-)
+VISIBLE_POST = select(Post).where(Post.id == bindparam("post_id"), is_post_visible())
+LOCKED_POST = VISIBLE_POST.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 def get_visible_post(viewer: User, post_id: UUID) -> Post:
-    return get_row(Post, Post.id == post_id, is_post_visible(viewer.id))
+    return _fetch_post(VISIBLE_POST, viewer, post_id)
 
 
 def lock_visible_post(viewer: User, post_id: UUID) -> Post:
     """Load the post and block other writers of it, its counters included, until commit."""
-    post = db.session.scalar(LOCK_VISIBLE_POST, {"post_id": post_id, "viewer_id": viewer.id})
+    return _fetch_post(LOCKED_POST, viewer, post_id)
+
+
+def _fetch_post(statement: Select[Post], viewer: User, post_id: UUID) -> Post:
+    post = db.session.scalar(statement, {"post_id": post_id, "viewer_id": viewer.id})
     if post is None:
         raise NotFoundError
     return post

@@ -5,7 +5,8 @@ from apiflask import APIBlueprint
 from derkenar.api.authentication import get_actor
 from derkenar.queries import comments as comment_queries
 from derkenar.schemas.base import Page, PageQuery
-from derkenar.schemas.comments import CommentHeaders, CommentRequest, CommentSchema
+from derkenar.schemas.comments import CommentRequest, CommentSchema
+from derkenar.schemas.fields import OptionalIdempotencyHeaders
 from derkenar.services import comments
 
 blueprint = APIBlueprint("comments", __name__)
@@ -19,10 +20,12 @@ def list_comments(post_id: UUID, query: PageQuery) -> Page[CommentSchema]:
 
 
 @blueprint.post("/posts/<uuid:post_id>/comments")
-@blueprint.input(CommentHeaders, location="headers", arg_name="headers")
+@blueprint.input(OptionalIdempotencyHeaders, location="headers", arg_name="headers")
 @blueprint.input(CommentRequest, arg_name="body")
 @blueprint.output(CommentSchema, status_code=201)
-def create_comment(post_id: UUID, headers: CommentHeaders, body: CommentRequest) -> CommentSchema:
+def create_comment(
+    post_id: UUID, headers: OptionalIdempotencyHeaders, body: CommentRequest
+) -> CommentSchema:
     comment = comments.create_comment(get_actor(), post_id, body.text, headers.idempotency_key)
     return comment_queries.get_own_comment(get_actor(), comment.id)
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from derkenar.api.authentication import get_actor
-from derkenar.queries import feed, posts
+from derkenar.queries import feed, posts, reviews
 from derkenar.schemas.base import Page, PageQuery
 from derkenar.schemas.posts import BookReviewsQuery, PostSchema, UserPostsQuery
 
@@ -44,4 +44,4 @@ def list_club_posts(club_id: UUID, query: PageQuery) -> Page[PostSchema]:
 @blueprint.input(BookReviewsQuery, location="query", arg_name="query")
 @blueprint.output(Page[PostSchema])
 def list_book_reviews(book_id: UUID, query: BookReviewsQuery) -> Page[PostSchema]:
-    return posts.list_book_reviews(get_actor(), book_id, query)
+    return reviews.list_book_reviews(get_actor(), book_id, query)

@@ -1,51 +1,40 @@
-"""The feed merges the newest posts of each followed author and each club, read by index.
+"""The feed has two plans that give the same page.
 
-One scan of `posts` with an OR of the two conditions reads the whole table for a user who
-follows few people. Visibility applies before each LIMIT, so hidden posts leave no gap.
+The merge reads each followed author's posts by index, so its cost grows with the follows.
+The scan filters the newest posts of all users, so its cost shrinks with the follows.
 """
 
-from datetime import datetime
-from typing import Any
-from uuid import UUID
+from sqlalchemy import Subquery, func, or_, select, true, union, union_all
 
-from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Subquery, bindparam, select, true, tuple_, union, union_all
-
-from derkenar.access.clubs import select_member_club_ids
-from derkenar.access.posts import is_post_visible
+from derkenar.access.clubs import is_club_member, select_member_club_ids
 from derkenar.access.viewer import VIEWER_ID
+from derkenar.extensions import db
 from derkenar.models.follow import Follow
 from derkenar.models.post import Post
 from derkenar.models.user import User
-from derkenar.queries.pagination import ROW_LIMIT, AnySelect, PaginatedStatement, fetch_page
-from derkenar.queries.posts import select_posts
+from derkenar.queries.merged_posts import (
+    Condition,
+    paginate_merged_posts,
+    select_keys_per_source,
+    select_newest_keys,
+)
+from derkenar.queries.pagination import ROW_LIMIT, fetch_page
 from derkenar.schemas.base import Page, PageQuery
 from derkenar.schemas.posts import PostSchema
 
-CURSOR = tuple_(
-    bindparam("cursor_0", type_=Post.created_at.type), bindparam("cursor_1", type_=Post.id.type)
+SCAN_MIN_FOLLOW_COUNT = 200
+SCAN_MAX_POST_COUNT = 15_000
+
+FOLLOW_COUNT = select(func.count()).where(Follow.follower_id == VIEWER_ID)
+AUTHOR_IDS = union_all(
+    select(Follow.followee_id.label("id")).where(Follow.follower_id == VIEWER_ID), select(VIEWER_ID)
 )
-SORT_KEY_ADAPTER: TypeAdapter[Any] = TypeAdapter(tuple[datetime, UUID])
 
 
-def select_newest_posts(*conditions: ColumnElement[bool]) -> AnySelect:
-    """Select the sort keys of one page of the visible posts that meet `conditions`."""
-    return (
-        select(Post.created_at, Post.id)
-        .where(*conditions, is_post_visible())
-        .order_by(Post.created_at.desc(), Post.id.desc())
-        .limit(ROW_LIMIT)
-        .correlate_except(Post)
-    )
-
-
-def select_recent_authors(is_after_cursor: ColumnElement[bool]) -> Subquery:
+def select_recent_authors(is_after_cursor: Condition) -> Subquery:
     """A page of N posts can only come from the N authors whose newest post is the most recent."""
-    authors = union_all(
-        select(Follow.followee_id.label("id")).where(Follow.follower_id == VIEWER_ID),
-        select(VIEWER_ID),
-    ).subquery()
-    newest = select_newest_posts(Post.author_id == authors.c.id, is_after_cursor).limit(1).lateral()
+    authors = AUTHOR_IDS.subquery()
+    newest = select_newest_keys(Post.author_id == authors.c.id, is_after_cursor).limit(1).lateral()
     return (
         select(authors.c.id)
         .join(newest, true())
@@ -55,35 +44,30 @@ def select_recent_authors(is_after_cursor: ColumnElement[bool]) -> Subquery:
     )
 
 
-def select_page_keys(is_after_cursor: ColumnElement[bool]) -> Subquery:
+def select_merged_keys(is_after_cursor: Condition) -> Subquery:
     authors = select_recent_authors(is_after_cursor)
     clubs = select_member_club_ids().subquery()
-    author_posts = select_newest_posts(Post.author_id == authors.c.id, is_after_cursor).lateral()
-    club_posts = select_newest_posts(Post.club_id == clubs.c.club_id, is_after_cursor).lateral()
-    keys = union(
-        select(author_posts).join_from(authors, author_posts, true()),
-        select(club_posts).join_from(clubs, club_posts, true()),
-    )
-    columns = keys.selected_columns
-    return keys.order_by(columns.created_at.desc(), columns.id.desc()).limit(ROW_LIMIT).subquery()
+    return union(
+        select_keys_per_source(authors, Post.author_id == authors.c.id, is_after_cursor),
+        select_keys_per_source(clubs, Post.club_id == clubs.c.club_id, is_after_cursor),
+    ).subquery()
 
 
-def select_feed_page(is_after_cursor: ColumnElement[bool]) -> AnySelect:
-    keys = select_page_keys(is_after_cursor)
-    return (
-        select_posts()
-        .add_columns(keys.c.created_at.label("sort_key_0"), keys.c.id.label("sort_key_1"))
-        .join_from(keys, Post, Post.id == keys.c.id)
-        .order_by(keys.c.created_at.desc(), keys.c.id.desc())
-    )
+def select_scanned_keys(is_after_cursor: Condition) -> Subquery:
+    visible_posts = select_newest_keys(is_after_cursor).add_columns(Post.author_id, Post.club_id)
+    recent = visible_posts.limit(SCAN_MAX_POST_COUNT).subquery()
+    is_in_feed = or_(recent.c.author_id.in_(AUTHOR_IDS), is_club_member(recent.c.club_id))
+    return select(recent.c.created_at, recent.c.id).where(is_in_feed).subquery()
 
 
-FEED = PaginatedStatement(
-    first_page=select_feed_page(true()),
-    next_page=select_feed_page(tuple_(Post.created_at, Post.id) < CURSOR),
-    sort_key_adapter=SORT_KEY_ADAPTER,
-)
+MERGED_FEED = paginate_merged_posts(select_merged_keys)
+SCANNED_FEED = paginate_merged_posts(select_scanned_keys)
 
 
 def list_feed_posts(viewer: User, query: PageQuery) -> Page[PostSchema]:
-    return fetch_page(FEED, PostSchema, query, viewer_id=viewer.id)
+    if db.session.scalars(FOLLOW_COUNT, {"viewer_id": viewer.id}).one() >= SCAN_MIN_FOLLOW_COUNT:
+        page = fetch_page(SCANNED_FEED, PostSchema, query, viewer_id=viewer.id)
+        # A last page may only mean that the scan reached SCAN_MAX_POST_COUNT.
+        if page.next_cursor:
+            return page
+    return fetch_page(MERGED_FEED, PostSchema, query, viewer_id=viewer.id)

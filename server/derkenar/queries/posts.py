@@ -1,18 +1,16 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, ScalarSelect, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, bindparam, exists, or_, select
 
-from derkenar.access.books import get_visible_book
 from derkenar.access.clubs import get_visible_club, require_club_member
 from derkenar.access.posts import is_post_visible
 from derkenar.access.users import get_visible_user
 from derkenar.access.viewer import VIEWER_ID
 from derkenar.models.base import ContentState
-from derkenar.models.book import Book
 from derkenar.models.club import ClubVisibility
 from derkenar.models.follow import Follow
-from derkenar.models.post import Like, Post, PostKind, PostPhoto
+from derkenar.models.post import Like, Post, PostPhoto
 from derkenar.models.user import User
 from derkenar.queries.pagination import (
     AnySelect,
@@ -20,7 +18,7 @@ from derkenar.queries.pagination import (
     fetch_page,
     paginate_statement,
 )
-from derkenar.queries.rows import build_json_object, fetch_one
+from derkenar.queries.rows import build_json_array, build_json_object, fetch_one
 from derkenar.queries.summaries import (
     get_user_summary_fields,
     select_book_summary,
@@ -28,7 +26,7 @@ from derkenar.queries.summaries import (
     select_photo,
 )
 from derkenar.schemas.base import Page, PageQuery
-from derkenar.schemas.posts import BookReviewsQuery, PostSchema, ReviewScope, UserPostsQuery
+from derkenar.schemas.posts import PostSchema, UserPostsQuery
 
 KIND = bindparam("kind", type_=Post.kind.type)
 
@@ -70,7 +68,7 @@ def select_post_photos() -> ColumnElement[Any]:
         .where(PostPhoto.post_id == Post.id)
         .order_by(PostPhoto.position)
     )
-    return func.to_json(func.array(photos.scalar_subquery()), type_=JSON)
+    return build_json_array(photos)
 
 
 def paginate_posts(*conditions: ColumnElement[bool]) -> PaginatedStatement:
@@ -87,11 +85,6 @@ USER_POSTS = paginate_posts(
     Post.author_id == bindparam("user_id"), or_(KIND.is_(None), Post.kind == KIND)
 )
 CLUB_POSTS = paginate_posts(Post.club_id == bindparam("club_id"))
-EDITION_REVIEWS = paginate_posts(Post.kind == PostKind.REVIEW, Post.book_id == bindparam("book_id"))
-WORK_REVIEWS = paginate_posts(
-    Post.kind == PostKind.REVIEW,
-    Post.book_id.in_(select(Book.id).where(Book.work_id == bindparam("work_id"))),
-)
 
 
 def get_post(viewer: User, post_id: UUID) -> PostSchema:
@@ -114,12 +107,3 @@ def list_club_posts(viewer: User, club_id: UUID, query: PageQuery) -> Page[PostS
     if club.visibility == ClubVisibility.APPROVAL:
         require_club_member(viewer, club)
     return fetch_page(CLUB_POSTS, PostSchema, query, viewer_id=viewer.id, club_id=club.id)
-
-
-def list_book_reviews(viewer: User, book_id: UUID, query: BookReviewsQuery) -> Page[PostSchema]:
-    book = get_visible_book(viewer, book_id)
-    if query.scope == ReviewScope.WORK:
-        return fetch_page(
-            WORK_REVIEWS, PostSchema, query, viewer_id=viewer.id, work_id=book.work_id
-        )
-    return fetch_page(EDITION_REVIEWS, PostSchema, query, viewer_id=viewer.id, book_id=book.id)

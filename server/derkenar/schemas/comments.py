@@ -1,23 +1,16 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from pydantic import BaseModel, Field, StringConstraints
+from pydantic import StringConstraints
 
 from derkenar.models.base import ContentState
 from derkenar.schemas.base import RequestModel, ResponseModel
-from derkenar.schemas.fields import ClientKey
 from derkenar.schemas.summaries import UserSummarySchema
 
 
 class CommentRequest(RequestModel):
     text: Annotated[str, StringConstraints(min_length=1, max_length=500)]
-
-
-class CommentHeaders(BaseModel):
-    """Without an `Idempotency-Key`, each request creates a comment."""
-
-    idempotency_key: ClientKey = Field(default_factory=lambda: str(uuid4()))
 
 
 class CommentSchema(ResponseModel):

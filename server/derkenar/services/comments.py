@@ -1,6 +1,6 @@
 """Every comment write locks the post, which keeps `comment_count` exact."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
@@ -32,13 +32,15 @@ COMMENT_BY_IDEMPOTENCY_KEY = select(Comment).where(
 INSERT_COMMENT = insert(Comment).on_conflict_do_nothing().returning(Comment)
 
 
-def create_comment(actor: User, post_id: UUID, text: str, idempotency_key: str) -> Comment:
+def create_comment(
+    actor: User, post_id: UUID, text: str, idempotency_key: str | None = None
+) -> Comment:
     """A repeated `idempotency_key` returns the first comment."""
     require_social_write_access(actor)
     post = lock_visible_post(actor, post_id)
     require_not_removed(post)
 
-    identity = {"author_id": actor.id, "idempotency_key": idempotency_key}
+    identity = {"author_id": actor.id, "idempotency_key": idempotency_key or str(uuid4())}
     comment = db.session.scalar(INSERT_COMMENT, identity | {"post_id": post.id, "text": text})
     if comment is None:
         return db.session.scalars(COMMENT_BY_IDEMPOTENCY_KEY, identity).one()

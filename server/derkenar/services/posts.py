@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from derkenar.access.books import get_visible_book
-from derkenar.access.clubs import get_visible_club, require_club_member
+from derkenar.access.clubs import lock_visible_club, require_club_member
 from derkenar.access.lookup import get_row
 from derkenar.access.media import require_own_media
 from derkenar.access.posts import (
@@ -62,9 +62,8 @@ def validate_new_post(actor: User, body: CreatePostRequest) -> dict[str, Any]:
     validate_review_fields(body.kind, body.book_id, body.rating)
     values = body.model_dump(exclude={"photo_keys"})
     if body.club_id:
-        club = get_visible_club(actor, body.club_id)
         # Without the lock, a post could stay public in a club that starts to require approval.
-        lock_row(club)
+        club = lock_visible_club(actor, body.club_id)
         require_club_member(actor, club)
         values["is_members_only"] = club.visibility == ClubVisibility.APPROVAL
     if body.book_id:
