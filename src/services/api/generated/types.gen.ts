@@ -7578,7 +7578,7 @@ export type CreateCommentData = {
         /**
          * Idempotency Key
          */
-        'Idempotency-Key'?: string;
+        'Idempotency-Key'?: string | null;
     };
     path: {
         postId: string;

@@ -1,0 +1,1 @@
+"""Sample photos, drawn with Pillow."""
