@@ -10,6 +10,7 @@ from derkenar.models.book_index import KeyText
 
 STAR_COUNT = 5
 IS_LISTED = text("status = 'published' AND merged_into_id IS NULL")
+IS_PENDING = text("status = 'pending' AND merged_into_id IS NULL")
 
 
 class BookStatus(StrEnum):
@@ -29,6 +30,7 @@ class Book(Base):
         Index(None, "shelf_count", "id", postgresql_where=IS_LISTED),
         Index(None, "weighted_rating", "id", postgresql_where=text("rating_count > 0")),
         Index(None, "created_at", "id", postgresql_where=IS_LISTED),
+        Index(None, "shelf_count", "created_at", "id", postgresql_where=IS_PENDING),
         Index(None, "original_work_key", postgresql_where=text("original_work_key IS NOT NULL")),
         Index(None, "merged_into_id", postgresql_where=text("merged_into_id IS NOT NULL")),
     )

@@ -11,6 +11,13 @@ from derkenar.schemas.shelf import MAX_PAGE_COUNT
 from derkenar.schemas.summaries import BookSummarySchema, UserSummarySchema
 from derkenar.utils.isbn import parse_isbn
 
+MAX_TITLE_LENGTH = 500
+MAX_NAME_LENGTH = 200
+MAX_NAME_COUNT = 50
+MAX_DESCRIPTION_LENGTH = 20_000
+MIN_YEAR = 1000
+MAX_YEAR = 2100
+
 
 def convert_to_isbn13(text: str) -> str:
     isbn13 = parse_isbn(text)
@@ -20,14 +27,14 @@ def convert_to_isbn13(text: str) -> str:
 
 
 Isbn = Annotated[str, StringConstraints(max_length=30), AfterValidator(convert_to_isbn13)]
-BookTitle = Annotated[str, StringConstraints(min_length=1, max_length=500)]
-ContributorName = Annotated[str, StringConstraints(min_length=1, max_length=200)]
-Authors = Annotated[list[ContributorName], Field(min_length=1, max_length=50)]
-Translators = Annotated[list[ContributorName], Field(max_length=50)]
-Publisher = Annotated[str, StringConstraints(min_length=1, max_length=200)]
-PublicationYear = Annotated[int, Field(ge=1000, le=2100, strict=True)]
+BookTitle = Annotated[str, StringConstraints(min_length=1, max_length=MAX_TITLE_LENGTH)]
+ContributorName = Annotated[str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)]
+Authors = Annotated[list[ContributorName], Field(min_length=1, max_length=MAX_NAME_COUNT)]
+Translators = Annotated[list[ContributorName], Field(max_length=MAX_NAME_COUNT)]
+Publisher = Annotated[str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)]
+PublicationYear = Annotated[int, Field(ge=MIN_YEAR, le=MAX_YEAR, strict=True)]
 PageCount = Annotated[int, Field(ge=1, le=MAX_PAGE_COUNT, strict=True)]
-BookDescription = Annotated[str, StringConstraints(min_length=1, max_length=20_000)]
+BookDescription = Annotated[str, StringConstraints(min_length=1, max_length=MAX_DESCRIPTION_LENGTH)]
 
 
 class SuggestBookRequest(RequestModel):

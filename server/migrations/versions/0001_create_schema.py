@@ -401,6 +401,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("original_work_key IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_books_shelf_count_created_at_id"),
+        "books",
+        ["shelf_count", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending' AND merged_into_id IS NULL"),
+    )
+    op.create_index(
         op.f("ix_books_shelf_count_id"),
         "books",
         ["shelf_count", "id"],

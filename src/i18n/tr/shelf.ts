@@ -32,6 +32,7 @@ const shelf = {
     searchMessage: 'Diğer raflara bak ya da başka bir sözcük dene.',
   },
   importBooks: 'Kitaplarını içe aktar',
+  importAndExport: 'İçe ve dışa aktar',
   note: {
     title: 'Notun',
     add: 'Kendine bir not yaz',

@@ -1,0 +1,122 @@
+import type {Page} from '@playwright/test';
+
+import {captureScreen} from './support/captureScreen';
+
+const linkToBook =
+  (query: string) =>
+  async ({findId}: {findId: (path: string) => Promise<string>}) =>
+    `/books/${await findId(`/books?q=${query}`)}`;
+
+const scrollToHeading = (page: Page, name: string) =>
+  page
+    .getByRole('heading', {name, exact: true})
+    .evaluate(heading => heading.scrollIntoView({block: 'center'}));
+
+captureScreen('library', {
+  link: '/library',
+  request: '/book-collections',
+  treatments: ['loading', 'empty', 'error', 'offline', 'longest-text'],
+});
+
+captureScreen('search', {
+  link: '/library',
+  steps: async ({page, t}) => {
+    await page.getByRole('searchbox').fill('dostoyevsky');
+    await page.getByText(t('books.editionCount', {count: 4})).waitFor();
+  },
+});
+
+captureScreen('search-empty', {
+  link: '/library',
+  steps: async ({page, t}) => {
+    await page.getByRole('searchbox').fill('Gölgesizler');
+    await page.getByText(t('books.search.emptyTitle')).waitFor();
+  },
+});
+
+captureScreen('collection', {
+  link: '/collections/top_rated',
+  request: '/book-collections',
+  treatments: ['loading', 'empty', 'error', 'failed-next-page'],
+});
+
+captureScreen('contributor', {
+  link: '/contributor?name=Orhan Pamuk&role=author',
+  request: '/contributor-works',
+  treatments: ['loading', 'empty', 'error'],
+});
+
+captureScreen('detail', {
+  link: linkToBook('Kürk Mantolu Madonna'),
+  request: '/books/*',
+  treatments: ['loading', 'error', 'not-found', 'offline', 'longest-text'],
+});
+
+captureScreen('detail-unshelved', {user: 'new', link: linkToBook('Hamlet')});
+
+captureScreen('detail-note', {
+  link: linkToBook('Kürk Mantolu Madonna'),
+  steps: ({page, t}) => scrollToHeading(page, t('books.detail.facts')),
+});
+
+captureScreen('detail-editions', {
+  link: linkToBook('Suç ve Ceza Beyhan'),
+  steps: ({page, t}) => scrollToHeading(page, t('books.editions.title')),
+});
+
+captureScreen('detail-reviews', {
+  link: linkToBook('Suç ve Ceza Beyhan'),
+  steps: async ({page, t}) => {
+    await page.getByText(t('books.editions.title')).waitFor();
+    await scrollToHeading(page, t('books.reviews.title'));
+  },
+});
+
+captureScreen('shelf-sheet', {
+  link: linkToBook('Kürk Mantolu Madonna'),
+  steps: ({page, t}) =>
+    page
+      .getByRole('button', {name: t('shelf.names.read'), exact: true})
+      .click(),
+});
+
+captureScreen('note-sheet', {
+  link: linkToBook('Kürk Mantolu Madonna'),
+  steps: ({page, t}) =>
+    page.getByRole('button', {name: t('shelf.note.title')}).click(),
+});
+
+captureScreen('switch-edition', {
+  link: linkToBook('Suç ve Ceza Beyhan'),
+  steps: ({page, t}) =>
+    page.getByRole('button', {name: t('books.editions.switch')}).click(),
+});
+
+captureScreen('moderator-menu', {
+  user: 'nurarslan',
+  link: linkToBook('Suç ve Ceza Beyhan'),
+  steps: ({page, t}) =>
+    page
+      .getByRole('button', {name: t('common.moreOptions')})
+      .first()
+      .click(),
+});
+
+captureScreen('suggestion', {link: '/book-suggestion?title=Gölgesizler'});
+
+captureScreen('suggestion-invalid', {
+  link: '/book-suggestion?isbn=9780000000001',
+  steps: ({page, t}) =>
+    page.getByRole('button', {name: t('books.suggestion.submit')}).click(),
+});
+
+captureScreen('scanner', {
+  link: '/barcode-scanner',
+  prepare: ({page}) => page.context().grantPermissions(['camera']),
+  steps: ({page}) => page.getByTestId('barcode-input').waitFor(),
+});
+
+captureScreen('scanner-permission-denied', {
+  link: '/barcode-scanner',
+  steps: ({page, t}) => page.getByText(t('books.scanner.permission')).waitFor(),
+});

@@ -1,0 +1,31 @@
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import Column from '../../../components/ui/Column';
+import Skeleton from '../../../components/ui/Skeleton';
+import SkeletonGroup from '../../../components/ui/SkeletonGroup';
+import {layout, radius} from '../../../theme/metrics';
+import {COVER_WIDTH} from './BookHeading';
+
+const BookSkeleton = () => {
+  const paddingTop = useSafeAreaInsets().top + layout.headerHeight;
+
+  return (
+    <SkeletonGroup>
+      <Column align="center" gap="lg" paddingX="lg" style={{paddingTop}}>
+        <Skeleton
+          width={COVER_WIDTH}
+          height={COVER_WIDTH * 1.5}
+          borderRadius={4}
+        />
+        <Skeleton width="70%" height={26} />
+        <Skeleton width="35%" />
+        <Skeleton height={layout.touchTarget} borderRadius={radius.control} />
+        <Skeleton height={160} borderRadius={radius.card} />
+        <Skeleton />
+        <Skeleton />
+      </Column>
+    </SkeletonGroup>
+  );
+};
+
+export default BookSkeleton;
