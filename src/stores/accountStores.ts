@@ -1,7 +1,8 @@
 import {useOutboxStore} from './outboxStore';
+import {useShelfViewStore} from './shelfViewStore';
 
 /**
  * The persisted stores that belong to the signed-in account. They are loaded
  * before its first screen, kept when its session expires, and erased on sign-out.
  */
-export const accountStores = [useOutboxStore];
+export const accountStores = [useOutboxStore, useShelfViewStore];
