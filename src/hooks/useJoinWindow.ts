@@ -3,7 +3,7 @@ import {useSyncExternalStore} from 'react';
 const JOIN_LEAD_TIME_MS = 15 * 60_000;
 const CLOCK_INTERVAL_MS = 1000;
 
-export type EventTimes = {startsAt: string; endsAt: string};
+type EventTimes = {startsAt: string; endsAt: string};
 type Phase = 'upcoming' | 'open' | 'closed';
 
 // An interval, unlike one long timeout, is still right after the phone has slept.

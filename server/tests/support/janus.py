@@ -1,4 +1,4 @@
-"""Answers Janus's requests in memory. `e2e/videoMedia.spec.ts` runs against the real Janus."""
+"""Answers Janus's requests in memory. `e2e/video.spec.ts` runs against the real Janus."""
 
 import json
 import queue

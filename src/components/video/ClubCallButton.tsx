@@ -3,26 +3,25 @@ import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useClubCall, useStartClubCall} from '../../hooks/useVideo';
+import type {Club} from '../../services/api/generated/types.gen';
+import {isClubAdmin, isClubMember} from '../../utils/clubMembership';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import IconButton from '../ui/IconButton';
 
-type Props = {
-  club: {id: string; membership: {role: string; state: string} | null};
-};
+type Props = {club: Club};
 
 /** Starts a call for an organizer, and joins a running one for any member. */
 const ClubCallButton = ({club}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const isMember = club.membership?.state === 'active';
-  const isAdmin = isMember && club.membership?.role !== 'member';
+  const isMember = isClubMember(club);
   const isActive = useClubCall(club.id, isMember).data?.isActive;
   const startCall = useStartClubCall(club.id);
   const dialog = useDisclosure();
 
   const openRoom = () => navigation.navigate('VideoRoom', {clubId: club.id});
 
-  if (!isAdmin && !(isMember && isActive)) {
+  if (!isClubAdmin(club) && !(isMember && isActive)) {
     return null;
   }
 

@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useJoinWindow, type EventTimes} from '../../hooks/useJoinWindow';
+import {useJoinWindow} from '../../hooks/useJoinWindow';
+import type {ClubEvent} from '../../services/api/generated/types.gen';
 import {formatDate} from '../../utils/dates';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -10,9 +11,7 @@ import Column from '../ui/Column';
 import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 
-type Props = {
-  event: EventTimes & {id: string; state: 'scheduled' | 'cancelled'};
-};
+type Props = {event: ClubEvent};
 
 /** The room's status and its button, which turns on by itself when the room opens. */
 const JoinVideoButton = ({event}: Props) => {

@@ -46,6 +46,7 @@ const en: Texts = {
   mute: 'Mute',
   unmute: 'Allow to speak',
   remove: 'Remove from call',
+  confirmRemove: 'Remove',
   removeMessage: 'Once removed, they can’t rejoin this call.',
   actionFailed: 'That didn’t work. Try again.',
   unavailableTitle: 'Video calls are unavailable right now',

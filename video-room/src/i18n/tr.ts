@@ -44,6 +44,7 @@ const tr = {
   mute: 'Sesini kapat',
   unmute: 'Söz ver',
   remove: 'Görüşmeden çıkar',
+  confirmRemove: 'Çıkar',
   removeMessage: 'Çıkarırsan bu görüşmeye yeniden katılamaz.',
   actionFailed: 'Bu işlem yapılamadı. Yeniden dene.',
   unavailableTitle: 'Görüntülü görüşme şu an kullanılamıyor',

@@ -25,8 +25,9 @@ export class Subscriber {
   private async negotiate({sdp, feedIdsByMid}: MediaOffer) {
     await this.connection.setRemoteDescription({type: 'offer', sdp});
     const answer = await this.connection.createAnswer();
-    await this.connection.setLocalDescription(answer);
+    // Janus gets the answer first: it hangs up on a DTLS handshake whose fingerprint it lacks.
     await sendRequest(this.socket, 'media:answer', {sdp: answer.sdp ?? ''});
+    await this.connection.setLocalDescription(answer);
     return this.connection.getTransceivers().flatMap(({mid, receiver}) => {
       const feedId = feedIdsByMid[mid ?? ''];
       return feedId ? [{feedId, track: receiver.track}] : [];

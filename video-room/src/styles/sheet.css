@@ -1,10 +1,10 @@
 .sheet {
-  width: 100%;
+  width: calc(100% - 16px);
   max-width: 620px;
   max-height: 80%;
-  margin: auto auto 0;
-  border: 0;
-  border-radius: 20px 20px 0 0;
+  margin: auto auto 8px;
+  border: 1px solid var(--border);
+  border-radius: 20px;
   background: var(--surface);
   color: inherit;
   animation: slide-in 200ms ease-out;

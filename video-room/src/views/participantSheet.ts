@@ -13,7 +13,7 @@ import {createMicrophoneIcon} from './tile';
 const confirmRemoval = ({socket}: Call, {user}: RosterParticipant) =>
   showActionSheet(user.displayName, texts.removeMessage, [
     {
-      label: texts.remove,
+      label: texts.confirmRemove,
       isDestructive: true,
       onSelect: () =>
         sendRequest(socket, 'participant:remove', {userId: user.id}).catch(

@@ -44,7 +44,7 @@ class MediaSession:
 
     def publish(self, offer_sdp: str) -> str:
         """Start receiving the participant's media and return the SDP answer."""
-        offer = {"type": "offer", "sdp": offer_sdp, "trickle": False}
+        offer = {"type": "offer", "sdp": offer_sdp}
         response = self._session.send_message(self._publisher_handle, {"request": "publish"}, offer)
         return str(response["jsep"]["sdp"])
 
@@ -61,7 +61,7 @@ class MediaSession:
             self._session.send_message(self._subscriber_handle, body)
 
     def accept_answer(self, answer_sdp: str) -> None:
-        answer = {"type": "answer", "sdp": answer_sdp, "trickle": False}
+        answer = {"type": "answer", "sdp": answer_sdp}
         self._session.send_message(self._subscriber_handle, {"request": "start"}, answer)
 
     def close(self) -> None:

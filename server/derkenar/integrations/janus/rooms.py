@@ -10,7 +10,7 @@ from derkenar.integrations.janus.errors import (
     ROOM_EXISTS,
     suppress_janus_errors,
 )
-from derkenar.integrations.janus.session import JanusMessage, JanusSession
+from derkenar.integrations.janus.session import JanusMessage, JanusSession, get_plugin_data
 
 AUDIO_MID = "0"
 VIDEO_MID = "1"
@@ -31,6 +31,8 @@ ROOM_OPTIONS = {
 
 def ensure_room(room_id: UUID, publisher_limit: int) -> None:
     """Create the room unless it exists. Janus keeps rooms in memory only."""
+    if send_room_request(room_id, {"request": "exists"}).get("exists"):
+        return
     body = {"request": "create", "admin_key": get_admin_key(), "publishers": publisher_limit}
     with suppress_janus_errors(ROOM_EXISTS):
         send_room_request(room_id, body | ROOM_OPTIONS)
@@ -53,10 +55,10 @@ def set_feed_muted(room_id: UUID, feed_id: UUID, is_muted: bool) -> None:
         send_room_request(room_id, body)
 
 
-def send_room_request(room_id: UUID, body: JanusMessage) -> None:
+def send_room_request(room_id: UUID, body: JanusMessage) -> JanusMessage:
     room_fields = {"room": str(room_id), "secret": get_admin_key()}
     with closing(JanusSession()) as session:
-        session.send_message(session.attach_handle(), body | room_fields)
+        return get_plugin_data(session.send_message(session.attach_handle(), body | room_fields))
 
 
 def get_admin_key() -> str:

@@ -1,13 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import ColumnElement, exists, select
 
-from derkenar.access.clubs import get_visible_club, require_club_admin
-from derkenar.access.users import require_social_write_access
-from derkenar.database import insert_row, lock_row, run_after_commit, update_row
+from derkenar.access.clubs import lock_administered_club, select_member_ids
+from derkenar.database import insert_row, run_after_commit, update_row
 from derkenar.extensions import db
 from derkenar.integrations.janus.rooms import destroy_room
-from derkenar.models.club import Membership, MembershipState
 from derkenar.models.notification import NotificationKind
 from derkenar.models.user import User
 from derkenar.models.video import Call, CallParticipant
@@ -21,10 +19,7 @@ from derkenar.utils.clock import get_current_time
 
 
 def start_club_call(actor: User, club_id: UUID) -> None:
-    require_social_write_access(actor)
-    club = get_visible_club(actor, club_id)
-    lock_row(club)
-    require_club_admin(actor, club)
+    club = lock_administered_club(actor, club_id)
     if find_club_call(club.id):
         return
     announce_club_call(insert_row(Call(club_id=club.id)))
@@ -86,9 +81,3 @@ def lock_open_calls(*conditions: ColumnElement[bool]) -> list[Call]:
 def announce_club_call(call: Call) -> None:
     state = ClubCallSchema(club_id=call.club_id, is_active=not call.ended_at, participant_count=0)
     emit_to_users(select_member_ids(call.club_id), "call:changed", state)
-
-
-def select_member_ids(club_id: UUID) -> Select[UUID]:
-    return select(Membership.user_id).where(
-        Membership.club_id == club_id, Membership.state == MembershipState.ACTIVE
-    )
