@@ -69,3 +69,9 @@ export const useUpdateClubMember = (clubId: string) =>
     ({userId, ...body}: UpdateMemberRequest & {userId: string}) =>
       updateClubMember({path: {clubId, userId}, body}),
   );
+
+export const useTransferAndLeaveClub = (clubId: string) =>
+  useMembershipMutation(clubId, async (userId: string) => {
+    await updateClubMember({path: {clubId, userId}, body: {role: 'owner'}});
+    await leaveClub({path: {clubId}});
+  });

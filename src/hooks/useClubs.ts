@@ -62,7 +62,6 @@ export const useCreateClub = () => {
   return useMutation({
     mutationFn: async (body: CreateClubRequest) =>
       (await createClub({body, headers})).data,
-    meta: {handledErrorCodes: 'all'},
     onSuccess: club => {
       queryClient.setQueryData(clubKeys.detail(club.id), club);
       queryClient.invalidateQueries({queryKey: clubKeys.lists});
@@ -75,7 +74,6 @@ export const useUpdateClub = (clubId: string) => {
   return useMutation({
     mutationFn: async (body: UpdateClubRequest) =>
       (await updateClub({path: {clubId}, body})).data,
-    meta: {handledErrorCodes: 'all'},
     onSuccess: club => {
       queryClient.setQueryData(clubKeys.detail(clubId), club);
       refreshClubQueries(queryClient, clubId);
@@ -104,4 +102,9 @@ export const useClubUpdates = (): void => {
   useSocketEvent('club:changed', ({clubId}) =>
     refreshClubQueries(queryClient, clubId),
   );
+};
+
+export const useRefreshClub = (clubId: string) => {
+  const queryClient = useQueryClient();
+  return () => refreshClubQueries(queryClient, clubId);
 };

@@ -36,8 +36,13 @@ export const useCollapseOnScroll = (): HeaderCollapse => {
   return {isCollapsed, onScroll};
 };
 
-/** Collapses while the content is scrolled further than `threshold` points. */
-export const useCollapseAtOffset = (threshold: number): HeaderCollapse => {
+/**
+ * Collapses while the content is scrolled further than `threshold` points.
+ * Call `expand` when the scrolled content is replaced.
+ */
+export const useCollapseAtOffset = (
+  threshold: number,
+): HeaderCollapse & {expand: () => void} => {
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const onScroll = useCallback(
@@ -46,5 +51,5 @@ export const useCollapseAtOffset = (threshold: number): HeaderCollapse => {
     [threshold],
   );
 
-  return {isCollapsed, onScroll};
+  return {isCollapsed, onScroll, expand: () => setIsCollapsed(false)};
 };

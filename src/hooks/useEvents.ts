@@ -102,16 +102,15 @@ const useEventMutation = <Variables = void>(
 
 export const useCreateEvent = (clubId: string) => {
   const headers = useIdempotencyHeaders();
-  return useEventMutation(
-    (body: CreateEventRequest) => createEvent({path: {clubId}, body, headers}),
-    {handledErrorCodes: 'all'},
+  return useEventMutation((body: CreateEventRequest) =>
+    createEvent({path: {clubId}, body, headers}),
   );
 };
 
 export const useUpdateEvent = (eventId: string) =>
   useEventMutation(
     (body: UpdateEventRequest) => updateEvent({path: {eventId}, body}),
-    {handledErrorCodes: 'all'},
+    {handledErrorCodes: ['capacity_too_low']},
   );
 
 export const useCancelEvent = (eventId: string) =>

@@ -16,12 +16,15 @@ export const STACK_OPTIONS: StackNavigationOptions = {
 const IDENTIFYING_PARAM_PATTERN =
   /Id$|^(code|collection|handle|name|relation)$/;
 
+// A club's chat fills the screen, so it is an entry of its own beside the club.
+const isIdentifyingParam = ([key, value]: [string, unknown]): boolean =>
+  key === 'tab'
+    ? value === 'chat'
+    : Boolean(value) && IDENTIFYING_PARAM_PATTERN.test(key);
+
 /** Makes `navigate` push a second book or profile instead of replacing the open one. */
 const getRouteId = ({params = {}}: {params?: object}): string =>
-  Object.entries(params)
-    .filter(([key, value]) => value && IDENTIFYING_PARAM_PATTERN.test(key))
-    .sort()
-    .join();
+  Object.entries(params).filter(isIdentifyingParam).sort().join();
 
 const renderLayout = ({children}: {children: ReactElement}) => (
   <ScreenErrorBoundary>{children}</ScreenErrorBoundary>

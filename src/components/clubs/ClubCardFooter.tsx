@@ -1,0 +1,83 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import type {Club} from '../../services/api/generated/types.gen';
+import {spacing} from '../../theme/metrics';
+import {isClubMember} from '../../utils/clubMembership';
+import {formatDate} from '../../utils/dates';
+import RemovalNotice from '../posts/RemovalNotice';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import Column from '../ui/Column';
+import Row from '../ui/Row';
+import AvatarStack from '../users/AvatarStack';
+import JoinClubButton from './JoinClubButton';
+
+type Props = {club: Club};
+
+const ClubActivity = ({club}: Props) => {
+  const {t} = useTranslation();
+
+  return (
+    <Column flex>
+      {club.requestCount > 0 && (
+        <AppText variant="secondaryStrong" color="accent">
+          {t('clubs.requestCount', {count: club.requestCount})}
+        </AppText>
+      )}
+      {club.nextEvent && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('clubs.nextEvent', {
+            date: formatDate(club.nextEvent.startsAt, 'dayMonth'),
+          })}
+        </AppText>
+      )}
+    </Column>
+  );
+};
+
+const ChatButton = ({club}: Props) => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <Button
+      size="small"
+      variant="tonal"
+      icon="message-circle"
+      label={t('clubs.detail.tabs.chat')}
+      accessibilityLabel={t('clubs.openChat', {name: club.name})}
+      onPress={() =>
+        navigation.navigate('ClubDetail', {clubId: club.id, tab: 'chat'})
+      }
+    />
+  );
+};
+
+const ClubCardFooter = ({club}: Props) => {
+  if (club.state === 'removed') {
+    return (
+      <Column padding="md">
+        <RemovalNotice />
+      </Column>
+    );
+  }
+
+  return (
+    <Row gap="sm" paddingX="md" paddingY="sm" style={styles.footer}>
+      {club.memberPreview.length > 0 && (
+        <AvatarStack users={club.memberPreview} />
+      )}
+      <ClubActivity club={club} />
+      {isClubMember(club) && <ChatButton club={club} />}
+      <JoinClubButton club={club} size="small" />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: {paddingTop: spacing.xs},
+});
+
+export default ClubCardFooter;

@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+
+import {useJoinClub, useLeaveClub} from '../../hooks/useClubMembers';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import type {Club} from '../../services/api/generated/types.gen';
+import {showSuccessToast} from '../../services/toast';
+import BottomSheet from '../ui/BottomSheet';
+import Button from '../ui/Button';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import JoinRequestForm from './JoinRequestForm';
+
+type Props = {club: Club; size?: 'small' | 'medium'};
+
+/** Joins, asks to join or withdraws the request. Members and removed users get no button. */
+const JoinClubButton = ({club, size}: Props) => {
+  const {t} = useTranslation();
+  const joinClub = useJoinClub(club.id);
+  const leaveClub = useLeaveClub(club.id);
+  const requestSheet = useDisclosure();
+  const withdrawDialog = useDisclosure();
+  const state = club.membership?.state ?? 'left';
+
+  const handleJoin = () =>
+    joinClub.mutate(
+      {},
+      {onSuccess: () => showSuccessToast(t('clubs.membership.joined'))},
+    );
+
+  return (
+    <>
+      {state === 'left' && club.visibility === 'open' && (
+        <Button
+          size={size}
+          label={t('clubs.membership.join')}
+          loading={joinClub.isPending}
+          onPress={handleJoin}
+        />
+      )}
+      {state === 'left' && club.visibility === 'approval' && (
+        <Button
+          size={size}
+          variant={size === 'small' ? 'tonal' : 'primary'}
+          label={t('clubs.membership.request')}
+          onPress={requestSheet.open}
+        />
+      )}
+      {state === 'requested' && (
+        <Button
+          size={size}
+          variant="secondary"
+          icon="hourglass"
+          label={t('clubs.membership.requested')}
+          onPress={withdrawDialog.open}
+        />
+      )}
+      <BottomSheet
+        visible={requestSheet.isOpen}
+        onClose={requestSheet.close}
+        title={club.name}>
+        <JoinRequestForm clubId={club.id} onSent={requestSheet.close} />
+      </BottomSheet>
+      <ConfirmDialog
+        visible={withdrawDialog.isOpen}
+        title={t('clubs.membership.withdrawTitle')}
+        message={t('clubs.membership.withdrawMessage')}
+        confirmLabel={t('clubs.membership.withdraw')}
+        loading={leaveClub.isPending}
+        onConfirm={() =>
+          leaveClub.mutate(undefined, {onSettled: withdrawDialog.close})
+        }
+        onClose={withdrawDialog.close}
+      />
+    </>
+  );
+};
+
+export default JoinClubButton;

@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import type {UserSummary} from '../../services/api/generated/types.gen';
+import {joinDetails} from '../../utils/text';
+import ListRow from '../ui/ListRow';
+import Avatar from './Avatar';
+
+type Props = {
+  user: UserSummary;
+  /** Text after the handle, such as a role or a city. */
+  detail?: string;
+  action?: ReactNode;
+};
+
+const UserRow = ({user, detail, action}: Props) => {
+  const navigation = useAppNavigation();
+
+  return (
+    <ListRow
+      title={user.displayName}
+      titleVariant="name"
+      description={joinDetails(`@${user.handle}`, detail)}
+      leading={<Avatar user={user} />}
+      action={action}
+      onPress={() => navigation.navigate('Profile', {userId: user.id})}
+    />
+  );
+};
+
+export default UserRow;

@@ -1,0 +1,89 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import ClubBanner from '../../components/clubs/ClubBanner';
+import ClubDetails from '../../components/clubs/ClubDetails';
+import JoinClubButton from '../../components/clubs/JoinClubButton';
+import RemovalNotice from '../../components/posts/RemovalNotice';
+import AppText from '../../components/ui/AppText';
+import Banner from '../../components/ui/Banner';
+import Column from '../../components/ui/Column';
+import Row from '../../components/ui/Row';
+import ClubCallBanner from '../../components/video/ClubCallBanner';
+import ClubCallButton from '../../components/video/ClubCallButton';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import type {Club} from '../../services/api/generated/types.gen';
+import {layout, spacing} from '../../theme/metrics';
+import {isClubAdmin, isClubMember} from '../../utils/clubMembership';
+import ClubAbout from './ClubAbout';
+import InviteButton from './InviteButton';
+
+const BANNER_HEIGHT = layout.headerHeight + 48;
+
+type Props = {club: Club};
+
+const ClubNotices = ({club}: Props) => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+
+  if (club.state === 'removed') {
+    return <RemovalNotice />;
+  }
+  if (club.membership?.state === 'removed') {
+    return (
+      <Banner
+        rounded
+        tone="warning"
+        icon="ban"
+        message={t('clubs.errors.removed_from_club')}
+      />
+    );
+  }
+  return (
+    club.requestCount > 0 && (
+      <Banner
+        rounded
+        icon="inbox"
+        title={t('clubs.requestCount', {count: club.requestCount})}
+        action={{
+          label: t('clubs.detail.review'),
+          onPress: () =>
+            navigation.navigate('MemberManager', {clubId: club.id}),
+        }}
+      />
+    )
+  );
+};
+
+const ClubHeader = ({club}: Props) => {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <>
+      <ClubBanner club={club} height={insets.top + BANNER_HEIGHT} />
+      {isClubMember(club) && <ClubCallBanner clubId={club.id} />}
+      <Column gap="md" paddingX="lg" style={styles.content}>
+        <Row gap="xs">
+          <Column flex>
+            <AppText role="heading" variant="titleLarge">
+              {club.name}
+            </AppText>
+            <ClubDetails club={club} />
+          </Column>
+          {isClubMember(club) && <ClubCallButton club={club} />}
+          {isClubAdmin(club) && <InviteButton club={club} variant="round" />}
+        </Row>
+        <ClubAbout club={club} />
+        <ClubNotices club={club} />
+        <JoinClubButton club={club} />
+      </Column>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingTop: spacing.md, paddingBottom: spacing.xs},
+});
+
+export default ClubHeader;

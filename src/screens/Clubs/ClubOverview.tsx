@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import OverlayHeader from '../../components/ui/OverlayHeader';
+import Screen from '../../components/ui/Screen';
+import Tabs, {type Tab} from '../../components/ui/Tabs';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useRefreshClub} from '../../hooks/useClubs';
+import {useCollapseAtOffset} from '../../hooks/useCollapseOnScroll';
+import type {Club} from '../../services/api/generated/types.gen';
+import {isClubMember} from '../../utils/clubMembership';
+import ClubEventsTab from './ClubEventsTab';
+import ClubHeader from './ClubHeader';
+import ClubMembersTab from './ClubMembersTab';
+import ClubMenu from './ClubMenu';
+import ClubPostsTab from './ClubPostsTab';
+import {CLUB_TABS, type ClubTab} from './clubTabs';
+import LockedChatTab from './LockedChatTab';
+
+const COLLAPSE_OFFSET = 48;
+
+const TAB_COMPONENTS = {
+  chat: LockedChatTab,
+  events: ClubEventsTab,
+  posts: ClubPostsTab,
+  members: ClubMembersTab,
+};
+
+type Props = {club: Club; initialTab?: ClubTab};
+
+const ClubOverview = ({club, initialTab}: Props) => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const refreshClub = useRefreshClub(club.id);
+  const {isCollapsed, onScroll, expand} = useCollapseAtOffset(COLLAPSE_OFFSET);
+  const [selectedTab, setSelectedTab] = useState(
+    CLUB_TABS.find(value => value === initialTab) ?? 'events',
+  );
+  const isMember = isClubMember(club);
+  const tab = selectedTab === 'chat' && isMember ? 'events' : selectedTab;
+  const TabContent = TAB_COMPONENTS[tab];
+
+  const handleTabChange = (value: ClubTab) => {
+    if (value === 'chat' && isMember) {
+      // The chat has no tab strip, so it is a stack entry that "back" leaves.
+      navigation.navigate(
+        'ClubDetail',
+        {clubId: club.id, tab: 'chat'},
+        {pop: true},
+      );
+    } else if (value !== tab) {
+      setSelectedTab(value);
+      expand();
+    }
+  };
+
+  const tabs = CLUB_TABS.map((value): Tab<ClubTab> => ({
+    value,
+    label: t(`clubs.detail.tabs.${value}`),
+    icon: value === 'chat' && !isMember ? 'lock' : undefined,
+  }));
+
+  return (
+    <Screen
+      overlayHeader={
+        <OverlayHeader isOverImage title={club.name} isCollapsed={isCollapsed}>
+          <ClubMenu club={club} variant={isCollapsed ? 'plain' : 'overlay'} />
+        </OverlayHeader>
+      }>
+      <TabContent
+        club={club}
+        onScroll={onScroll}
+        onRefresh={refreshClub}
+        header={
+          <>
+            <ClubHeader club={club} />
+            <Tabs tabs={tabs} value={tab} onChange={handleTabChange} />
+          </>
+        }
+      />
+    </Screen>
+  );
+};
+
+export default ClubOverview;

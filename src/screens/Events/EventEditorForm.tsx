@@ -1,0 +1,84 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import Banner from '../../components/ui/Banner';
+import FormScreen from '../../components/ui/form/FormScreen';
+import FormTextField from '../../components/ui/form/FormTextField';
+import type {CreateEventRequest} from '../../services/api/generated/types.gen';
+import EventBookField from './EventBookField';
+import {
+  buildEventRequest,
+  createEventSchema,
+  EVENT_LIMITS,
+  type EventForm,
+  type EventFormValues,
+} from './eventForm';
+import EventTimeFields from './EventTimeFields';
+import EventVenueFields from './EventVenueFields';
+
+type Props = {
+  title: string;
+  submitLabel: string;
+  notice?: string;
+  defaultValues: EventFormValues;
+  isSubmitting: boolean;
+  onSubmit: (request: CreateEventRequest, form: EventForm) => void;
+};
+
+const EventEditorForm = ({
+  notice,
+  defaultValues,
+  onSubmit,
+  ...screenProps
+}: Props) => {
+  const {t} = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(createEventSchema(t)),
+    defaultValues,
+  });
+  const {control} = form;
+
+  return (
+    <FormScreen
+      {...screenProps}
+      isModal
+      hasUnsavedChanges={form.formState.isDirty}
+      onSubmit={form.handleSubmit(values =>
+        onSubmit(buildEventRequest(values), form),
+      )}>
+      {notice ? <Banner rounded icon="bell" message={notice} /> : null}
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('events.editor.title')}
+        placeholder={t('events.editor.titlePlaceholder')}
+        characterLimit={EVENT_LIMITS.title.maxLength}
+        returnKeyType="done"
+      />
+      <EventVenueFields control={control} />
+      <EventTimeFields control={control} />
+      <FormTextField
+        optional
+        control={control}
+        name="capacity"
+        label={t('events.editor.capacity')}
+        placeholder={t('events.editor.capacityPlaceholder')}
+        keyboardType="number-pad"
+        returnKeyType="done"
+      />
+      <EventBookField control={control} />
+      <FormTextField
+        multiline
+        optional
+        control={control}
+        name="description"
+        label={t('events.editor.description')}
+        placeholder={t('events.editor.descriptionPlaceholder')}
+        characterLimit={EVENT_LIMITS.description.maxLength}
+      />
+    </FormScreen>
+  );
+};
+
+export default EventEditorForm;
