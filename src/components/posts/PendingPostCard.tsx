@@ -1,6 +1,7 @@
 import {useServices} from '../../context/ServicesContext';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {PostOutboxItem} from '../../services/outbox/outboxItem';
+import BookCard from '../books/BookCard';
 import OutboxItemStatus from '../offline/OutboxItemStatus';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
@@ -23,6 +24,13 @@ const PendingPostCard = ({item}: Props) => {
         <AuthorLink content={{author, createdAt: item.createdAt}} />
       </Row>
       <PostBody post={{...item.fields, id: item.id, photos}} />
+      {item.book && (
+        <BookCard
+          book={item.book}
+          rating={item.fields.rating}
+          trailing={null}
+        />
+      )}
       <OutboxItemStatus item={item} />
     </Card>
   );

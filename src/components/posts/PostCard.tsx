@@ -2,6 +2,7 @@ import {memo} from 'react';
 
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {Post} from '../../services/api/generated/types.gen';
+import BookCard from '../books/BookCard';
 import Card from '../ui/Card';
 import PostActions from './PostActions';
 import PostBody from './PostBody';
@@ -40,6 +41,7 @@ const PostCard = ({post, isDetail, onCommentPress}: Props) => {
       ) : (
         <>
           <PostBody post={post} isExpanded={isDetail} />
+          {post.book && <BookCard book={post.book} rating={post.rating} />}
           <PostActions
             post={post}
             onCommentPress={onCommentPress ?? openPost}

@@ -8,7 +8,6 @@ const photos: Translation<typeof tr> = {
   removeAt: 'Remove photo {{position}}',
   position: 'Photo {{position}} of {{total}}',
   viewer: 'Photo viewer',
-  preparing: 'Preparing photos',
   uploading: 'Uploading photo',
   permissionReason: {
     camera:

@@ -41,7 +41,6 @@ const posts: Translation<typeof tr> = {
     writePost: 'Write a post',
     readingProgress: 'Reading progress',
     pageOfTotal: 'p. {{page}} / {{total}}',
-    page: 'p. {{page}}',
     noPage: 'Reading now',
   },
   composer: {
@@ -67,6 +66,7 @@ const posts: Translation<typeof tr> = {
     spoilerMessage: 'The text and photos stay covered until tapped.',
     audienceTitle: 'Where to post?',
     audienceLabel: 'Post to: {{name}}',
+    club: 'Club',
     everyone: 'Everyone',
     everyoneHint: 'Appears in your followers’ feeds and in Discover.',
     openClubHint: 'Also appears on the club’s page. Anyone can read it.',

@@ -5,7 +5,6 @@ const photos = {
   removeAt: '{{position}}. fotoğrafı kaldır',
   position: 'Fotoğraf {{position}} / {{total}}',
   viewer: 'Fotoğraf görüntüleyici',
-  preparing: 'Fotoğraflar hazırlanıyor',
   uploading: 'Fotoğraf yükleniyor',
   permissionReason: {
     camera:

@@ -43,7 +43,6 @@ const posts = {
     writePost: 'Gönderi yaz',
     readingProgress: 'Okuma ilerlemesi',
     pageOfTotal: 's. {{page}} / {{total}}',
-    page: 's. {{page}}',
     noPage: 'Okuyorsun',
   },
   composer: {
@@ -69,6 +68,7 @@ const posts = {
     spoilerMessage: 'Metin ve fotoğraflar dokunulana kadar gizli kalır.',
     audienceTitle: 'Nerede paylaşılsın?',
     audienceLabel: 'Paylaşım yeri: {{name}}',
+    club: 'Kulüp',
     everyone: 'Herkes',
     everyoneHint: 'Takipçilerinin akışında ve Keşfet’te görünür.',
     openClubHint: 'Kulüp sayfasında da görünür, herkes okuyabilir.',

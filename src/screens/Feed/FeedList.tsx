@@ -11,6 +11,7 @@ import {useFeed} from '../../hooks/useFeed';
 import type {Post} from '../../services/api/generated/types.gen';
 import type {FeedName} from '../../services/queryKeys/posts';
 import FeedEmptyState from './FeedEmptyState';
+import FeedStrip from './FeedStrip';
 import NewPostsPill from './NewPostsPill';
 import PendingPosts from './PendingPosts';
 import {useOnPostQueued} from './useOnPostQueued';
@@ -47,7 +48,14 @@ const FeedList = ({feedName, onCollapseChange}: Props) => {
       <PostList
         ref={listRef}
         query={query}
-        header={feedName === 'following' && <PendingPosts />}
+        header={
+          feedName === 'following' && (
+            <>
+              <FeedStrip />
+              <PendingPosts />
+            </>
+          )
+        }
         empty={<FeedEmptyState feedName={feedName} />}
         onRefresh={refreshFeed}
         onScroll={event => {

@@ -1,0 +1,95 @@
+import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as generateUuid} from 'uuid';
+
+import ConfirmDialog from '../../../components/ui/ConfirmDialog';
+import {useServices} from '../../../context/ServicesContext';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useDisclosure} from '../../../hooks/useDisclosure';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {showToast} from '../../../services/toast';
+import {
+  EMPTY_DRAFT,
+  isLocalPhoto,
+  type PostDraft,
+} from '../../../stores/draftStore';
+import {enqueuePost} from '../../../stores/outboxStore';
+import ComposerForm from './ComposerForm';
+import {toOutboxContent} from './draftConversions';
+import {usePhotoCleanup} from './usePhotoCleanup';
+import {useStoredDraft} from './useStoredDraft';
+
+export type ComposerPresets = Partial<
+  Pick<PostDraft, 'kind' | 'text' | 'book' | 'clubId'>
+>;
+
+const NewPostComposer = ({
+  kind = 'thought',
+  text = '',
+  book = null,
+  clubId = null,
+}: ComposerPresets) => {
+  const {t} = useTranslation();
+  const {photos} = useServices();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const draftDialog = useDisclosure();
+  const {draft, setDraft, hasContent, deleteStoredDraft} = useStoredDraft({
+    ...EMPTY_DRAFT,
+    kind,
+    text,
+    book,
+    clubId,
+  });
+  usePhotoCleanup(draft.photos, draft.photos);
+
+  // A repeated submission replaces the queued item instead of adding a second one.
+  const [outboxItemId] = useState(() => generateUuid());
+  const submission = useMutation({
+    mutationFn: (submittedDraft: PostDraft) =>
+      enqueuePost(toOutboxContent(submittedDraft), outboxItemId),
+    onSuccess: async () => {
+      await deleteStoredDraft();
+      if (!isOnline) {
+        showToast({message: t('posts.composer.queued')});
+      }
+    },
+  });
+
+  const handleDeleteDraft = async () => {
+    await deleteStoredDraft();
+    draft.photos
+      .filter(isLocalPhoto)
+      .forEach(photo => photos.deletePhoto(photo));
+    navigation.goBack();
+  };
+
+  return (
+    <>
+      <ComposerForm
+        title={t('posts.composer.newTitle')}
+        submitLabel={t('posts.composer.publish')}
+        draft={draft}
+        setDraft={setDraft}
+        submission={submission}
+        onCancel={hasContent ? draftDialog.open : undefined}
+      />
+      <ConfirmDialog
+        visible={draftDialog.isOpen}
+        title={t('posts.composer.draftTitle')}
+        message={t('posts.composer.draftMessage')}
+        confirmLabel={t('posts.composer.deleteDraft')}
+        secondaryAction={{
+          label: t('posts.composer.saveDraft'),
+          onPress: navigation.goBack,
+        }}
+        cancelLabel={t('common.form.keepEditing')}
+        onConfirm={handleDeleteDraft}
+        onClose={draftDialog.close}
+      />
+    </>
+  );
+};
+
+export default NewPostComposer;
