@@ -22,17 +22,6 @@ const catalog: Translation<typeof tr> = {
     emptyTitle: 'No record found',
     emptyMessage: 'Try another spelling or the ISBN.',
   },
-  fields: {
-    title: 'Title',
-    originalTitle: 'Original title',
-    authors: 'Author',
-    translators: 'Translator',
-    publisher: 'Publisher',
-    year: 'Year',
-    pages: 'Pages',
-    isbn13: 'ISBN',
-    description: 'Description',
-  },
   suggestions: {
     emptyTitle: 'No suggestions waiting',
     emptyMessage: 'New books that readers suggest or import appear here.',
@@ -85,7 +74,6 @@ const catalog: Translation<typeof tr> = {
     editTitle: 'Edit book',
     addCover: 'Add a cover',
     changeCover: 'Change the cover',
-    removeCover: 'Remove the cover',
     coverHint: 'Without a photo, we draw the cover.',
   },
   merge: {

@@ -96,7 +96,6 @@ const imports: Translation<typeof tr> = {
   row: {
     line: 'Line {{lineNumber}}',
     inFile: 'In your file',
-    translators: 'Translated by {{names}}',
     addAsNew: 'None of these, add mine',
     skip: 'None of these, skip this row',
     note: 'Private note',

@@ -19,17 +19,6 @@ const catalog = {
     emptyTitle: 'Kayıt bulunamadı',
     emptyMessage: 'Başka bir yazımla ya da ISBN ile ara.',
   },
-  fields: {
-    title: 'Kitap adı',
-    originalTitle: 'Özgün adı',
-    authors: 'Yazar',
-    translators: 'Çevirmen',
-    publisher: 'Yayınevi',
-    year: 'Yıl',
-    pages: 'Sayfa',
-    isbn13: 'ISBN',
-    description: 'Açıklama',
-  },
   suggestions: {
     emptyTitle: 'Bekleyen öneri yok',
     emptyMessage:
@@ -85,7 +74,6 @@ const catalog = {
     editTitle: 'Kitabı düzenle',
     addCover: 'Kapak ekle',
     changeCover: 'Kapağı değiştir',
-    removeCover: 'Kapağı kaldır',
     coverHint: 'Fotoğraf yoksa kapağı biz çizeriz.',
   },
   merge: {

@@ -94,7 +94,6 @@ const imports = {
   row: {
     line: 'Satır {{lineNumber}}',
     inFile: 'Dosyandaki kitap',
-    translators: 'Çeviren: {{names}}',
     addAsNew: 'Hiçbiri, dosyadakini ekle',
     skip: 'Hiçbiri, bu satırı atla',
     note: 'Özel not',

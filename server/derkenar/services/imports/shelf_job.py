@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.exc import OperationalError
 
-from derkenar.database import commit_transaction
+from derkenar.database import commit_transaction, update_row
 from derkenar.errors.catalog import IsbnTakenError
 from derkenar.extensions import db
 from derkenar.models.shelf_import import (
@@ -55,11 +55,11 @@ def process_batch(shelf_import: ShelfImport) -> None:
         if rows := load_batch(shelf_import, ShelfImportRow.status == ShelfImportRowStatus.QUEUED):
             match_rows(shelf_import.user_id, rows)
         else:
-            shelf_import.state = ShelfImportState.AWAITING_CONFIRMATION
+            update_row(shelf_import, {"state": ShelfImportState.AWAITING_CONFIRMATION})
     elif rows := load_batch(shelf_import, ShelfImportRow.outcome.is_(None)):
         apply_rows(shelf_import.user_id, rows)
     else:
-        shelf_import.state = ShelfImportState.COMPLETED
+        update_row(shelf_import, {"state": ShelfImportState.COMPLETED})
 
 
 def load_batch(
