@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, and_, exists, select
+from sqlalchemy import Select, Uuid, and_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from derkenar.access.posts import is_post_visible
@@ -26,11 +26,35 @@ from derkenar.services.notifications.content import (
 from derkenar.services.notifications.policies import POLICIES
 from derkenar.services.realtime import UserIds, emit_to_users
 
+ACTOR_ID = bindparam("actor_id", type_=Uuid())
+POST_ID = bindparam("post_id", type_=Uuid())
+IS_LISTED_USER = User.id.in_(bindparam("user_ids"))
+
+RECIPIENT_IDS = select(User.id).where(
+    User.status != UserStatus.DELETED,
+    ~exists().where(
+        NotificationSetting.user_id == User.id,
+        NotificationSetting.category == bindparam("category"),
+        ~NotificationSetting.is_enabled,
+    ),
+    or_(ACTOR_ID.is_(None), and_(User.id != ACTOR_ID, is_not_blocked(User.id, ACTOR_ID))),
+    or_(POST_ID.is_(None), exists().where(Post.id == POST_ID, is_post_visible(User.id))),
+)
+LISTED_RECIPIENT_IDS = RECIPIENT_IDS.where(IS_LISTED_USER)
+INSERT_NOTIFICATION = (
+    insert(Notification).on_conflict_do_nothing().returning(Notification.recipient_id)
+)
+USER_DEVICES = (
+    select(DeviceToken, User.locale)
+    .join(User, User.id == DeviceToken.user_id)
+    .where(IS_LISTED_USER)
+)
+
 
 def notify_users(user_ids: UserIds, content: NotificationContent) -> None:
     """Notify those of `user_ids` who may see `content` and have its category turned on."""
     policy = POLICIES[content.kind]
-    recipient_ids = db.session.scalars(select_recipient_ids(user_ids, content)).all()
+    recipient_ids = find_recipient_ids(user_ids, content)
     if recipient_ids and policy.is_stored:
         recipient_ids = store_notifications(recipient_ids, content)
     if not recipient_ids:
@@ -40,23 +64,17 @@ def notify_users(user_ids: UserIds, content: NotificationContent) -> None:
         mail_notification(recipient_ids, content)
 
 
-def select_recipient_ids(user_ids: UserIds, content: NotificationContent) -> Select[UUID]:
-    is_turned_off = exists().where(
-        NotificationSetting.user_id == User.id,
-        NotificationSetting.category == POLICIES[content.kind].category,
-        ~NotificationSetting.is_enabled,
-    )
-    statement = select(User.id).where(
-        User.id.in_(user_ids), User.status != UserStatus.DELETED, ~is_turned_off
-    )
-    if content.actor:
-        statement = statement.where(
-            User.id != content.actor.id, is_not_blocked(User.id, content.actor.id)
-        )
-    if content.post:
-        can_see_post = and_(Post.id == content.post.id, is_post_visible(User.id))
-        statement = statement.where(exists().where(can_see_post))
-    return statement
+def find_recipient_ids(user_ids: UserIds, content: NotificationContent) -> Sequence[UUID]:
+    parameters = {
+        "category": POLICIES[content.kind].category,
+        "actor_id": content.actor and content.actor.id,
+        "post_id": content.post and content.post.id,
+    }
+    if isinstance(user_ids, Select):
+        return db.session.scalars(RECIPIENT_IDS.where(User.id.in_(user_ids)), parameters).all()
+    return db.session.scalars(
+        LISTED_RECIPIENT_IDS, {**parameters, "user_ids": list(user_ids)}
+    ).all()
 
 
 def store_notifications(
@@ -80,7 +98,7 @@ def store_notifications(
         "deduplication_key": f"{subject_key}:{actor_id}" if policy.is_once_per_actor else None,
     }
     notified_ids = db.session.scalars(
-        insert(Notification).on_conflict_do_nothing().returning(Notification.recipient_id),
+        INSERT_NOTIFICATION,
         [values | {"recipient_id": recipient_id} for recipient_id in recipient_ids],
     ).all()
     emit_to_users(notified_ids, "notifications:changed", NotificationsChangedSchema())
@@ -88,11 +106,7 @@ def store_notifications(
 
 
 def push_notification(recipient_ids: Sequence[UUID], content: NotificationContent) -> None:
-    rows = db.session.execute(
-        select(DeviceToken, User.locale)
-        .join(User, User.id == DeviceToken.user_id)
-        .where(User.id.in_(recipient_ids))
-    ).all()
+    rows = db.session.execute(USER_DEVICES, {"user_ids": recipient_ids}).all()
     for locale in Locale:
         message = PushMessageSchema(
             kind=content.kind,
