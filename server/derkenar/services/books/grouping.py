@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, bindparam, func, select, union
+from sqlalchemy import Executable, Text, bindparam, func, select, true, union
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from derkenar.access.books import is_book_listed
@@ -21,15 +21,22 @@ from derkenar.utils.book_keys import (
 # Work key to the (first author, work id) pairs of the editions that have it.
 WorkIndex = defaultdict[str, set[tuple[str, UUID]]]
 
-REQUESTED_KEYS = select(func.unnest(bindparam("keys", type_=ARRAY(Text))).label("key")).cte()
-STORED_WORKS = union(
-    *(
-        select(key_column, Book.authors[1], Book.work_id)
-        .join(REQUESTED_KEYS, REQUESTED_KEYS.c.key == key_column)
-        .where(is_book_listed(), ~Book.is_work_locked)
-        for key_column in (Book.work_key, Book.original_work_key)
-    )
-)
+
+def select_stored_works() -> Executable:
+    keys = func.unnest(bindparam("keys", type_=ARRAY(Text))).table_valued("key").render_derived()
+    # With a plain join, the planner scans the whole catalog for every large batch.
+    works = union(
+        *(
+            select(Book.authors[1].label("author"), Book.work_id)
+            .where(key_column == keys.c.key, is_book_listed(), ~Book.is_work_locked)
+            .correlate(keys)
+            for key_column in (Book.work_key, Book.original_work_key)
+        )
+    ).lateral()
+    return select(keys.c.key, works.c.author, works.c.work_id).select_from(keys.join(works, true()))
+
+
+STORED_WORKS = select_stored_works()
 
 
 def assign_works(books: Sequence[Book]) -> None:
