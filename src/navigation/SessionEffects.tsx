@@ -1,5 +1,7 @@
+import {useChatEvents} from '../hooks/useChatEvents';
 import {useClubUpdates} from '../hooks/useClubs';
 import {useCurrentUserSync} from '../hooks/useCurrentUser';
+import {useMessageDelivery} from '../hooks/useMessageDelivery';
 import {useOutboxReplay} from '../hooks/useOutboxReplay';
 import {useOpenPendingLink} from './deepLinks';
 
@@ -9,6 +11,8 @@ const SessionEffects = () => {
   useCurrentUserSync();
   useOpenPendingLink();
   useOutboxReplay();
+  useChatEvents();
+  useMessageDelivery();
   return null;
 };
 

@@ -1,14 +1,14 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {Animated, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAppTheme} from '../../context/ThemeContext';
 import {useAnimatedPresence} from '../../hooks/useAnimatedPresence';
 import {useContentWidth} from '../../hooks/useContentWidth';
-import {layout, spacing} from '../../theme/metrics';
+import {layout} from '../../theme/metrics';
 import StatusBanners from '../offline/StatusBanners';
 import {flexStyles} from './flexStyles';
+import ScreenFooter, {useBottomInset} from './ScreenFooter';
 import ScrollContent from './ScrollContent';
 
 type Props = {
@@ -19,6 +19,8 @@ type Props = {
   overlayHeader?: ReactNode;
   /** The content of a bottom bar that stays above the keyboard. */
   footer?: ReactNode;
+  /** The children end with a ScreenFooter of their own. */
+  hasOwnFooter?: boolean;
   /** Wraps the children in a padded ScrollContent. */
   scrollable?: boolean;
   children?: ReactNode;
@@ -30,24 +32,20 @@ const Screen = ({
   isHeaderCollapsed = false,
   overlayHeader,
   footer,
+  hasOwnFooter,
   scrollable,
   children,
 }: Props) => {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
   const maxWidth = useContentWidth();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const topInset = overlayHeader ? 0 : insets.top;
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   const collapse = useAnimatedPresence(isHeaderCollapsed);
   const translateY = collapse.progress.interpolate({
     inputRange: [0, 1],
     outputRange: [0, -layout.headerHeight],
   });
-  const footerColors = {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-  };
 
   return (
     <KeyboardAvoidingView
@@ -71,13 +69,7 @@ const Screen = ({
           </View>
           {scrollable ? <ScrollContent>{children}</ScrollContent> : children}
         </Animated.View>
-        <View
-          style={[
-            footer ? [styles.footer, footerColors] : null,
-            {paddingBottom: bottomInset},
-          ]}>
-          {footer ? <View style={styles.footerContent}>{footer}</View> : null}
-        </View>
+        {!hasOwnFooter && <ScreenFooter>{footer}</ScreenFooter>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -93,12 +85,6 @@ const styles = StyleSheet.create({
     right: 0,
     zIndex: 1,
     pointerEvents: 'box-none',
-  },
-  footer: {borderTopWidth: 1},
-  footerContent: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
   },
 });
 

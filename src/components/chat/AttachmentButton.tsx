@@ -1,0 +1,75 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {usePhotoPicker} from '../../hooks/usePhotoPicker';
+import {updateMessageDraft} from '../../stores/chatStore';
+import BookPickerSheet from '../books/BookPickerSheet';
+import PhotoPermissionSheet from '../photos/PhotoPermissionSheet';
+import ActionSheet from '../ui/ActionSheet';
+import IconButton from '../ui/IconButton';
+import SpoilerSheet from './SpoilerSheet';
+import {useSetAttachment} from './useSetAttachment';
+
+type Props = {channel: string};
+
+const AttachmentButton = ({channel}: Props) => {
+  const {t} = useTranslation();
+  const menu = useDisclosure();
+  const bookPicker = useDisclosure();
+  const spoilerSheet = useDisclosure();
+  const setAttachment = useSetAttachment(channel);
+  const photoPicker = usePhotoPicker(([photo]) => setAttachment({photo}));
+
+  return (
+    <>
+      <IconButton
+        variant="round"
+        icon="plus"
+        label={t('chat.composer.attach')}
+        loading={photoPicker.isPicking}
+        onPress={menu.open}
+      />
+      <ActionSheet
+        title={t('chat.composer.attach')}
+        visible={menu.isOpen}
+        onClose={menu.close}
+        actions={[
+          {
+            icon: 'book-open',
+            label: t('chat.composer.shareBook'),
+            onPress: bookPicker.open,
+          },
+          {
+            icon: 'image',
+            label: t('photos.pickFromGallery'),
+            onPress: photoPicker.pickFromGallery,
+          },
+          {
+            icon: 'camera',
+            label: t('photos.takePhoto'),
+            onPress: photoPicker.takePhoto,
+          },
+          {
+            icon: 'eye-off',
+            label: t('posts.composer.markSpoiler'),
+            onPress: spoilerSheet.open,
+          },
+        ]}
+      />
+      <PhotoPermissionSheet picker={photoPicker} />
+      <BookPickerSheet
+        visible={bookPicker.isOpen}
+        onClose={bookPicker.close}
+        onSelect={book => setAttachment({book})}
+      />
+      <SpoilerSheet
+        visible={spoilerSheet.isOpen}
+        onClose={spoilerSheet.close}
+        onSubmit={spoiler => updateMessageDraft(channel, {spoiler})}
+      />
+    </>
+  );
+};
+
+export default memo(AttachmentButton);

@@ -1,0 +1,73 @@
+import {useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
+
+import {useChannel} from '../../hooks/useChannel';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {hasErrorCode} from '../../services/api/ApiError';
+import type {MessageSummary} from '../../services/api/generated/types.gen';
+import {updateMessageDraft, useChatStore} from '../../stores/chatStore';
+import Column from '../ui/Column';
+import ForbiddenState from '../ui/ForbiddenState';
+import NotFoundState from '../ui/NotFoundState';
+import ScreenFooter from '../ui/ScreenFooter';
+import ChatComposer from './ChatComposer';
+import ChatFallback from './ChatFallback';
+import ChatHistory from './ChatHistory';
+import ComposerNotice from './ComposerNotice';
+
+type Props = {
+  channelName: string;
+  /** Replaces the input. */
+  footer?: ReactNode;
+};
+
+/** A club's chat or a conversation, for a `<Screen hasOwnFooter>`. Key it by its channel. */
+const Chat = ({channelName, footer}: Props) => {
+  const {t} = useTranslation();
+  const isSuspended = useCurrentUser().status === 'suspended';
+  const inputRef = useRef<TextInput>(null);
+  // Reading both here moves a message from pending to sent in one render.
+  const query = useChannel(channelName);
+  const pendingMessages = useChatStore(
+    useShallow(state =>
+      state.pendingMessages.filter(({channel}) => channel === channelName),
+    ),
+  );
+
+  const handleReply = (replyTo: MessageSummary) => {
+    updateMessageDraft(channelName, {replyTo});
+    inputRef.current?.focus();
+  };
+
+  if (hasErrorCode(query.error, 'members_only')) {
+    return <ForbiddenState />;
+  }
+  if (hasErrorCode(query.error, 'not_found')) {
+    return <NotFoundState />;
+  }
+
+  const composer = isSuspended ? (
+    <ComposerNotice message={t('chat.composer.suspended')} />
+  ) : (
+    <ChatComposer channel={channelName} inputRef={inputRef} />
+  );
+
+  return (
+    <Column flex>
+      {query.data ? (
+        <ChatHistory
+          channel={query.data}
+          pendingMessages={pendingMessages}
+          onReply={handleReply}
+        />
+      ) : (
+        <ChatFallback query={query} />
+      )}
+      <ScreenFooter>{footer ?? composer}</ScreenFooter>
+    </Column>
+  );
+};
+
+export default Chat;

@@ -1,0 +1,58 @@
+import type {Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
+
+import {useTypingSignal} from '../../hooks/useTyping';
+import {
+  canSendDraft,
+  MAX_MESSAGE_LENGTH,
+} from '../../services/chat/messageDraft';
+import {
+  enqueueMessageDraft,
+  updateMessageDraft,
+  useMessageDraft,
+} from '../../stores/chatStore';
+import InputBar from '../posts/InputBar';
+import AttachmentButton from './AttachmentButton';
+import DraftAttachments from './DraftAttachments';
+
+type Props = {channel: string; inputRef: Ref<TextInput>};
+
+const ChatComposer = ({channel, inputRef}: Props) => {
+  const {t} = useTranslation();
+  const draft = useMessageDraft(channel);
+  const signalTyping = useTypingSignal(channel);
+
+  const handleChangeText = (text: string) => {
+    updateMessageDraft(channel, {text});
+    signalTyping(text !== '');
+  };
+
+  const handleSend = () => {
+    enqueueMessageDraft(channel);
+    signalTyping(false);
+  };
+
+  return (
+    <>
+      <DraftAttachments channel={channel} />
+      <InputBar
+        ref={inputRef}
+        label={t('chat.composer.placeholder')}
+        placeholder={t('chat.composer.placeholder')}
+        characterLimit={MAX_MESSAGE_LENGTH}
+        text={draft.text}
+        onChangeText={handleChangeText}
+        leading={<AttachmentButton channel={channel} />}
+        submitButton={{
+          icon: 'send-horizontal',
+          label: t('common.send'),
+          disabled: !canSendDraft(draft),
+          onPress: handleSend,
+        }}
+      />
+    </>
+  );
+};
+
+export default ChatComposer;

@@ -1,0 +1,101 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useLatestRef} from '../../hooks/useLatestRef';
+import {useReadMarker} from '../../hooks/useReadMarker';
+import type {
+  Channel,
+  Message,
+  MessageSummary,
+} from '../../services/api/generated/types.gen';
+import type {PendingMessage} from '../../services/chat/messageDraft';
+import Banner from '../ui/Banner';
+import EmptyChat from './EmptyChat';
+import MessageList from './MessageList';
+import {getMessageKey, type MessageRowData} from './messageRows';
+import MessageSheets, {type MessageSheetName} from './MessageSheets';
+import PinnedMessageBanner from './PinnedMessageBanner';
+import TypingIndicator from './TypingIndicator';
+import {useIsChatUnavailable} from './useIsChatUnavailable';
+import {useMessageRows} from './useMessageRows';
+import {useScrollToMessage} from './useScrollToMessage';
+
+type Props = {
+  channel: Channel;
+  pendingMessages: PendingMessage[];
+  onReply: (message: MessageSummary) => void;
+};
+
+const ChatHistory = ({channel, pendingMessages, onReply}: Props) => {
+  const {t} = useTranslation();
+  const isUnavailable = useIsChatUnavailable();
+  const listRef = useRef<FlashListRef<MessageRowData>>(null);
+  const rows = useMessageRows(channel, pendingMessages);
+  const {highlightedId, scrollToMessage} = useScrollToMessage(
+    listRef,
+    channel,
+    rows,
+  );
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const [openSheet, setOpenSheet] = useState<MessageSheetName | null>(null);
+  const selectedRow = rows.find(
+    ({message}) => getMessageKey(message) === selectedKey,
+  );
+  useReadMarker(channel);
+
+  const selectMessage = (message: Message, sheet: MessageSheetName) => {
+    setSelectedKey(getMessageKey(message));
+    setOpenSheet(sheet);
+  };
+  const actionsRef = useLatestRef({
+    openMenu: (message: Message) => selectMessage(message, 'menu'),
+    openReactions: (message: Message) => selectMessage(message, 'reactions'),
+    startReply: onReply,
+    scrollToMessage,
+  });
+
+  return (
+    <>
+      {isUnavailable && (
+        <Banner
+          tone="neutral"
+          icon="refresh-cw"
+          title={t('chat.unavailable.title')}
+          message={t('chat.unavailable.reconnecting')}
+        />
+      )}
+      {channel.pinnedMessage && (
+        <PinnedMessageBanner
+          message={channel.pinnedMessage}
+          canUnpin={channel.canModerate}
+          onShowInChat={scrollToMessage}
+        />
+      )}
+      {rows.length > 0 ? (
+        <MessageList
+          listRef={listRef}
+          channel={channel}
+          rows={rows}
+          highlightedId={highlightedId}
+          actionsRef={actionsRef}
+        />
+      ) : (
+        <EmptyChat channel={channel.channel} />
+      )}
+      <TypingIndicator channel={channel.channel} />
+      {selectedRow && (
+        <MessageSheets
+          key={selectedKey}
+          message={selectedRow.message}
+          canModerate={channel.canModerate}
+          openSheet={openSheet}
+          onClose={() => setOpenSheet(null)}
+          onReply={onReply}
+        />
+      )}
+    </>
+  );
+};
+
+export default ChatHistory;

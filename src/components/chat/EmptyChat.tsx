@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import {isClubChannel} from '../../services/chat/channels';
+import EmptyState from '../ui/EmptyState';
+import ScrollContent from '../ui/ScrollContent';
+
+type Props = {channel: string};
+
+const EmptyChat = ({channel}: Props) => {
+  const {t} = useTranslation();
+  const owner = isClubChannel(channel) ? 'club' : 'conversation';
+
+  return (
+    <ScrollContent padded={false}>
+      <EmptyState
+        icon="messages-square"
+        title={t('chat.empty.title')}
+        message={t(`chat.empty.${owner}`)}
+      />
+    </ScrollContent>
+  );
+};
+
+export default EmptyChat;

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {spacing} from '../../theme/metrics';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import Icon from '../ui/Icon';
+
+type Props = {page: number | null; onReveal: () => void};
+
+const RedactedSpoiler = ({page, onReveal}: Props) => {
+  const {t} = useTranslation();
+
+  return (
+    <Card variant="inner" onPress={onReveal} style={styles.card}>
+      <Icon name="eye-off" color="accent" />
+      <Column flex>
+        <AppText variant="secondaryStrong">
+          {page
+            ? t('chat.spoiler.aboutPage', {page})
+            : t('posts.spoiler.title')}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {t('posts.spoiler.hint')}
+        </AppText>
+      </Column>
+      <AppText variant="secondaryStrong" color="accent">
+        {t('common.show')}
+      </AppText>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 10,
+    marginVertical: spacing.xs,
+  },
+});
+
+export default RedactedSpoiler;

@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import Column from '../../components/ui/Column';
+import Row from '../../components/ui/Row';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAcceptConversation} from '../../hooks/useConversations';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import type {Conversation} from '../../services/api/generated/types.gen';
+import {getUserName} from '../../utils/userNames';
+import DeleteConversationDialog from './DeleteConversationDialog';
+
+type Props = {conversation: Conversation};
+
+const RequestBar = ({conversation}: Props) => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const acceptance = useAcceptConversation(conversation.id);
+  const deleteDialog = useDisclosure();
+
+  return (
+    <Column gap="md" padding="xs">
+      <Column>
+        <AppText variant="bodyStrong" align="center">
+          {t('chat.requests.prompt', {name: getUserName(conversation.peer)})}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary" align="center">
+          {t('chat.requests.promptHint')}
+        </AppText>
+      </Column>
+      <Row gap="sm">
+        <Button
+          flex
+          variant="destructiveSecondary"
+          label={t('common.delete')}
+          onPress={deleteDialog.open}
+        />
+        <Button
+          flex
+          label={t('common.accept')}
+          loading={acceptance.isPending}
+          onPress={() => acceptance.mutate()}
+        />
+      </Row>
+      <DeleteConversationDialog
+        conversationId={conversation.id}
+        visible={deleteDialog.isOpen}
+        onClose={deleteDialog.close}
+        onDeleted={navigation.goBack}
+      />
+    </Column>
+  );
+};
+
+export default RequestBar;
