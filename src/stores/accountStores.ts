@@ -1,3 +1,4 @@
+import {useDraftStore} from './draftStore';
 import {useChatStore} from './chatStore';
 import {useOutboxStore} from './outboxStore';
 import {useShelfViewStore} from './shelfViewStore';
@@ -6,4 +7,9 @@ import {useShelfViewStore} from './shelfViewStore';
  * The persisted stores that belong to the signed-in account. They are loaded
  * before its first screen, kept when its session expires, and erased on sign-out.
  */
-export const accountStores = [useChatStore, useOutboxStore, useShelfViewStore];
+export const accountStores = [
+  useDraftStore,
+  useChatStore,
+  useOutboxStore,
+  useShelfViewStore,
+];

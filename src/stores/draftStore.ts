@@ -49,3 +49,8 @@ export const storeDraft = (
 
 export const isLocalPhoto = (photo: DraftPhoto): photo is OutboxPhoto =>
   'fileName' in photo;
+
+export const listDraftPhotos = (): OutboxPhoto[] =>
+  Object.values(useDraftStore.getState().drafts)
+    .flatMap(draft => draft?.photos ?? [])
+    .filter(isLocalPhoto);

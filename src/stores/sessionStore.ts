@@ -4,6 +4,7 @@ import type {CurrentUser} from '../services/api/generated/types.gen';
 import type {DeviceServices} from '../services/device/DeviceServices';
 import {accountStores} from './accountStores';
 import {createPersistedStore} from './createPersistedStore';
+import {listDraftPhotos} from './draftStore';
 import {deleteOutboxPhotos, useOutboxStore} from './outboxStore';
 
 type SessionState = {
@@ -67,11 +68,13 @@ const closeSession = async (
 /** Signs out and erases the account's data from the device. */
 export const endSession = async (services: DeviceServices): Promise<void> => {
   const {items} = useOutboxStore.getState();
+  const draftPhotos = listDraftPhotos();
   accountStores.forEach(store => store.erase());
   await closeSession(services, {hasExpired: false});
-  await Promise.all(
-    items.map(item => deleteOutboxPhotos(item, services.photos)),
-  );
+  await Promise.all([
+    ...items.map(item => deleteOutboxPhotos(item, services.photos)),
+    ...draftPhotos.map(photo => services.photos.deletePhoto(photo)),
+  ]);
 };
 
 const fetchUserOrNull = async (): Promise<CurrentUser | null> => {
