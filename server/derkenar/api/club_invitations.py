@@ -1,8 +1,10 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
-from derkenar.api.authentication import get_actor
+from derkenar.api.authentication import allow_anonymous, get_actor, get_client_address
+from derkenar.api.html import render_page
 from derkenar.queries import clubs
 from derkenar.schemas.clubs import ClubSchema, InvitationSchema, MembershipSchema
 from derkenar.services.clubs import invitations
@@ -40,3 +42,13 @@ def get_inviting_club(code: str) -> ClubSchema:
 @blueprint.output(MembershipSchema)
 def accept_invitation(code: str) -> MembershipSchema:
     return MembershipSchema.model_validate(invitations.accept_invitation(get_actor(), code))
+
+
+@blueprint.get("/links/invitations/<code>")
+@blueprint.doc(hide=True)
+@allow_anonymous
+def get_invitation_page(code: str) -> Response:
+    club = invitations.find_inviting_club_anonymously(get_client_address(), code)
+    if club is None:
+        return render_page("invitation_not_found.html", status=404)
+    return render_page("invitation.html", club=club)
