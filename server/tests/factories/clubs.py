@@ -28,3 +28,11 @@ def add_member(club, user=None, role=MembershipRole.MEMBER):
         )
     )
     return user
+
+
+def add_request(club, user=None, note=""):
+    """Give `user`, or a new user, a pending request and return that user."""
+    user = user or create_user()
+    state = MembershipState.REQUESTED
+    save_row(Membership(club_id=club.id, user_id=user.id, state=state, request_note=note))
+    return user
