@@ -6,6 +6,7 @@ import type {UserSummary} from '../../services/api/generated/types.gen';
 import {layout, spacing} from '../../theme/metrics';
 import {formatShortAge} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
+import {getUserName} from '../../utils/userNames';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
 import {flexStyles} from '../ui/flexStyles';
@@ -44,7 +45,7 @@ const AuthorLink = ({
         />
         <Column style={flexStyles.shrink}>
           <AppText variant={compact ? 'nameSmall' : 'name'} numberOfLines={1}>
-            {author.isDeleted ? t('common.deletedUser') : author.displayName}
+            {getUserName(author)}
           </AppText>
           <Row align="baseline">
             {!author.isDeleted && (

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {useShareLink} from '../../hooks/useShareLink';
 import type {Post} from '../../services/api/generated/types.gen';
 import {spacing} from '../../theme/metrics';
 import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import CountButton from './CountButton';
 import LikeButton from './LikeButton';
@@ -12,6 +14,7 @@ type Props = {post: Post; onCommentPress: () => void};
 
 const PostActions = ({post, onCommentPress}: Props) => {
   const {t} = useTranslation();
+  const shareLink = useShareLink();
 
   return (
     <Row justify="space-between" style={styles.actions}>
@@ -24,6 +27,13 @@ const PostActions = ({post, onCommentPress}: Props) => {
           <Icon name="message-circle" size={22} color="textSecondary" />
         </CountButton>
       </Row>
+      <IconButton
+        icon="share"
+        iconSize={20}
+        color="textSecondary"
+        label={t('posts.shareLink')}
+        onPress={() => shareLink('posts', post.id, t('posts.shareTitle'))}
+      />
     </Row>
   );
 };

@@ -1,21 +1,29 @@
 import {StyleSheet, View} from 'react-native';
 
+import NextEventCard from '../../components/events/NextEventCard';
 import ScrollRow from '../../components/ui/ScrollRow';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useNextEvent} from '../../hooks/useEvents';
 import {useShelfEntries} from '../../hooks/useShelf';
 import {spacing} from '../../theme/metrics';
 import BookProgressCard from './BookProgressCard';
 
-/** Shortcuts to the books that the user is reading. */
+/** The books in progress, with the next event second so that it shows without scrolling. */
 const FeedStrip = () => {
-  const entries =
-    useShelfEntries(useCurrentUser().id, {shelf: 'reading'}).data?.pages[0]
-      ?.items ?? [];
+  const {data: event} = useNextEvent();
+  const {data: shelf} = useShelfEntries(useCurrentUser().id, {
+    shelf: 'reading',
+  });
+  const [firstEntry, ...otherEntries] = shelf?.pages[0]?.items ?? [];
 
-  return entries.length > 0 ? (
+  return firstEntry || event ? (
     <View style={styles.strip}>
       <ScrollRow paddingY="md">
-        {entries.map(({book}) => (
+        {firstEntry && (
+          <BookProgressCard key={firstEntry.book.id} book={firstEntry.book} />
+        )}
+        {event && <NextEventCard event={event} />}
+        {otherEntries.map(({book}) => (
           <BookProgressCard key={book.id} book={book} />
         ))}
       </ScrollRow>
