@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../context/ServicesContext';
 import {signOut} from '../services/api/generated/sdk.gen';
+import {useChatStore} from '../stores/chatStore';
 import {useOutboxStore} from '../stores/outboxStore';
 import {endSession} from '../stores/sessionStore';
 
@@ -13,7 +14,9 @@ const SIGN_OUT_TIMEOUT_MS = 5000;
 export const useSignOut = () => {
   const {t} = useTranslation();
   const services = useServices();
-  const unsentCount = useOutboxStore(state => state.items.length);
+  const itemCount = useOutboxStore(state => state.items.length);
+  const messageCount = useChatStore(state => state.pendingMessages.length);
+  const unsentCount = itemCount + messageCount;
   const [isConfirming, setIsConfirming] = useState(false);
   // The device signs out even when the server cannot be reached.
   const {mutate, isPending} = useMutation({

@@ -3,6 +3,7 @@ import {getCurrentUser} from '../services/api/generated/sdk.gen';
 import type {CurrentUser} from '../services/api/generated/types.gen';
 import type {DeviceServices} from '../services/device/DeviceServices';
 import {accountStores} from './accountStores';
+import {listUnsentChatPhotos} from './chatStore';
 import {createPersistedStore} from './createPersistedStore';
 import {listDraftPhotos} from './draftStore';
 import {deleteOutboxPhotos, useOutboxStore} from './outboxStore';
@@ -68,7 +69,7 @@ const closeSession = async (
 /** Signs out and erases the account's data from the device. */
 export const endSession = async (services: DeviceServices): Promise<void> => {
   const {items} = useOutboxStore.getState();
-  const draftPhotos = listDraftPhotos();
+  const draftPhotos = [...listDraftPhotos(), ...listUnsentChatPhotos()];
   accountStores.forEach(store => store.erase());
   await closeSession(services, {hasExpired: false});
   await Promise.all([
