@@ -35,6 +35,12 @@ const boundaryZones = [
   },
 ];
 
+// Each of these puts a whole library into the phone bundle.
+const OVERSIZED_IMPORTS = [
+  {name: 'lucide-react-native', allowTypeImports: true},
+  {name: 'react-native-paper', importNames: ['MD3DarkTheme', 'MD3LightTheme']},
+];
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
@@ -62,7 +68,13 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
-      rules: {'@typescript-eslint/no-explicit-any': 'error'},
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          {paths: OVERSIZED_IMPORTS},
+        ],
+      },
     },
     {
       files: ['*.test.ts', '*.test.tsx'],

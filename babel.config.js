@@ -7,6 +7,8 @@ module.exports = {
   presets: [PRESET],
   // zod uses `export * as`, which React Native's preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
+  // Metro has no tree shaking; this keeps Paper's unused components out.
+  env: {production: {plugins: ['react-native-paper/babel']}},
   overrides: [
     {
       // A test loads only the screens that it opens.

@@ -1,9 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import {configureFonts, type MD3Theme} from 'react-native-paper';
 
 import type {ThemeColors} from './colors';
 import type {AppTheme} from './themes';
@@ -56,8 +51,12 @@ const createPaperColors = (colors: ThemeColors): MD3Theme['colors'] => ({
   },
 });
 
-export const createPaperTheme = ({isDark, colors}: AppTheme): MD3Theme => ({
-  ...(isDark ? MD3DarkTheme : MD3LightTheme),
+/** Returns the values that `PaperProvider` merges into its default theme. */
+export const createPaperTheme = ({
+  isDark,
+  colors,
+}: AppTheme): Partial<MD3Theme> => ({
+  dark: isDark,
   fonts: paperFonts,
   colors: createPaperColors(colors),
 });
