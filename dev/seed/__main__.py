@@ -8,9 +8,11 @@ from derkenar.extensions import db
 from derkenar.models.user import User
 
 from .books import seed_books
+from .catalog import seed_catalog
 from .chat import seed_chat
 from .clubs import seed_clubs
 from .events import seed_events
+from .imports import seed_imports
 from .posts import seed_posts
 from .readings import seed_readings
 from .safety import seed_safety
@@ -28,6 +30,8 @@ def seed_database() -> None:
     seed_chat()
     seed_events()
     seed_readings()
+    seed_imports()
+    seed_catalog()
     seed_safety()
     commit_transaction()
 
