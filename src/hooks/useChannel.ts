@@ -11,7 +11,6 @@ import {updateCachedChannel} from '../services/chat/chatCache';
 import {extendHistory, loadChannel} from '../services/chat/loadChannel';
 import {cacheChannelStatus} from '../services/chat/unreadCache';
 import {chatKeys} from '../services/queryKeys/chat';
-import {emitWithAck} from '../services/socket/socket';
 import {useIsSocketConnected} from './useSocketEvents';
 
 /** An event can be lost while the socket stays open, as during a Redis restart. */

@@ -8,6 +8,7 @@ import {
   countNewMessage,
   refetchUnreadCounts,
 } from '../services/chat/unreadCache';
+import {chatKeys} from '../services/queryKeys/chat';
 import {useCurrentUser} from './useCurrentUser';
 import {useIsSocketConnected, useSocketEvent} from './useSocketEvents';
 
@@ -43,5 +44,10 @@ export const useChatEvents = (): void => {
 
   useSocketEvent('channel:status', status =>
     cacheChannelStatus(queryClient, status),
+  );
+
+  // Leaving a club removes its messages from the badges.
+  useSocketEvent('club:changed', () =>
+    queryClient.invalidateQueries({queryKey: chatKeys.unreadCounts}),
   );
 };

@@ -6,6 +6,7 @@ import type {Club} from '../../services/api/generated/types.gen';
 import {spacing} from '../../theme/metrics';
 import {isClubMember} from '../../utils/clubMembership';
 import {formatDate} from '../../utils/dates';
+import ClubUnreadBadge from '../chat/ClubUnreadBadge';
 import RemovalNotice from '../posts/RemovalNotice';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -70,6 +71,7 @@ const ClubCardFooter = ({club}: Props) => {
         <AvatarStack users={club.memberPreview} />
       )}
       <ClubActivity club={club} />
+      {isClubMember(club) && <ClubUnreadBadge club={club} />}
       {isClubMember(club) && <ChatButton club={club} />}
       <JoinClubButton club={club} size="small" />
     </Row>

@@ -1,20 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
+import ChatHeader, {
+  CHAT_HEADER_IMAGE_SIZE,
+} from '../../components/chat/ChatHeader';
+import ClubChat from '../../components/chat/ClubChat';
+import ClubChatMenuButton from '../../components/chat/ClubChatMenuButton';
 import ClubBanner from '../../components/clubs/ClubBanner';
-import AppText from '../../components/ui/AppText';
-import BackButton from '../../components/ui/BackButton';
-import Column from '../../components/ui/Column';
-import Divider from '../../components/ui/Divider';
-import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
-import Touchable from '../../components/ui/Touchable';
 import ClubCallBanner from '../../components/video/ClubCallBanner';
 import ClubCallButton from '../../components/video/ClubCallButton';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {Club} from '../../services/api/generated/types.gen';
-import {layout} from '../../theme/metrics';
-import {BAR_MAX_FONT_SCALE} from '../../theme/typography';
 
 type Props = {club: Club};
 
@@ -23,51 +19,26 @@ const ClubBar = ({club}: Props) => {
   const navigation = useAppNavigation();
 
   return (
-    <Row paddingX="xs" style={styles.bar}>
-      <BackButton />
-      <Touchable
-        accessibilityHint={t('clubs.detail.openClub')}
-        onPress={() =>
-          navigation.navigate('ClubDetail', {clubId: club.id}, {pop: true})
-        }
-        style={styles.title}>
-        <ClubBanner square club={club} height={38} />
-        <Column flex>
-          <AppText
-            variant="name"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-            {club.name}
-          </AppText>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-            {t('clubs.memberCount', {count: club.memberCount})}
-          </AppText>
-        </Column>
-      </Touchable>
+    <ChatHeader
+      image={<ClubBanner square club={club} height={CHAT_HEADER_IMAGE_SIZE} />}
+      title={club.name}
+      subtitle={t('clubs.memberCount', {count: club.memberCount})}
+      link={{
+        accessibilityHint: t('clubs.detail.openClub'),
+        onPress: () =>
+          navigation.navigate('ClubDetail', {clubId: club.id}, {pop: true}),
+      }}>
       <ClubCallButton club={club} />
-    </Row>
+      <ClubChatMenuButton club={club} />
+    </ChatHeader>
   );
 };
 
 const ClubChatTab = ({club}: Props) => (
-  <Screen header={<ClubBar club={club} />}>
-    <Divider />
+  <Screen hasOwnFooter header={<ClubBar club={club} />}>
     <ClubCallBanner clubId={club.id} />
+    <ClubChat club={club} />
   </Screen>
 );
-
-const styles = StyleSheet.create({
-  bar: {minHeight: layout.headerHeight},
-  title: {
-    flex: 1,
-    minHeight: layout.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-  },
-});
 
 export default ClubChatTab;
