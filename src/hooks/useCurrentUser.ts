@@ -13,6 +13,10 @@ export const useCurrentUser = (): CurrentUser => {
   return user;
 };
 
+/** Unlike `useCurrentUser`, a refresh of the account does not re-render the caller. */
+export const useCurrentUserId = (): string | undefined =>
+  useSessionStore(state => state.user?.id);
+
 /** Refreshes the cached user at start, in the foreground and on reconnecting. */
 export const useCurrentUserSync = (): void => {
   useQuery({

@@ -2,6 +2,7 @@ import {useQueryClient, type QueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
 import {useServices} from '../context/ServicesContext';
+import {isRetryableError} from '../services/api/ApiError';
 import {getErrorMessage} from '../services/api/getErrorMessage';
 import type {DeviceServices} from '../services/device/DeviceServices';
 import type {ReplayOptions} from '../services/outbox/replayOutbox';
@@ -41,7 +42,7 @@ const createReplayOptions = (
       signal,
       onProgress: fraction =>
         useUploadProgressStore.setState({[item.id]: fraction}, true),
-    });
+    }).finally(() => useUploadProgressStore.setState({}, true));
     if (post) {
       cachePublishedPost(queryClient, post);
     }
@@ -72,7 +73,12 @@ export const useOutboxReplay = (): void => {
   useEffect(
     () =>
       isOnline
-        ? startOutboxReplay(createReplayOptions(services, queryClient, userId))
+        ? startOutboxReplay({
+            ...createReplayOptions(services, queryClient, userId),
+            onInterrupted: (error, retry) =>
+              isRetryableError(error) &&
+              showErrorToast(getErrorMessage(error), retry),
+          })
         : undefined,
     [isOnline, services, queryClient, userId],
   );

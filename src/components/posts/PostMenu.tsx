@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCopyText} from '../../hooks/useCopyText';
-import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useCurrentUserId} from '../../hooks/useCurrentUser';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useDeletePost} from '../../hooks/usePosts';
 import type {Post} from '../../services/api/generated/types.gen';
@@ -17,7 +17,7 @@ const PostMenu = ({post, onDeleted}: Props) => {
   const navigation = useAppNavigation();
   const copyText = useCopyText();
   const deleteDialog = useDisclosure();
-  const isOwn = useCurrentUser().id === post.authorId;
+  const isOwn = useCurrentUserId() === post.authorId;
   const isVisible = post.state === 'visible';
   const deletion = useDeletePost(post.id, () => {
     deleteDialog.close();

@@ -1,7 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useCurrentUserId} from '../../hooks/useCurrentUser';
 import {useRevealedSpoilerStore} from '../../stores/spoilerStore';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
@@ -14,7 +14,7 @@ type Props = PropsWithChildren<{postId: string; isSpoiler: boolean}>;
 /** Renders a spoiler's children only after a tap, which reveals the post on every screen. */
 const SpoilerGate = ({postId, isSpoiler, children}: Props) => {
   const {t} = useTranslation();
-  const spoilerKey = `${useCurrentUser().id}:${postId}`;
+  const spoilerKey = `${useCurrentUserId()}:${postId}`;
   const isRevealed = useRevealedSpoilerStore(state => state[spoilerKey]);
 
   if (!isSpoiler || isRevealed) {

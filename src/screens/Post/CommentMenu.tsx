@@ -5,7 +5,7 @@ import BottomSheet from '../../components/ui/BottomSheet';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import {useDeleteComment} from '../../hooks/useComments';
 import {useCopyText} from '../../hooks/useCopyText';
-import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useCurrentUserId} from '../../hooks/useCurrentUser';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {Comment} from '../../services/api/generated/types.gen';
 import CommentEditor from './CommentEditor';
@@ -14,7 +14,7 @@ type Props = {comment: Comment; postAuthorId: string};
 
 const CommentMenu = ({comment, postAuthorId}: Props) => {
   const {t} = useTranslation();
-  const userId = useCurrentUser().id;
+  const userId = useCurrentUserId();
   const copyText = useCopyText();
   const editSheet = useDisclosure();
   const deleteDialog = useDisclosure();

@@ -7,11 +7,16 @@ import {
   type ReplayOptions,
 } from './replayOutbox';
 
+type StartOptions = ReplayOptions & {
+  /** Called for the first of consecutive failures. `retry` skips the backoff. */
+  onInterrupted?: (error: unknown, retry: () => void) => void;
+};
+
 /**
  * Replays now, on each outbox change, on returning to the foreground, and with
  * backoff after a failure. Returns the function that stops it.
  */
-export const startOutboxReplay = (options: ReplayOptions): (() => void) => {
+export const startOutboxReplay = (options: StartOptions): (() => void) => {
   const controller = new AbortController();
   const {signal} = controller;
   let isReplaying = false;
@@ -28,7 +33,10 @@ export const startOutboxReplay = (options: ReplayOptions): (() => void) => {
     try {
       await replayOutbox(options, signal);
       retryCount = 0;
-    } catch {
+    } catch (error) {
+      if (retryCount === 0 && !signal.aborted) {
+        options.onInterrupted?.(error, replay);
+      }
       delayMs = getBackoffDelayMs(retryCount);
       retryCount += 1;
     }
