@@ -4,11 +4,10 @@ import json
 from pathlib import Path
 from typing import TypedDict
 
-from derkenar.database import insert_row
 from derkenar.models.city import City
-from derkenar.models.follow import Follow
 from derkenar.schemas.auth import SignUpRequest, UpdateCurrentUserRequest
 from derkenar.services.auth import create_user
+from derkenar.services.follows import follow_user
 from derkenar.services.users import accept_rules, promote_to_moderator, update_user
 from derkenar.utils.clock import get_current_time
 
@@ -52,4 +51,4 @@ def create_sample_user(sample: SampleUser, password: str) -> None:
 def create_follows(sample: SampleUser) -> None:
     follower = get_user(sample["handle"])
     for handle in sample["follows"]:
-        insert_row(Follow(follower_id=follower.id, followee_id=get_user(handle).id))
+        follow_user(follower, get_user(handle).id)

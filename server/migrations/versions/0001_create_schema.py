@@ -139,6 +139,9 @@ def upgrade() -> None:
             sa.Enum("tr", "en", name="locale", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("follower_count", sa.Integer(), nullable=False),
+        sa.Column("following_count", sa.Integer(), nullable=False),
+        sa.Column("search_lexemes", postgresql.TSVECTOR(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(email IS NULL) = (status = 'deleted')", name=op.f("ck_users_email_unless_deleted")
@@ -149,6 +152,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("handle", name=op.f("uq_users_handle")),
     )
     op.create_index(op.f("ix_users_avatar_key"), "users", ["avatar_key"], unique=False)
+    op.create_index(
+        "ix_users_city_created_at_id",
+        "users",
+        [sa.literal_column("coalesce(city::text, '')"), "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_search_lexemes"),
+        "users",
+        ["search_lexemes"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),

@@ -34,6 +34,8 @@ def create_suspended_user(suspended_until=None):
 
 
 def create_follow(follower, followee):
+    follower.following_count = User.following_count + 1
+    followee.follower_count = User.follower_count + 1
     return save_row(Follow(follower_id=follower.id, followee_id=followee.id))
 
 

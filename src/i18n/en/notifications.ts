@@ -2,6 +2,7 @@ import type tr from '../tr/notifications';
 import type {Translation} from '../types';
 
 const notifications: Translation<typeof tr> = {
+  title: 'Notifications',
   errors: {},
 };
 

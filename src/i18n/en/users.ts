@@ -2,7 +2,12 @@ import type tr from '../tr/users';
 import type {Translation} from '../types';
 
 const users: Translation<typeof tr> = {
-  errors: {},
+  follow: 'Follow',
+  following: 'Following',
+  unfollow: 'Unfollow',
+  followUser: 'Follow {{name}}',
+  unfollowUser: 'Unfollow {{name}}',
+  errors: {self_follow: 'You can’t follow yourself.'},
 };
 
 export default users;

@@ -1,4 +1,5 @@
 const notifications = {
+  title: 'Bildirimler',
   errors: {},
 } as const;
 

@@ -1303,7 +1303,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'rules_not_accepted' | 'service_unavailable' | 'suggestion_already_decided' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'rules_not_accepted' | 'self_follow' | 'service_unavailable' | 'suggestion_already_decided' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * EventKind
@@ -1460,6 +1460,55 @@ export type LikeState = {
      * Likecount
      */
     likeCount: number;
+};
+
+/**
+ * ListedUserSchema
+ */
+export type ListedUser = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    city: City | null;
+    /**
+     * Isfollowing
+     */
+    isFollowing: boolean;
+    /**
+     * Avatarurl
+     */
+    readonly avatarUrl: string | null;
+};
+
+/**
+ * Page[ListedUserSchema]
+ */
+export type ListedUserPage = {
+    /**
+     * Items
+     */
+    items: Array<ListedUser>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -2181,6 +2230,63 @@ export type PrivateShelfEntry = {
      * Note
      */
     note: string | null;
+};
+
+/**
+ * ProfileSchema
+ *
+ * `is_following` is the viewer's follow of this user, `is_follower` the reverse.
+ */
+export type Profile = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    city: City | null;
+    /**
+     * Isfollowing
+     */
+    isFollowing: boolean;
+    /**
+     * Bio
+     */
+    bio: string;
+    /**
+     * Followercount
+     */
+    followerCount: number;
+    /**
+     * Followingcount
+     */
+    followingCount: number;
+    /**
+     * Isfollower
+     */
+    isFollower: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Avatarurl
+     */
+    readonly avatarUrl: string | null;
 };
 
 /**
@@ -4168,6 +4274,51 @@ export type InvitationWritable = {
 };
 
 /**
+ * ListedUserSchema
+ */
+export type ListedUserWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    city: City | null;
+    /**
+     * Isfollowing
+     */
+    isFollowing: boolean;
+};
+
+/**
+ * Page[ListedUserSchema]
+ */
+export type ListedUserPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ListedUserWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * ManagedMemberSchema
  *
  * What a club's admins see. `note` is the text of a pending request.
@@ -4611,6 +4762,59 @@ export type PrivateShelfEntryWritable = {
      * Note
      */
     note: string | null;
+};
+
+/**
+ * ProfileSchema
+ *
+ * `is_following` is the viewer's follow of this user, `is_follower` the reverse.
+ */
+export type ProfileWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Avatarkey
+     */
+    avatarKey: string | null;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    city: City | null;
+    /**
+     * Isfollowing
+     */
+    isFollowing: boolean;
+    /**
+     * Bio
+     */
+    bio: string;
+    /**
+     * Followercount
+     */
+    followerCount: number;
+    /**
+     * Followingcount
+     */
+    followingCount: number;
+    /**
+     * Isfollower
+     */
+    isFollower: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
 };
 
 /**
@@ -8004,6 +8208,261 @@ export type SwitchShelfEditionResponses = {
 };
 
 export type SwitchShelfEditionResponse = SwitchShelfEditionResponses[keyof SwitchShelfEditionResponses];
+
+export type GetProfileByHandleData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Handle
+         */
+        handle: string;
+    };
+    url: '/user-lookup';
+};
+
+export type GetProfileByHandleErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetProfileByHandleError = GetProfileByHandleErrors[keyof GetProfileByHandleErrors];
+
+export type GetProfileByHandleResponses = {
+    /**
+     * Successful response
+     */
+    200: Profile;
+};
+
+export type GetProfileByHandleResponse = GetProfileByHandleResponses[keyof GetProfileByHandleResponses];
+
+export type ListSuggestedUsersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/user-suggestions';
+};
+
+export type ListSuggestedUsersErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListSuggestedUsersError = ListSuggestedUsersErrors[keyof ListSuggestedUsersErrors];
+
+export type ListSuggestedUsersResponses = {
+    /**
+     * Successful response
+     */
+    200: ListedUserPage;
+};
+
+export type ListSuggestedUsersResponse = ListSuggestedUsersResponses[keyof ListSuggestedUsersResponses];
+
+export type SearchUsersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Q
+         */
+        q?: string;
+    };
+    url: '/users';
+};
+
+export type SearchUsersErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SearchUsersError = SearchUsersErrors[keyof SearchUsersErrors];
+
+export type SearchUsersResponses = {
+    /**
+     * Successful response
+     */
+    200: ListedUserPage;
+};
+
+export type SearchUsersResponse = SearchUsersResponses[keyof SearchUsersResponses];
+
+export type GetProfileData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: never;
+    url: '/users/{userId}';
+};
+
+export type GetProfileErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetProfileError = GetProfileErrors[keyof GetProfileErrors];
+
+export type GetProfileResponses = {
+    /**
+     * Successful response
+     */
+    200: Profile;
+};
+
+export type GetProfileResponse = GetProfileResponses[keyof GetProfileResponses];
+
+export type UnfollowUserData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: never;
+    url: '/users/{userId}/follow';
+};
+
+export type UnfollowUserErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UnfollowUserError = UnfollowUserErrors[keyof UnfollowUserErrors];
+
+export type UnfollowUserResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type UnfollowUserResponse = UnfollowUserResponses[keyof UnfollowUserResponses];
+
+export type FollowUserData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: never;
+    url: '/users/{userId}/follow';
+};
+
+export type FollowUserErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type FollowUserError = FollowUserErrors[keyof FollowUserErrors];
+
+export type FollowUserResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type FollowUserResponse = FollowUserResponses[keyof FollowUserResponses];
+
+export type ListFollowersData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/users/{userId}/followers';
+};
+
+export type ListFollowersErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListFollowersError = ListFollowersErrors[keyof ListFollowersErrors];
+
+export type ListFollowersResponses = {
+    /**
+     * Successful response
+     */
+    200: ListedUserPage;
+};
+
+export type ListFollowersResponse = ListFollowersResponses[keyof ListFollowersResponses];
+
+export type ListFolloweesData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/users/{userId}/following';
+};
+
+export type ListFolloweesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListFolloweesError = ListFolloweesErrors[keyof ListFolloweesErrors];
+
+export type ListFolloweesResponses = {
+    /**
+     * Successful response
+     */
+    200: ListedUserPage;
+};
+
+export type ListFolloweesResponse = ListFolloweesResponses[keyof ListFolloweesResponses];
 
 export type ListUserPostsData = {
     body?: never;
