@@ -11,10 +11,13 @@ type Props = {
   /** Text after the handle, such as a role or a city. */
   detail?: string;
   action?: ReactNode;
+  /** By default the row opens the user's profile. */
+  onPress?: () => void;
 };
 
-const UserRow = ({user, detail, action}: Props) => {
+const UserRow = ({user, detail, action, onPress}: Props) => {
   const navigation = useAppNavigation();
+  const openProfile = () => navigation.navigate('Profile', {userId: user.id});
 
   return (
     <ListRow
@@ -23,7 +26,7 @@ const UserRow = ({user, detail, action}: Props) => {
       description={joinDetails(`@${user.handle}`, detail)}
       leading={<Avatar user={user} />}
       action={action}
-      onPress={() => navigation.navigate('Profile', {userId: user.id})}
+      onPress={onPress ?? openProfile}
     />
   );
 };
