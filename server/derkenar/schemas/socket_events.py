@@ -21,7 +21,9 @@ from derkenar.schemas.chat_requests import (
     TypingRequest,
 )
 from derkenar.schemas.clubs import ClubChangedSchema
+from derkenar.schemas.moderation import ModerationChangedSchema
 from derkenar.schemas.notifications import NotificationsChangedSchema, PushMessageSchema
+from derkenar.schemas.reports import BlockChangedSchema
 from derkenar.schemas.video import ClubCallSchema
 
 
@@ -55,11 +57,13 @@ class ClientEventResults(BaseModel):
 class ServerEvents(BaseModel):
     """What the server sends."""
 
+    block_changed: BlockChangedSchema = Field(alias="block:changed")
     call_changed: ClubCallSchema = Field(alias="call:changed")
     channel_status: ChannelStatusSchema = Field(alias="channel:status")
     club_changed: ClubChangedSchema = Field(alias="club:changed")
     message_changed: MessageChangedSchema = Field(alias="message:changed")
     message_new: MessageSchema = Field(alias="message:new")
+    moderation_changed: ModerationChangedSchema = Field(alias="moderation:changed")
     notifications_changed: NotificationsChangedSchema = Field(alias="notifications:changed")
     push_message: PushMessageSchema = Field(alias="push:message")
     typing: TypingSchema

@@ -2,13 +2,14 @@
 
 from datetime import timedelta
 
-from derkenar.tasks import books, events, mail, media, sessions, shelf_imports, video
+from derkenar.tasks import books, events, mail, media, moderation, sessions, shelf_imports, video
 
 TASK_INTERVALS = [
     (books.refresh_search_popularity, timedelta(minutes=15)),
     (events.send_event_reminders, timedelta(seconds=30)),
     (mail.send_due_mail, timedelta(seconds=2)),
     (media.purge_unattached_media, timedelta(hours=1)),
+    (moderation.clear_expired_suspensions, timedelta(hours=1)),
     (sessions.delete_expired_sessions, timedelta(hours=1)),
     (shelf_imports.process_shelf_imports, timedelta(seconds=1)),
     (shelf_imports.delete_expired_shelf_imports, timedelta(hours=1)),

@@ -16,6 +16,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_channels")),
     )
     op.create_table(
+        "flagged_terms",
+        sa.Column("term", sa.Text(), nullable=False),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("term", name=op.f("pk_flagged_terms")),
+    )
+    op.create_table(
         "search_words",
         sa.Column("word", sa.Text(collation="C"), nullable=False),
         sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
@@ -302,6 +308,94 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_outgoing_mails_due_at"), "outgoing_mails", ["due_at"], unique=False)
     op.create_index(op.f("ix_outgoing_mails_user_id"), "outgoing_mails", ["user_id"], unique=False)
+    op.create_table(
+        "report_groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "user",
+                "message",
+                "club",
+                name="targettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "bullying",
+                "racism",
+                "homophobia",
+                "misogyny",
+                "spam",
+                "other",
+                "flagged_term",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "dismissed", "actioned", name="reportstate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "decision",
+            sa.Enum(
+                "dismiss",
+                "remove",
+                "suspend_temporarily",
+                "suspend_permanently",
+                name="reportdecision",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("handled_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(decision IS NULL) = (state = 'open')",
+            name=op.f("ck_report_groups_decision_unless_open"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_report_groups_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["handled_by_id"], ["users.id"], name=op.f("fk_report_groups_handled_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_groups")),
+    )
+    op.create_index(
+        op.f("ix_report_groups_author_id"), "report_groups", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_report_groups_priority_created_at_id"),
+        "report_groups",
+        ["priority", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "uq_report_groups_open",
+        "report_groups",
+        ["target_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
+    )
     op.create_table(
         "shelf_imports",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -639,6 +733,171 @@ def upgrade() -> None:
         op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "user",
+                "message",
+                "club",
+                name="targettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "bullying",
+                "racism",
+                "homophobia",
+                "misogyny",
+                "spam",
+                "other",
+                "flagged_term",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(reporter_id IS NULL) = (reason = 'flagged_term')",
+            name=op.f("ck_reports_reporter_unless_flagged"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["report_groups.id"], name=op.f("fk_reports_group_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_id",
+            "target_type",
+            "target_id",
+            name=op.f("uq_reports_reporter_id_target_type_target_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_reports_group_id_created_at_id"),
+        "reports",
+        ["group_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "sanctions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("removal", "suspension", name="sanctionkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("suspended_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_bio", sa.Text(), nullable=False),
+        sa.Column("removed_avatar_key", sa.Text(), nullable=True),
+        sa.Column(
+            "appeal_state",
+            sa.Enum(
+                "open", "accepted", "rejected", name="appealstate", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("appeal_text", sa.Text(), nullable=True),
+        sa.Column("appealed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "num_nulls(appeal_state, appeal_text, appealed_at) IN (0, 3)",
+            name=op.f("ck_sanctions_complete_appeal"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["report_groups.id"], name=op.f("fk_sanctions_group_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["removed_avatar_key"], ["media.key"], name=op.f("fk_sanctions_removed_avatar_key")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sanctions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sanctions")),
+    )
+    op.create_index(
+        op.f("ix_sanctions_appealed_at_id"),
+        "sanctions",
+        ["appealed_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("appeal_state = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_sanctions_removed_avatar_key"), "sanctions", ["removed_avatar_key"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sanctions_user_id_created_at_id"),
+        "sanctions",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "reports_dismissed",
+                "content_removed",
+                "content_restored",
+                "user_suspended",
+                "suspension_lifted",
+                "appeal_rejected",
+                "term_added",
+                "term_deleted",
+                "book_created",
+                "book_edited",
+                "book_approved",
+                "book_rejected",
+                "books_merged",
+                "editions_joined",
+                "edition_split",
+                "correction_applied",
+                "correction_dismissed",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("sanction_id", sa.Uuid(), nullable=True),
+        sa.Column("book_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_audit_entries_book_id")),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["report_groups.id"], name=op.f("fk_audit_entries_group_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_audit_entries_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sanction_id"], ["sanctions.id"], name=op.f("fk_audit_entries_sanction_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_book_id"), "audit_entries", ["book_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
     op.create_table(
         "book_corrections",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1127,6 +1386,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "snapshots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("author_handle", sa.Text(), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_snapshots_author_id")),
+        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_snapshots_report_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_snapshots")),
+        sa.UniqueConstraint("report_id", "position", name=op.f("uq_snapshots_report_id_position")),
+    )
+    op.create_table(
         "calls",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -1257,6 +1532,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_table(
+        "snapshot_photos",
+        sa.Column("snapshot_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("media_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_key"], ["media.key"], name=op.f("fk_snapshot_photos_media_key")
+        ),
+        sa.ForeignKeyConstraint(
+            ["snapshot_id"], ["snapshots.id"], name=op.f("fk_snapshot_photos_snapshot_id")
+        ),
+        sa.PrimaryKeyConstraint("snapshot_id", "position", name=op.f("pk_snapshot_photos")),
+    )
+    op.create_index(
+        op.f("ix_snapshot_photos_media_key"), "snapshot_photos", ["media_key"], unique=False
+    )
     op.create_table(
         "waitlist_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -1433,12 +1724,14 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_table("call_participants")
     op.drop_table("waitlist_entries")
+    op.drop_table("snapshot_photos")
     op.drop_table("rsvps")
     op.drop_table("post_photos")
     op.drop_table("message_reactions")
     op.drop_table("likes")
     op.drop_table("comments")
     op.drop_table("calls")
+    op.drop_table("snapshots")
     op.drop_table("shelf_import_rows")
     op.drop_table("shelf_entry_versions")
     op.drop_table("shelf_entries")
@@ -1449,12 +1742,16 @@ def downgrade() -> None:
     op.drop_table("events")
     op.drop_table("contributions")
     op.drop_table("book_corrections")
+    op.drop_table("audit_entries")
+    op.drop_table("sanctions")
+    op.drop_table("reports")
     op.drop_table("device_tokens")
     op.drop_table("conversation_participants")
     op.drop_table("clubs")
     op.drop_table("books")
     op.drop_table("user_sessions")
     op.drop_table("shelf_imports")
+    op.drop_table("report_groups")
     op.drop_table("outgoing_mails")
     op.drop_table("notification_settings")
     op.drop_table("media")
@@ -1464,4 +1761,5 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("search_words")
+    op.drop_table("flagged_terms")
     op.drop_table("chat_channels")

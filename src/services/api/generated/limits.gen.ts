@@ -2,6 +2,12 @@
 // @ts-nocheck: the client runtime refers to DOM types.
 
 export const limits = {
+    AppealRequest: {
+        text: {
+            maxLength: 1000,
+            minLength: 1
+        }
+    },
     BookCorrectionRequest: {
         title: {
             maxLength: 500,
@@ -118,6 +124,12 @@ export const limits = {
         capacity: {
             maximum: 10000,
             minimum: 1
+        }
+    },
+    FlaggedTermRequest: {
+        term: {
+            maxLength: 50,
+            minLength: 2
         }
     },
     JoinClubRequest: {
@@ -288,6 +300,11 @@ export const limits = {
         },
         reason: {
             maxLength: 300
+        }
+    },
+    CreateReportRequest: {
+        note: {
+            maxLength: 500
         }
     },
     UpdateBookRequest: {

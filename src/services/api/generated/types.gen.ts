@@ -6,6 +6,112 @@ export type ClientOptions = {
 };
 
 /**
+ * AppealRequest
+ */
+export type AppealRequest = {
+    /**
+     * Text
+     */
+    text: string;
+};
+
+/**
+ * AppealState
+ */
+export type AppealState = 'open' | 'accepted' | 'rejected';
+
+/**
+ * AuditAction
+ */
+export type AuditAction = 'reports_dismissed' | 'content_removed' | 'content_restored' | 'user_suspended' | 'suspension_lifted' | 'appeal_rejected' | 'term_added' | 'term_deleted' | 'book_created' | 'book_edited' | 'book_approved' | 'book_rejected' | 'books_merged' | 'editions_joined' | 'edition_split' | 'correction_applied' | 'correction_dismissed';
+
+/**
+ * AuditEntrySchema
+ */
+export type AuditEntry = {
+    /**
+     * Id
+     */
+    id: string;
+    action: AuditAction;
+    moderator: UserSummary;
+    group: ReportGroupSummary | null;
+    sanction: SanctionSummary | null;
+    /**
+     * Bookid
+     */
+    bookId: string | null;
+    /**
+     * Subject
+     */
+    subject: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[AuditEntrySchema]
+ */
+export type AuditEntryPage = {
+    /**
+     * Items
+     */
+    items: Array<AuditEntry>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * AuthorRecordSchema
+ *
+ * The counts leave out reversed sanctions.
+ */
+export type AuthorRecord = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Isdeleted
+     */
+    isDeleted: boolean;
+    /**
+     * Issuspended
+     */
+    isSuspended: boolean;
+    /**
+     * Removalcount
+     */
+    removalCount: number;
+    /**
+     * Suspensioncount
+     */
+    suspensionCount: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * BlockChangedSchema
+ */
+export type BlockChanged = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Isblocked
+     */
+    isBlocked: boolean;
+};
+
+/**
  * BookSchema
  */
 export type Book = {
@@ -1196,6 +1302,25 @@ export type CreatePostRequest = {
 };
 
 /**
+ * CreateReportRequest
+ */
+export type CreateReportRequest = {
+    targetType: TargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    /**
+     * Reason
+     */
+    reason: 'harassment' | 'bullying' | 'racism' | 'homophobia' | 'misogyny' | 'spam' | 'other';
+    /**
+     * Note
+     */
+    note?: string | null;
+};
+
+/**
  * CurrentUserSchema
  *
  * The signed-in user's own account, private fields included.
@@ -1272,6 +1397,16 @@ export type CustomShelf = {
 };
 
 /**
+ * DecisionResultSchema
+ */
+export type DecisionResult = {
+    /**
+     * Sanctionids
+     */
+    sanctionIds: Array<string>;
+};
+
+/**
  * EmptyCallRequest
  */
 export type EmptyCallRequest = {
@@ -1303,7 +1438,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'rules_not_accepted' | 'self_follow' | 'service_unavailable' | 'suggestion_already_decided' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'already_decided' | 'appeal_unavailable' | 'author_deleted' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'report_limit_reached' | 'rules_not_accepted' | 'self_follow' | 'service_unavailable' | 'suggestion_already_decided' | 'term_list_full' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * EventKind
@@ -1314,6 +1449,26 @@ export type EventKind = 'meetup' | 'online' | 'workshop';
  * EventState
  */
 export type EventState = 'scheduled' | 'cancelled';
+
+/**
+ * FlaggedTermListSchema
+ */
+export type FlaggedTermList = {
+    /**
+     * Terms
+     */
+    terms: Array<string>;
+};
+
+/**
+ * FlaggedTermRequest
+ */
+export type FlaggedTermRequest = {
+    /**
+     * Term
+     */
+    term: string;
+};
 
 /**
  * HandleAvailabilitySchema
@@ -1849,6 +2004,29 @@ export type MessageSummary = {
      * Createdat
      */
     createdAt: string;
+};
+
+/**
+ * ModerationChangedSchema
+ *
+ * A decision changed the user's account, their content or content that they reported.
+ */
+export type ModerationChanged = {
+    [key: string]: unknown;
+};
+
+/**
+ * ModerationQueueCountsSchema
+ */
+export type ModerationQueueCounts = {
+    /**
+     * Groupcount
+     */
+    groupCount: number;
+    /**
+     * Appealcount
+     */
+    appealCount: number;
 };
 
 /**
@@ -2406,6 +2584,182 @@ export type RemoveParticipantRequest = {
 };
 
 /**
+ * ReportSchema
+ */
+export type Report = {
+    /**
+     * Id
+     */
+    id: string;
+    targetType: TargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    reason: ReportReason;
+    /**
+     * Note
+     */
+    note: string | null;
+    state: ReportState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Alreadyreported
+     */
+    alreadyReported: boolean;
+};
+
+/**
+ * ReportDecision
+ */
+export type ReportDecision = 'dismiss' | 'remove' | 'suspend_temporarily' | 'suspend_permanently';
+
+/**
+ * ReportDecisionRequest
+ *
+ * `removeContent` says whether a suspension also removes the target.
+ */
+export type ReportDecisionRequest = {
+    decision: ReportDecision;
+    /**
+     * Removecontent
+     */
+    removeContent?: boolean;
+};
+
+/**
+ * ReportEvidenceSchema
+ *
+ * A report as moderators see it, without its reporter.
+ */
+export type ReportEvidence = {
+    /**
+     * Id
+     */
+    id: string;
+    reason: ReportReason;
+    /**
+     * Note
+     */
+    note: string | null;
+    snapshot: Snapshot;
+    /**
+     * Context
+     */
+    context: Array<Snapshot>;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[ReportEvidenceSchema]
+ */
+export type ReportEvidencePage = {
+    /**
+     * Items
+     */
+    items: Array<ReportEvidence>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ReportGroupSchema
+ */
+export type ReportGroup = {
+    /**
+     * Id
+     */
+    id: string;
+    targetType: TargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    reason: ReportReason;
+    snapshot: Snapshot;
+    state: ReportState;
+    decision: ReportDecision | null;
+    /**
+     * Reportcount
+     */
+    reportCount: number;
+    /**
+     * Versioncount
+     */
+    versionCount: number;
+    authorRecord: AuthorRecord;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[ReportGroupSchema]
+ */
+export type ReportGroupPage = {
+    /**
+     * Items
+     */
+    items: Array<ReportGroup>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ReportGroupSummarySchema
+ */
+export type ReportGroupSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    targetType: TargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    reason: ReportReason;
+    snapshot: Snapshot;
+};
+
+/**
+ * ReportReason
+ */
+export type ReportReason = 'harassment' | 'bullying' | 'racism' | 'homophobia' | 'misogyny' | 'spam' | 'other' | 'flagged_term';
+
+/**
+ * ReportState
+ */
+export type ReportState = 'open' | 'dismissed' | 'actioned';
+
+/**
+ * ReportableUserSchema
+ *
+ * Enough to report a user whom a block hides, and nothing from their profile.
+ */
+export type ReportableUser = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Handle
+     */
+    handle: string;
+};
+
+/**
  * ReviewScope
  */
 export type ReviewScope = 'edition' | 'work';
@@ -2453,6 +2807,82 @@ export type RsvpAnswer = 'going' | 'not_going';
  */
 export type RsvpRequest = {
     answer: RsvpAnswer;
+};
+
+/**
+ * SanctionSchema
+ */
+export type Sanction = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: SanctionKind;
+    /**
+     * Suspendeduntil
+     */
+    suspendedUntil: string | null;
+    appealState: AppealState | null;
+    /**
+     * Appealtext
+     */
+    appealText: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
+    group: ReportGroupSummary;
+};
+
+/**
+ * SanctionKind
+ */
+export type SanctionKind = 'removal' | 'suspension';
+
+/**
+ * Page[SanctionSchema]
+ */
+export type SanctionPage = {
+    /**
+     * Items
+     */
+    items: Array<Sanction>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * SanctionSummarySchema
+ */
+export type SanctionSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: SanctionKind;
+    /**
+     * Suspendeduntil
+     */
+    suspendedUntil: string | null;
+    appealState: AppealState | null;
+    /**
+     * Appealtext
+     */
+    appealText: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
 };
 
 /**
@@ -2515,11 +2945,13 @@ export type SendMessageRequest = {
  * What the server sends.
  */
 export type ServerEvents = {
+    'block:changed': BlockChanged;
     'call:changed': ClubCall;
     'channel:status': ChannelStatus;
     'club:changed': ClubChanged;
     'message:changed': MessageChanged;
     'message:new': Message;
+    'moderation:changed': ModerationChanged;
     'notifications:changed': NotificationsChanged;
     'push:message': PushMessage;
     typing: Typing;
@@ -2894,6 +3326,33 @@ export type SignUpRequest = {
 };
 
 /**
+ * SnapshotSchema
+ */
+export type Snapshot = {
+    /**
+     * Id
+     */
+    id: string;
+    author: UserSummary;
+    /**
+     * Title
+     */
+    title: string | null;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Photos
+     */
+    photos: Array<Photo>;
+    /**
+     * Publishedat
+     */
+    publishedAt: string;
+};
+
+/**
  * SpeakerChangeSchema
  */
 export type SpeakerChange = {
@@ -3000,6 +3459,11 @@ export type SwitchEditionRequest = {
      */
     bookId: string;
 };
+
+/**
+ * TargetType
+ */
+export type TargetType = 'post' | 'comment' | 'user' | 'message' | 'club';
 
 /**
  * TypingSchema
@@ -3431,6 +3895,46 @@ export type WorkSummaryPage = {
      * Items
      */
     items: Array<WorkSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * AuditEntrySchema
+ */
+export type AuditEntryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    action: AuditAction;
+    moderator: UserSummaryWritable;
+    group: ReportGroupSummaryWritable | null;
+    sanction: SanctionSummary | null;
+    /**
+     * Bookid
+     */
+    bookId: string | null;
+    /**
+     * Subject
+     */
+    subject: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[AuditEntrySchema]
+ */
+export type AuditEntryPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<AuditEntryWritable>;
     /**
      * Nextcursor
      */
@@ -4521,6 +5025,15 @@ export type MessageSummaryWritable = {
 };
 
 /**
+ * ModerationChangedSchema
+ *
+ * A decision changed the user's account, their content or content that they reported.
+ */
+export type ModerationChangedWritable = {
+    [key: string]: unknown;
+};
+
+/**
  * NotificationSchema
  *
  * The newest notification of a group. `link` is the app path that a tap opens.
@@ -4840,6 +5353,109 @@ export type ReactionPageWritable = {
 };
 
 /**
+ * ReportEvidenceSchema
+ *
+ * A report as moderators see it, without its reporter.
+ */
+export type ReportEvidenceWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    reason: ReportReason;
+    /**
+     * Note
+     */
+    note: string | null;
+    snapshot: SnapshotWritable;
+    /**
+     * Context
+     */
+    context: Array<SnapshotWritable>;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[ReportEvidenceSchema]
+ */
+export type ReportEvidencePageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ReportEvidenceWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ReportGroupSchema
+ */
+export type ReportGroupWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    targetType: TargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    reason: ReportReason;
+    snapshot: SnapshotWritable;
+    state: ReportState;
+    decision: ReportDecision | null;
+    /**
+     * Reportcount
+     */
+    reportCount: number;
+    /**
+     * Versioncount
+     */
+    versionCount: number;
+    authorRecord: AuthorRecord;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * Page[ReportGroupSchema]
+ */
+export type ReportGroupPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<ReportGroupWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * ReportGroupSummarySchema
+ */
+export type ReportGroupSummaryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    targetType: TargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    reason: ReportReason;
+    snapshot: SnapshotWritable;
+};
+
+/**
  * RosterParticipantSchema
  */
 export type RosterParticipantWritable = {
@@ -4868,16 +5484,61 @@ export type RosterParticipantWritable = {
 };
 
 /**
+ * SanctionSchema
+ */
+export type SanctionWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: SanctionKind;
+    /**
+     * Suspendeduntil
+     */
+    suspendedUntil: string | null;
+    appealState: AppealState | null;
+    /**
+     * Appealtext
+     */
+    appealText: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
+    group: ReportGroupSummaryWritable;
+};
+
+/**
+ * Page[SanctionSchema]
+ */
+export type SanctionPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<SanctionWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * ServerEvents
  *
  * What the server sends.
  */
 export type ServerEventsWritable = {
+    'block:changed': BlockChanged;
     'call:changed': ClubCall;
     'channel:status': ChannelStatus;
     'club:changed': ClubChanged;
     'message:changed': MessageChanged;
     'message:new': MessageWritable;
+    'moderation:changed': ModerationChangedWritable;
     'notifications:changed': NotificationsChangedWritable;
     'push:message': PushMessage;
     typing: TypingWritable;
@@ -4994,6 +5655,33 @@ export type ShelfImportRowPageWritable = {
      * Nextcursor
      */
     nextCursor: string | null;
+};
+
+/**
+ * SnapshotSchema
+ */
+export type SnapshotWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    author: UserSummaryWritable;
+    /**
+     * Title
+     */
+    title: string | null;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Photos
+     */
+    photos: Array<PhotoWritable>;
+    /**
+     * Publishedat
+     */
+    publishedAt: string;
 };
 
 /**
@@ -6850,6 +7538,31 @@ export type GetFeedResponses = {
 
 export type GetFeedResponse = GetFeedResponses[keyof GetFeedResponses];
 
+export type GetFlaggedTermsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/flagged-terms';
+};
+
+export type GetFlaggedTermsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetFlaggedTermsError = GetFlaggedTermsErrors[keyof GetFlaggedTermsErrors];
+
+export type GetFlaggedTermsResponses = {
+    /**
+     * Successful response
+     */
+    200: FlaggedTermList;
+};
+
+export type GetFlaggedTermsResponse = GetFlaggedTermsResponses[keyof GetFlaggedTermsResponses];
+
 export type CheckLivenessData = {
     body?: never;
     path?: never;
@@ -6978,6 +7691,40 @@ export type UpdateCurrentUserResponses = {
 };
 
 export type UpdateCurrentUserResponse = UpdateCurrentUserResponses[keyof UpdateCurrentUserResponses];
+
+export type ListBlockedUsersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/blocks';
+};
+
+export type ListBlockedUsersErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListBlockedUsersError = ListBlockedUsersErrors[keyof ListBlockedUsersErrors];
+
+export type ListBlockedUsersResponses = {
+    /**
+     * Successful response
+     */
+    200: UserSummaryPage;
+};
+
+export type ListBlockedUsersResponse = ListBlockedUsersResponses[keyof ListBlockedUsersResponses];
 
 export type ListOwnClubsData = {
     body?: never;
@@ -7126,6 +7873,67 @@ export type AcceptRulesResponses = {
 
 export type AcceptRulesResponse = AcceptRulesResponses[keyof AcceptRulesResponses];
 
+export type ListOwnSanctionsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/me/sanctions';
+};
+
+export type ListOwnSanctionsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListOwnSanctionsError = ListOwnSanctionsErrors[keyof ListOwnSanctionsErrors];
+
+export type ListOwnSanctionsResponses = {
+    /**
+     * Successful response
+     */
+    200: SanctionPage;
+};
+
+export type ListOwnSanctionsResponse = ListOwnSanctionsResponses[keyof ListOwnSanctionsResponses];
+
+export type AppealSanctionData = {
+    body?: AppealRequest;
+    path: {
+        sanctionId: string;
+    };
+    query?: never;
+    url: '/me/sanctions/{sanctionId}/appeal';
+};
+
+export type AppealSanctionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type AppealSanctionError = AppealSanctionErrors[keyof AppealSanctionErrors];
+
+export type AppealSanctionResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type AppealSanctionResponse = AppealSanctionResponses[keyof AppealSanctionResponses];
+
 export type UploadMediaData = {
     body?: UploadMediaRequest;
     path?: never;
@@ -7226,6 +8034,74 @@ export type ListMessageReactionsResponses = {
 };
 
 export type ListMessageReactionsResponse = ListMessageReactionsResponses[keyof ListMessageReactionsResponses];
+
+export type ListAppealsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/moderation/appeals';
+};
+
+export type ListAppealsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListAppealsError = ListAppealsErrors[keyof ListAppealsErrors];
+
+export type ListAppealsResponses = {
+    /**
+     * Successful response
+     */
+    200: SanctionPage;
+};
+
+export type ListAppealsResponse = ListAppealsResponses[keyof ListAppealsResponses];
+
+export type ListAuditEntriesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/moderation/audit-entries';
+};
+
+export type ListAuditEntriesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListAuditEntriesError = ListAuditEntriesErrors[keyof ListAuditEntriesErrors];
+
+export type ListAuditEntriesResponses = {
+    /**
+     * Successful response
+     */
+    200: AuditEntryPage;
+};
+
+export type ListAuditEntriesResponse = ListAuditEntriesResponses[keyof ListAuditEntriesResponses];
 
 export type SearchCatalogData = {
     body?: never;
@@ -7542,6 +8418,301 @@ export type JoinWorksResponses = {
 };
 
 export type JoinWorksResponse = JoinWorksResponses[keyof JoinWorksResponses];
+
+export type CountModerationQueueData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/moderation/queue-counts';
+};
+
+export type CountModerationQueueErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CountModerationQueueError = CountModerationQueueErrors[keyof CountModerationQueueErrors];
+
+export type CountModerationQueueResponses = {
+    /**
+     * Successful response
+     */
+    200: ModerationQueueCounts;
+};
+
+export type CountModerationQueueResponse = CountModerationQueueResponses[keyof CountModerationQueueResponses];
+
+export type ListReportGroupsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        reason?: ReportReason | null;
+    };
+    url: '/moderation/report-groups';
+};
+
+export type ListReportGroupsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListReportGroupsError = ListReportGroupsErrors[keyof ListReportGroupsErrors];
+
+export type ListReportGroupsResponses = {
+    /**
+     * Successful response
+     */
+    200: ReportGroupPage;
+};
+
+export type ListReportGroupsResponse = ListReportGroupsResponses[keyof ListReportGroupsResponses];
+
+export type GetReportGroupData = {
+    body?: never;
+    path: {
+        groupId: string;
+    };
+    query?: never;
+    url: '/moderation/report-groups/{groupId}';
+};
+
+export type GetReportGroupErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetReportGroupError = GetReportGroupErrors[keyof GetReportGroupErrors];
+
+export type GetReportGroupResponses = {
+    /**
+     * Successful response
+     */
+    200: ReportGroup;
+};
+
+export type GetReportGroupResponse = GetReportGroupResponses[keyof GetReportGroupResponses];
+
+export type DecideReportGroupData = {
+    body?: ReportDecisionRequest;
+    path: {
+        groupId: string;
+    };
+    query?: never;
+    url: '/moderation/report-groups/{groupId}/decision';
+};
+
+export type DecideReportGroupErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DecideReportGroupError = DecideReportGroupErrors[keyof DecideReportGroupErrors];
+
+export type DecideReportGroupResponses = {
+    /**
+     * Successful response
+     */
+    200: DecisionResult;
+};
+
+export type DecideReportGroupResponse = DecideReportGroupResponses[keyof DecideReportGroupResponses];
+
+export type ListGroupReportsData = {
+    body?: never;
+    path: {
+        groupId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/moderation/report-groups/{groupId}/reports';
+};
+
+export type ListGroupReportsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListGroupReportsError = ListGroupReportsErrors[keyof ListGroupReportsErrors];
+
+export type ListGroupReportsResponses = {
+    /**
+     * Successful response
+     */
+    200: ReportEvidencePage;
+};
+
+export type ListGroupReportsResponse = ListGroupReportsResponses[keyof ListGroupReportsResponses];
+
+export type RejectAppealData = {
+    body?: never;
+    path: {
+        sanctionId: string;
+    };
+    query?: never;
+    url: '/moderation/sanctions/{sanctionId}/appeal-rejection';
+};
+
+export type RejectAppealErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type RejectAppealError = RejectAppealErrors[keyof RejectAppealErrors];
+
+export type RejectAppealResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type RejectAppealResponse = RejectAppealResponses[keyof RejectAppealResponses];
+
+export type ReverseSanctionData = {
+    body?: never;
+    path: {
+        sanctionId: string;
+    };
+    query?: never;
+    url: '/moderation/sanctions/{sanctionId}/reversal';
+};
+
+export type ReverseSanctionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ReverseSanctionError = ReverseSanctionErrors[keyof ReverseSanctionErrors];
+
+export type ReverseSanctionResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type ReverseSanctionResponse = ReverseSanctionResponses[keyof ReverseSanctionResponses];
+
+export type DeleteFlaggedTermData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Term
+         */
+        term: string;
+    };
+    url: '/moderation/terms';
+};
+
+export type DeleteFlaggedTermErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteFlaggedTermError = DeleteFlaggedTermErrors[keyof DeleteFlaggedTermErrors];
+
+export type DeleteFlaggedTermResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteFlaggedTermResponse = DeleteFlaggedTermResponses[keyof DeleteFlaggedTermResponses];
+
+export type AddFlaggedTermData = {
+    body?: FlaggedTermRequest;
+    path?: never;
+    query?: never;
+    url: '/moderation/terms';
+};
+
+export type AddFlaggedTermErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type AddFlaggedTermError = AddFlaggedTermErrors[keyof AddFlaggedTermErrors];
+
+export type AddFlaggedTermResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type AddFlaggedTermResponse = AddFlaggedTermResponses[keyof AddFlaggedTermResponses];
+
+export type ListUserSanctionsData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/moderation/users/{userId}/sanctions';
+};
+
+export type ListUserSanctionsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListUserSanctionsError = ListUserSanctionsErrors[keyof ListUserSanctionsErrors];
+
+export type ListUserSanctionsResponses = {
+    /**
+     * Successful response
+     */
+    200: SanctionPage;
+};
+
+export type ListUserSanctionsResponse = ListUserSanctionsResponses[keyof ListUserSanctionsResponses];
 
 export type ListNotificationsData = {
     body?: never;
@@ -7862,6 +9033,61 @@ export type LikePostResponses = {
 };
 
 export type LikePostResponse = LikePostResponses[keyof LikePostResponses];
+
+export type CreateReportData = {
+    body?: CreateReportRequest;
+    path?: never;
+    query?: never;
+    url: '/reports';
+};
+
+export type CreateReportErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateReportError = CreateReportErrors[keyof CreateReportErrors];
+
+export type CreateReportResponses = {
+    /**
+     * Successful response
+     */
+    201: Report;
+};
+
+export type CreateReportResponse = CreateReportResponses[keyof CreateReportResponses];
+
+export type GetReportableUserData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Handle
+         */
+        handle: string;
+    };
+    url: '/reports/user-lookup';
+};
+
+export type GetReportableUserErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetReportableUserError = GetReportableUserErrors[keyof GetReportableUserErrors];
+
+export type GetReportableUserResponses = {
+    /**
+     * Successful response
+     */
+    200: ReportableUser;
+};
+
+export type GetReportableUserResponse = GetReportableUserResponses[keyof GetReportableUserResponses];
 
 export type ExportShelfData = {
     body?: never;
@@ -8337,6 +9563,60 @@ export type GetProfileResponses = {
 };
 
 export type GetProfileResponse = GetProfileResponses[keyof GetProfileResponses];
+
+export type UnblockUserData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: never;
+    url: '/users/{userId}/block';
+};
+
+export type UnblockUserErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UnblockUserError = UnblockUserErrors[keyof UnblockUserErrors];
+
+export type UnblockUserResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type UnblockUserResponse = UnblockUserResponses[keyof UnblockUserResponses];
+
+export type BlockUserData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: never;
+    url: '/users/{userId}/block';
+};
+
+export type BlockUserErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type BlockUserError = BlockUserErrors[keyof BlockUserErrors];
+
+export type BlockUserResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type BlockUserResponse = BlockUserResponses[keyof BlockUserResponses];
 
 export type UnfollowUserData = {
     body?: never;

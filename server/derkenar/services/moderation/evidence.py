@@ -1,0 +1,120 @@
+"""Stores a report with a copy of its target, in the target's open group."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import case, func
+from sqlalchemy.dialects.postgresql import insert
+
+from derkenar.database import insert_row
+from derkenar.extensions import db
+from derkenar.models.book import Book
+from derkenar.models.report import (
+    IS_OPEN_SQL,
+    Report,
+    ReportGroup,
+    ReportReason,
+    Snapshot,
+    SnapshotPhoto,
+    TargetType,
+)
+from derkenar.models.user import User
+from derkenar.queries.moderation.terms import find_flagged_terms
+
+PRIORITIES = {
+    ReportReason.HARASSMENT: 0,
+    ReportReason.BULLYING: 0,
+    ReportReason.RACISM: 0,
+    ReportReason.HOMOPHOBIA: 0,
+    ReportReason.MISOGYNY: 0,
+    ReportReason.FLAGGED_TERM: 1,
+    ReportReason.OTHER: 1,
+    ReportReason.SPAM: 2,
+}
+
+
+@dataclass(frozen=True)
+class ContentCopy:
+    author_id: UUID
+    text: str
+    published_at: datetime
+    title: str | None = None
+    photo_keys: Sequence[str | None] = ()
+
+
+@dataclass(frozen=True)
+class Evidence:
+    target_type: TargetType
+    target_id: UUID
+    content: ContentCopy
+    context: Sequence[ContentCopy] = ()
+
+
+def find_book_title(book_id: UUID | None) -> str | None:
+    return db.session.get_one(Book, book_id).title if book_id else None
+
+
+def report_flagged_terms(text: str, collect_evidence: Callable[[], Evidence]) -> None:
+    """Queue the content for review when `text` contains a flagged term. It stays published."""
+    if terms := find_flagged_terms(text):
+        store_report(None, collect_evidence(), ReportReason.FLAGGED_TERM, ", ".join(terms))
+
+
+def store_report(
+    reporter_id: UUID | None, evidence: Evidence, reason: ReportReason, note: str | None
+) -> Report:
+    report = insert_row(
+        Report(
+            group_id=upsert_open_group(evidence, reason),
+            reporter_id=reporter_id,
+            target_type=evidence.target_type,
+            target_id=evidence.target_id,
+            reason=reason,
+            note=note,
+        )
+    )
+    for position, content in enumerate([evidence.content, *evidence.context]):
+        store_snapshot(report, position, content)
+    return report
+
+
+def upsert_open_group(evidence: Evidence, reason: ReportReason) -> UUID:
+    priority = PRIORITIES[reason]
+    gravest_values = {
+        "reason": case((ReportGroup.priority > priority, reason.value), else_=ReportGroup.reason),
+        "priority": func.least(ReportGroup.priority, priority),
+    }
+    statement = (
+        insert(ReportGroup)
+        .values(
+            target_type=evidence.target_type,
+            target_id=evidence.target_id,
+            author_id=evidence.content.author_id,
+            reason=reason,
+            priority=priority,
+        )
+        .on_conflict_do_update(
+            index_elements=["target_id"], index_where=IS_OPEN_SQL, set_=gravest_values
+        )
+    )
+    return db.session.scalars(statement.returning(ReportGroup.id)).one()
+
+
+def store_snapshot(report: Report, position: int, content: ContentCopy) -> None:
+    author = db.session.get_one(User, content.author_id)
+    snapshot = insert_row(
+        Snapshot(
+            report_id=report.id,
+            position=position,
+            author_id=author.id,
+            author_handle=author.handle,
+            author_name=author.display_name,
+            title=content.title,
+            text=content.text,
+            published_at=content.published_at,
+        )
+    )
+    for index, key in enumerate(filter(None, content.photo_keys)):
+        insert_row(SnapshotPhoto(snapshot_id=snapshot.id, position=index, media_key=key))

@@ -1,0 +1,105 @@
+"""Imposes and reverses removals and suspensions."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select, update
+
+from derkenar.access.reports import get_moderated_sanction
+from derkenar.database import insert_row, lock_row, update_row
+from derkenar.errors.moderation import AuthorDeletedError
+from derkenar.extensions import db
+from derkenar.models.base import ContentState
+from derkenar.models.moderation import AppealState, AuditAction, Sanction, SanctionKind
+from derkenar.models.notification import NotificationKind
+from derkenar.models.report import ReportGroup
+from derkenar.models.user import User, UserStatus
+from derkenar.services.moderation.audit import record_sanction_action
+from derkenar.services.moderation.notifications import notify_sanctioned_user
+from derkenar.services.moderation.targets.registry import TARGET_MODULES
+from derkenar.services.video.calls import end_user_calls
+from derkenar.utils.clock import get_current_time
+
+TEMPORARY_SUSPENSION_DURATION = timedelta(days=7)
+
+
+def remove_target(actor: User, group: ReportGroup) -> None:
+    removal = insert_row(
+        Sanction(group_id=group.id, user_id=group.author_id, kind=SanctionKind.REMOVAL)
+    )
+    TARGET_MODULES[group.target_type].set_state(group.target_id, ContentState.REMOVED, removal)
+    record_sanction_action(actor, AuditAction.CONTENT_REMOVED, removal)
+    notify_sanctioned_user(removal, NotificationKind.CONTENT_REMOVED)
+
+
+def suspend_author(actor: User, group: ReportGroup, *, is_permanent: bool) -> None:
+    author = lock_user(group.author_id)
+    if author.status == UserStatus.DELETED:
+        raise AuthorDeletedError
+    suspension = Sanction(group_id=group.id, user_id=author.id, kind=SanctionKind.SUSPENSION)
+    if not is_permanent:
+        suspension.suspended_until = get_current_time() + TEMPORARY_SUSPENSION_DURATION
+    insert_row(suspension)
+    update_suspension_status(author)
+    end_user_calls(author.id)
+    record_sanction_action(actor, AuditAction.USER_SUSPENDED, suspension)
+    notify_sanctioned_user(suspension, NotificationKind.ACCOUNT_SUSPENDED)
+
+
+def reverse_sanction(actor: User, sanction_id: UUID) -> None:
+    """Reversing also accepts the sanction's appeal."""
+    sanction = get_moderated_sanction(actor, sanction_id)
+    lock_row(sanction)
+    if sanction.reversed_at:
+        return
+    appeal_state = AppealState.ACCEPTED if sanction.appeal_state else None
+    update_row(sanction, {"reversed_at": get_current_time(), "appeal_state": appeal_state})
+    if sanction.kind == SanctionKind.REMOVAL:
+        restore_target(actor, sanction)
+    else:
+        lift_suspension(actor, sanction)
+
+
+def restore_target(actor: User, removal: Sanction) -> None:
+    group = db.session.get_one(ReportGroup, removal.group_id)
+    TARGET_MODULES[group.target_type].set_state(group.target_id, ContentState.VISIBLE, removal)
+    record_sanction_action(actor, AuditAction.CONTENT_RESTORED, removal)
+    notify_sanctioned_user(removal, NotificationKind.CONTENT_RESTORED)
+
+
+def lift_suspension(actor: User, suspension: Sanction) -> None:
+    user = lock_user(suspension.user_id)
+    if user.status != UserStatus.DELETED:
+        update_suspension_status(user)
+    record_sanction_action(actor, AuditAction.SUSPENSION_LIFTED, suspension)
+    notify_sanctioned_user(suspension, NotificationKind.SUSPENSION_LIFTED)
+
+
+def lock_user(user_id: UUID) -> User:
+    user = db.session.get_one(User, user_id)
+    lock_row(user)
+    return user
+
+
+def update_suspension_status(user: User) -> None:
+    """Apply the unreversed suspension that ends last, so a shorter one never cuts a longer one."""
+    longest = db.session.scalar(
+        select(Sanction)
+        .filter_by(user_id=user.id, kind=SanctionKind.SUSPENSION, reversed_at=None)
+        .order_by(Sanction.suspended_until.desc().nulls_first())
+        .limit(1)
+    )
+    end_time = longest.suspended_until if longest else None
+    if longest and (end_time is None or end_time > get_current_time()):
+        update_row(user, {"status": UserStatus.SUSPENDED, "suspended_until": end_time})
+    else:
+        update_row(user, {"status": UserStatus.ACTIVE, "suspended_until": None})
+
+
+def clear_expired_suspensions() -> None:
+    """Tidies the rows of absent users. Access checks compare the end time themselves."""
+    db.session.execute(
+        update(User)
+        .where(User.status == UserStatus.SUSPENDED, User.suspended_until <= get_current_time())
+        .values(status=UserStatus.ACTIVE, suspended_until=None)
+    )
