@@ -63,5 +63,13 @@ def revoke_session(session_id: UUID) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == session_id))
 
 
+def revoke_user_sessions(user: User, *, kept_session_id: UUID | None) -> None:
+    db.session.execute(
+        delete(UserSession).where(
+            UserSession.user_id == user.id, UserSession.id.is_distinct_from(kept_session_id)
+        )
+    )
+
+
 def delete_expired_sessions() -> None:
     db.session.execute(delete(UserSession).where(~is_session_active()))

@@ -8,6 +8,8 @@
   --text-secondary: #8b98a5;
   --accent: #1da1f2;
   --accent-fill: #0b72c4;
+  --error: #ff6570;
+  --error-fill: #d92d3a;
 }
 
 @media (prefers-color-scheme: light) {
@@ -19,6 +21,7 @@
     --text: #0f172a;
     --text-secondary: #526075;
     --accent: #0963ac;
+    --error: #c2143c;
   }
 }
 
@@ -78,4 +81,85 @@ main {
   background: var(--surface-raised);
   letter-spacing: 2px;
   user-select: all;
+}
+
+header,
+footer {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  column-gap: 20px;
+}
+
+footer {
+  justify-content: center;
+  margin-top: 8px;
+}
+
+a {
+  color: var(--accent);
+}
+
+header a,
+footer a {
+  font: 600 14px/44px Inter, system-ui, sans-serif;
+  text-decoration: none;
+}
+
+h2 {
+  margin: 28px 0 -8px;
+  font: 600 18px/1.3 Literata, Georgia, serif;
+}
+
+ul {
+  padding-left: 20px;
+}
+
+li {
+  margin: 8px 0;
+}
+
+label {
+  display: grid;
+  gap: 6px;
+  margin-top: 16px;
+}
+
+input {
+  min-width: 0;
+  padding: 12px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--surface-raised);
+  color: inherit;
+  font: inherit;
+}
+
+.checkbox {
+  grid-template-columns: 20px 1fr;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  margin-top: 8px;
+}
+
+.checkbox input {
+  height: 20px;
+  margin: 0;
+  accent-color: var(--accent-fill);
+}
+
+.destructive {
+  width: 100%;
+  border: 0;
+  background: var(--error-fill);
+  font-family: inherit;
+  font-size: inherit;
+  line-height: inherit;
+}
+
+.error {
+  color: var(--error);
+  font-weight: 600;
 }

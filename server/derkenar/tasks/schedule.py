@@ -2,9 +2,20 @@
 
 from datetime import timedelta
 
-from derkenar.tasks import books, events, mail, media, moderation, sessions, shelf_imports, video
+from derkenar.tasks import (
+    account,
+    books,
+    events,
+    mail,
+    media,
+    moderation,
+    sessions,
+    shelf_imports,
+    video,
+)
 
 TASK_INTERVALS = [
+    (account.delete_expired_codes, timedelta(hours=1)),
     (books.refresh_search_popularity, timedelta(minutes=15)),
     (events.send_event_reminders, timedelta(seconds=30)),
     (mail.send_due_mail, timedelta(seconds=2)),

@@ -174,6 +174,28 @@ def upgrade() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
+        "account_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "password_reset",
+                "email_verification",
+                "email_change",
+                name="codepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_account_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_account_codes")),
+    )
+    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -1759,6 +1781,7 @@ def downgrade() -> None:
     op.drop_table("conversations")
     op.drop_table("channel_user_states")
     op.drop_table("blocks")
+    op.drop_table("account_codes")
     op.drop_table("users")
     op.drop_table("search_words")
     op.drop_table("flagged_terms")

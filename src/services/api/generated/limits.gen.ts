@@ -47,10 +47,26 @@ export const limits = {
             maxLength: 1000
         }
     },
+    ChangePasswordRequest: {
+        password: {
+            maxLength: 128,
+            minLength: 1
+        },
+        newPassword: {
+            maxLength: 128,
+            minLength: 8
+        }
+    },
     CommentRequest: {
         text: {
             maxLength: 500,
             minLength: 1
+        }
+    },
+    ConfirmCodeRequest: {
+        code: {
+            maxLength: 6,
+            minLength: 6
         }
     },
     CreateBookRequest: {
@@ -107,6 +123,18 @@ export const limits = {
         },
         rules: {
             maxLength: 2000
+        }
+    },
+    DeleteAccountRequest: {
+        password: {
+            maxLength: 128,
+            minLength: 1
+        }
+    },
+    EmailChangeCodeRequest: {
+        password: {
+            maxLength: 128,
+            minLength: 1
         }
     },
     CreateEventRequest: {
@@ -178,6 +206,16 @@ export const limits = {
         platform: {
             maxLength: 20,
             minLength: 1
+        }
+    },
+    ResetPasswordRequest: {
+        code: {
+            maxLength: 6,
+            minLength: 6
+        },
+        newPassword: {
+            maxLength: 128,
+            minLength: 8
         }
     },
     SdpRequest: {

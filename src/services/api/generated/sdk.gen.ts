@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptConversationData, AcceptConversationErrors, AcceptConversationResponses, AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, AddFlaggedTermData, AddFlaggedTermErrors, AddFlaggedTermResponses, AppealSanctionData, AppealSanctionErrors, AppealSanctionResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, ConfirmShelfImportData, ConfirmShelfImportErrors, ConfirmShelfImportResponses, CountCatalogQueueData, CountCatalogQueueErrors, CountCatalogQueueResponses, CountModerationQueueData, CountModerationQueueErrors, CountModerationQueueResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBookData, CreateBookErrors, CreateBookResponses, CreateClubData, CreateClubErrors, CreateClubInvitationData, CreateClubInvitationErrors, CreateClubInvitationResponses, CreateClubResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreateIsbnImportData, CreateIsbnImportErrors, CreateIsbnImportResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateShelfImportData, CreateShelfImportErrors, CreateShelfImportResponses, DecideBookCorrectionData, DecideBookCorrectionErrors, DecideBookCorrectionResponses, DecideBookSuggestionsData, DecideBookSuggestionsErrors, DecideBookSuggestionsResponses, DecideJoinRequestsData, DecideJoinRequestsErrors, DecideJoinRequestsResponses, DecideReportGroupData, DecideReportGroupErrors, DecideReportGroupResponses, DeleteClubData, DeleteClubErrors, DeleteClubResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteConversationData, DeleteConversationErrors, DeleteConversationResponses, DeleteFlaggedTermData, DeleteFlaggedTermErrors, DeleteFlaggedTermResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteShelfImportData, DeleteShelfImportErrors, DeleteShelfImportResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, ExportShelfData, ExportShelfErrors, ExportShelfResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetBookData, GetBookErrors, GetBookResponses, GetChatUnreadCountsData, GetChatUnreadCountsErrors, GetChatUnreadCountsResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetClubData, GetClubErrors, GetClubInvitationData, GetClubInvitationErrors, GetClubInvitationResponses, GetClubResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetEventCalendarData, GetEventCalendarErrors, GetEventCalendarResponses, GetEventData, GetEventErrors, GetEventResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFlaggedTermsData, GetFlaggedTermsErrors, GetFlaggedTermsResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetInvitingClubData, GetInvitingClubErrors, GetInvitingClubResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, GetProfileByHandleData, GetProfileByHandleErrors, GetProfileByHandleResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportableUserData, GetReportableUserErrors, GetReportableUserResponses, GetReportGroupData, GetReportGroupErrors, GetReportGroupResponses, GetShelfImportData, GetShelfImportErrors, GetShelfImportResponses, JoinClubData, JoinClubErrors, JoinClubResponses, JoinWaitlistData, JoinWaitlistErrors, JoinWaitlistResponses, JoinWorksData, JoinWorksErrors, JoinWorksResponses, LeaveClubData, LeaveClubErrors, LeaveClubResponses, LeaveWaitlistData, LeaveWaitlistErrors, LeaveWaitlistResponses, LikePostData, LikePostErrors, LikePostResponses, ListAppealsData, ListAppealsErrors, ListAppealsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlockedMessagesData, ListBlockedMessagesErrors, ListBlockedMessagesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookCorrectionsData, ListBookCorrectionsErrors, ListBookCorrectionsResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListBookSuggestionsData, ListBookSuggestionsErrors, ListBookSuggestionsResponses, ListClubEventsData, ListClubEventsErrors, ListClubEventsResponses, ListClubMembersData, ListClubMembersErrors, ListClubMembersResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListClubsData, ListClubsErrors, ListClubsResponses, ListCollectionBooksData, ListCollectionBooksErrors, ListCollectionBooksResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListContributorWorksData, ListContributorWorksErrors, ListContributorWorksResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListEventAttendeesData, ListEventAttendeesErrors, ListEventAttendeesResponses, ListFollowedReadersData, ListFollowedReadersErrors, ListFollowedReadersResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListGroupReportsData, ListGroupReportsErrors, ListGroupReportsResponses, ListManagedMembersData, ListManagedMembersErrors, ListManagedMembersResponses, ListMessageReactionsData, ListMessageReactionsErrors, ListMessageReactionsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOtherEditionsData, ListOtherEditionsErrors, ListOtherEditionsResponses, ListOwnClubsData, ListOwnClubsErrors, ListOwnClubsResponses, ListOwnEventsData, ListOwnEventsErrors, ListOwnEventsResponses, ListOwnSanctionsData, ListOwnSanctionsErrors, ListOwnSanctionsResponses, ListReportGroupsData, ListReportGroupsErrors, ListReportGroupsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListShelfImportRowsData, ListShelfImportRowsErrors, ListShelfImportRowsResponses, ListShelfImportsData, ListShelfImportsErrors, ListShelfImportsResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, ListUserSanctionsData, ListUserSanctionsErrors, ListUserSanctionsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MergeBookData, MergeBookErrors, MergeBookResponses, MuteChannelData, MuteChannelErrors, MuteChannelResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectAppealData, RejectAppealErrors, RejectAppealResponses, RemoveClubMemberData, RemoveClubMemberErrors, RemoveClubMemberResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, ReverseSanctionData, ReverseSanctionErrors, ReverseSanctionResponses, RevokeClubInvitationData, RevokeClubInvitationErrors, RevokeClubInvitationResponses, SearchBooksData, SearchBooksErrors, SearchBooksResponses, SearchCatalogData, SearchCatalogErrors, SearchCatalogResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetRsvpData, SetRsvpErrors, SetRsvpResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SetShelfImportRowBookData, SetShelfImportRowBookErrors, SetShelfImportRowBookResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, SplitEditionData, SplitEditionErrors, SplitEditionResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, StartConversationData, StartConversationErrors, StartConversationResponses, SubmitBookCorrectionData, SubmitBookCorrectionErrors, SubmitBookCorrectionResponses, SuggestBookData, SuggestBookErrors, SuggestBookResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnmuteChannelData, UnmuteChannelErrors, UnmuteChannelResponses, UpdateBookData, UpdateBookErrors, UpdateBookResponses, UpdateClubData, UpdateClubErrors, UpdateClubMemberData, UpdateClubMemberErrors, UpdateClubMemberResponses, UpdateClubResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateEventData, UpdateEventErrors, UpdateEventResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
+import type { AcceptConversationData, AcceptConversationErrors, AcceptConversationResponses, AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, AddFlaggedTermData, AddFlaggedTermErrors, AddFlaggedTermResponses, AppealSanctionData, AppealSanctionErrors, AppealSanctionResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelEventData, CancelEventErrors, CancelEventResponses, ChangeEmailData, ChangeEmailErrors, ChangeEmailResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, ConfirmShelfImportData, ConfirmShelfImportErrors, ConfirmShelfImportResponses, CountCatalogQueueData, CountCatalogQueueErrors, CountCatalogQueueResponses, CountModerationQueueData, CountModerationQueueErrors, CountModerationQueueResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBookData, CreateBookErrors, CreateBookResponses, CreateClubData, CreateClubErrors, CreateClubInvitationData, CreateClubInvitationErrors, CreateClubInvitationResponses, CreateClubResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreateIsbnImportData, CreateIsbnImportErrors, CreateIsbnImportResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateShelfImportData, CreateShelfImportErrors, CreateShelfImportResponses, DecideBookCorrectionData, DecideBookCorrectionErrors, DecideBookCorrectionResponses, DecideBookSuggestionsData, DecideBookSuggestionsErrors, DecideBookSuggestionsResponses, DecideJoinRequestsData, DecideJoinRequestsErrors, DecideJoinRequestsResponses, DecideReportGroupData, DecideReportGroupErrors, DecideReportGroupResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteClubData, DeleteClubErrors, DeleteClubResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteConversationData, DeleteConversationErrors, DeleteConversationResponses, DeleteFlaggedTermData, DeleteFlaggedTermErrors, DeleteFlaggedTermResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteShelfImportData, DeleteShelfImportErrors, DeleteShelfImportResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, ExportAccountData, ExportAccountErrors, ExportAccountResponses, ExportShelfData, ExportShelfErrors, ExportShelfResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetBookData, GetBookErrors, GetBookResponses, GetChatUnreadCountsData, GetChatUnreadCountsErrors, GetChatUnreadCountsResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetClubData, GetClubErrors, GetClubInvitationData, GetClubInvitationErrors, GetClubInvitationResponses, GetClubResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetEventCalendarData, GetEventCalendarErrors, GetEventCalendarResponses, GetEventData, GetEventErrors, GetEventResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFlaggedTermsData, GetFlaggedTermsErrors, GetFlaggedTermsResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetInvitingClubData, GetInvitingClubErrors, GetInvitingClubResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, GetProfileByHandleData, GetProfileByHandleErrors, GetProfileByHandleResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportableUserData, GetReportableUserErrors, GetReportableUserResponses, GetReportGroupData, GetReportGroupErrors, GetReportGroupResponses, GetShelfImportData, GetShelfImportErrors, GetShelfImportResponses, JoinClubData, JoinClubErrors, JoinClubResponses, JoinWaitlistData, JoinWaitlistErrors, JoinWaitlistResponses, JoinWorksData, JoinWorksErrors, JoinWorksResponses, LeaveClubData, LeaveClubErrors, LeaveClubResponses, LeaveWaitlistData, LeaveWaitlistErrors, LeaveWaitlistResponses, LikePostData, LikePostErrors, LikePostResponses, ListAppealsData, ListAppealsErrors, ListAppealsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlockedMessagesData, ListBlockedMessagesErrors, ListBlockedMessagesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookCorrectionsData, ListBookCorrectionsErrors, ListBookCorrectionsResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListBookSuggestionsData, ListBookSuggestionsErrors, ListBookSuggestionsResponses, ListClubEventsData, ListClubEventsErrors, ListClubEventsResponses, ListClubMembersData, ListClubMembersErrors, ListClubMembersResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListClubsData, ListClubsErrors, ListClubsResponses, ListCollectionBooksData, ListCollectionBooksErrors, ListCollectionBooksResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListContributorWorksData, ListContributorWorksErrors, ListContributorWorksResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListEventAttendeesData, ListEventAttendeesErrors, ListEventAttendeesResponses, ListFollowedReadersData, ListFollowedReadersErrors, ListFollowedReadersResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListGroupReportsData, ListGroupReportsErrors, ListGroupReportsResponses, ListManagedMembersData, ListManagedMembersErrors, ListManagedMembersResponses, ListMessageReactionsData, ListMessageReactionsErrors, ListMessageReactionsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOtherEditionsData, ListOtherEditionsErrors, ListOtherEditionsResponses, ListOwnClubsData, ListOwnClubsErrors, ListOwnClubsResponses, ListOwnEventsData, ListOwnEventsErrors, ListOwnEventsResponses, ListOwnSanctionsData, ListOwnSanctionsErrors, ListOwnSanctionsResponses, ListReportGroupsData, ListReportGroupsErrors, ListReportGroupsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListShelfImportRowsData, ListShelfImportRowsErrors, ListShelfImportRowsResponses, ListShelfImportsData, ListShelfImportsErrors, ListShelfImportsResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, ListUserSanctionsData, ListUserSanctionsErrors, ListUserSanctionsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MergeBookData, MergeBookErrors, MergeBookResponses, MuteChannelData, MuteChannelErrors, MuteChannelResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectAppealData, RejectAppealErrors, RejectAppealResponses, RemoveClubMemberData, RemoveClubMemberErrors, RemoveClubMemberResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ReverseSanctionData, ReverseSanctionErrors, ReverseSanctionResponses, RevokeClubInvitationData, RevokeClubInvitationErrors, RevokeClubInvitationResponses, RevokeOtherSessionsData, RevokeOtherSessionsErrors, RevokeOtherSessionsResponses, SearchBooksData, SearchBooksErrors, SearchBooksResponses, SearchCatalogData, SearchCatalogErrors, SearchCatalogResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SendEmailChangeCodeData, SendEmailChangeCodeErrors, SendEmailChangeCodeResponses, SendEmailVerificationCodeData, SendEmailVerificationCodeErrors, SendEmailVerificationCodeResponses, SendPasswordResetCodeData, SendPasswordResetCodeErrors, SendPasswordResetCodeResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetRsvpData, SetRsvpErrors, SetRsvpResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SetShelfImportRowBookData, SetShelfImportRowBookErrors, SetShelfImportRowBookResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, SplitEditionData, SplitEditionErrors, SplitEditionResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, StartConversationData, StartConversationErrors, StartConversationResponses, SubmitBookCorrectionData, SubmitBookCorrectionErrors, SubmitBookCorrectionResponses, SuggestBookData, SuggestBookErrors, SuggestBookResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnmuteChannelData, UnmuteChannelErrors, UnmuteChannelResponses, UpdateBookData, UpdateBookErrors, UpdateBookResponses, UpdateClubData, UpdateClubErrors, UpdateClubMemberData, UpdateClubMemberErrors, UpdateClubMemberResponses, UpdateClubResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateEventData, UpdateEventErrors, UpdateEventResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -48,6 +48,31 @@ export const signOut = <ThrowOnError extends boolean = true>(options?: Options<S
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/auth/logout',
     ...options
+});
+
+/**
+ * Reset Password
+ */
+export const resetPassword = <ThrowOnError extends boolean = true>(options?: Options<ResetPasswordData, ThrowOnError>) => (options?.client ?? client).post<ResetPasswordResponses, ResetPasswordErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/auth/password-reset',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Send Password Reset Code
+ */
+export const sendPasswordResetCode = <ThrowOnError extends boolean = true>(options?: Options<SendPasswordResetCodeData, ThrowOnError>) => (options?.client ?? client).post<SendPasswordResetCodeResponses, SendPasswordResetCodeErrors, ThrowOnError>({
+    url: '/auth/password-reset-codes',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
 });
 
 /**
@@ -672,6 +697,19 @@ export const acceptInvitation = <ThrowOnError extends boolean = true>(options: O
 });
 
 /**
+ * Delete Account
+ */
+export const deleteAccount = <ThrowOnError extends boolean = true>(options?: Options<DeleteAccountData, ThrowOnError>) => (options?.client ?? client).delete<DeleteAccountResponses, DeleteAccountErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
  * Get Current User
  */
 export const getCurrentUser = <ThrowOnError extends boolean = true>(options?: Options<GetCurrentUserData, ThrowOnError>) => (options?.client ?? client).get<GetCurrentUserResponses, GetCurrentUserErrors, ThrowOnError>({
@@ -716,12 +754,72 @@ export const listOwnClubs = <ThrowOnError extends boolean = true>(options?: Opti
 });
 
 /**
+ * Change Email
+ */
+export const changeEmail = <ThrowOnError extends boolean = true>(options?: Options<ChangeEmailData, ThrowOnError>) => (options?.client ?? client).put<ChangeEmailResponses, ChangeEmailErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/email',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Send Email Change Code
+ */
+export const sendEmailChangeCode = <ThrowOnError extends boolean = true>(options?: Options<SendEmailChangeCodeData, ThrowOnError>) => (options?.client ?? client).post<SendEmailChangeCodeResponses, SendEmailChangeCodeErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/email-change-codes',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Verify Email
+ */
+export const verifyEmail = <ThrowOnError extends boolean = true>(options?: Options<VerifyEmailData, ThrowOnError>) => (options?.client ?? client).put<VerifyEmailResponses, VerifyEmailErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/email-verification',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Send Email Verification Code
+ */
+export const sendEmailVerificationCode = <ThrowOnError extends boolean = true>(options?: Options<SendEmailVerificationCodeData, ThrowOnError>) => (options?.client ?? client).post<SendEmailVerificationCodeResponses, SendEmailVerificationCodeErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/email-verification-codes',
+    ...options
+});
+
+/**
  * List Own Events
  */
 export const listOwnEvents = <ThrowOnError extends boolean = true>(options?: Options<ListOwnEventsData, ThrowOnError>) => (options?.client ?? client).get<ListOwnEventsResponses, ListOwnEventsErrors, ThrowOnError>({
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/me/events',
+    ...options
+});
+
+/**
+ * Export Account
+ */
+export const exportAccount = <ThrowOnError extends boolean = true>(options?: Options<ExportAccountData, ThrowOnError>) => (options?.client ?? client).get<ExportAccountResponses, ExportAccountErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/export',
     ...options
 });
 
@@ -742,6 +840,28 @@ export const setNotificationSetting = <ThrowOnError extends boolean = true>(opti
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/me/notification-settings',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Revoke Other Sessions
+ */
+export const revokeOtherSessions = <ThrowOnError extends boolean = true>(options?: Options<RevokeOtherSessionsData, ThrowOnError>) => (options?.client ?? client).delete<RevokeOtherSessionsResponses, RevokeOtherSessionsErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/other-sessions',
+    ...options
+});
+
+/**
+ * Change Password
+ */
+export const changePassword = <ThrowOnError extends boolean = true>(options?: Options<ChangePasswordData, ThrowOnError>) => (options?.client ?? client).put<ChangePasswordResponses, ChangePasswordErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/password',
     ...options,
     headers: {
         'Content-Type': 'application/json',

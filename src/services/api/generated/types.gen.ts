@@ -6,6 +6,33 @@ export type ClientOptions = {
 };
 
 /**
+ * AccountExportSchema
+ */
+export type AccountExport = {
+    /**
+     * Formatversion
+     */
+    formatVersion: number;
+    /**
+     * Exportedat
+     */
+    exportedAt: string;
+    account: CurrentUser;
+    /**
+     * Photos
+     */
+    photos: Array<Photo>;
+    /**
+     * Records
+     */
+    records: {
+        [key: string]: Array<{
+            [key: string]: unknown;
+        }>;
+    };
+};
+
+/**
  * AppealRequest
  */
 export type AppealRequest = {
@@ -593,6 +620,20 @@ export type CatalogQueueCounts = {
 };
 
 /**
+ * ChangePasswordRequest
+ */
+export type ChangePasswordRequest = {
+    /**
+     * Password
+     */
+    password: string;
+    /**
+     * Newpassword
+     */
+    newPassword: string;
+};
+
+/**
  * ChannelSchema
  *
  * A channel's latest messages and the viewer's state in it.
@@ -1067,6 +1108,16 @@ export type CommentRequest = {
 };
 
 /**
+ * ConfirmCodeRequest
+ */
+export type ConfirmCodeRequest = {
+    /**
+     * Code
+     */
+    code: string;
+};
+
+/**
  * ConfirmShelfImportRequest
  *
  * Rows on a custom shelf that `shelf_mappings` omits are skipped.
@@ -1407,6 +1458,34 @@ export type DecisionResult = {
 };
 
 /**
+ * DeleteAccountRequest
+ */
+export type DeleteAccountRequest = {
+    /**
+     * Password
+     */
+    password: string;
+    /**
+     * Erasecontent
+     */
+    eraseContent?: boolean;
+};
+
+/**
+ * EmailChangeCodeRequest
+ */
+export type EmailChangeCodeRequest = {
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Password
+     */
+    password: string;
+};
+
+/**
  * EmptyCallRequest
  */
 export type EmptyCallRequest = {
@@ -1438,7 +1517,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'already_decided' | 'appeal_unavailable' | 'author_deleted' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'internal_error' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'report_limit_reached' | 'rules_not_accepted' | 'self_follow' | 'service_unavailable' | 'suggestion_already_decided' | 'term_list_full' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'already_decided' | 'appeal_unavailable' | 'author_deleted' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'incorrect_password' | 'internal_error' | 'invalid_code' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'report_limit_reached' | 'rules_not_accepted' | 'self_follow' | 'service_unavailable' | 'suggestion_already_decided' | 'term_list_full' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * EventKind
@@ -2197,6 +2276,16 @@ export type OwnShelfEntry = {
 };
 
 /**
+ * PasswordResetCodeRequest
+ */
+export type PasswordResetCodeRequest = {
+    /**
+     * Email
+     */
+    email: string;
+};
+
+/**
  * PhotoSchema
  */
 export type Photo = {
@@ -2757,6 +2846,24 @@ export type ReportableUser = {
      * Handle
      */
     handle: string;
+};
+
+/**
+ * ResetPasswordRequest
+ */
+export type ResetPasswordRequest = {
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Code
+     */
+    code: string;
+    /**
+     * Newpassword
+     */
+    newPassword: string;
 };
 
 /**
@@ -3899,6 +4006,33 @@ export type WorkSummaryPage = {
      * Nextcursor
      */
     nextCursor: string | null;
+};
+
+/**
+ * AccountExportSchema
+ */
+export type AccountExportWritable = {
+    /**
+     * Formatversion
+     */
+    formatVersion: number;
+    /**
+     * Exportedat
+     */
+    exportedAt: string;
+    account: CurrentUserWritable;
+    /**
+     * Photos
+     */
+    photos: Array<PhotoWritable>;
+    /**
+     * Records
+     */
+    records: {
+        [key: string]: Array<{
+            [key: string]: unknown;
+        }>;
+    };
 };
 
 /**
@@ -5922,6 +6056,56 @@ export type SignOutResponses = {
 
 export type SignOutResponse = SignOutResponses[keyof SignOutResponses];
 
+export type ResetPasswordData = {
+    body?: ResetPasswordRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/password-reset';
+};
+
+export type ResetPasswordErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ResetPasswordError = ResetPasswordErrors[keyof ResetPasswordErrors];
+
+export type ResetPasswordResponses = {
+    /**
+     * Successful response
+     */
+    200: Session;
+};
+
+export type ResetPasswordResponse = ResetPasswordResponses[keyof ResetPasswordResponses];
+
+export type SendPasswordResetCodeData = {
+    body?: PasswordResetCodeRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/password-reset-codes';
+};
+
+export type SendPasswordResetCodeErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SendPasswordResetCodeError = SendPasswordResetCodeErrors[keyof SendPasswordResetCodeErrors];
+
+export type SendPasswordResetCodeResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type SendPasswordResetCodeResponse = SendPasswordResetCodeResponses[keyof SendPasswordResetCodeResponses];
+
 export type SignUpData = {
     body?: SignUpRequest;
     path?: never;
@@ -7642,6 +7826,31 @@ export type AcceptInvitationResponses = {
 
 export type AcceptInvitationResponse = AcceptInvitationResponses[keyof AcceptInvitationResponses];
 
+export type DeleteAccountData = {
+    body?: DeleteAccountRequest;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type DeleteAccountErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteAccountError = DeleteAccountErrors[keyof DeleteAccountErrors];
+
+export type DeleteAccountResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteAccountResponse = DeleteAccountResponses[keyof DeleteAccountResponses];
+
 export type GetCurrentUserData = {
     body?: never;
     path?: never;
@@ -7764,6 +7973,106 @@ export type ListOwnClubsResponses = {
 
 export type ListOwnClubsResponse = ListOwnClubsResponses[keyof ListOwnClubsResponses];
 
+export type ChangeEmailData = {
+    body?: ConfirmCodeRequest;
+    path?: never;
+    query?: never;
+    url: '/me/email';
+};
+
+export type ChangeEmailErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ChangeEmailError = ChangeEmailErrors[keyof ChangeEmailErrors];
+
+export type ChangeEmailResponses = {
+    /**
+     * Successful response
+     */
+    200: CurrentUser;
+};
+
+export type ChangeEmailResponse = ChangeEmailResponses[keyof ChangeEmailResponses];
+
+export type SendEmailChangeCodeData = {
+    body?: EmailChangeCodeRequest;
+    path?: never;
+    query?: never;
+    url: '/me/email-change-codes';
+};
+
+export type SendEmailChangeCodeErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SendEmailChangeCodeError = SendEmailChangeCodeErrors[keyof SendEmailChangeCodeErrors];
+
+export type SendEmailChangeCodeResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type SendEmailChangeCodeResponse = SendEmailChangeCodeResponses[keyof SendEmailChangeCodeResponses];
+
+export type VerifyEmailData = {
+    body?: ConfirmCodeRequest;
+    path?: never;
+    query?: never;
+    url: '/me/email-verification';
+};
+
+export type VerifyEmailErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type VerifyEmailError = VerifyEmailErrors[keyof VerifyEmailErrors];
+
+export type VerifyEmailResponses = {
+    /**
+     * Successful response
+     */
+    200: CurrentUser;
+};
+
+export type VerifyEmailResponse = VerifyEmailResponses[keyof VerifyEmailResponses];
+
+export type SendEmailVerificationCodeData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/email-verification-codes';
+};
+
+export type SendEmailVerificationCodeErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SendEmailVerificationCodeError = SendEmailVerificationCodeErrors[keyof SendEmailVerificationCodeErrors];
+
+export type SendEmailVerificationCodeResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type SendEmailVerificationCodeResponse = SendEmailVerificationCodeResponses[keyof SendEmailVerificationCodeResponses];
+
 export type ListOwnEventsData = {
     body?: never;
     path?: never;
@@ -7797,6 +8106,31 @@ export type ListOwnEventsResponses = {
 };
 
 export type ListOwnEventsResponse = ListOwnEventsResponses[keyof ListOwnEventsResponses];
+
+export type ExportAccountData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/export';
+};
+
+export type ExportAccountErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ExportAccountError = ExportAccountErrors[keyof ExportAccountErrors];
+
+export type ExportAccountResponses = {
+    /**
+     * Successful response
+     */
+    200: AccountExport;
+};
+
+export type ExportAccountResponse = ExportAccountResponses[keyof ExportAccountResponses];
 
 export type GetNotificationSettingsData = {
     body?: never;
@@ -7847,6 +8181,56 @@ export type SetNotificationSettingResponses = {
 };
 
 export type SetNotificationSettingResponse = SetNotificationSettingResponses[keyof SetNotificationSettingResponses];
+
+export type RevokeOtherSessionsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/other-sessions';
+};
+
+export type RevokeOtherSessionsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type RevokeOtherSessionsError = RevokeOtherSessionsErrors[keyof RevokeOtherSessionsErrors];
+
+export type RevokeOtherSessionsResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type RevokeOtherSessionsResponse = RevokeOtherSessionsResponses[keyof RevokeOtherSessionsResponses];
+
+export type ChangePasswordData = {
+    body?: ChangePasswordRequest;
+    path?: never;
+    query?: never;
+    url: '/me/password';
+};
+
+export type ChangePasswordErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ChangePasswordError = ChangePasswordErrors[keyof ChangePasswordErrors];
+
+export type ChangePasswordResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type ChangePasswordResponse = ChangePasswordResponses[keyof ChangePasswordResponses];
 
 export type AcceptRulesData = {
     body?: never;

@@ -1,0 +1,45 @@
+"""A new table that refers to users fails here until deletion and export handle it."""
+
+import pytest
+
+from derkenar.models.base import Base
+from derkenar.queries.account_export import EXPORT_SECTIONS, OWN_PHOTOS
+from derkenar.services.account import references
+
+USER_REFERENCES = sorted(
+    (table.name, foreign_key.parent.name)
+    for table in Base.metadata.tables.values()
+    for foreign_key in table.foreign_keys
+    if foreign_key.target_fullname == "users.id"
+)
+
+UNEXPORTED_TABLES = {
+    "account_codes": "Holds credentials.",
+    "outgoing_mails": "A delivery queue whose rows can hold codes.",
+    "shelf_entry_versions": "Only orders offline writes.",
+}
+
+
+@pytest.mark.parametrize(("table_name", "column_name"), USER_REFERENCES)
+def test_user_reference_has_exactly_one_deletion_rule(table_name, column_name):
+    columns = [
+        *references.DELETED_REFERENCES,
+        *references.COUNTED_REFERENCES,
+        *references.CLEARED_REFERENCES,
+        *references.RETAINED_REFERENCES,
+    ]
+
+    names = [(column.class_.__tablename__, column.key) for column in columns]
+
+    assert names.count((table_name, column_name)) == 1
+
+
+@pytest.mark.parametrize("table_name", sorted(dict(USER_REFERENCES).keys() - UNEXPORTED_TABLES))
+def test_table_that_refers_to_users_is_exported(table_name):
+    statements = [*EXPORT_SECTIONS.values(), OWN_PHOTOS]
+
+    exported_names = {
+        table.name for statement in statements for table in statement.columns_clause_froms
+    }
+
+    assert table_name in exported_names

@@ -1,0 +1,23 @@
+import re
+
+from tests.factories.users import PASSWORD
+from tests.support.clients import create_client
+
+NEW_PASSWORD = "a brand new password"
+
+
+def receive_code(mail_server):
+    """Return the code in the newest mail."""
+    return re.search(r"\d{6}", mail_server.receive_due_mail()[-1].get_content()).group()
+
+
+def build_wrong_code(code):
+    return "111111" if code == "000000" else "000000"
+
+
+def sign_in(email, password):
+    return create_client().post("/auth/login", json={"email": email, "password": password})
+
+
+def delete_account(user, **fields):
+    return create_client(user).delete("/me", json={"password": PASSWORD} | fields)
