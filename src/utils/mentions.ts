@@ -2,7 +2,7 @@
 // e-mail address or a URL path.
 const MENTION_PATTERN = /(?<![\p{L}\p{N}_@/])@(\w{3,20})(?![\p{L}\p{N}_])/u;
 // Accepts any letter, because suggestions also match display names.
-const PARTIAL_MENTION_PATTERN = /(?<![\p{L}\p{N}_@/])@([\p{L}\p{N}_]{1,20})$/u;
+const PARTIAL_MENTION_PATTERN = /(?<![\p{L}\p{N}_@/])@([\p{L}\p{N}_]{0,20})$/u;
 const WORD_REMAINDER_PATTERN = /^\w* ?/;
 
 export type TextSegment = {text: string; handle: string | null};

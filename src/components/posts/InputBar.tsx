@@ -1,15 +1,16 @@
 import type {ComponentProps, ReactNode, Ref} from 'react';
 import {StyleSheet, type TextInput} from 'react-native';
 
+import {useAppTheme} from '../../context/ThemeContext';
+import {useMentionInput} from '../../hooks/useMentionInput';
+import {layout, spacing} from '../../theme/metrics';
+import {isTextValid} from '../../utils/postLimits';
 import AppTextInput from '../ui/AppTextInput';
 import Column from '../ui/Column';
 import CharacterCounter from '../ui/form/CharacterCounter';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
-import {useAppTheme} from '../../context/ThemeContext';
-import {useMentionInput} from '../../hooks/useMentionInput';
-import {layout, spacing} from '../../theme/metrics';
-import {isTextValid} from '../../utils/postLimits';
+import MentionSuggestions from './MentionSuggestions';
 
 type Props = {
   ref?: Ref<TextInput>;
@@ -38,6 +39,7 @@ const InputBar = ({
 
   return (
     <Column gap="xs">
+      <MentionSuggestions mention={mention} />
       <Row gap="sm" align="flex-end">
         {leading}
         <AppTextInput

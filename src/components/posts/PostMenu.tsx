@@ -10,9 +10,9 @@ import {showSuccessToast} from '../../services/toast';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import MenuButton from './MenuButton';
 
-type Props = {post: Post; onDeleted?: () => void};
+type Props = {post: Post; onUnfollow: () => void; onDeleted?: () => void};
 
-const PostMenu = ({post, onDeleted}: Props) => {
+const PostMenu = ({post, onUnfollow, onDeleted}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const copyText = useCopyText();
@@ -40,6 +40,11 @@ const PostMenu = ({post, onDeleted}: Props) => {
             icon: 'copy',
             label: t('posts.menu.copyText'),
             onPress: () => copyText(post.text),
+          },
+          post.author.isFollowing && {
+            icon: 'user-round-minus',
+            label: t('users.unfollow'),
+            onPress: onUnfollow,
           },
           isOwn && {
             icon: 'trash',

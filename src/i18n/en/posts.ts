@@ -12,8 +12,6 @@ const posts: Translation<typeof tr> = {
   shareLink: 'Share link',
   shareTitle: 'A post on Derkenar',
   membersOnly: 'Members only',
-  follow: 'Follow',
-  unfollow: 'Unfollow',
   spoiler: {title: 'Contains spoilers', hint: 'Tap to read.'},
   removal: {notice: 'Removed for breaking community rules', details: 'Details'},
   menu: {

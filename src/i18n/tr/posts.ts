@@ -9,8 +9,6 @@ const posts = {
   shareLink: 'Bağlantıyı paylaş',
   shareTitle: 'Derkenar’da bir gönderi',
   membersOnly: 'Yalnızca üyeler',
-  follow: 'Takip et',
-  unfollow: 'Takibi bırak',
   spoiler: {title: 'Spoiler içeriyor', hint: 'Okumak için dokun.'},
   removal: {
     notice: 'Topluluk kurallarına uymadığı için kaldırıldı',

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import NotificationBell from '../../components/notifications/NotificationBell';
 import IconButton from '../../components/ui/IconButton';
 import TabHeader from '../../components/ui/TabHeader';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -16,6 +17,7 @@ const FeedHeader = () => {
         label={t('posts.feed.searchUsers')}
         onPress={() => navigation.navigate('UserSearch')}
       />
+      <NotificationBell />
       <IconButton
         variant="primary"
         icon="plus"

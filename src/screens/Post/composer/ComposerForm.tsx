@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import BookPickerSheet from '../../../components/books/BookPickerSheet';
 import PhotoPermissionSheet from '../../../components/photos/PhotoPermissionSheet';
+import MentionSuggestions from '../../../components/posts/MentionSuggestions';
 import Button from '../../../components/ui/Button';
 import DiscardChangesPrompt from '../../../components/ui/form/DiscardChangesPrompt';
 import ModalHeader from '../../../components/ui/ModalHeader';
@@ -89,6 +90,7 @@ const ComposerForm = ({
               label={t('photos.uploading')}
             />
           )}
+          <MentionSuggestions mention={mention} />
           <ComposerToolbar {...editorProps} picker={picker} />
         </>
       }>

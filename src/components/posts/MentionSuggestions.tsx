@@ -1,0 +1,71 @@
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {useCurrentUserId} from '../../hooks/useCurrentUser';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import type {MentionInput} from '../../hooks/useMentionInput';
+import {useUserSearch} from '../../hooks/useUsers';
+import {radius, spacing} from '../../theme/metrics';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import {flexStyles} from '../ui/flexStyles';
+import Avatar from '../users/Avatar';
+
+type ListProps = {query: string; onSelect: (handle: string) => void};
+
+const SuggestionList = ({query, onSelect}: ListProps) => {
+  const ownId = useCurrentUserId();
+  const {data} = useUserSearch(useDebouncedValue(query));
+  const users = data?.pages[0]?.items.filter(user => user.id !== ownId) ?? [];
+
+  return users.length > 0 ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.list}>
+      {users.map(user => (
+        <Card
+          key={user.id}
+          variant="inner"
+          padded={false}
+          onPress={() => onSelect(user.handle)}
+          style={styles.suggestion}>
+          <Avatar user={user} size={32} />
+          <Column style={flexStyles.shrink}>
+            <AppText variant="nameSmall" numberOfLines={1}>
+              {user.displayName}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {`@${user.handle}`}
+            </AppText>
+          </Column>
+        </Card>
+      ))}
+    </ScrollView>
+  ) : null;
+};
+
+type Props = {mention: MentionInput};
+
+/** One row of users for the mention being typed, so the text stays visible above the keyboard. */
+const MentionSuggestions = ({mention: {query, insertMention}}: Props) =>
+  query === null ? null : (
+    <SuggestionList query={query} onSelect={insertMention} />
+  );
+
+const styles = StyleSheet.create({
+  list: {gap: spacing.sm, paddingBottom: spacing.xs},
+  suggestion: {
+    maxWidth: 220,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 5,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+    borderRadius: radius.round,
+  },
+});
+
+export default MentionSuggestions;

@@ -1,0 +1,73 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Profiler, type ComponentType} from 'react';
+
+import {buildComment, buildPost} from '../../../dev/api/fixtures/posts';
+import {findPostInput} from '../../../dev/testing/composer';
+import {pressButton} from '../../../dev/testing/pressButton';
+import {api, renderApp} from '../../../dev/testing/renderApp';
+
+const renderedIds = new Set<string>();
+
+/** Wraps a module's component in a Profiler named after its post, or `list`. */
+function mockProfiledModule({
+  default: Component,
+}: {
+  default: ComponentType<object>;
+}) {
+  return (props: {post?: {id: string}}) => (
+    <Profiler
+      id={props.post?.id ?? 'list'}
+      onRender={id => renderedIds.add(id)}>
+      <Component {...props} />
+    </Profiler>
+  );
+}
+
+// PostBody is not memoized, so it renders whenever its card does.
+jest.mock('./PostBody', () =>
+  mockProfiledModule(jest.requireActual('./PostBody')),
+);
+jest.mock('../ui/ItemList', () =>
+  mockProfiledModule(jest.requireActual('../ui/ItemList')),
+);
+
+it('re-renders one card for a like', async () => {
+  const likedPost = buildPost({likeCount: 7});
+  api.records.posts.push(buildPost(), likedPost, buildPost());
+  await renderApp();
+  await screen.findByRole('button', {name: 'Like, 7 likes'});
+  renderedIds.clear();
+
+  await pressButton('Like, 7 likes');
+  await screen.findByRole('button', {name: 'Unlike, 8 likes'});
+
+  expect(renderedIds).toEqual(new Set(['list', likedPost.id]));
+});
+
+it('re-renders no list for a keystroke in a comment', async () => {
+  const post = buildPost();
+  api.records.posts.push(post);
+  api.records.comments.push(buildComment(post.id, {text: 'First'}));
+  await renderApp({link: `posts/${post.id}`});
+  await screen.findByText('First');
+  renderedIds.clear();
+
+  fireEvent.changeText(screen.getByLabelText('Your comment'), 'a');
+
+  expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('a');
+  expect(renderedIds).toEqual(new Set());
+});
+
+it('re-renders no list for a keystroke in the composer', async () => {
+  api.records.posts.push(buildPost({text: 'In the feed'}));
+  await renderApp();
+  await screen.findByText('In the feed');
+  await pressButton('New post');
+  const input = await findPostInput();
+  renderedIds.clear();
+
+  fireEvent.changeText(input, 'a');
+
+  expect(input).toHaveDisplayValue('a');
+  expect(renderedIds).toEqual(new Set());
+});

@@ -1,0 +1,102 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
+
+import {buildPost} from '../../../dev/api/fixtures/posts';
+import {toPage} from '../../../dev/api/responses';
+import {pressButton} from '../../../dev/testing/pressButton';
+import {api, renderApp, restartApp} from '../../../dev/testing/renderApp';
+import {setAppState} from '../../../dev/testing/systemEvents';
+import PostList from '../../components/posts/PostList';
+import {getStorageKey} from '../../stores/createPersistedStore';
+
+const renderFeed = async () => {
+  api.records.posts.push(buildPost({text: 'Older post'}));
+  const services = await renderApp();
+  await screen.findByText('Older post');
+  return services;
+};
+
+const addNewerPost = () =>
+  api.records.posts.unshift(
+    buildPost({text: 'Newer post', createdAt: '2026-02-01T09:00:00Z'}),
+  );
+
+const pullToRefresh = () =>
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+const scrollDown = () =>
+  fireEvent.scroll(screen.UNSAFE_getByType(PostList), {
+    nativeEvent: {
+      contentOffset: {y: 900},
+      contentSize: {height: 5000},
+      layoutMeasurement: {height: 800},
+    },
+  });
+
+it('explains how to fill an empty feed', async () => {
+  await renderApp();
+
+  expect(
+    await screen.findByText('Follow readers or join a club to fill your feed.'),
+  ).toBeOnTheScreen();
+});
+
+it('shows public posts on the Discover tab', async () => {
+  api.setRoute('getDiscoverFeed', () =>
+    toPage([buildPost({text: 'Public post'})]),
+  );
+  await renderFeed();
+
+  fireEvent.press(screen.getByRole('tab', {name: 'Discover'}));
+
+  expect(await screen.findByText('Public post')).toBeOnTheScreen();
+});
+
+it('loads new posts on pull-to-refresh', async () => {
+  await renderFeed();
+  addNewerPost();
+
+  pullToRefresh();
+
+  expect(await screen.findByText('Newer post')).toBeOnTheScreen();
+});
+
+it('keeps the posts when a refresh fails', async () => {
+  await renderFeed();
+  api.failRoute('getFeed');
+
+  pullToRefresh();
+
+  await screen.findByRole('button', {name: 'Try again'});
+  expect(screen.getByText('Older post')).toBeOnTheScreen();
+});
+
+it('defers new posts to the pill while the list is scrolled', async () => {
+  await renderFeed();
+  scrollDown();
+  addNewerPost();
+  await setAppState('background');
+  await setAppState('active');
+  await screen.findByRole('button', {name: 'New posts'});
+  expect(screen.queryByText('Newer post')).toBeNull();
+
+  await pressButton('New posts');
+
+  expect(await screen.findByText('Newer post')).toBeOnTheScreen();
+});
+
+it('paints the cached feed on a cold start before any response', async () => {
+  const services = await renderFeed();
+  const cacheKey = getStorageKey('queries', api.records.currentUser.id);
+  await waitFor(async () =>
+    expect(await services.keyValueStorage.getItem(cacheKey)).toContain(
+      'Older post',
+    ),
+  );
+  api.hangRoute('getFeed');
+  api.hangRoute('getCurrentUser');
+
+  await restartApp(services);
+
+  expect(await screen.findByText('Older post')).toBeOnTheScreen();
+});
