@@ -1,0 +1,5 @@
+export const safetyKeys = {
+  blockedUsers: ['safety', 'blockedUsers'],
+  flaggedTerms: ['safety', 'flaggedTerms'],
+  ownSanctions: ['safety', 'ownSanctions'],
+} as const;
