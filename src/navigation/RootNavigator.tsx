@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 
+import SafetyOverlays from '../components/safety/SafetyOverlays';
 import UiProvider from '../components/ui/UiProvider';
 import QueryProvider from '../context/QueryProvider';
 import {useServices} from '../context/ServicesContext';
@@ -34,6 +35,7 @@ const RootNavigator = () => {
           <SocketProvider>
             <UiProvider>
               <MainNavigator />
+              <SafetyOverlays />
               <SessionEffects />
             </UiProvider>
           </SocketProvider>

@@ -80,7 +80,7 @@ export const MAIN_LINK_CONFIG: LinkConfig = {
     Sanctions: 'settings/sanctions',
 
     ModerationQueue: 'moderation',
-    ReportGroup: 'moderation/reports/:targetType/:targetId',
+    ReportGroup: 'moderation/reports/:groupId',
     FlaggedTerms: 'moderation/terms',
     CatalogEditor: 'moderation/catalog',
     BookEditor: 'moderation/book-editor',

@@ -92,7 +92,7 @@ export type RouteParams = TabRootParams & {
   Sanctions: undefined;
 
   ModerationQueue: {tab?: string} | undefined;
-  ReportGroup: {targetType: string; targetId: string};
+  ReportGroup: {groupId: string};
   FlaggedTerms: undefined;
   CatalogEditor: undefined;
   BookEditor: {bookId?: string} | undefined;
