@@ -22,8 +22,10 @@ from derkenar.models.device_token import DeviceToken
 from derkenar.models.event import Event, Rsvp, WaitlistEntry
 from derkenar.models.follow import Follow
 from derkenar.models.media import Media
+from derkenar.models.moderation import Sanction
 from derkenar.models.notification import Notification, NotificationSetting
 from derkenar.models.post import Like, Post, PostPhoto
+from derkenar.models.report import Report
 from derkenar.models.session import UserSession
 from derkenar.models.shelf import ShelfEntry
 from derkenar.models.shelf_import import ShelfImport
@@ -99,6 +101,17 @@ EXPORT_SECTIONS: dict[str, AnySelect] = {
     "blocks": select(select_handle(Block.blocked_id), Block.created_at).where(
         Block.blocker_id == VIEWER_ID
     ),
+    "reports": select(
+        Report.target_type, Report.target_id, Report.reason, Report.note, Report.created_at
+    ).where(Report.reporter_id == VIEWER_ID),
+    "sanctions": select(
+        Sanction.kind,
+        Sanction.suspended_until,
+        Sanction.appeal_text,
+        Sanction.appeal_state,
+        Sanction.created_at,
+        Sanction.reversed_at,
+    ).where(Sanction.user_id == VIEWER_ID),
     "ownedClubs": select(Club.id, Club.name, Club.description, Club.rules, Club.created_at).where(
         Club.owner_id == VIEWER_ID, Club.deleted_at.is_(None)
     ),

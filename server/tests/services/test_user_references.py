@@ -15,7 +15,10 @@ USER_REFERENCES = sorted(
 
 UNEXPORTED_TABLES = {
     "account_codes": "Holds credentials.",
+    "audit_entries": "Records decisions about other users.",
     "outgoing_mails": "A delivery queue whose rows can hold codes.",
+    "report_groups": "Could identify a reporter to the reported user.",
+    "snapshots": "Could identify a reporter to the reported user.",
     "shelf_entry_versions": "Only orders offline writes.",
 }
 

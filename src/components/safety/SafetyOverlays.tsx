@@ -24,7 +24,7 @@ const SafetyOverlays = () => {
         visible={termPrompt !== null}
         title={t('safety.termPrompt.title')}
         message={t('safety.termPrompt.message', {
-          terms: termPrompt?.terms.map(term => `“${term}”`).join(', '),
+          terms: termPrompt?.terms.map(term => `“${term}”`).join(', ') ?? '',
         })}
         confirmLabel={t('safety.termPrompt.confirm')}
         cancelLabel={t('common.form.keepEditing')}

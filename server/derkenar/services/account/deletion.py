@@ -18,6 +18,7 @@ from derkenar.services.clubs.own_membership import leave_all_clubs
 from derkenar.services.comments import delete_comment
 from derkenar.services.follows import end_all_follows
 from derkenar.services.media.purge import delete_unattached_media
+from derkenar.services.moderation.sanctions import erase_removed_profiles
 from derkenar.services.posts import delete_post
 from derkenar.services.shelf.entries import clear_shelf
 from derkenar.services.video.calls import end_user_calls
@@ -57,6 +58,7 @@ def erase_account(user: User, *, erase_content: bool) -> None:
 
     end_all_follows(user)
     update_row(user, {**ANONYMIZED_VALUES, "handle": f"deleted_{secrets.token_hex(6)}"})
+    erase_removed_profiles(user)
     remove_references(user)
     delete_unattached_media(Media.owner_id == user.id)
 

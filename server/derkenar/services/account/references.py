@@ -22,8 +22,10 @@ from derkenar.models.event import Rsvp, WaitlistEntry
 from derkenar.models.follow import Follow
 from derkenar.models.mail import OutgoingMail
 from derkenar.models.media import Media
+from derkenar.models.moderation import AuditEntry, Sanction
 from derkenar.models.notification import Notification, NotificationSetting
 from derkenar.models.post import Like, Post
+from derkenar.models.report import Report, ReportGroup, Snapshot
 from derkenar.models.session import UserSession
 from derkenar.models.shelf import ShelfEntry, ShelfEntryVersion
 from derkenar.models.shelf_import import ShelfImport
@@ -68,6 +70,7 @@ CLEARED_REFERENCES: References = [
 
 # The rows stay and refer to the anonymized user.
 RETAINED_REFERENCES: References = [
+    AuditEntry.moderator_id,
     Club.creator_id,
     Club.owner_id,
     Comment.author_id,
@@ -78,4 +81,9 @@ RETAINED_REFERENCES: References = [
     Media.owner_id,
     Message.sender_id,
     Post.author_id,
+    Report.reporter_id,
+    ReportGroup.author_id,
+    ReportGroup.handled_by_id,
+    Sanction.user_id,
+    Snapshot.author_id,
 ]

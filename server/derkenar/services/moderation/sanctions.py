@@ -103,3 +103,10 @@ def clear_expired_suspensions() -> None:
         .where(User.status == UserStatus.SUSPENDED, User.suspended_until <= get_current_time())
         .values(status=UserStatus.ACTIVE, suspended_until=None)
     )
+
+
+def erase_removed_profiles(user: User) -> None:
+    """A deleted account cannot be restored, so the copies kept for a reversal go with it."""
+    db.session.execute(
+        update(Sanction).filter_by(user_id=user.id).values(removed_bio="", removed_avatar_key=None)
+    )
