@@ -103,9 +103,6 @@ const chat: Translation<typeof tr> = {
   },
   newConversation: {
     search: 'Name or handle',
-    following: 'Readers you follow',
-    emptyTitle: 'Who are you writing to?',
-    emptyMessage: 'Search for a reader by name or handle.',
     noMatchTitle: 'No reader found',
     noMatchMessage: 'Check the spelling or try another name.',
   },

@@ -100,9 +100,6 @@ const chat = {
   },
   newConversation: {
     search: 'Ad ya da kullanıcı adı',
-    following: 'Takip ettiklerin',
-    emptyTitle: 'Kime yazacaksın?',
-    emptyMessage: 'Bir okuru adıyla ya da kullanıcı adıyla ara.',
     noMatchTitle: 'Okur bulunamadı',
     noMatchMessage: 'Yazımı kontrol et ya da başka bir ad dene.',
   },

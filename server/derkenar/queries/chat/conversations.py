@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Boolean, ScalarSelect, Text, bindparam, exists, func, or_, select
+from sqlalchemy import Boolean, ScalarSelect, bindparam, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import aliased
 
@@ -20,12 +20,11 @@ from derkenar.queries.chat.unread_counts import select_unread_count
 from derkenar.queries.pagination import fetch_page, paginate_statement
 from derkenar.queries.rows import fetch_one
 from derkenar.queries.summaries import select_user_summary
+from derkenar.queries.user_search import HAS_MATCHING_NAME, NAME_TSQUERY, build_name_tsquery
 from derkenar.schemas.base import Page
 from derkenar.schemas.conversations import ConversationQuery, ConversationSchema
-from derkenar.utils.folding import fold_text
 
 REQUEST_FILTER = bindparam("request_filter", type_=Boolean)
-SEARCH_TEXT = bindparam("search_text", type_=Text)
 
 IS_REQUEST = ConversationParticipant.state == ConversationState.REQUESTED
 IS_MUTED = exists().where(
@@ -33,9 +32,7 @@ IS_MUTED = exists().where(
     ChannelUserState.user_id == VIEWER_ID,
     ChannelUserState.is_muted,
 )
-HAS_MATCHING_PEER = exists().where(
-    User.id == ConversationParticipant.peer_id, func.strpos(User.handle, SEARCH_TEXT) > 0
-)
+HAS_MATCHING_PEER = exists().where(User.id == ConversationParticipant.peer_id, HAS_MATCHING_NAME)
 
 
 def select_last_message() -> ScalarSelect[Any]:
@@ -70,7 +67,7 @@ LISTED_CONVERSATIONS = paginate_statement(
     CONVERSATIONS.where(
         ConversationParticipant.state != ConversationState.UNLISTED,
         or_(REQUEST_FILTER.is_(None), IS_REQUEST == REQUEST_FILTER),
-        or_(SEARCH_TEXT == "", HAS_MATCHING_PEER),
+        or_(NAME_TSQUERY.is_(None), HAS_MATCHING_PEER),
     ),
     order_by=[
         func.coalesce(Conversation.last_message_at, Conversation.created_at),
@@ -93,5 +90,5 @@ def list_conversations(viewer: User, query: ConversationQuery) -> Page[Conversat
         query,
         viewer_id=viewer.id,
         request_filter=query.is_request,
-        search_text=fold_text(query.q),
+        name_tsquery=build_name_tsquery(query.q),
     )
