@@ -4,10 +4,9 @@ import {useJoinClub, useLeaveClub} from '../../hooks/useClubMembers';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {Club} from '../../services/api/generated/types.gen';
 import {showSuccessToast} from '../../services/toast';
-import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
 import ConfirmDialog from '../ui/ConfirmDialog';
-import JoinRequestForm from './JoinRequestForm';
+import JoinRequestSheet from './JoinRequestSheet';
 
 type Props = {club: Club; size?: 'small' | 'medium'};
 
@@ -53,12 +52,13 @@ const JoinClubButton = ({club, size}: Props) => {
           onPress={withdrawDialog.open}
         />
       )}
-      <BottomSheet
-        visible={requestSheet.isOpen}
-        onClose={requestSheet.close}
-        title={club.name}>
-        <JoinRequestForm clubId={club.id} onSent={requestSheet.close} />
-      </BottomSheet>
+      {club.visibility === 'approval' && (
+        <JoinRequestSheet
+          club={club}
+          visible={requestSheet.isOpen}
+          onClose={requestSheet.close}
+        />
+      )}
       <ConfirmDialog
         visible={withdrawDialog.isOpen}
         title={t('clubs.membership.withdrawTitle')}

@@ -7,7 +7,9 @@ import Tabs, {type Tab} from '../../components/ui/Tabs';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useRefreshClub} from '../../hooks/useClubs';
 import {useCollapseAtOffset} from '../../hooks/useCollapseOnScroll';
+import {useChannelStatus} from '../../hooks/useUnreadCounts';
 import type {Club} from '../../services/api/generated/types.gen';
+import {getClubChannel} from '../../services/chat/channels';
 import {isClubMember} from '../../utils/clubMembership';
 import ClubEventsTab from './ClubEventsTab';
 import ClubHeader from './ClubHeader';
@@ -36,6 +38,7 @@ const ClubOverview = ({club, initialTab}: Props) => {
   const [selectedTab, setSelectedTab] = useState(
     CLUB_TABS.find(value => value === initialTab) ?? 'events',
   );
+  const unreadCount = useChannelStatus(getClubChannel(club))?.unreadCount;
   const isMember = isClubMember(club);
   const tab = selectedTab === 'chat' && isMember ? 'events' : selectedTab;
   const TabContent = TAB_COMPONENTS[tab];
@@ -58,6 +61,7 @@ const ClubOverview = ({club, initialTab}: Props) => {
     value,
     label: t(`clubs.detail.tabs.${value}`),
     icon: value === 'chat' && !isMember ? 'lock' : undefined,
+    badgeCount: value === 'chat' ? unreadCount : undefined,
   }));
 
   return (

@@ -20,9 +20,8 @@ type ManagerTab = 'requested' | 'active' | 'removed';
 
 const MemberManager = ({club}: {club: Club}) => {
   const {t} = useTranslation();
-  const [tab, setTab] = useState<ManagerTab>(
-    club.requestCount > 0 ? 'requested' : 'active',
-  );
+  const [selectedTab, setSelectedTab] = useState<ManagerTab>();
+  const tab = selectedTab ?? (club.requestCount > 0 ? 'requested' : 'active');
 
   const tabs: Tab<ManagerTab>[] = [
     {
@@ -45,7 +44,7 @@ const MemberManager = ({club}: {club: Club}) => {
           ({value}) => value !== 'requested' || club.visibility === 'approval',
         )}
         value={tab}
-        onChange={setTab}
+        onChange={setSelectedTab}
       />
       {tab === 'requested' && <JoinRequestList clubId={club.id} />}
       {tab === 'active' && <ActiveMemberList club={club} />}

@@ -1,4 +1,4 @@
-import type {QueryClient} from '@tanstack/react-query';
+import type {QueryClient, QueryKey} from '@tanstack/react-query';
 
 import {clubKeys} from '../queryKeys/clubs';
 import {eventKeys} from '../queryKeys/events';
@@ -9,10 +9,14 @@ export const refreshClubQueries = async (
   queryClient: QueryClient,
   clubId: string,
 ): Promise<void> => {
-  queryClient.invalidateQueries({queryKey: postKeys.lists});
+  const refetchQueries = async (queryKey: QueryKey) => {
+    // Invalidation alone lets a first load finish with data from before the change.
+    await queryClient.cancelQueries({queryKey});
+    await queryClient.invalidateQueries({queryKey});
+  };
+
+  refetchQueries(postKeys.lists);
   await Promise.all(
-    [clubKeys.club(clubId), clubKeys.lists, eventKeys.all].map(queryKey =>
-      queryClient.invalidateQueries({queryKey}),
-    ),
+    [clubKeys.club(clubId), clubKeys.lists, eventKeys.all].map(refetchQueries),
   );
 };

@@ -1,0 +1,15 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+/** Waits for the control to appear, then presses it. */
+export const pressControl = async (
+  role: 'button' | 'checkbox' | 'radio' | 'tab',
+  name: Name,
+): Promise<void> => fireEvent.press(await screen.findByRole(role, {name}));
+
+export const pressButton = (name: Name): Promise<void> =>
+  pressControl('button', name);
+
+export const fillField = async (label: Name, text: string): Promise<void> =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);

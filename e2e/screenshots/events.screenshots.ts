@@ -1,0 +1,90 @@
+import type {Client} from '../../src/services/api/generated/client';
+import {listClubEvents} from '../../src/services/api/generated/sdk.gen';
+import type {EventKind} from '../../src/services/api/generated/types.gen';
+import {API_URL} from '../support/stack';
+import {captureScreen} from './support/captureScreen';
+
+const CLUB_SEARCH_URL = '/clubs?q=Kadıköy Okurları';
+
+type LinkContext = {
+  client: Client;
+  findId: (listUrl: string) => Promise<string>;
+};
+
+/** The club's online event is upcoming, its workshop is full and its meetup is past. */
+const linkToEvent =
+  (kind: EventKind, suffix = '') =>
+  async ({client, findId}: LinkContext) => {
+    const {data} = await listClubEvents({
+      client,
+      path: {clubId: await findId(CLUB_SEARCH_URL)},
+    });
+    return `/events/${data.items.find(event => event.kind === kind)?.id}${suffix}`;
+  };
+
+const linkToEditor = async ({findId}: LinkContext) =>
+  `/clubs/${await findId(CLUB_SEARCH_URL)}/event-editor`;
+
+captureScreen('detail', {
+  link: linkToEvent('online'),
+  request: '/events/*',
+  treatments: ['loading', 'error', 'not-found', 'offline', 'longest-text'],
+});
+captureScreen('detail-joinable', {
+  link: async ({findId}) => `/events/${await findId('/me/events')}`,
+});
+captureScreen('detail-full', {
+  link: linkToEvent('workshop'),
+  treatments: ['longest-text'],
+});
+captureScreen('detail-waitlist-offer', {
+  link: linkToEvent('workshop'),
+  steps: ({page, t}) =>
+    page
+      .getByRole('button', {name: t('events.rsvp.going'), exact: true})
+      .click(),
+});
+captureScreen('detail-waitlisted', {
+  user: 'canyildiz',
+  link: linkToEvent('workshop'),
+});
+captureScreen('detail-non-member', {
+  user: 'new',
+  link: linkToEvent('workshop'),
+});
+captureScreen('detail-past', {link: linkToEvent('meetup')});
+captureScreen('detail-cancelled', {
+  link: linkToEvent('online'),
+  prepare: ({page}) =>
+    page.route(`${API_URL}/events/*`, async route => {
+      const response = await route.fetch();
+      await route.fulfill({
+        response,
+        json: {...(await response.json()), state: 'cancelled'},
+      });
+    }),
+});
+
+captureScreen('attendees', {
+  link: linkToEvent('online', '/attendees'),
+  request: '/events/*/attendees',
+  treatments: ['loading', 'empty'],
+});
+captureScreen('attendees-forbidden', {
+  user: 'new',
+  link: linkToEvent('online', '/attendees'),
+});
+
+captureScreen('editor-new', {link: linkToEditor});
+captureScreen('editor-invalid', {
+  link: linkToEditor,
+  steps: ({page, t}) =>
+    page.getByRole('button', {name: t('events.editor.submit')}).click(),
+});
+captureScreen('editor', {
+  link: linkToEvent('online'),
+  steps: async ({page, t}) => {
+    await page.getByRole('button', {name: t('common.moreOptions')}).click();
+    await page.getByRole('button', {name: t('events.menu.edit')}).click();
+  },
+});

@@ -1,0 +1,68 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {storeClub} from '../../../dev/testing/clubs';
+import {pressButton, pressControl} from '../../../dev/testing/interactions';
+import {api, renderApp} from '../../../dev/testing/renderApp';
+
+const getLastQuery = () => api.getRequests('listClubs').at(-1)?.query;
+
+it('leads from the empty list to Discover', async () => {
+  const club = storeClub(null);
+  await renderApp({link: 'clubs'});
+
+  await pressButton('Find a club');
+
+  expect(await screen.findByText(club.name)).toBeOnTheScreen();
+});
+
+it('shows the next event on a card', async () => {
+  storeClub(
+    {},
+    {
+      nextEvent: {
+        id: 'event',
+        title: 'Meeting',
+        startsAt: '2100-01-23T12:00:00',
+      },
+    },
+  );
+
+  await renderApp({link: 'clubs'});
+
+  expect(await screen.findByText('Meets 23 January')).toBeOnTheScreen();
+});
+
+it('searches by name', async () => {
+  await renderApp({link: 'clubs'});
+
+  await pressButton('Search clubs');
+  fireEvent.changeText(
+    await screen.findByPlaceholderText('Search clubs'),
+    'rus',
+  );
+
+  await waitFor(() => expect(getLastQuery()).toEqual({q: 'rus'}));
+});
+
+it('combines the city and format filters', async () => {
+  await renderApp({link: 'clubs?tab=discover'});
+
+  await pressControl('checkbox', 'Online');
+  await pressButton('All cities');
+  await pressControl('radio', 'Ankara');
+
+  await waitFor(() =>
+    expect(getLastQuery()).toMatchObject({city: 'Ankara', format: 'online'}),
+  );
+});
+
+it('joins an open club from its card', async () => {
+  const club = storeClub(null);
+  await renderApp({link: 'clubs?tab=discover'});
+
+  await pressButton('Join');
+
+  expect(
+    await screen.findByLabelText(`Open chat: ${club.name}`),
+  ).toBeOnTheScreen();
+});
