@@ -12,6 +12,7 @@ import {createNavigationTheme} from '../theme/navigationTheme';
 import AuthNavigator from './AuthNavigator';
 import {createLinkingOptions} from './deepLinks';
 import MainNavigator from './MainNavigator';
+import PushHost from './PushHost';
 import SessionEffects from './SessionEffects';
 
 const RootNavigator = () => {
@@ -37,6 +38,7 @@ const RootNavigator = () => {
               <MainNavigator />
               <SafetyOverlays />
               <SessionEffects />
+              <PushHost />
             </UiProvider>
           </SocketProvider>
         ) : (

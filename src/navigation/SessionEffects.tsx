@@ -2,7 +2,9 @@ import {useChatEvents} from '../hooks/useChatEvents';
 import {useClubUpdates} from '../hooks/useClubs';
 import {useCurrentUserSync} from '../hooks/useCurrentUser';
 import {useFlaggedTerms} from '../hooks/useFlaggedTerms';
+import {useLocaleSync} from '../hooks/useLocaleSync';
 import {useMessageDelivery} from '../hooks/useMessageDelivery';
+import {useNotificationUpdates} from '../hooks/useNotifications';
 import {useOutboxReplay} from '../hooks/useOutboxReplay';
 import {useSafetyEvents} from '../hooks/useSafetyEvents';
 import {useOpenPendingLink} from './deepLinks';
@@ -17,6 +19,8 @@ const SessionEffects = () => {
   useMessageDelivery();
   useSafetyEvents();
   useFlaggedTerms();
+  useNotificationUpdates();
+  useLocaleSync();
   return null;
 };
 

@@ -23,7 +23,7 @@ const isIdentifyingParam = ([key, value]: [string, unknown]): boolean =>
     : Boolean(value) && IDENTIFYING_PARAM_PATTERN.test(key);
 
 /** Makes `navigate` push a second book or profile instead of replacing the open one. */
-const getRouteId = ({params = {}}: {params?: object}): string =>
+export const getRouteId = ({params = {}}: {params?: object}): string =>
   Object.entries(params).filter(isIdentifyingParam).sort().join();
 
 const renderLayout = ({children}: {children: ReactElement}) => (

@@ -9,6 +9,9 @@ const {displayName, handle, password} = limits.SignUpRequest;
 const HANDLE_PATTERN = new RegExp(
   `^[a-z0-9_]{${handle.minLength},${handle.maxLength}}$`,
 );
+const CODE_PATTERN = new RegExp(
+  `^[0-9]{${limits.ConfirmCodeRequest.code.maxLength}}$`,
+);
 
 export const isValidHandle = (value: string): boolean =>
   HANDLE_PATTERN.test(value);
@@ -34,6 +37,7 @@ export const createAccountSchemas = (t: TFunction) => ({
     .string()
     .trim()
     .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, t('common.validation.email')),
+  code: z.string().trim().regex(CODE_PATTERN, t('account.code.format')),
   currentPassword: z.string().min(1, t('common.validation.required')),
   newPassword: z
     .string()

@@ -93,5 +93,5 @@ class NotificationSetting(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
-    is_enabled: Mapped[bool]
-    is_mail_enabled: Mapped[bool]
+    is_enabled: Mapped[bool] = mapped_column(default=True)
+    is_mail_enabled: Mapped[bool] = mapped_column(default=True)

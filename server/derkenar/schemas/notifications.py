@@ -6,7 +6,7 @@ from pydantic import StringConstraints
 
 from derkenar.models.notification import NotificationCategory, NotificationKind
 from derkenar.models.user import Locale
-from derkenar.schemas.base import PageQuery, RequestModel, ResponseModel
+from derkenar.schemas.base import OMITTED, PageQuery, RequestModel, ResponseModel
 from derkenar.schemas.fields import UtcDatetime
 from derkenar.schemas.summaries import UserSummarySchema
 
@@ -56,8 +56,8 @@ class NotificationSettingsSchema(ResponseModel):
 
 class SetNotificationSettingRequest(RequestModel):
     category: NotificationCategory
-    is_enabled: bool
-    is_mail_enabled: bool
+    is_enabled: bool = OMITTED
+    is_mail_enabled: bool = OMITTED
 
 
 class RegisterDeviceRequest(RequestModel):

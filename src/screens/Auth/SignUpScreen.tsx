@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
+import Button from '../../components/ui/Button';
 import FormCityField from '../../components/ui/form/FormCityField';
 import FormScreen from '../../components/ui/form/FormScreen';
 import FormTextField from '../../components/ui/form/FormTextField';
+import {useOpenServerPage} from '../../hooks/useOpenServerPage';
 import {useSignUp} from '../../hooks/useAuth';
 import {getLanguage} from '../../i18n/i18n';
 import {limits} from '../../services/api/generated/limits.gen';
@@ -16,6 +18,7 @@ const {displayName, password} = limits.SignUpRequest;
 
 const SignUpScreen = () => {
   const {t} = useTranslation();
+  const openServerPage = useOpenServerPage();
   const signUp = useSignUp();
   const form = useSignUpForm();
 
@@ -68,6 +71,13 @@ const SignUpScreen = () => {
         control={form.control}
         name="city"
         hint={t('auth.signUpForm.cityHint')}
+      />
+      <Button
+        variant="text"
+        size="small"
+        trailingIcon="external-link"
+        label={t('settings.pages.privacy')}
+        onPress={() => openServerPage('privacy')}
       />
     </FormScreen>
   );

@@ -30,8 +30,9 @@ def get_notification_settings(actor: User) -> NotificationSettingsSchema:
 
 
 def set_notification_setting(actor: User, request: SetNotificationSettingRequest) -> None:
+    values = request.model_dump(exclude_unset=True)
     db.session.execute(
         insert(NotificationSetting)
-        .values(user_id=actor.id, **request.model_dump())
-        .on_conflict_do_update(constraint="pk_notification_settings", set_=request.model_dump())
+        .values(user_id=actor.id, **values)
+        .on_conflict_do_update(constraint="pk_notification_settings", set_=values)
     )

@@ -3083,11 +3083,11 @@ export type SetNotificationSettingRequest = {
     /**
      * Isenabled
      */
-    isEnabled: boolean;
+    isEnabled?: boolean;
     /**
      * Ismailenabled
      */
-    isMailEnabled: boolean;
+    isMailEnabled?: boolean;
 };
 
 /**

@@ -1,0 +1,31 @@
+import {useMutation} from '@tanstack/react-query';
+import {useEffect} from 'react';
+
+import type {Language} from '../i18n/languages';
+import {updateCurrentUser} from '../services/api/generated/sdk.gen';
+import {usePreferencesStore} from '../stores/preferencesStore';
+import {setCurrentUser} from '../stores/sessionStore';
+import {useCurrentUser} from './useCurrentUser';
+import {useIsOnline} from './useIsOnline';
+
+/**
+ * Saves the chosen language as the user's locale, which pushes and mail use.
+ * A failed attempt is repeated at the next start or reconnection.
+ */
+export const useLocaleSync = (): void => {
+  const language = usePreferencesStore(state => state.language);
+  const savedLocale = useCurrentUser().locale;
+  const isOnline = useIsOnline();
+  const {mutate: saveLocale} = useMutation({
+    mutationFn: (locale: Language) => updateCurrentUser({body: {locale}}),
+    onSuccess: ({data}) => setCurrentUser(data),
+    scope: {id: 'locale'},
+    meta: {handledErrorCodes: 'all'},
+  });
+
+  useEffect(() => {
+    if (isOnline && language && language !== savedLocale) {
+      saveLocale(language);
+    }
+  }, [isOnline, language, savedLocale, saveLocale]);
+};

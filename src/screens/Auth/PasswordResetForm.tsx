@@ -1,0 +1,70 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+
+import CodeField from '../../components/account/CodeField';
+import NewPasswordField from '../../components/account/NewPasswordField';
+import ResendCodeButton, {
+  type ResendCodeProps,
+} from '../../components/account/ResendCodeButton';
+import Button from '../../components/ui/Button';
+import Column from '../../components/ui/Column';
+import FormScreen from '../../components/ui/form/FormScreen';
+import {useResetPassword} from '../../hooks/useAccount';
+import {setFieldErrors} from '../../services/api/setFieldErrors';
+import {createAccountSchemas} from '../../utils/accountSchemas';
+import AuthHeading from './AuthHeading';
+
+type Props = ResendCodeProps & {email: string; onChangeEmail: () => void};
+
+const PasswordResetForm = ({email, onChangeEmail, ...resendProps}: Props) => {
+  const {t} = useTranslation();
+  const passwordReset = useResetPassword();
+  const {code, newPassword} = createAccountSchemas(t);
+  const form = useForm({
+    resolver: zodResolver(z.object({code, newPassword})),
+    defaultValues: {code: '', newPassword: ''},
+  });
+
+  const handleSubmit = form.handleSubmit(values =>
+    passwordReset.mutate(
+      {...values, email},
+      {onError: error => setFieldErrors(form, error, {invalid_code: 'code'})},
+    ),
+  );
+
+  return (
+    <FormScreen
+      title={t('account.passwordReset.title')}
+      submitLabel={t('account.passwordReset.submit')}
+      onSubmit={handleSubmit}
+      isSubmitting={passwordReset.isPending}>
+      <AuthHeading
+        title={t('account.code.heading')}
+        description={t('account.passwordReset.codeDescription', {email})}
+      />
+      <CodeField
+        control={form.control}
+        name="code"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        onSubmitEditing={handleSubmit}
+      />
+      <Column>
+        <ResendCodeButton {...resendProps} />
+        <Button
+          variant="text"
+          label={t('account.passwordReset.changeEmail')}
+          onPress={onChangeEmail}
+        />
+      </Column>
+    </FormScreen>
+  );
+};
+
+export default PasswordResetForm;
