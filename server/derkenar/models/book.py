@@ -9,7 +9,6 @@ from derkenar.models.base import Base, CreationTime, PrimaryKey
 from derkenar.models.book_index import KeyText
 
 STAR_COUNT = 5
-IS_LISTED = text("status = 'published' AND merged_into_id IS NULL")
 IS_PENDING = text("status = 'pending' AND merged_into_id IS NULL")
 
 
@@ -27,9 +26,11 @@ class Book(Base):
         CheckConstraint("isbn13 ~ '^[0-9]{13}$'", name="isbn13_format"),
         CheckConstraint("rating_count >= 0", name="rating_count_not_negative"),
         CheckConstraint("shelf_count >= 0", name="shelf_count_not_negative"),
-        Index(None, "shelf_count", "id", postgresql_where=IS_LISTED),
+        # Not partial: before the first ANALYZE, the planner takes an index over the listed books
+        # for a tiny one and scans all of it for every lookup.
+        Index(None, "shelf_count", "id"),
         Index(None, "weighted_rating", "id", postgresql_where=text("rating_count > 0")),
-        Index(None, "created_at", "id", postgresql_where=IS_LISTED),
+        Index(None, "created_at", "id"),
         Index(None, "shelf_count", "created_at", "id", postgresql_where=IS_PENDING),
         Index(None, "original_work_key", postgresql_where=text("original_work_key IS NOT NULL")),
         Index(None, "merged_into_id", postgresql_where=text("merged_into_id IS NOT NULL")),

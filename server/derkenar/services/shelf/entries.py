@@ -40,33 +40,18 @@ def set_shelf_entry(actor: User, book_id: UUID, request: SetShelfEntryRequest) -
     """Create or update the entry, skipping each field that holds a newer change."""
     book = lock_visible_book(actor, book_id)
     entry, version = _load_entry(actor, book)
-    timestamp = build_timestamp(request)
-    requested_changes = request.model_dump(include=ENTRY_FIELDS, exclude_unset=True)
-    if entry and entry.shelf == Shelf.WANT and request.current_page:
-        requested_changes.setdefault("shelf", Shelf.READING)
-    changes = {
-        field: value
-        for field, value in requested_changes.items()
-        if not is_superseded(version, field, timestamp)
-    }
-
-    entry = entry or _add_entry(actor, book, _choose_initial_shelf(changes))
-    record_change(version, changes, timestamp)
-    replace_rating(book, entry.rating, changes.get("rating", entry.rating))
-    if any(getattr(entry, field) != changes[field] for field in PUBLIC_FIELDS & changes.keys()):
-        entry.updated_at = get_current_time()
-    update_row(entry, changes)
-    return entry
+    return _apply_request(book, entry, version, request)
 
 
 def rate_book(actor: User, book_id: UUID, rating: float, timing: ChangeTiming) -> None:
     """Set the rating of a review, unless the user changed or removed it after `timing`."""
-    _, version = _load_entry(actor, lock_visible_book(actor, book_id))
-    if not is_superseded(version, "rating", build_timestamp(timing)):
-        request = SetShelfEntryRequest(
-            rating=rating, changed_at=timing.changed_at, sent_at=timing.sent_at
-        )
-        set_shelf_entry(actor, book_id, request)
+    book = lock_visible_book(actor, book_id)
+    entry, version = _load_entry(actor, book)
+    request = SetShelfEntryRequest(
+        rating=rating, changed_at=timing.changed_at, sent_at=timing.sent_at
+    )
+    if not is_superseded(version, "rating", build_timestamp(request)):
+        _apply_request(book, entry, version, request)
 
 
 def remove_shelf_entry(actor: User, book_id: UUID, timing: ChangeTiming) -> None:
@@ -125,6 +110,28 @@ def _load_entry(actor: User, book: Book) -> tuple[ShelfEntry | None, ShelfEntryV
     return entry, version
 
 
+def _apply_request(
+    book: Book, entry: ShelfEntry | None, version: ShelfEntryVersion, request: SetShelfEntryRequest
+) -> ShelfEntry:
+    timestamp = build_timestamp(request)
+    requested_changes = request.model_dump(include=ENTRY_FIELDS, exclude_unset=True)
+    if entry and entry.shelf == Shelf.WANT and request.current_page:
+        requested_changes.setdefault("shelf", Shelf.READING)
+    changes = {
+        field: value
+        for field, value in requested_changes.items()
+        if not is_superseded(version, field, timestamp)
+    }
+
+    entry = entry or _add_entry(version.user_id, book, _choose_initial_shelf(changes))
+    record_change(version, changes, timestamp)
+    replace_rating(book, entry.rating, changes.get("rating", entry.rating))
+    if any(getattr(entry, field) != changes[field] for field in PUBLIC_FIELDS & changes.keys()):
+        entry.updated_at = get_current_time()
+    update_row(entry, changes)
+    return entry
+
+
 def _choose_initial_shelf(changes: dict[str, Any]) -> Shelf:
     fields_with_value = {field for field, value in changes.items() if value is not None}
     if not fields_with_value:
@@ -136,8 +143,8 @@ def _choose_initial_shelf(changes: dict[str, Any]) -> Shelf:
     return Shelf.READING if fields_with_value & {"current_page", "page_count"} else Shelf.WANT
 
 
-def _add_entry(actor: User, book: Book, shelf: Shelf) -> ShelfEntry:
-    entry = ShelfEntry(user_id=actor.id, book_id=book.id, shelf=shelf, **build_book_columns(book))
+def _add_entry(user_id: UUID, book: Book, shelf: Shelf) -> ShelfEntry:
+    entry = ShelfEntry(user_id=user_id, book_id=book.id, shelf=shelf, **build_book_columns(book))
     db.session.add(entry)
     book.shelf_count += 1
     return entry

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     minHeight: spacing.xl,
     maxWidth: '100%',
     columnGap: spacing.lg,
-    marginVertical: -spacing.sm,
+    marginVertical: -spacing.xs,
   },
 });
 

@@ -2,11 +2,10 @@ import {useTranslation} from 'react-i18next';
 
 import ActionSheet from '../../../components/ui/ActionSheet';
 import IconButton from '../../../components/ui/IconButton';
-import {buildShareLink} from '../../../config/links';
-import {useServices} from '../../../context/ServicesContext';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useDisclosure} from '../../../hooks/useDisclosure';
+import {useShareLink} from '../../../hooks/useShareLink';
 import type {PartialBook} from '../../../utils/shelfChanges';
 import JoinWorksDialog from './JoinWorksDialog';
 import SplitEditionDialog from './SplitEditionDialog';
@@ -16,7 +15,7 @@ type Props = {book: PartialBook};
 const BookMenu = ({book}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {apiUrl, sharing} = useServices();
+  const shareLink = useShareLink();
   const isModerator = useCurrentUser().role === 'moderator';
   const menu = useDisclosure();
   const joinDialog = useDisclosure();
@@ -29,10 +28,7 @@ const BookMenu = ({book}: Props) => {
         icon="share"
         label={t('common.share')}
         onPress={() =>
-          sharing.shareLink({
-            url: buildShareLink(apiUrl, 'books', bookId),
-            message: book.title,
-          })
+          shareLink('books', bookId, book.title)
         }
       />
       <IconButton

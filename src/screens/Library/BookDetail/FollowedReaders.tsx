@@ -4,13 +4,11 @@ import {useTranslation} from 'react-i18next';
 import StarRating from '../../../components/books/StarRating';
 import AppText from '../../../components/ui/AppText';
 import BottomSheet from '../../../components/ui/BottomSheet';
-import ListRow from '../../../components/ui/ListRow';
 import PaginatedList from '../../../components/ui/PaginatedList';
 import Row from '../../../components/ui/Row';
 import Touchable from '../../../components/ui/Touchable';
-import Avatar from '../../../components/users/Avatar';
 import AvatarStack from '../../../components/users/AvatarStack';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import UserRow from '../../../components/users/UserRow';
 import {useFollowedReaders} from '../../../hooks/useBooks';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import type {
@@ -35,20 +33,9 @@ const describeReaders = ({items, nextCursor}: BookReaderPage, t: TFunction) => {
     : t('books.readers.one', {first});
 };
 
-const ReaderRow = ({reader}: {reader: BookReader}) => {
-  const navigation = useAppNavigation();
-
-  return (
-    <ListRow
-      title={reader.displayName}
-      titleVariant="name"
-      description={`@${reader.handle}`}
-      leading={<Avatar user={reader} />}
-      trailing={reader.rating !== null && <StarRating rating={reader.rating} />}
-      onPress={() => navigation.navigate('Profile', {userId: reader.id})}
-    />
-  );
-};
+const ReaderRow = ({reader}: {reader: BookReader}) => (
+  <UserRow user={reader} action={reader.rating !== null && <StarRating rating={reader.rating} />} />
+);
 
 type Props = {bookId: string};
 

@@ -1,0 +1,55 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {buildBook} from '../../../dev/api/fixtures/books';
+import {buildShelfEntry} from '../../../dev/api/fixtures/shelf';
+import {api, renderApp} from '../../../dev/testing/renderApp';
+
+const openShelf = async () => {
+  api.records.books.push(
+    buildBook({title: 'Huzur', shelfEntry: buildShelfEntry()}),
+    buildBook({title: 'Dava', shelfEntry: buildShelfEntry({shelf: 'want'})}),
+  );
+  const services = await renderApp({link: 'shelf'});
+  await screen.findByText('Huzur');
+  return services;
+};
+
+it('leads from an empty shelf to the Library', async () => {
+  await renderApp({link: 'shelf'});
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Go to the Library'}));
+
+  expect(await screen.findByRole('heading', {name: 'Library'})).toBeOnTheScreen();
+});
+
+it('requests the chosen sort order', async () => {
+  await openShelf();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Most recent'}));
+  fireEvent.press(await screen.findByText('By title'));
+
+  await waitFor(() => expect(api.getRequests('listShelfEntries').at(-1)).toMatchObject({query: {sort: 'title'}}));
+});
+
+it('searches within the open shelf', async () => {
+  await openShelf();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Search'}));
+  fireEvent.changeText(screen.getByPlaceholderText('Search the shelf'), 'dava');
+
+  expect(await screen.findByText('Not on this shelf')).toBeOnTheScreen();
+});
+
+it('moves a book between shelves while offline', async () => {
+  const services = await openShelf();
+  fireEvent.press(screen.getByRole('tab', {name: /^Want to read/}));
+  const title = await screen.findByText('Dava');
+  act(() => services.connectivity.setOnline(false));
+
+  fireEvent(title, 'longPress');
+  fireEvent.press(await screen.findByRole('radio', {name: 'Read'}));
+  fireEvent.press(screen.getByRole('button', {name: 'OK'}));
+  fireEvent.press(await screen.findByRole('tab', {name: /^Read\W+2/}));
+
+  expect(await screen.findByText('Dava')).toBeOnTheScreen();
+});
