@@ -55,12 +55,12 @@ class SearchDocument(Base):
     tier: Mapped[int] = mapped_column(SmallInteger, default=PopularityTier.DEFAULT.value)
 
 
-class SearchWord(Base):
+class SearchLexeme(Base):
     """The vocabulary of all search documents, in which spelling corrections are looked up."""
 
-    __tablename__ = "search_words"
+    __tablename__ = "search_lexemes"
 
-    word: Mapped[KeyText] = mapped_column(primary_key=True)
+    lexeme: Mapped[KeyText] = mapped_column(primary_key=True)
 
 
 class Contribution(Base):

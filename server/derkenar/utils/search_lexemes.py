@@ -17,7 +17,10 @@ def split_query_words(text: str) -> list[str]:
     return [word[:MAX_WORD_LENGTH] for word in split_words(text)[:MAX_QUERY_WORD_COUNT]]
 
 
+def collect_prefixes(words: Iterable[str]) -> set[str]:
+    return {word[:length] for word in words for length in range(1, len(word) + 1)}
+
+
 def build_tsvector(words: list[str]) -> str:
     """Return a tsvector literal. Words are alphanumeric, so they need no quoting."""
-    prefixes = {word[:length] for word in words for length in range(1, len(word) + 1)}
-    return " ".join([*prefixes, *(word + WORD_END for word in words)])
+    return " ".join([*collect_prefixes(words), *(word + WORD_END for word in words)])

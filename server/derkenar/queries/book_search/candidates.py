@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from sqlalchemy import Executable, Integer, Text, any_, bindparam, cast, select, union_all
+from sqlalchemy import Executable, Integer, Text, any_, bindparam, cast, func, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from derkenar.extensions import db
@@ -35,7 +35,11 @@ def select_candidates() -> Executable:
     )
     by_popularity = SearchDocument.popularity.desc()
     has_exact_title = SearchDocument.title_key == any_(bindparam("title_keys", type_=ARRAY(Text)))
-    matching_documents = documents.where(matches(cast(bindparam("tsquery"), TSQUERY)))
+    matching_documents = documents.where(
+        matches(cast(bindparam("index_tsquery"), TSQUERY)),
+        # The function form of @@ filters rows without using the index.
+        func.ts_match_vq(SearchDocument.lexemes, cast(bindparam("tsquery"), TSQUERY)),
+    )
     top_tier, *other_tiers = (
         matching_documents.where(SearchDocument.tier == tier.value) for tier in PopularityTier
     )
@@ -55,6 +59,7 @@ CANDIDATES = select_candidates()
 def fetch_candidates(terms: SearchTerms, limit: int) -> list[Candidate]:
     parameters = {
         "tsquery": terms.tsquery,
+        "index_tsquery": terms.index_tsquery,
         "whole_word_tsquery": terms.whole_word_tsquery,
         "title_keys": sorted(terms.title_keys),
         "candidate_limit": limit,

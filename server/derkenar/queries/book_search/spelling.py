@@ -1,45 +1,34 @@
 """Corrects one typo: a wrong, missing, extra or swapped letter, or a missing space."""
 
-from collections.abc import Collection
+from collections.abc import Iterable
 from string import ascii_lowercase
 
-from sqlalchemy import Executable, Text, bindparam, func, select, true
+from sqlalchemy import any_, bindparam, func, select
 
 from derkenar.extensions import db
-from derkenar.models.book_index import SearchWord
-from derkenar.queries.book_search.terms import SearchTerms
-from derkenar.utils.search_lexemes import WORD_END
+from derkenar.models.book_index import SearchLexeme
+from derkenar.queries.book_search.terms import SearchTerms, list_longest_words
+from derkenar.utils.search_lexemes import WORD_END, collect_prefixes
 
 # Below this many letters, nearly every edit is a word or a prefix of one.
 MIN_CORRECTED_LENGTH = 4
+MAX_CORRECTED_WORD_COUNT = 2
+# Words of this many letters in total match few enough books to check one by one.
+MIN_SELECTIVE_LENGTH = 7
 
+# The index of a word to its replacements; a replacement is one lexeme, or two for a split word.
+Corrections = dict[int, list[list[str]]]
 
-def select_known_prefixes() -> Executable:
-    prefixes = (
-        func.string_to_table(bindparam("prefixes"), " ").table_valued("text").render_derived()
-    )
-    next_word = (
-        select(SearchWord.word)
-        .where(SearchWord.word >= prefixes.c.text.cast(Text))
-        .order_by(SearchWord.word)
-        .limit(1)
-        .lateral()
-    )
-    return (
-        select(prefixes.c.text, next_word.c.word)
-        .select_from(prefixes.join(next_word, true()))
-        .where(func.starts_with(next_word.c.word, prefixes.c.text))
-    )
-
-
-KNOWN_PREFIXES = select_known_prefixes()
+# The subquery keeps the planner from estimating each of several hundred values.
+REQUESTED_LEXEMES = select(func.string_to_table(bindparam("lexemes"), " ")).scalar_subquery()
+KNOWN_LEXEMES = select(SearchLexeme.lexeme).where(
+    SearchLexeme.lexeme == any_(func.array(REQUESTED_LEXEMES))
+)
 
 
 def build_corrected_terms(words: list[str]) -> SearchTerms | None:
     """Return terms that match `words` with any one of them corrected, if a correction exists."""
-    if len("".join(words)) < MIN_CORRECTED_LENGTH:
-        return None
-    corrections = find_corrections(words)
+    corrections = find_corrections(words) if len("".join(words)) >= MIN_CORRECTED_LENGTH else {}
     if not corrections:
         return None
 
@@ -52,34 +41,47 @@ def build_corrected_terms(words: list[str]) -> SearchTerms | None:
         for lexemes in replacements:
             title_keys.add(" ".join([*words_before, *lexemes, *words_after]).replace(WORD_END, ""))
     tsquery = " | ".join(clauses)
-    return SearchTerms(tsquery, tsquery, frozenset(title_keys), len(words))
+
+    unchanged_words = list_longest_words(
+        [word for index, word in enumerate(words) if index not in corrections]
+    )
+    is_selective = len("".join(unchanged_words)) >= MIN_SELECTIVE_LENGTH
+    return SearchTerms(
+        tsquery=tsquery,
+        index_tsquery=" & ".join(unchanged_words) if is_selective else tsquery,
+        whole_word_tsquery=tsquery,
+        title_keys=frozenset(title_keys),
+        word_count=len(words),
+    )
 
 
-def find_corrections(words: list[str]) -> dict[int, list[list[str]]]:
-    """Map the index of each possibly misspelled word to the lexemes that could replace it."""
-    typed_prefixes = {word[:length] for word in words for length in range(1, len(word) + 1)}
-    known_prefixes = fetch_known_lexemes(typed_prefixes)
-    unknown_indexes = [index for index, word in enumerate(words) if word not in known_prefixes]
-    if len(unknown_indexes) > 1:
-        return {}
-
+def find_corrections(words: list[str]) -> Corrections:
+    typed_lexemes = fetch_known_lexemes(collect_prefixes(word + WORD_END for word in words))
     options = {
-        index: list_replacements(words[index], known_prefixes, is_last=index == len(words) - 1)
-        for index in unknown_indexes or range(len(words))
+        index: list_replacements(words[index], typed_lexemes, is_last=index == len(words) - 1)
+        for index in find_misspelled_indexes(words, typed_lexemes)
     }
     known_lexemes = fetch_known_lexemes(
-        {
-            lexeme
-            for replacements in options.values()
-            for lexemes in replacements
-            for lexeme in lexemes
-        }
+        lexeme
+        for replacements in options.values()
+        for lexemes in replacements
+        for lexeme in lexemes
     )
     return {
         index: known_replacements
         for index, replacements in options.items()
         if (known_replacements := sorted(filter(known_lexemes.issuperset, replacements)))
     }
+
+
+def find_misspelled_indexes(words: list[str], known_lexemes: set[str]) -> list[int]:
+    """Return the indexes of the words that most likely hold the typo."""
+    # A typo turns a short word into another real word far more often than a long one.
+    indexes = sorted(range(len(words)), key=lambda index: len(words[index]))
+    if unknown_indexes := [index for index in indexes if words[index] not in known_lexemes]:
+        return unknown_indexes if len(unknown_indexes) == 1 else []
+    partial_indexes = [index for index in indexes if words[index] + WORD_END not in known_lexemes]
+    return (partial_indexes or indexes)[:MAX_CORRECTED_WORD_COUNT]
 
 
 def list_replacements(word: str, known_prefixes: set[str], *, is_last: bool) -> list[list[str]]:
@@ -105,8 +107,5 @@ def list_edits(head: str, tail: str) -> list[str]:
     return [deletion, transposition, *insertions, *substitutions]
 
 
-def fetch_known_lexemes(lexemes: Collection[str]) -> set[str]:
-    """Return the prefix and whole-word forms of `lexemes` that occur in the vocabulary."""
-    prefixes = " ".join(lexemes).replace(WORD_END, "")
-    rows = db.session.execute(KNOWN_PREFIXES, {"prefixes": prefixes}).all()
-    return {prefix for prefix, _ in rows} | {word + WORD_END for _, word in rows}
+def fetch_known_lexemes(lexemes: Iterable[str]) -> set[str]:
+    return set(db.session.scalars(KNOWN_LEXEMES, {"lexemes": " ".join(lexemes)}))

@@ -1,6 +1,6 @@
 """The one way to write books, so that everything derived from them stays current."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from sqlalchemy import ColumnDefault, delete, func, inspect, select
 from sqlalchemy.dialects.postgresql import insert
@@ -8,12 +8,17 @@ from sqlalchemy.orm import make_transient_to_detached
 
 from derkenar.extensions import db
 from derkenar.models.book import Book
-from derkenar.models.book_index import Contribution, ContributorRole, SearchDocument, SearchWord
+from derkenar.models.book_index import Contribution, ContributorRole, SearchDocument, SearchLexeme
 from derkenar.services.books.bulk_insert import insert_rows
 from derkenar.services.books.grouping import assign_works
 from derkenar.services.shelf.book_columns import refresh_book_columns
 from derkenar.utils.book_keys import build_name_key, build_title_sort_key, strip_title_suffixes
-from derkenar.utils.search_lexemes import build_tsvector, split_document_words
+from derkenar.utils.search_lexemes import (
+    WORD_END,
+    build_tsvector,
+    collect_prefixes,
+    split_document_words,
+)
 
 INSERTED_COLUMN_NAMES = [column.name for column in inspect(Book).columns if not column.computed]
 COLUMN_DEFAULTS = {
@@ -88,10 +93,16 @@ def _insert_search_documents(books: Sequence[Book]) -> None:
             }
         )
     insert_rows(SearchDocument, documents)
+    new_words = _insert_lexemes(word + WORD_END for word in vocabulary)
+    _insert_lexemes(collect_prefixes(word.removesuffix(WORD_END) for word in new_words))
 
-    # Sorted, so that two concurrent batches cannot deadlock on their new words.
-    word_rows = select(func.string_to_table(" ".join(sorted(vocabulary)), " "))
-    db.session.execute(insert(SearchWord).from_select(["word"], word_rows).on_conflict_do_nothing())
+
+def _insert_lexemes(lexemes: Iterable[str]) -> Sequence[str]:
+    """Return those of `lexemes` that were not stored yet."""
+    # Sorted, so that two concurrent batches cannot deadlock on their new rows.
+    rows = select(func.string_to_table(" ".join(sorted(lexemes)), " "))
+    statement = insert(SearchLexeme).from_select(["lexeme"], rows).on_conflict_do_nothing()
+    return db.session.scalars(statement.returning(SearchLexeme.lexeme)).all()
 
 
 def _measure_completeness(book: Book) -> int:
