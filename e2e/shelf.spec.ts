@@ -1,7 +1,14 @@
-import {getBook, searchBooks, setShelfEntry} from '../src/services/api/generated/sdk.gen';
+import {
+  getBook,
+  searchBooks,
+  setShelfEntry,
+} from '../src/services/api/generated/sdk.gen';
 import {expect, test} from './support/fixtures';
 
-test('a shelf change made offline shows at once and is sent on reconnecting', async ({user, openApp}) => {
+test('a shelf change made offline shows at once and is sent on reconnecting', async ({
+  user,
+  openApp,
+}) => {
   const {client} = user;
   const {data} = await searchBooks({client, query: {q: 'calikusu'}});
   const path = {bookId: data.items[0]!.id};
@@ -16,5 +23,7 @@ test('a shelf change made offline shows at once and is sent on reconnecting', as
   await expect(page.getByRole('tab', {name: /Reading\W+1/})).toBeVisible();
   await page.context().setOffline(false);
 
-  await expect.poll(async () => (await getBook({client, path})).data.shelfEntry?.shelf).toBe('reading');
+  await expect
+    .poll(async () => (await getBook({client, path})).data.shelfEntry?.shelf)
+    .toBe('reading');
 });

@@ -9,6 +9,9 @@ it.each([
   expect(parseIsbn(text)).toBe(expected);
 });
 
-it.each(['', '9780000000001', '2253002691', '4006381333931', '225300269'])('rejects "%s"', text => {
-  expect(parseIsbn(text)).toBeNull();
-});
+it.each(['', '9780000000001', '2253002691', '4006381333931', '225300269'])(
+  'rejects "%s"',
+  text => {
+    expect(parseIsbn(text)).toBeNull();
+  },
+);

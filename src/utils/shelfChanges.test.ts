@@ -10,7 +10,9 @@ const ratedBook = buildBook({
 });
 
 it('shelves a newly rated book as read', () => {
-  expect(applyShelfChanges(buildBook(), {rating: 4}).shelfEntry?.shelf).toBe('read');
+  expect(applyShelfChanges(buildBook(), {rating: 4}).shelfEntry?.shelf).toBe(
+    'read',
+  );
 });
 
 it('replaces the previous rating in the totals', () => {
@@ -22,7 +24,10 @@ it('replaces the previous rating in the totals', () => {
 });
 
 it('subtracts the rating of a removed entry', () => {
-  expect(applyShelfChanges(ratedBook, null)).toMatchObject({ratingSum: 5, ratingCount: 1});
+  expect(applyShelfChanges(ratedBook, null)).toMatchObject({
+    ratingSum: 5,
+    ratingCount: 1,
+  });
 });
 
 it('is idempotent', () => {

@@ -22,9 +22,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("term", name=op.f("pk_flagged_terms")),
     )
     op.create_table(
-        "search_words",
-        sa.Column("word", sa.Text(collation="C"), nullable=False),
-        sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
+        "search_lexemes",
+        sa.Column("lexeme", sa.Text(collation="C"), nullable=False),
+        sa.PrimaryKeyConstraint("lexeme", name=op.f("pk_search_lexemes")),
     )
     op.create_table(
         "users",
@@ -513,13 +513,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("isbn13", name=op.f("uq_books_isbn13")),
     )
     op.create_index(op.f("ix_books_cover_key"), "books", ["cover_key"], unique=False)
-    op.create_index(
-        op.f("ix_books_created_at_id"),
-        "books",
-        ["created_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'published' AND merged_into_id IS NULL"),
-    )
+    op.create_index(op.f("ix_books_created_at_id"), "books", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_books_merged_into_id"),
         "books",
@@ -541,13 +535,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'pending' AND merged_into_id IS NULL"),
     )
-    op.create_index(
-        op.f("ix_books_shelf_count_id"),
-        "books",
-        ["shelf_count", "id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'published' AND merged_into_id IS NULL"),
-    )
+    op.create_index(op.f("ix_books_shelf_count_id"), "books", ["shelf_count", "id"], unique=False)
     op.create_index(op.f("ix_books_suggested_by_id"), "books", ["suggested_by_id"], unique=False)
     op.create_index(op.f("ix_books_title_key"), "books", ["title_key"], unique=False)
     op.create_index(
@@ -1783,6 +1771,6 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_table("account_codes")
     op.drop_table("users")
-    op.drop_table("search_words")
+    op.drop_table("search_lexemes")
     op.drop_table("flagged_terms")
     op.drop_table("chat_channels")

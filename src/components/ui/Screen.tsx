@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {Animated, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {StatusBannerHeightContext} from '../../context/StatusBannerHeightContext';
 import {useAppTheme} from '../../context/ThemeContext';
 import {useAnimatedPresence} from '../../hooks/useAnimatedPresence';
 import {useContentWidth} from '../../hooks/useContentWidth';
@@ -38,6 +39,7 @@ const Screen = ({
 }: Props) => {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const [bannerHeight, setBannerHeight] = useState(0);
   const maxWidth = useContentWidth();
   const topInset = overlayHeader ? 0 : insets.top;
   const bottomInset = useBottomInset();
@@ -65,9 +67,16 @@ const Screen = ({
           ]}>
           <View style={overlayHeader ? styles.overlayHeader : null}>
             {overlayHeader ?? header}
-            <StatusBanners />
+            <View
+              onLayout={event =>
+                setBannerHeight(event.nativeEvent.layout.height)
+              }>
+              <StatusBanners />
+            </View>
           </View>
-          {scrollable ? <ScrollContent>{children}</ScrollContent> : children}
+          <StatusBannerHeightContext value={bannerHeight}>
+            {scrollable ? <ScrollContent>{children}</ScrollContent> : children}
+          </StatusBannerHeightContext>
         </Animated.View>
         {!hasOwnFooter && <ScreenFooter>{footer}</ScreenFooter>}
       </View>

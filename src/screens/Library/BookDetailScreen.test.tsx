@@ -19,7 +19,9 @@ const pressButton = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', {name}));
 
 const incrementRating = () =>
-  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: {actionName: 'increment'},
+  });
 
 it('rounds the average half up to one decimal', async () => {
   await openBook({ratingSum: 8.5, ratingCount: 2});
@@ -47,12 +49,16 @@ it('rolls back a refused rating', async () => {
 });
 
 it('sets the finish date when a book in progress is marked as read', async () => {
-  const book = await openBook({shelfEntry: buildShelfEntry({shelf: 'reading'})});
+  const book = await openBook({
+    shelfEntry: buildShelfEntry({shelf: 'reading'}),
+  });
 
   await pressButton('Reading');
   fireEvent.press(await screen.findByRole('radio', {name: 'Read'}));
 
-  await waitFor(() => expect(book.shelfEntry?.finishedAt).toMatch(/^\d{4}-\d\d-\d\d$/));
+  await waitFor(() =>
+    expect(book.shelfEntry?.finishedAt).toMatch(/^\d{4}-\d\d-\d\d$/),
+  );
 });
 
 it('removes the entry after confirmation', async () => {
@@ -62,14 +68,19 @@ it('removes the entry after confirmation', async () => {
   await pressButton('Take off shelf');
   await pressButton('Remove');
 
-  await waitFor(() => expect(api.getRequests('removeShelfEntry')).toHaveLength(1));
+  await waitFor(() =>
+    expect(api.getRequests('removeShelfEntry')).toHaveLength(1),
+  );
 });
 
 it('saves a private note', async () => {
   const book = await openBook({shelfEntry: buildShelfEntry()});
 
   await pressButton(/Write yourself a note/);
-  fireEvent.changeText(await screen.findByLabelText('Your note'), 'Read it again');
+  fireEvent.changeText(
+    await screen.findByLabelText('Your note'),
+    'Read it again',
+  );
   await pressButton('Save');
 
   await waitFor(() => expect(book.shelfNote).toBe('Read it again'));
@@ -101,7 +112,11 @@ it('requests the reviews of all editions', async () => {
 
   fireEvent.press(screen.getByText('All editions'));
 
-  await waitFor(() => expect(api.getRequests('listBookReviews').at(-1)).toMatchObject({query: {scope: 'work'}}));
+  await waitFor(() =>
+    expect(api.getRequests('listBookReviews').at(-1)).toMatchObject({
+      query: {scope: 'work'},
+    }),
+  );
 });
 
 it('opens the page of a translator', async () => {
@@ -109,7 +124,9 @@ it('opens the page of a translator', async () => {
 
   await pressButton('Mazlum Beyhan');
 
-  expect(await screen.findByRole('heading', {name: 'Mazlum Beyhan'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: 'Mazlum Beyhan'}),
+  ).toBeOnTheScreen();
 });
 
 it('offers a reader no moderator action', async () => {
@@ -133,11 +150,16 @@ describe('for a moderator', () => {
     await pressButton('Split from the other editions');
     await pressButton('Split');
 
-    expect(await screen.findByText('The edition is split off.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('The edition is split off.'),
+    ).toBeOnTheScreen();
   });
 
   it('joins the book to the picked work', async () => {
-    const otherBook = buildBook({title: 'Değişim', shelfEntry: buildShelfEntry()});
+    const otherBook = buildBook({
+      title: 'Değişim',
+      shelfEntry: buildShelfEntry(),
+    });
     api.records.books.push(otherBook);
     await openBook();
 
@@ -147,6 +169,8 @@ describe('for a moderator', () => {
     await pressButton('Group');
 
     await screen.findByText('The editions are grouped.');
-    expect(api.getRequests('joinWorks')).toMatchObject([{body: {bookId: otherBook.id}}]);
+    expect(api.getRequests('joinWorks')).toMatchObject([
+      {body: {bookId: otherBook.id}},
+    ]);
   });
 });

@@ -4,7 +4,10 @@ import {api, renderApp} from '../../../dev/testing/renderApp';
 
 const submitSuggestion = async (isbn: string) => {
   await renderApp({link: `book-suggestion?title=Germinal&isbn=${isbn}`});
-  fireEvent.changeText(await screen.findByLabelText('Author'), 'Émile Zola, Henri Mitterand');
+  fireEvent.changeText(
+    await screen.findByLabelText('Author'),
+    'Émile Zola, Henri Mitterand',
+  );
   fireEvent.press(screen.getByRole('button', {name: 'Send suggestion'}));
 };
 
@@ -21,7 +24,13 @@ it('sends the converted fields and opens the pending book', async () => {
   await screen.findByText('Awaiting approval');
 
   expect(api.getRequests('suggestBook')).toMatchObject([
-    {body: {isbn13: '9782253002697', authors: ['Émile Zola', 'Henri Mitterand'], year: null}},
+    {
+      body: {
+        isbn13: '9782253002697',
+        authors: ['Émile Zola', 'Henri Mitterand'],
+        year: null,
+      },
+    },
   ]);
 });
 

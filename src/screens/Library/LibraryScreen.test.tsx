@@ -5,7 +5,9 @@ import {api, renderApp} from '../../../dev/testing/renderApp';
 
 const searchFor = async (...texts: string[]) => {
   await renderApp({link: 'library'});
-  const field = await screen.findByPlaceholderText('Title, author, translator, ISBN');
+  const field = await screen.findByPlaceholderText(
+    'Title, author, translator, ISBN',
+  );
   texts.forEach(text => fireEvent.changeText(field, text));
 };
 
@@ -41,7 +43,9 @@ it('carries an unmatched title into the suggestion form', async () => {
 
   fireEvent.press(screen.getByRole('button', {name: 'Suggest a book'}));
 
-  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Gölgesizler');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue(
+    'Gölgesizler',
+  );
 });
 
 it('opens a book from its row before the details arrive', async () => {
@@ -52,5 +56,7 @@ it('opens a book from its row before the details arrive', async () => {
 
   fireEvent.press(await screen.findByText(book.title));
 
-  expect(await screen.findByRole('heading', {name: book.title})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: book.title}),
+  ).toBeOnTheScreen();
 });

@@ -17,9 +17,13 @@ const openShelf = async () => {
 it('leads from an empty shelf to the Library', async () => {
   await renderApp({link: 'shelf'});
 
-  fireEvent.press(await screen.findByRole('button', {name: 'Go to the Library'}));
+  fireEvent.press(
+    await screen.findByRole('button', {name: 'Go to the Library'}),
+  );
 
-  expect(await screen.findByRole('heading', {name: 'Library'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: 'Library'}),
+  ).toBeOnTheScreen();
 });
 
 it('requests the chosen sort order', async () => {
@@ -28,7 +32,11 @@ it('requests the chosen sort order', async () => {
   fireEvent.press(screen.getByRole('button', {name: 'Most recent'}));
   fireEvent.press(await screen.findByText('By title'));
 
-  await waitFor(() => expect(api.getRequests('listShelfEntries').at(-1)).toMatchObject({query: {sort: 'title'}}));
+  await waitFor(() =>
+    expect(api.getRequests('listShelfEntries').at(-1)).toMatchObject({
+      query: {sort: 'title'},
+    }),
+  );
 });
 
 it('searches within the open shelf', async () => {

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import BookCover from '../../../components/books/BookCover';
 import {getCoverPalette} from '../../../components/books/coverDesign';
@@ -8,9 +7,10 @@ import AppText from '../../../components/ui/AppText';
 import Column from '../../../components/ui/Column';
 import Row from '../../../components/ui/Row';
 import VerticalGradient from '../../../components/ui/VerticalGradient';
+import {useOverlayHeaderHeight} from '../../../context/StatusBannerHeightContext';
 import {useAppTheme} from '../../../context/ThemeContext';
 import type {BookSummary} from '../../../services/api/generated/types.gen';
-import {layout, spacing} from '../../../theme/metrics';
+import {spacing} from '../../../theme/metrics';
 import {joinNames} from '../../../utils/books';
 import {joinDetails} from '../../../utils/text';
 import ContributorLinks from './ContributorLinks';
@@ -24,7 +24,7 @@ type Props = {book: BookSummary};
 const BookHeading = ({book}: Props) => {
   const {t} = useTranslation();
   const {isDark} = useAppTheme();
-  const paddingTop = useSafeAreaInsets().top + layout.headerHeight;
+  const paddingTop = useOverlayHeaderHeight();
   const details = [
     book.translators.length > 0 &&
       t('books.translatedBy', {names: joinNames(book.translators)}),

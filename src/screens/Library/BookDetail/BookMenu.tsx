@@ -27,9 +27,7 @@ const BookMenu = ({book}: Props) => {
       <IconButton
         icon="share"
         label={t('common.share')}
-        onPress={() =>
-          shareLink('books', bookId, book.title)
-        }
+        onPress={() => shareLink('books', bookId, book.title)}
       />
       <IconButton
         icon="ellipsis"

@@ -1,13 +1,12 @@
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
 import Column from '../../../components/ui/Column';
 import Skeleton from '../../../components/ui/Skeleton';
 import SkeletonGroup from '../../../components/ui/SkeletonGroup';
-import {layout, radius} from '../../../theme/metrics';
+import {useOverlayHeaderHeight} from '../../../context/StatusBannerHeightContext';
+import {radius} from '../../../theme/metrics';
 import {COVER_WIDTH} from './BookHeading';
 
 const BookSkeleton = () => {
-  const paddingTop = useSafeAreaInsets().top + layout.headerHeight;
+  const paddingTop = useOverlayHeaderHeight();
 
   return (
     <SkeletonGroup>

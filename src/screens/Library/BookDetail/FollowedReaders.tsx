@@ -34,7 +34,10 @@ const describeReaders = ({items, nextCursor}: BookReaderPage, t: TFunction) => {
 };
 
 const ReaderRow = ({reader}: {reader: BookReader}) => (
-  <UserRow user={reader} action={reader.rating !== null && <StarRating rating={reader.rating} />} />
+  <UserRow
+    user={reader}
+    action={reader.rating !== null && <StarRating rating={reader.rating} />}
+  />
 );
 
 type Props = {bookId: string};
