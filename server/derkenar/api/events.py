@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from apiflask.types import ResponsesObjectType
 from flask import Response
 
 from derkenar.api.authentication import get_actor
@@ -17,7 +18,12 @@ from derkenar.schemas.summaries import UserSummarySchema
 from derkenar.services.events import lifecycle, rsvps
 from derkenar.services.events.calendar_file import build_calendar_file
 
-TEXT_CONTENT = {"schema": {"type": "string"}}
+CALENDAR_RESPONSES: ResponsesObjectType = {
+    200: {
+        "description": "iCalendar file",
+        "content": {"text/calendar": {"schema": {"type": "string"}}},
+    }
+}
 
 blueprint = APIBlueprint("events", __name__)
 
@@ -98,9 +104,7 @@ def list_event_attendees(event_id: UUID, query: PageQuery) -> Page[UserSummarySc
 
 
 @blueprint.get("/events/<uuid:event_id>/calendar")
-@blueprint.doc(
-    responses={200: {"description": "iCalendar file", "content": {"text/calendar": TEXT_CONTENT}}}
-)
+@blueprint.doc(responses=CALENDAR_RESPONSES)
 def get_event_calendar(event_id: UUID) -> Response:
     content = build_calendar_file(events.get_event(get_actor(), event_id))
     return Response(content, mimetype="text/calendar")

@@ -78,6 +78,8 @@ class Membership(Base):
     role: Mapped[MembershipRole] = mapped_column(default=MembershipRole.MEMBER)
     state: Mapped[MembershipState]
     joined_at: Mapped[datetime | None]
+    # When the user last stopped being an active member, and so what they could once read.
+    left_at: Mapped[datetime | None]
     # Sorts the owner before admins, and admins before members.
     role_rank: Mapped[int] = mapped_column(
         Computed("CASE role WHEN 'owner' THEN 0 WHEN 'admin' THEN 1 ELSE 2 END", persisted=True)

@@ -1018,6 +1018,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "role_rank",
             sa.Integer(),

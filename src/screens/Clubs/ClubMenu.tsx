@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useSafetyActions} from '../../components/safety/useSafetyActions';
 import ActionSheet from '../../components/ui/ActionSheet';
 import BottomSheet from '../../components/ui/BottomSheet';
 import IconButton from '../../components/ui/IconButton';
@@ -25,6 +26,7 @@ const ClubMenu = ({club, variant}: Props) => {
   const shareLink = useShareLink();
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
   const clubId = club.id;
+  const safetyActions = useSafetyActions('club', clubId);
 
   const getOverlayProps = (name: OverlayName) => ({
     visible: overlay === name,
@@ -58,6 +60,7 @@ const ClubMenu = ({club, variant}: Props) => {
             icon: 'users-round',
             onPress: () => navigation.navigate('MemberManager', {clubId}),
           },
+          ...(isClubOwner(club) ? [] : safetyActions),
           isClubMember(club) && {
             label: t('clubs.menu.leave'),
             icon: 'log-out',

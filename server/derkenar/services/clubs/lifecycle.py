@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import select, update
 
 from derkenar.access.clubs import get_visible_club, lock_administered_club, select_member_ids
 from derkenar.access.events import IS_UPCOMING, lock_events
@@ -13,7 +13,7 @@ from derkenar.database import insert_row, lock_row, update_row
 from derkenar.errors.common import ForbiddenError
 from derkenar.extensions import db
 from derkenar.models.chat import ChatChannel
-from derkenar.models.club import Club, ClubVisibility, Membership, MembershipRole
+from derkenar.models.club import Club, ClubVisibility, Membership, MembershipRole, MembershipState
 from derkenar.models.event import Event
 from derkenar.models.post import Post
 from derkenar.models.user import User
@@ -88,6 +88,17 @@ def close_club(club: Club) -> None:
 def erase_club(club: Club) -> None:
     """Delete a club whose lock the caller holds. Its row stays, since posts refer to it."""
     close_club(club)
-    db.session.execute(delete(Membership).where(Membership.club_id == club.id))
+    now = get_current_time()
+    db.session.execute(
+        update(Membership)
+        .where(Membership.club_id == club.id, Membership.state == MembershipState.ACTIVE)
+        .values(
+            state=MembershipState.LEFT,
+            role=MembershipRole.MEMBER,
+            joined_at=None,
+            left_at=now,
+            changed_at=now,
+        )
+    )
     erased = {"description": "", "rules": "", "cover_key": None, "invitation_code": None}
-    update_row(club, {**erased, "member_count": 0, "deleted_at": get_current_time()})
+    update_row(club, {**erased, "member_count": 0, "deleted_at": now})

@@ -47,6 +47,7 @@ def end_membership(club: Club, membership: Membership, state: MembershipState) -
     set_membership_state(membership, state)
     update_row(membership, {"role": MembershipRole.MEMBER})
     if was_active:
+        membership.left_at = membership.changed_at
         update_row(club, {"member_count": club.member_count - 1})
         withdraw_from_upcoming_events(membership.user_id, club.id)
         end_user_calls(membership.user_id, club.id)

@@ -55,7 +55,7 @@ def leave_all_clubs(user: User) -> None:
     clubs = db.session.scalars(select(Club).where(Club.id.in_(club_ids)).order_by(Club.id)).all()
     for club in clubs:
         lock_row(club)
-        if club.owner_id == user.id:
+        if club.owner_id == user.id and club.deleted_at is None:
             replace_owner(club)
         end_current_membership(user, club)
     delete_user_rsvps(user.id)

@@ -107,3 +107,12 @@ def test_leaving_does_not_undo_a_removal(client, user, club, owner_client):
     client.delete(f"/clubs/{club.id}/membership")
 
     assert get_error(client.put(f"/clubs/{club.id}/membership")) == (403, "removed_from_club")
+
+
+def test_departure_time_survives_a_later_request(client, user, approval_club):
+    add_member(approval_club, user)
+    client.delete(f"/clubs/{approval_club.id}/membership")
+
+    client.put(f"/clubs/{approval_club.id}/membership")
+
+    assert count_rows(Membership, Membership.left_at.is_not(None)) == 1
