@@ -72,6 +72,10 @@
 }
 
 .tile .avatar {
+  font-size: clamp(24px, 5.5vh, 44px);
+}
+
+.two-columns .avatar {
   font-size: clamp(17px, 3.3vh, 28px);
 }
 

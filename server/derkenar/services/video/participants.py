@@ -48,7 +48,9 @@ def join_call(
 
     if not other_user_ids and not request.is_rejoin:
         update_row(call, {"started_at": now, "ended_at": None})
-    connect_participant(call, actor.id, socket_id, feed_id)
+    participant = connect_participant(call, actor.id, socket_id, feed_id)
+    if not request.is_rejoin:
+        update_row(participant, {"hand_raised_at": None})
     return CallJoinResultSchema(
         title=access.title,
         user_id=actor.id,
@@ -59,7 +61,9 @@ def join_call(
     )
 
 
-def connect_participant(call: Call, user_id: UUID, socket_id: str, feed_id: UUID) -> None:
+def connect_participant(
+    call: Call, user_id: UUID, socket_id: str, feed_id: UUID
+) -> CallParticipant:
     participant = find_participant(call, user_id)
     if participant is None:
         participant = CallParticipant(call_id=call.id, user_id=user_id)
@@ -67,8 +71,8 @@ def connect_participant(call: Call, user_id: UUID, socket_id: str, feed_id: UUID
     else:
         disconnect_participant(participant)
     connection = {"socket_id": socket_id, "feed_id": feed_id, "last_seen_at": get_current_time()}
-    device_state = {"is_microphone_on": False, "is_camera_on": False, "hand_raised_at": None}
-    update_row(participant, {**connection, **device_state})
+    update_row(participant, {**connection, "is_microphone_on": False, "is_camera_on": False})
+    return participant
 
 
 def disconnect_participant(participant: CallParticipant) -> None:

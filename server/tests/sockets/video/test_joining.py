@@ -38,6 +38,16 @@ def test_raised_hand_reaches_other_participants(owner, club, event):
     assert socket.get_participants()[str(member.id)]["handRaisedAt"] is not None
 
 
+@pytest.mark.parametrize("is_rejoin", [True, False])
+def test_raised_hand_survives_only_an_automatic_rejoin(owner, event, is_rejoin):
+    join_call(owner, event).call("participant:update", isHandRaised=True)
+    socket = connect_to_room(owner, event)
+
+    socket.call("call:join", isRejoin=is_rejoin)
+
+    assert bool(socket.get_participants()[str(owner.id)]["handRaisedAt"]) == is_rejoin
+
+
 def test_call_refuses_the_41st_participant(club, event):
     for _ in range(40):
         join_call(add_member(club), event)
