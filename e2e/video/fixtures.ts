@@ -1,9 +1,9 @@
 import type {FrameLocator, Page} from '@playwright/test';
 
 import {LAUNCH_OPTIONS} from '../support/chromium';
-import {expect, test as appTest} from '../support/fixtures';
+import {expect as appExpect, test as appTest} from '../support/fixtures';
 import type {TestUser} from '../support/users';
-import {recordPeerConnections} from './mediaStats';
+import {MEDIA_TIMEOUT_MS, recordPeerConnections} from './mediaStats';
 import {
   FAKE_DEVICE_ARGS,
   findMissingRequirement,
@@ -23,6 +23,8 @@ type Fixtures = {
 };
 
 const skipReason = process.env.CI ? undefined : findMissingRequirement();
+
+export const expect = appExpect.configure({timeout: MEDIA_TIMEOUT_MS});
 
 export const getRoom = (page: Page): FrameLocator =>
   page.getByTestId('web-view').contentFrame();
@@ -63,6 +65,7 @@ export const test = appTest.extend<
   joinCall: async ({createPage, network: _network}, provide) => {
     await provide(async (user, link, role) => {
       const page = await createPage(user);
+      page.setDefaultTimeout(MEDIA_TIMEOUT_MS);
       await page.addInitScript(recordPeerConnections);
       if (role === 'publisher') {
         await page.context().grantPermissions(['camera', 'microphone']);
@@ -75,5 +78,3 @@ export const test = appTest.extend<
     });
   },
 });
-
-export {expect};

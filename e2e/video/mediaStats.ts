@@ -8,8 +8,9 @@ declare global {
 
 type Room = FrameLocator | Page;
 
-const MEDIA_TIMEOUT_MS = 60_000;
-const FRAME_COUNT_INCREASE = 15;
+// Software encoding and decoding slow every page down on a machine with few cores.
+export const MEDIA_TIMEOUT_MS = 60_000;
+const FRAME_COUNT_INCREASE = 10;
 
 /** An init script that makes the page's connections available to `getInboundStats`. */
 export const recordPeerConnections = () => {

@@ -15,7 +15,7 @@ import {
 
 export const BROWSER_PORT = E2E_STACK.janusPort + 1;
 export const FAKE_DEVICE_ARGS = [
-  '--use-fake-device-for-media-stream',
+  '--use-fake-device-for-media-stream=fps=5',
   '--deny-permission-prompts',
 ];
 
