@@ -1,4 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMemo} from 'react';
 
 import {
   deletePost,
@@ -25,12 +26,17 @@ import {usePaginatedQuery} from './usePaginatedQuery';
 
 export const usePost = (postId: string) => {
   const queryClient = useQueryClient();
+  // Read once: initial data that appears later would overwrite a 404.
+  const cachedPost = useMemo(
+    () => findCachedEntity<Post>(queryClient, postId, 'likeCount'),
+    [postId, queryClient],
+  );
 
   return useQuery({
     queryKey: postKeys.detail(postId),
     queryFn: async ({signal}) => (await getPost({path: {postId}, signal})).data,
     // Unlike placeholder data, initial data is cached, so a like reaches it.
-    initialData: () => findCachedEntity<Post>(queryClient, postId, 'likeCount'),
+    initialData: cachedPost,
     staleTime: 0,
   });
 };
