@@ -22,6 +22,7 @@ from derkenar.models.notification import NotificationKind
 from derkenar.models.post import Post
 from derkenar.models.user import User
 from derkenar.services.mentions import find_mentioned_user_ids
+from derkenar.services.moderation.targets.comment import check_comment_terms
 from derkenar.services.posts import notify_about_post
 from derkenar.utils.clock import get_current_time
 
@@ -47,6 +48,7 @@ def create_comment(
 
     update_row(post, {"comment_count": post.comment_count + 1})
     notify_about_comment(actor, post, comment)
+    check_comment_terms(comment)
     return comment
 
 
@@ -72,6 +74,7 @@ def update_comment(actor: User, comment_id: UUID, text: str) -> None:
     mentioned_ids = find_mentioned_user_ids(text, previous_text=comment.text)
     update_row(comment, {"text": text, "edited_at": get_current_time()})
     notify_about_post(actor, post, NotificationKind.MENTIONED, mentioned_ids, comment)
+    check_comment_terms(comment)
 
 
 def delete_comment(actor: User, comment_id: UUID) -> None:

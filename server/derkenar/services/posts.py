@@ -27,6 +27,7 @@ from derkenar.models.user import User
 from derkenar.schemas.posts import CreatePostRequest, UpdatePostRequest
 from derkenar.schemas.shelf import ChangeTiming
 from derkenar.services.mentions import find_mentioned_user_ids
+from derkenar.services.moderation.targets.post import check_post_terms
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
 from derkenar.services.shelf.entries import rate_book
@@ -53,6 +54,7 @@ def create_post(actor: User, body: CreatePostRequest, idempotency_key: str) -> P
     if post.book_id and post.rating:
         rate_book(actor, post.book_id, post.rating, body)
     notify_about_post(actor, post, NotificationKind.MENTIONED, find_mentioned_user_ids(post.text))
+    check_post_terms(post)
     return post
 
 
@@ -99,6 +101,8 @@ def update_post(actor: User, post_id: UUID, body: UpdatePostRequest) -> None:
         apply_changes(actor, post, changes)
     if "photo_keys" in body.model_fields_set:
         replace_photos(actor, post, body.photo_keys or [])
+    if "text" in changes:
+        check_post_terms(post)
 
 
 def apply_changes(actor: User, post: Post, changes: dict[str, Any]) -> None:

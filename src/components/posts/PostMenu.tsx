@@ -7,6 +7,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useDeletePost} from '../../hooks/usePosts';
 import type {Post} from '../../services/api/generated/types.gen';
 import {showSuccessToast} from '../../services/toast';
+import {useSafetyActions} from '../safety/useSafetyActions';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import MenuButton from './MenuButton';
 
@@ -17,6 +18,7 @@ const PostMenu = ({post, onUnfollow, onDeleted}: Props) => {
   const navigation = useAppNavigation();
   const copyText = useCopyText();
   const deleteDialog = useDisclosure();
+  const safetyActions = useSafetyActions('post', post.id, post.author);
   const isOwn = useCurrentUserId() === post.authorId;
   const isVisible = post.state === 'visible';
   const deletion = useDeletePost(post.id, () => {
@@ -52,6 +54,7 @@ const PostMenu = ({post, onUnfollow, onDeleted}: Props) => {
             destructive: true,
             onPress: deleteDialog.open,
           },
+          ...safetyActions,
         ]}
       />
       <ConfirmDialog

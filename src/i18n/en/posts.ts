@@ -70,7 +70,7 @@ const posts: Translation<typeof tr> = {
     openClubHint: 'Also appears on the club’s page. Anyone can read it.',
     approvalClubHint: 'Only club members can see it.',
     noClubs: 'Once you join a club, you can post there too.',
-    draftTitle: 'Keep this draft?',
+    draftTitle: 'Keep or delete the draft?',
     draftMessage: 'If you keep it, you can pick up where you left off.',
     saveDraft: 'Keep draft',
     deleteDraft: 'Delete draft',

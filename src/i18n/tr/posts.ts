@@ -72,7 +72,7 @@ const posts = {
     openClubHint: 'Kulüp sayfasında da görünür, herkes okuyabilir.',
     approvalClubHint: 'Yalnızca kulüp üyeleri görür.',
     noClubs: 'Bir kulübe katıldığında orada da paylaşabilirsin.',
-    draftTitle: 'Taslak saklansın mı?',
+    draftTitle: 'Taslağı ne yapalım?',
     draftMessage: 'Saklarsan sonra kaldığın yerden devam edersin.',
     saveDraft: 'Taslağı sakla',
     deleteDraft: 'Taslağı sil',

@@ -5,6 +5,7 @@ import {v4 as generateUuid} from 'uuid';
 
 import DiscardChangesPrompt from '../../components/ui/form/DiscardChangesPrompt';
 import {useCreateComment, type CommentDraft} from '../../hooks/useComments';
+import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import CommentInput from './CommentInput';
 
 /** Each text has its own key, so sending the same text again cannot duplicate it. */
@@ -17,6 +18,7 @@ type Props = {postId: string; inputRef: Ref<TextInput>; onSent: () => void};
 
 const CommentComposer = ({postId, inputRef, onSent}: Props) => {
   const {t} = useTranslation();
+  const confirmText = useConfirmText();
   const [draft, setDraft] = useState(createDraft);
   const creation = useCreateComment(postId, sentDraft => {
     setDraft(current => (current === sentDraft ? createDraft() : current));
@@ -33,7 +35,7 @@ const CommentComposer = ({postId, inputRef, onSent}: Props) => {
           icon: 'send-horizontal',
           label: t('posts.comments.send'),
           loading: creation.isPending,
-          onPress: () => creation.mutate(draft),
+          onPress: () => confirmText(draft.text, () => creation.mutate(draft)),
         }}
       />
       <DiscardChangesPrompt hasUnsavedChanges={draft.text.trim() !== ''} />

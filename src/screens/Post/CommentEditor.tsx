@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useUpdateComment} from '../../hooks/useComments';
+import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import type {Comment} from '../../services/api/generated/types.gen';
 import CommentInput from './CommentInput';
 
@@ -9,6 +10,7 @@ type Props = {comment: Comment; onSaved: () => void};
 
 const CommentEditor = ({comment, onSaved}: Props) => {
   const {t} = useTranslation();
+  const confirmText = useConfirmText();
   const [text, setText] = useState(comment.text);
   const update = useUpdateComment(comment.id, onSaved);
 
@@ -21,7 +23,7 @@ const CommentEditor = ({comment, onSaved}: Props) => {
         icon: 'check',
         label: t('common.save'),
         loading: update.isPending,
-        onPress: () => update.mutate(text),
+        onPress: () => confirmText(text, () => update.mutate(text)),
       }}
     />
   );

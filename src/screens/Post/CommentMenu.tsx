@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import MenuButton from '../../components/posts/MenuButton';
+import {useSafetyActions} from '../../components/safety/useSafetyActions';
 import BottomSheet from '../../components/ui/BottomSheet';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import {useDeleteComment} from '../../hooks/useComments';
@@ -19,6 +20,7 @@ const CommentMenu = ({comment, postAuthorId}: Props) => {
   const editSheet = useDisclosure();
   const deleteDialog = useDisclosure();
   const deletion = useDeleteComment(comment);
+  const safetyActions = useSafetyActions('comment', comment.id, comment.author);
   const isOwn = userId === comment.authorId;
   const isVisible = comment.state === 'visible';
   const canDelete = isOwn || userId === postAuthorId;
@@ -45,6 +47,7 @@ const CommentMenu = ({comment, postAuthorId}: Props) => {
             destructive: true,
             onPress: deleteDialog.open,
           },
+          ...safetyActions,
         ]}
       />
       <BottomSheet

@@ -37,6 +37,7 @@ const NewPostComposer = ({
   const draftDialog = useDisclosure();
   const {draft, setDraft, hasContent, deleteStoredDraft} = useStoredDraft({
     ...EMPTY_DRAFT,
+    rating: book?.shelfEntry?.rating ?? null,
     kind,
     text,
     book,

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useConfirmText} from '../../../hooks/useFlaggedTerms';
 import type {PostDraft} from '../../../stores/draftStore';
 import type {Submission} from './types';
 
@@ -10,6 +11,7 @@ export const useComposerSubmit = (
   {mutate, isPending, isSuccess}: Submission,
 ) => {
   const navigation = useAppNavigation();
+  const confirmText = useConfirmText();
   const [wasAttempted, setWasAttempted] = useState(false);
   const isBookMissing = draft.kind === 'review' && !draft.book;
 
@@ -20,7 +22,10 @@ export const useComposerSubmit = (
   }, [isSuccess, navigation]);
 
   return {
-    submitDraft: () => (isBookMissing ? setWasAttempted(true) : mutate(draft)),
+    submitDraft: () =>
+      isBookMissing
+        ? setWasAttempted(true)
+        : confirmText(draft.text, () => mutate(draft)),
     isSubmitting: isPending || isSuccess,
     hasBookError: isBookMissing && wasAttempted,
   };
