@@ -43,6 +43,10 @@ const handleRequest = async (
     response.destroy();
     return;
   }
+  if (typeof body === 'string') {
+    response.writeHead(status, {'Content-Type': 'text/plain'}).end(body);
+    return;
+  }
   response.writeHead(status, {'Content-Type': 'application/json'});
   response.end(JSON.stringify(body));
 };

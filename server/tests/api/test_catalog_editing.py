@@ -1,6 +1,7 @@
 import pytest
 
 from derkenar.models.book import Book, BookStatus
+from derkenar.models.moderation import AuditAction, AuditEntry
 from tests.factories.books import create_book
 from tests.factories.media import create_media
 from tests.factories.users import create_moderator, create_user
@@ -60,6 +61,12 @@ def test_update_keeps_omitted_fields_and_clears_null_ones(client):
     updated = client.patch(f"/moderation/books/{book.id}", json={"year": None}).json
 
     assert (updated["year"], updated["pages"]) == (None, 160)
+
+
+def test_update_writes_an_audit_entry(client):
+    client.patch(f"/moderation/books/{create_book().id}", json={"year": 1998})
+
+    assert count_rows(AuditEntry, AuditEntry.action == AuditAction.BOOK_EDITED) == 1
 
 
 def test_search_follows_a_changed_title(client):

@@ -12,10 +12,12 @@ from derkenar.errors.common import NotFoundError
 from derkenar.extensions import db
 from derkenar.integrations.rate_limits import enforce_rate_limit
 from derkenar.models.book_correction import BookCorrection
+from derkenar.models.moderation import AuditAction
 from derkenar.models.notification import NotificationKind
 from derkenar.models.user import User
 from derkenar.schemas.catalog import BookCorrectionRequest, CorrectionDecisionRequest
 from derkenar.services.catalog.editing import apply_book_changes
+from derkenar.services.moderation.audit import record_book_action
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
 
@@ -59,3 +61,6 @@ def decide_correction(actor: User, correction_id: UUID, request: CorrectionDecis
             NotificationKind.CORRECTION_APPLIED, link=f"books/{book.id}", subject=book.title
         )
         notify_users([correction.author_id], content)
+        record_book_action(actor, AuditAction.CORRECTION_APPLIED, book)
+    else:
+        record_book_action(actor, AuditAction.CORRECTION_DISMISSED, book)

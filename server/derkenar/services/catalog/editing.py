@@ -10,9 +10,11 @@ from derkenar.database import translate_constraint_errors, update_row
 from derkenar.errors.catalog import ISBN_CONSTRAINT_ERRORS
 from derkenar.extensions import db
 from derkenar.models.book import Book
+from derkenar.models.moderation import AuditAction
 from derkenar.models.user import User
 from derkenar.schemas.catalog import CreateBookRequest, UpdateBookRequest
 from derkenar.services.books.indexing import save_books
+from derkenar.services.moderation.audit import record_book_action
 from derkenar.utils.book_keys import build_title_key
 
 
@@ -29,6 +31,7 @@ def create_book(actor: User, request: CreateBookRequest) -> Book:
     book = Book(**values)
     with translate_constraint_errors(ISBN_CONSTRAINT_ERRORS):
         save_books([book])
+    record_book_action(actor, AuditAction.BOOK_CREATED, book)
     return book
 
 
@@ -38,6 +41,7 @@ def update_book(actor: User, book_id: UUID, request: UpdateBookRequest) -> Book:
     if request.cover_key and request.cover_key != book.cover_key:
         require_own_media(actor, [request.cover_key])
     apply_book_changes(book, request.model_dump(exclude_unset=True))
+    record_book_action(actor, AuditAction.BOOK_EDITED, book)
     return book
 
 

@@ -13,12 +13,14 @@ from derkenar.errors.common import InvalidInputError
 from derkenar.extensions import db
 from derkenar.models.base import Base
 from derkenar.models.book import Book, BookStatus
+from derkenar.models.moderation import AuditAction
 from derkenar.models.shelf import ShelfEntry, ShelfEntryVersion
 from derkenar.models.user import User
 from derkenar.services.books.indexing import save_books
 from derkenar.services.catalog.shelf_merging import merge_entry_versions, merge_shelf_entries
 from derkenar.services.catalog.suggestions import notify_suggester
 from derkenar.services.imports.catalog import copy_values
+from derkenar.services.moderation.audit import record_book_action
 from derkenar.services.shelf.totals import lock_books, recompute_book_totals
 
 INHERITED_FIELDS = [
@@ -55,6 +57,7 @@ def merge_books(actor: User, duplicate_id: UUID, target_id: UUID) -> Book:
     recompute_book_totals([duplicate.id, target.id])
     save_books([target])
 
+    record_book_action(actor, AuditAction.BOOKS_MERGED, target)
     if duplicate.status == BookStatus.PENDING and target.is_listed:
         notify_suggester(duplicate, target)
     return target

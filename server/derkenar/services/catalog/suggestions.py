@@ -9,11 +9,13 @@ from derkenar.errors.catalog import SuggestionAlreadyDecidedError
 from derkenar.errors.common import NotFoundError
 from derkenar.extensions import db
 from derkenar.models.book import Book, BookStatus
+from derkenar.models.moderation import AuditAction
 from derkenar.models.notification import NotificationKind
 from derkenar.models.shelf_import import ShelfImportRow, ShelfImportRowStatus
 from derkenar.models.user import User
 from derkenar.schemas.catalog import SuggestionDecisionRequest
 from derkenar.services.books.indexing import save_books
+from derkenar.services.moderation.audit import record_book_action
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
 from derkenar.services.shelf.totals import lock_books
@@ -26,16 +28,18 @@ def decide_suggestions(actor: User, request: SuggestionDecisionRequest) -> None:
     if len(books) < len(set(request.book_ids)):
         raise NotFoundError
 
-    status = BookStatus.PUBLISHED if request.decision == "approve" else BookStatus.REJECTED
+    is_approval = request.decision == "approve"
+    status = BookStatus.PUBLISHED if is_approval else BookStatus.REJECTED
+    action = AuditAction.BOOK_APPROVED if is_approval else AuditAction.BOOK_REJECTED
     undecided_books = [book for book in books if book.status != status and not book.merged_into_id]
     for book in undecided_books:
         if book.status == BookStatus.PUBLISHED:
             raise SuggestionAlreadyDecidedError
         book.status = status
-        book.rejection_reason = request.reason if status == BookStatus.REJECTED else None
+        book.rejection_reason = None if is_approval else request.reason
+        record_book_action(actor, action, book)
     save_books(undecided_books)
 
-    is_approval = status == BookStatus.PUBLISHED
     for book in keep_one_per_importer(undecided_books) if is_approval else undecided_books:
         notify_suggester(book, book)
 

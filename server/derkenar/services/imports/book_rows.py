@@ -5,19 +5,20 @@ from dataclasses import dataclass, field
 from functools import partial
 from typing import Any
 
+from derkenar.schemas.books import (
+    MAX_DESCRIPTION_LENGTH,
+    MAX_NAME_COUNT,
+    MAX_NAME_LENGTH,
+    MAX_TITLE_LENGTH,
+    MAX_YEAR,
+    MIN_YEAR,
+)
+from derkenar.schemas.shelf import MAX_PAGE_COUNT
 from derkenar.utils.tables import cells
 from derkenar.utils.tables.errors import RowError, RowErrorCode
 from derkenar.utils.tables.header import TableSchema
 from derkenar.utils.tables.names import split_names
 from derkenar.utils.tables.parser import TableRecord
-
-MAX_TITLE_LENGTH = 300
-MAX_NAME_LENGTH = 200
-MAX_NAME_COUNT = 30
-MAX_DESCRIPTION_LENGTH = 10_000
-MAX_PAGE_COUNT = 20_000
-MIN_YEAR = 1000
-MAX_YEAR = 2100
 
 BOOK_COLUMN_NAMES = {
     "title": [

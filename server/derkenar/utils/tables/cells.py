@@ -16,8 +16,10 @@ _HTML_TAG_PATTERN = re.compile(
     r"(?:\s[\w-]+=[^<>]*)?/?>",
     re.IGNORECASE,
 )
-_ISBN_DECORATION_PATTERN = re.compile(r"""[="']|^ISBN(?:-1[03])?:?|[.,]0+$""", re.IGNORECASE)
-_EXPONENT_PATTERN = re.compile(r"\d(?:[.,]\d+)?E\+?\d+", re.IGNORECASE)
+_ISBN_DECORATION_PATTERN = re.compile(r"""[="']|^ISBN(?:-1[03])?:?|[.,]00?$""", re.IGNORECASE)
+_NUMBER_FORMATTING_PATTERN = re.compile(r"[.,]|(?<=\d{12})E\+?12$", re.IGNORECASE)
+# 9.78975E+12 without its separator, or the same number formatted back to 9789750000000.
+_ROUNDED_NUMBER_PATTERN = re.compile(r"\d{1,13}E\+?\d+|\d{6}0{7}", re.IGNORECASE)
 _INTEGER_PATTERN = re.compile(r"(\d{1,3}[.,\s]\d{3}|\d{1,9})(?:[.,]00?)?")
 _PAGE_UNIT_PATTERN = re.compile(r" ?(?:sayfa|syf|sf|s|pages|pp|p)\.?$", re.IGNORECASE)
 _YEAR_PATTERN = re.compile(r"(?<!\d)\d{4}(?!\d)")
@@ -63,7 +65,8 @@ def parse_isbn_cell(cell: str) -> str | None:
     text = _ISBN_DECORATION_PATTERN.sub("", remove_placeholder(cell)).strip()
     if not text:
         return None
-    if _EXPONENT_PATTERN.fullmatch(text):
+    text = _NUMBER_FORMATTING_PATTERN.sub("", text)
+    if _ROUNDED_NUMBER_PATTERN.fullmatch(text):
         message = f"isbn {cell!r} was rounded by a spreadsheet; format the column as text"
         raise RowError(RowErrorCode.ROUNDED_ISBN, message)
     isbn13 = parse_isbn(text)

@@ -13,7 +13,15 @@ from derkenar.utils.tables.errors import RowError
 
 
 @pytest.mark.parametrize(
-    "cell", ['="9789753638029"', "'9789753638029", "9789753638029.0", "ISBN 975-363-802-7"]
+    "cell",
+    [
+        '="9789753638029"',
+        "'9789753638029",
+        "9789753638029.0",
+        "9.789.753.638.029",
+        "9.789753638029E+12",
+        "ISBN 975-363-802-7",
+    ],
 )
 def test_parse_isbn_cell_ignores_spreadsheet_decoration(cell):
     assert parse_isbn_cell(cell) == "9789753638029"
@@ -24,7 +32,7 @@ def test_parse_isbn_cell_returns_none_for_an_empty_cell(cell):
     assert parse_isbn_cell(cell) is None
 
 
-@pytest.mark.parametrize("cell", ["9.78975E+12", "9,78975E+12"])
+@pytest.mark.parametrize("cell", ["9.78975E+12", "9,78975E+12", "9789750000000"])
 def test_parse_isbn_cell_never_guesses_a_rounded_number(cell):
     with pytest.raises(RowError, match="rounded by a spreadsheet"):
         parse_isbn_cell(cell)
