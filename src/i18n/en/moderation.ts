@@ -18,6 +18,7 @@ const moderation: Translation<typeof tr> = {
     reportCount_other: '{{count, number}} reports',
     edited: 'The text changed between reports',
     openContext: 'See context',
+    refresh: 'Refresh',
   },
   author: {
     deleted: 'Account deleted',
@@ -74,7 +75,6 @@ const moderation: Translation<typeof tr> = {
       removal: 'The content becomes visible again, and its author is told.',
       suspension: 'This suspension ends, and the reader is told.',
     },
-    openBook: 'Open book',
     actions: {
       reports_dismissed: 'Report dismissed',
       content_removed: 'Content removed',

@@ -41,7 +41,8 @@ const safety: Translation<typeof tr> = {
     },
     repeated: {
       title: 'You already reported this',
-      message: 'We have your first report, so there is no need to send another.',
+      message:
+        'We have your first report, so there is no need to send another.',
     },
   },
   block: {

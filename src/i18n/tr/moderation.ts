@@ -10,11 +10,13 @@ const moderation = {
   queue: {
     filterTitle: 'Şikâyet nedeni',
     emptyTitle: 'Bekleyen şikâyet yok',
-    emptyMessage: 'Yeni şikâyetler en ağırı ve en eskisi önde olmak üzere burada sıralanır.',
+    emptyMessage:
+      'Yeni şikâyetler en ağırı ve en eskisi önde olmak üzere burada sıralanır.',
     reportCount_one: '{{count, number}} şikâyet',
     reportCount_other: '{{count, number}} şikâyet',
     edited: 'Metin şikâyetler arasında değişmiş',
     openContext: 'Bağlamı gör',
+    refresh: 'Yenile',
   },
   author: {
     deleted: 'Hesap silinmiş',
@@ -71,7 +73,6 @@ const moderation = {
       removal: 'İçerik yeniden görünür ve yazarına haber verilir.',
       suspension: 'Bu askıya alma sona erer ve okura haber verilir.',
     },
-    openBook: 'Kitabı aç',
     actions: {
       reports_dismissed: 'Şikâyet yok sayıldı',
       content_removed: 'İçerik kaldırıldı',

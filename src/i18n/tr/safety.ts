@@ -98,7 +98,8 @@ const safety = {
   errors: {
     report_limit_reached:
       '24 saatte en fazla 20 şikâyet gönderebilirsin. Bu arada seni rahatsız edeni engelleyebilirsin.',
-    appeal_unavailable: 'Bu karara zaten itiraz edilmiş ya da karar geri alınmış.',
+    appeal_unavailable:
+      'Bu karara zaten itiraz edilmiş ya da karar geri alınmış.',
   },
 } as const;
 

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Snapshot} from '../../services/api/generated/types.gen';
+import {formatShortTimestamp} from '../../utils/dates';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import ExpandableText from '../ui/ExpandableText';
+import Row from '../ui/Row';
+import Avatar from '../users/Avatar';
+import SnapshotPhotos from './SnapshotPhotos';
+
+type Props = {snapshot: Snapshot; showTime?: boolean};
+
+/** Content as it was when it was reported. */
+const SnapshotCard = ({snapshot, showTime}: Props) => {
+  const {t} = useTranslation();
+  const {author, title, text, photos} = snapshot;
+
+  return (
+    <Card key={snapshot.id} variant="inner" gap="sm">
+      <Row gap="sm">
+        <Avatar user={author} size={24} />
+        <AppText flex variant="nameSmall" numberOfLines={1}>
+          {author.displayName}{' '}
+          <AppText variant="handle" color="textSecondary">
+            @{author.handle}
+          </AppText>
+        </AppText>
+        {showTime && (
+          <AppText variant="caption" color="textSecondary">
+            {formatShortTimestamp(snapshot.publishedAt)}
+          </AppText>
+        )}
+      </Row>
+      {title ? <AppText variant="name">{title}</AppText> : null}
+      {text ? <ExpandableText text={text} variant="body" /> : null}
+      {photos.length > 0 && <SnapshotPhotos photos={photos} />}
+      {!title && !text && photos.length === 0 && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('safety.snapshot.noText')}
+        </AppText>
+      )}
+    </Card>
+  );
+};
+
+export default SnapshotCard;

@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import Banner from '../../../components/ui/Banner';
+import BottomSheet from '../../../components/ui/BottomSheet';
+import Column from '../../../components/ui/Column';
+import ListRow from '../../../components/ui/ListRow';
+import ListSection from '../../../components/ui/ListSection';
+import SectionHeader from '../../../components/ui/SectionHeader';
+import Avatar from '../../../components/users/Avatar';
+import {useDisclosure} from '../../../hooks/useDisclosure';
+import type {ReportGroup} from '../../../services/api/generated/types.gen';
+import {spacing} from '../../../theme/metrics';
+import {joinDetails} from '../../../utils/text';
+import {describeAuthorRecord} from './describeAuthorRecord';
+import UserSanctionList from './UserSanctionList';
+
+type Props = {group: ReportGroup};
+
+const GroupOverview = ({group}: Props) => {
+  const {t} = useTranslation();
+  const sanctionsSheet = useDisclosure();
+  const {author} = group.snapshot;
+
+  return (
+    <Column gap="md" style={styles.overview}>
+      {group.decision && (
+        <Banner
+          rounded
+          icon="gavel"
+          title={t(`moderation.decision.results.${group.decision}`)}
+        />
+      )}
+      <ListSection>
+        <ListRow
+          title={author.displayName}
+          titleVariant="name"
+          description={describeAuthorRecord(t, group.authorRecord)}
+          leading={<Avatar user={author} />}
+        />
+        <ListRow
+          showChevron
+          icon="history"
+          title={t('moderation.author.sanctions')}
+          onPress={sanctionsSheet.open}
+        />
+      </ListSection>
+      <SectionHeader
+        title={joinDetails(
+          t(`safety.targetTypes.${group.targetType}`),
+          t('moderation.queue.reportCount', {count: group.reportCount}),
+        )}
+      />
+      <BottomSheet
+        fullHeight
+        padded={false}
+        visible={sanctionsSheet.isOpen}
+        title={t('moderation.author.sanctions')}
+        onClose={sanctionsSheet.close}>
+        <UserSanctionList userId={group.authorRecord.userId} />
+      </BottomSheet>
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  overview: {paddingBottom: spacing.sm},
+});
+
+export default GroupOverview;

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+
+import EmptyState from '../../../components/ui/EmptyState';
+import Screen from '../../../components/ui/Screen';
+import ScreenHeader from '../../../components/ui/ScreenHeader';
+
+type Props = {title: string};
+
+const NoAccessScreen = ({title}: Props) => {
+  const {t} = useTranslation();
+
+  return (
+    <Screen scrollable header={<ScreenHeader title={title} />}>
+      <EmptyState
+        icon="lock"
+        title={t('common.states.noAccessTitle')}
+        message={t('moderation.moderatorsOnly')}
+      />
+    </Screen>
+  );
+};
+
+export default NoAccessScreen;

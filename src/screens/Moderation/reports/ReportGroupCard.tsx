@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+
+import SnapshotCard from '../../../components/safety/SnapshotCard';
+import AppText from '../../../components/ui/AppText';
+import Button from '../../../components/ui/Button';
+import Card from '../../../components/ui/Card';
+import Column from '../../../components/ui/Column';
+import Row from '../../../components/ui/Row';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import type {ReportGroup} from '../../../services/api/generated/types.gen';
+import {formatShortAge} from '../../../utils/dates';
+import {joinDetails} from '../../../utils/text';
+import {describeAuthorRecord} from './describeAuthorRecord';
+import GroupDecisionButtons from './GroupDecisionButtons';
+import ReasonTag from './ReasonTag';
+
+type Props = {group: ReportGroup};
+
+const ReportGroupCard = ({group}: Props) => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const typeName = t(`safety.targetTypes.${group.targetType}`);
+
+  return (
+    <Card
+      role="group"
+      aria-label={joinDetails(typeName, group.snapshot.author.displayName)}>
+      <Column gap="sm">
+        <Row wrap gap="xs" justify="space-between">
+          <Row wrap gap="sm">
+            <ReasonTag reason={group.reason} />
+            <AppText variant="secondary" color="textSecondary">
+              {typeName}
+            </AppText>
+          </Row>
+          <AppText variant="secondary" color="textSecondary">
+            {joinDetails(
+              t('moderation.queue.reportCount', {count: group.reportCount}),
+              formatShortAge(group.createdAt),
+            )}
+          </AppText>
+        </Row>
+        <SnapshotCard snapshot={group.snapshot} />
+      </Column>
+      <Row gap="md">
+        <Column flex paddingY="sm">
+          <AppText variant="secondary" color="textSecondary">
+            {joinDetails(
+              group.versionCount > 1 && t('moderation.queue.edited'),
+              describeAuthorRecord(t, group.authorRecord),
+            )}
+          </AppText>
+        </Column>
+        <Button
+          size="small"
+          variant="text"
+          label={t('moderation.queue.openContext')}
+          onPress={() =>
+            navigation.navigate('ReportGroup', {groupId: group.id})
+          }
+        />
+      </Row>
+      {/* The key resets the buttons when the list recycles this card. */}
+      <GroupDecisionButtons key={group.id} group={group} />
+    </Card>
+  );
+};
+
+export default ReportGroupCard;
