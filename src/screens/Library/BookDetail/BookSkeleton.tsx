@@ -2,7 +2,7 @@ import Column from '../../../components/ui/Column';
 import Skeleton from '../../../components/ui/Skeleton';
 import SkeletonGroup from '../../../components/ui/SkeletonGroup';
 import {useOverlayHeaderHeight} from '../../../context/StatusBannerHeightContext';
-import {radius} from '../../../theme/metrics';
+import {layout, radius} from '../../../theme/metrics';
 import {COVER_WIDTH} from './BookHeading';
 
 const BookSkeleton = () => {
