@@ -32,13 +32,12 @@ def was_not_blocked_at(time: TimeColumn, author_id: IdColumn, user: User) -> Col
 
 def was_member_since(time: TimeColumn, club_id: IdColumn, user: User) -> ColumnElement[bool]:
     """True when `user` was an active member at `time` or at any later time."""
-    has_left_since = and_(Membership.joined_at.is_not(None), Membership.changed_at >= time)
     return (
         exists()
         .where(
             Membership.club_id == club_id,
             Membership.user_id == user.id,
-            or_(Membership.state == MembershipState.ACTIVE, has_left_since),
+            or_(Membership.state == MembershipState.ACTIVE, Membership.left_at >= time),
         )
         .correlate_except(Membership)
     )

@@ -1,0 +1,120 @@
+import pytest
+
+from derkenar.models.report import Report
+from derkenar.services.moderation import terms
+from tests.factories.chat import create_conversation
+from tests.factories.posts import create_comment, publish_post
+from tests.factories.users import create_user
+from tests.support.chat import ChatClient
+from tests.support.clients import create_client, get_error
+from tests.support.database import count_rows
+
+FLAGGED_TEXT = "Tam bir şerefsiz"
+
+
+def list_terms(moderator):
+    return moderator.http.get("/flagged-terms").json["terms"]
+
+
+def list_queued_content(moderator):
+    return [(group["targetType"], group["snapshot"]["text"]) for group in moderator.list_groups()]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_terms"),
+    [
+        ("SİKTİR git", "siktir"),
+        ("Ne ŞEREFSİZ, ne piç!", "piç, şerefsiz"),
+        ("geri\n zekalı", "geri zekalı"),
+        ("pic\u0327", "piç"),
+    ],
+)
+def test_flagged_post_is_published_and_queued(moderator, author, text, expected_terms):
+    response = publish_post(create_client(author), text=text)
+
+    [report] = moderator.list_reports()
+    assert response.json["state"] == "visible"
+    assert (report["reason"], report["note"]) == ("flagged_term", expected_terms)
+
+
+@pytest.mark.parametrize("text", ["sık", "şık", "sıkıcı", "SIK SIK", "klasik", "eksiktir", "pic"])
+def test_innocent_word_is_not_queued(moderator, author, text):
+    publish_post(create_client(author), text=text)
+
+    assert moderator.list_groups() == []
+
+
+def test_post_edit_is_queued(moderator, author, post):
+    create_client(author).patch(f"/posts/{post.id}", json={"text": FLAGGED_TEXT})
+
+    assert list_queued_content(moderator) == [("post", FLAGGED_TEXT)]
+
+
+def test_comment_is_queued(moderator, author, post):
+    create_client(author).post(f"/posts/{post.id}/comments", json={"text": FLAGGED_TEXT})
+
+    assert list_queued_content(moderator) == [("comment", FLAGGED_TEXT)]
+
+
+def test_comment_edit_is_queued(moderator, author, post):
+    comment = create_comment(post, author)
+
+    create_client(author).patch(f"/comments/{comment.id}", json={"text": FLAGGED_TEXT})
+
+    assert list_queued_content(moderator) == [("comment", FLAGGED_TEXT)]
+
+
+def test_message_is_queued_without_earlier_messages(moderator, author):
+    chat = ChatClient(author, create_conversation(author, create_user()))
+    chat.send_message("Private")
+
+    chat.send_message(FLAGGED_TEXT)
+
+    assert list_queued_content(moderator) == [("message", FLAGGED_TEXT)]
+    assert moderator.list_reports()[0]["context"] == []
+
+
+def test_retried_post_is_queued_once(author):
+    for _ in range(2):
+        publish_post(create_client(author), "same-key", text=FLAGGED_TEXT)
+
+    assert count_rows(Report) == 1
+
+
+def test_added_term_matches_with_turkish_casing(moderator, author):
+    moderator.http.post("/moderation/terms", json={"term": "AKILSIZ  İnsan"})
+
+    publish_post(create_client(author), text="Akılsız insan!")
+
+    assert moderator.list_reports()[0]["note"] == "akılsız insan"
+
+
+def test_deleted_starter_term_no_longer_matches(moderator, author):
+    moderator.http.delete("/moderation/terms", query_string={"term": "şerefsiz"})
+
+    publish_post(create_client(author), text=FLAGGED_TEXT)
+
+    assert "şerefsiz" not in list_terms(moderator)
+    assert moderator.list_groups() == []
+
+
+def test_repeated_term_is_added_and_audited_once(moderator):
+    for _ in range(2):
+        moderator.http.post("/moderation/terms", json={"term": "aptal"})
+
+    assert list_terms(moderator).count("aptal") == 1
+    assert moderator.list_audit_actions() == ["term_added"]
+
+
+def test_term_without_letters_returns_422(moderator):
+    response = moderator.http.post("/moderation/terms", json={"term": "?!"})
+
+    assert get_error(response) == (422, "invalid_input")
+
+
+def test_full_list_returns_409(moderator, monkeypatch):
+    monkeypatch.setattr(terms, "MAX_TERM_COUNT", len(list_terms(moderator)))
+
+    response = moderator.http.post("/moderation/terms", json={"term": "aptal"})
+
+    assert get_error(response) == (409, "term_list_full")
