@@ -94,6 +94,21 @@ export const removePendingMessage = async (
   }
 };
 
+/** Call on blocking the user, whose text an unsent reply would still show. */
+export const removeUnsentQuotes = (userId: string): void => {
+  const {drafts, pendingMessages} = useChatStore.getState();
+  for (const [channel, {replyTo}] of Object.entries(drafts)) {
+    if (replyTo?.sender.id === userId) {
+      updateMessageDraft(channel, {replyTo: null});
+    }
+  }
+  for (const {clientMessageId, replyTo} of pendingMessages) {
+    if (replyTo?.sender.id === userId) {
+      updatePendingMessage(clientMessageId, {replyTo: null});
+    }
+  }
+};
+
 export const listUnsentChatPhotos = (): LocalPhoto[] => {
   const {drafts, pendingMessages} = useChatStore.getState();
   return [...Object.values(drafts), ...pendingMessages].flatMap(

@@ -1,10 +1,8 @@
 import {useRef, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 
 import {useChannel} from '../../hooks/useChannel';
-import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {hasErrorCode} from '../../services/api/ApiError';
 import type {MessageSummary} from '../../services/api/generated/types.gen';
 import {updateMessageDraft, useChatStore} from '../../stores/chatStore';
@@ -15,7 +13,6 @@ import ScreenFooter from '../ui/ScreenFooter';
 import ChatComposer from './ChatComposer';
 import ChatFallback from './ChatFallback';
 import ChatHistory from './ChatHistory';
-import ComposerNotice from './ComposerNotice';
 
 type Props = {
   channelName: string;
@@ -25,8 +22,6 @@ type Props = {
 
 /** A club's chat or a conversation, for a `<Screen hasOwnFooter>`. Key it by its channel. */
 const Chat = ({channelName, footer}: Props) => {
-  const {t} = useTranslation();
-  const isSuspended = useCurrentUser().status === 'suspended';
   const inputRef = useRef<TextInput>(null);
   // Reading both here moves a message from pending to sent in one render.
   const query = useChannel(channelName);
@@ -48,12 +43,6 @@ const Chat = ({channelName, footer}: Props) => {
     return <NotFoundState />;
   }
 
-  const composer = isSuspended ? (
-    <ComposerNotice message={t('chat.composer.suspended')} />
-  ) : (
-    <ChatComposer channel={channelName} inputRef={inputRef} />
-  );
-
   return (
     <Column flex>
       {query.data ? (
@@ -65,7 +54,9 @@ const Chat = ({channelName, footer}: Props) => {
       ) : (
         <ChatFallback query={query} />
       )}
-      <ScreenFooter>{footer ?? composer}</ScreenFooter>
+      <ScreenFooter>
+        {footer ?? <ChatComposer channel={channelName} inputRef={inputRef} />}
+      </ScreenFooter>
     </Column>
   );
 };

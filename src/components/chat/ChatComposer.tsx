@@ -2,6 +2,8 @@ import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import {useTypingSignal} from '../../hooks/useTyping';
 import {
   canSendDraft,
@@ -13,7 +15,9 @@ import {
   useMessageDraft,
 } from '../../stores/chatStore';
 import InputBar from '../posts/InputBar';
+import AppText from '../ui/AppText';
 import AttachmentButton from './AttachmentButton';
+import ComposerNotice from './ComposerNotice';
 import DraftAttachments from './DraftAttachments';
 
 type Props = {channel: string; inputRef: Ref<TextInput>};
@@ -21,6 +25,8 @@ type Props = {channel: string; inputRef: Ref<TextInput>};
 const ChatComposer = ({channel, inputRef}: Props) => {
   const {t} = useTranslation();
   const draft = useMessageDraft(channel);
+  const isSuspended = useCurrentUser().status === 'suspended';
+  const confirmText = useConfirmText();
   const signalTyping = useTypingSignal(channel);
 
   const handleChangeText = (text: string) => {
@@ -32,6 +38,18 @@ const ChatComposer = ({channel, inputRef}: Props) => {
     enqueueMessageDraft(channel);
     signalTyping(false);
   };
+
+  if (isSuspended) {
+    return (
+      <ComposerNotice message={t('chat.composer.suspended')}>
+        {draft.text !== '' && (
+          <AppText selectable variant="secondary" numberOfLines={3}>
+            {t('chat.conversations.draftPreview', {preview: draft.text})}
+          </AppText>
+        )}
+      </ComposerNotice>
+    );
+  }
 
   return (
     <>
@@ -48,7 +66,7 @@ const ChatComposer = ({channel, inputRef}: Props) => {
           icon: 'send-horizontal',
           label: t('common.send'),
           disabled: !canSendDraft(draft),
-          onPress: handleSend,
+          onPress: () => confirmText(draft.text, handleSend),
         }}
       />
     </>

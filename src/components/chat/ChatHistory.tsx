@@ -16,7 +16,6 @@ import MessageList from './MessageList';
 import {getMessageKey, type MessageRowData} from './messageRows';
 import MessageSheets, {type MessageSheetName} from './MessageSheets';
 import PinnedMessageBanner from './PinnedMessageBanner';
-import TypingIndicator from './TypingIndicator';
 import {useIsChatUnavailable} from './useIsChatUnavailable';
 import {useMessageRows} from './useMessageRows';
 import {useScrollToMessage} from './useScrollToMessage';
@@ -83,7 +82,6 @@ const ChatHistory = ({channel, pendingMessages, onReply}: Props) => {
       ) : (
         <EmptyChat channel={channel.channel} />
       )}
-      <TypingIndicator channel={channel.channel} />
       {selectedRow && (
         <MessageSheets
           key={selectedKey}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {isClubChannel} from '../../services/chat/channels';
 import EmptyState from '../ui/EmptyState';
 import ScrollContent from '../ui/ScrollContent';
+import TypingIndicator from './TypingIndicator';
 
 type Props = {channel: string};
 
@@ -17,6 +18,7 @@ const EmptyChat = ({channel}: Props) => {
         title={t('chat.empty.title')}
         message={t(`chat.empty.${owner}`)}
       />
+      <TypingIndicator channel={channel} />
     </ScrollContent>
   );
 };

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  wide: {width: 320},
+  wide: {width: 310, maxWidth: '86%'},
 });
 
 export default MessageBubble;

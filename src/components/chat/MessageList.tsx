@@ -1,10 +1,6 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useState, type RefObject} from 'react';
-import {
-  Keyboard,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import {useOlderMessages} from '../../hooks/useChannel';
 import type {Channel} from '../../services/api/generated/types.gen';
@@ -14,10 +10,10 @@ import MessageRow from './MessageRow';
 import {getMessageKey, type MessageRowData} from './messageRows';
 import OlderMessagesStatus from './OlderMessagesStatus';
 import type {MessageActionsRef} from './types';
+import TypingIndicator from './TypingIndicator';
+import {END_THRESHOLD, useListEnd} from './useListEnd';
 
 const PAGE_SIZE = 40;
-/** Within this fraction of its height from the end, the list follows new messages. */
-const END_THRESHOLD = 0.2;
 const ANCHORED_POSITION = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD,
@@ -40,7 +36,8 @@ const MessageList = ({
   actionsRef,
 }: Props) => {
   const olderMessages = useOlderMessages(channel);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const {isAtEnd, scrollToEnd, handleScroll, handleLayout} =
+    useListEnd(listRef);
   const [unreadIndex] = useState(() =>
     rows.findIndex(row => row.unreadCount > 0),
   );
@@ -48,9 +45,9 @@ const MessageList = ({
 
   useEffect(() => {
     if (lastPendingId) {
-      listRef.current?.scrollToEnd();
+      scrollToEnd();
     }
-  }, [lastPendingId, listRef]);
+  }, [lastPendingId, scrollToEnd]);
 
   const loadOlderMessages = () => {
     if (channel.hasOlder && !olderMessages.isPending) {
@@ -58,15 +55,8 @@ const MessageList = ({
     }
   };
 
-  const handleScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const {contentOffset, contentSize, layoutMeasurement} = event.nativeEvent;
-    const endDistance =
-      contentSize.height - layoutMeasurement.height - contentOffset.y;
-    setIsAtEnd(endDistance <= layoutMeasurement.height * END_THRESHOLD);
-  };
-
   return (
-    <Column flex>
+    <Column flex onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -86,6 +76,7 @@ const MessageList = ({
             onRetry={loadOlderMessages}
           />
         }
+        ListFooterComponent={<TypingIndicator channel={channel.channel} />}
         initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
         maintainVisibleContentPosition={ANCHORED_POSITION}
         onStartReached={loadOlderMessages}
@@ -95,10 +86,7 @@ const MessageList = ({
         keyboardShouldPersistTaps="handled"
       />
       {!isAtEnd && (
-        <LatestMessageButton
-          channel={channel}
-          onPress={() => listRef.current?.scrollToEnd()}
-        />
+        <LatestMessageButton channel={channel} onPress={scrollToEnd} />
       )}
     </Column>
   );

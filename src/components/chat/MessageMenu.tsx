@@ -6,6 +6,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useMessageMutations} from '../../hooks/useMessages';
 import type {Message} from '../../services/api/generated/types.gen';
 import {hasContent} from '../../services/chat/channelUpdates';
+import {useSafetyActions} from '../safety/useSafetyActions';
 import ActionSheet, {type SheetAction} from '../ui/ActionSheet';
 import Column from '../ui/Column';
 import DeleteMessageDialog from './DeleteMessageDialog';
@@ -30,6 +31,7 @@ const MessageMenu = ({
   const {t} = useTranslation();
   const copyText = useCopyText();
   const {pin} = useMessageMutations(message);
+  const safetyActions = useSafetyActions('message', message.id, message.sender);
   const deleteDialog = useDisclosure();
   const isOwn = message.senderId === useCurrentUser().id;
   const isReadable = hasContent(message);
@@ -64,6 +66,7 @@ const MessageMenu = ({
             destructive: true,
             onPress: deleteDialog.open,
           },
+          ...safetyActions,
         ]}>
         <Column paddingX="lg" paddingY="xs">
           <QuotedMessage message={message} />

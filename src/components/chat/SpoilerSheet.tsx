@@ -56,7 +56,7 @@ const SpoilerForm = ({onSubmit}: FormProps) => {
         onChangeText={text => setPageText(text.replace(/\D/g, ''))}
       />
       <Button
-        label={t('posts.composer.markSpoiler')}
+        label={t('common.apply')}
         disabled={error !== undefined}
         onPress={() => onSubmit({page, book})}
       />
@@ -81,7 +81,7 @@ const SpoilerSheet = ({visible, onClose, onSubmit}: Props) => {
 
   return (
     <BottomSheet
-      title={t('chat.spoiler.label')}
+      title={t('posts.composer.markSpoiler')}
       visible={visible}
       onClose={onClose}>
       <SpoilerForm onSubmit={handleSubmit} />

@@ -35,7 +35,7 @@ const TypingIndicator = ({channel}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  row: {minHeight: 26},
+  row: {minHeight: 30},
 });
 
 export default TypingIndicator;

@@ -12,7 +12,9 @@ import {getFirstSequence} from '../../services/chat/channelUpdates';
 import {showErrorToast, showToast} from '../../services/toast';
 import type {MessageRowData} from './messageRows';
 
-const HIGHLIGHT_DURATION_MS = 1500;
+/** FlashList holds its position for 100 ms after rows are prepended. */
+const SCROLL_DELAY_MS = 200;
+const HIGHLIGHT_DURATION_MS = 1800;
 /** Every message between the loaded ones and the target is loaded. */
 const MAX_MISSING_MESSAGE_COUNT = 2000;
 const CONTEXT_MESSAGE_COUNT = 20;
@@ -29,11 +31,20 @@ export const useScrollToMessage = (
   const index = rows.findIndex(({message}) => message.id === targetId);
 
   useEffect(() => {
-    if (index >= 0) {
-      listRef.current?.scrollToIndex({index, viewPosition: 0.4});
-      const timer = setTimeout(() => setTargetId(null), HIGHLIGHT_DURATION_MS);
-      return () => clearTimeout(timer);
+    if (index < 0) {
+      return;
     }
+    const scrollToRow = () =>
+      listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 0.4,
+        animated: false,
+      });
+    const timers = [
+      setTimeout(scrollToRow, SCROLL_DELAY_MS),
+      setTimeout(() => setTargetId(null), HIGHLIGHT_DURATION_MS),
+    ];
+    return () => timers.forEach(timer => clearTimeout(timer));
   }, [index, listRef]);
 
   const scrollToMessage = ({id, sequence}: MessageSummary) => {

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useMuteAction} from '../../components/chat/useMuteAction';
+import {useSafetyActions} from '../../components/safety/useSafetyActions';
 import ActionSheet from '../../components/ui/ActionSheet';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -20,6 +21,7 @@ const ConversationMenu = ({conversation, onDeleted, ...sheetProps}: Props) => {
   const navigation = useAppNavigation();
   const {peer, chatChannelId, isMuted} = conversation;
   const muteAction = useMuteAction(chatChannelId, isMuted);
+  const safetyActions = useSafetyActions('user', peer.id, peer);
   const deleteDialog = useDisclosure();
 
   return (
@@ -40,6 +42,7 @@ const ConversationMenu = ({conversation, onDeleted, ...sheetProps}: Props) => {
             destructive: true,
             onPress: deleteDialog.open,
           },
+          ...(peer.isDeleted ? [] : safetyActions),
         ]}
       />
       <DeleteConversationDialog

@@ -11,6 +11,8 @@ import {formatShortTimestamp} from '../../utils/dates';
 import {getUserName} from '../../utils/userNames';
 import ConversationPreview from './ConversationPreview';
 
+export const AVATAR_SIZE = 50;
+
 type Props = {conversation: Conversation; onLongPress: () => void};
 
 const ConversationRow = ({conversation, onLongPress}: Props) => {
@@ -22,7 +24,7 @@ const ConversationRow = ({conversation, onLongPress}: Props) => {
       onPress={() => navigation.navigate('Conversation', {conversationId})}
       onLongPress={onLongPress}>
       <Row gap="md" paddingX="lg" paddingY="md">
-        <Avatar user={peer.isDeleted ? null : peer} size={50} />
+        <Avatar user={peer.isDeleted ? null : peer} size={AVATAR_SIZE} />
         <Column flex gap="xs">
           <Row gap="sm">
             <AppText flex variant="name" numberOfLines={1}>

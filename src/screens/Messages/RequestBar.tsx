@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {useSafetyActions} from '../../components/safety/useSafetyActions';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
@@ -16,14 +17,16 @@ type Props = {conversation: Conversation};
 const RequestBar = ({conversation}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {peer} = conversation;
+  const safetyActions = useSafetyActions('user', peer.id, peer);
   const acceptance = useAcceptConversation(conversation.id);
   const deleteDialog = useDisclosure();
 
   return (
-    <Column gap="md" padding="xs">
-      <Column>
+    <Column gap="xs" paddingX="xs">
+      <Column paddingY="sm">
         <AppText variant="bodyStrong" align="center">
-          {t('chat.requests.prompt', {name: getUserName(conversation.peer)})}
+          {t('chat.requests.prompt', {name: getUserName(peer)})}
         </AppText>
         <AppText variant="secondary" color="textSecondary" align="center">
           {t('chat.requests.promptHint')}
@@ -42,6 +45,18 @@ const RequestBar = ({conversation}: Props) => {
           loading={acceptance.isPending}
           onPress={() => acceptance.mutate()}
         />
+      </Row>
+      <Row gap="sm">
+        {safetyActions.map(({icon, label, onPress}) => (
+          <Button
+            key={label}
+            flex
+            variant="mutedText"
+            icon={icon}
+            label={label}
+            onPress={onPress}
+          />
+        ))}
       </Row>
       <DeleteConversationDialog
         conversationId={conversation.id}

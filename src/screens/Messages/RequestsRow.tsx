@@ -6,6 +6,7 @@ import IconTile from '../../components/ui/IconTile';
 import ListRow from '../../components/ui/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useMessageRequestCount} from '../../hooks/useUnreadCounts';
+import {AVATAR_SIZE} from './ConversationRow';
 
 const RequestsRow = () => {
   const {t} = useTranslation();
@@ -20,7 +21,7 @@ const RequestsRow = () => {
           title={t('chat.requests.title')}
           titleVariant="name"
           description={t('chat.requests.count', {count})}
-          leading={<IconTile icon="inbox" />}
+          leading={<IconTile icon="inbox" size={AVATAR_SIZE} />}
           trailing={<Badge tone="accent" count={count} />}
           onPress={() => navigation.navigate('MessageRequests')}
         />

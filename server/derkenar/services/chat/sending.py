@@ -19,6 +19,7 @@ from derkenar.schemas.chat_requests import SendMessageRequest
 from derkenar.services.chat.conversations import record_direct_message
 from derkenar.services.chat.delivery import deliver_message
 from derkenar.services.chat.notifications import notify_about_message
+from derkenar.services.moderation.targets.message import check_message_terms
 
 SENT_MESSAGE_ID = select(Message.id).where(
     Message.sender_id == bindparam("sender_id"),
@@ -40,6 +41,7 @@ def send_message(actor: User, request: SendMessageRequest) -> MessageSchema:
 
     message = build_message(access, request)
     delivered_message = publish_message(access, message)
+    check_message_terms(message)
     notify_about_message(access, message)
     return delivered_message
 
