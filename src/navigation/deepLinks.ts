@@ -1,5 +1,6 @@
 import {
   getActionFromState,
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
@@ -30,6 +31,9 @@ export const createLinkingOptions = (
   prefixes: getLinkPrefixes(apiUrl),
   config: {screens: {...AUTH_LINK_CONFIG.screens, ...MAIN_LINK_CONFIG.screens}},
   getStateFromPath: resolveLinkPath,
+  // An omitted optional segment leaves a slash before the query string.
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace('/?', '?'),
 });
 
 export const useOpenPendingLink = (): void => {
