@@ -10,6 +10,7 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import Tabs from '../../components/ui/Tabs';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useShelfCounts} from '../../hooks/useShelf';
+import {useProfile} from '../../hooks/useUsers';
 import type {ScreenProps} from '../../navigation/routes';
 import type {BookSummary} from '../../services/api/generated/types.gen';
 import {SHELVES} from '../../utils/shelfChanges';
@@ -24,6 +25,7 @@ const ShelfScreen = ({route, navigation}: ScreenProps<'Shelf'>) => {
   const [searchText, setSearchText] = useState('');
   // The screen owns the sheet, because a change of shelf removes the book's row.
   const [sheetBook, setSheetBook] = useState<BookSummary | null>(null);
+  const ownerName = useProfile({userId}).data?.displayName;
   const counts = useShelfCounts(userId, searchText).data;
 
   const handleToggleSearch = () => {
@@ -34,7 +36,10 @@ const ShelfScreen = ({route, navigation}: ScreenProps<'Shelf'>) => {
   return (
     <Screen
       header={
-        <ScreenHeader title={t(isOwn ? 'shelf.title' : 'shelf.otherTitle')}>
+        <ScreenHeader
+          title={
+            isOwn ? t('shelf.title') : (ownerName ?? t('shelf.otherTitle'))
+          }>
           {isOwn && (
             <IconButton
               icon="file-up"
