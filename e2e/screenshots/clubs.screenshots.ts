@@ -1,4 +1,5 @@
 import {createClubInvitation} from '../../src/services/api/generated/sdk.gen';
+import {API_URL} from '../support/stack';
 import {captureScreen} from './support/captureScreen';
 import {getScreenshotUser} from './support/seedData';
 
@@ -8,10 +9,19 @@ const CLUB_WITH_REQUESTS = 'Şiir Saati';
 
 type LinkContext = {findId: (listUrl: string) => Promise<string>};
 
-const linkToClub =
+const buildClubLink =
   (name: string, suffix = '') =>
   async ({findId}: LinkContext) =>
     `/clubs/${await findId(`/clubs?q=${name}`)}${suffix}`;
+
+const buildInvitationLink = async ({findId}: LinkContext) => {
+  const owner = await getScreenshotUser('elifokur', 'tr');
+  const {data} = await createClubInvitation({
+    client: owner?.client,
+    path: {clubId: await findId(`/clubs?q=${OPEN_CLUB}`)},
+  });
+  return `/invitations/${data.code}`;
+};
 
 captureScreen('own', {
   link: '/clubs',
@@ -40,40 +50,42 @@ captureScreen('search', {
 });
 
 captureScreen('detail', {
-  link: linkToClub(OPEN_CLUB),
+  link: buildClubLink(OPEN_CLUB),
   request: '/clubs/*',
   treatments: ['loading', 'error', 'not-found', 'offline', 'longest-text'],
 });
-captureScreen('detail-requests', {link: linkToClub(CLUB_WITH_REQUESTS)});
+captureScreen('detail-requests', {link: buildClubLink(CLUB_WITH_REQUESTS)});
 captureScreen('detail-posts', {
-  link: linkToClub(OPEN_CLUB, '?tab=posts'),
+  link: buildClubLink(OPEN_CLUB, '?tab=posts'),
   request: '/clubs/*/posts',
   treatments: ['empty'],
 });
-captureScreen('detail-members', {link: linkToClub(OPEN_CLUB, '?tab=members')});
+captureScreen('detail-members', {
+  link: buildClubLink(OPEN_CLUB, '?tab=members'),
+});
 captureScreen('detail-members-forbidden', {
   user: 'canyildiz',
-  link: linkToClub(APPROVAL_CLUB, '?tab=members'),
+  link: buildClubLink(APPROVAL_CLUB, '?tab=members'),
 });
 captureScreen('detail-chat-locked', {
-  link: linkToClub(APPROVAL_CLUB, '?tab=chat'),
+  link: buildClubLink(APPROVAL_CLUB, '?tab=chat'),
 });
 captureScreen('sheet-request', {
-  link: linkToClub(APPROVAL_CLUB),
+  link: buildClubLink(APPROVAL_CLUB),
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('clubs.membership.request')}).click(),
 });
 captureScreen('sheet-about', {
-  link: linkToClub(OPEN_CLUB),
+  link: buildClubLink(OPEN_CLUB),
   steps: ({page, t}) => page.getByText(t('clubs.detail.about')).click(),
 });
 captureScreen('sheet-menu', {
-  link: linkToClub(OPEN_CLUB),
+  link: buildClubLink(OPEN_CLUB),
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('common.moreOptions')}).click(),
 });
 captureScreen('sheet-successor', {
-  link: linkToClub(OPEN_CLUB),
+  link: buildClubLink(OPEN_CLUB),
   steps: async ({page, t}) => {
     await page.getByRole('button', {name: t('common.moreOptions')}).click();
     await page.getByRole('button', {name: t('clubs.menu.leave')}).click();
@@ -81,7 +93,7 @@ captureScreen('sheet-successor', {
   },
 });
 captureScreen('sheet-invitation', {
-  link: linkToClub(OPEN_CLUB),
+  link: buildClubLink(OPEN_CLUB),
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('clubs.invitation.invite')}).click(),
 });
@@ -94,34 +106,31 @@ captureScreen('editor', {
 });
 
 captureScreen('manager-requests', {
-  link: linkToClub(CLUB_WITH_REQUESTS, '/members'),
+  link: buildClubLink(CLUB_WITH_REQUESTS, '/members'),
   request: '/clubs/*/memberships',
   treatments: ['loading', 'empty', 'longest-text'],
 });
 captureScreen('manager-selection', {
-  link: linkToClub(CLUB_WITH_REQUESTS, '/members'),
+  link: buildClubLink(CLUB_WITH_REQUESTS, '/members'),
   steps: ({page, t}) =>
     page.getByRole('checkbox', {name: t('common.selectAll')}).click(),
 });
 captureScreen('manager-members', {
-  link: linkToClub(OPEN_CLUB, '/members'),
+  link: buildClubLink(OPEN_CLUB, '/members'),
   treatments: ['longest-text'],
 });
 captureScreen('manager-forbidden', {
-  link: linkToClub(APPROVAL_CLUB, '/members'),
+  link: buildClubLink(APPROVAL_CLUB, '/members'),
 });
 
 captureScreen('invitation-code', {link: '/invitations'});
 captureScreen('invitation', {
   user: 'new',
-  link: async ({findId}) => {
-    const owner = await getScreenshotUser('elifokur', 'tr');
-    const {data} = await createClubInvitation({
-      client: owner?.client,
-      path: {clubId: await findId(`/clubs?q=${OPEN_CLUB}`)},
-    });
-    return `/invitations/${data.code}`;
-  },
+  link: buildInvitationLink,
   request: '/invitations/*',
   treatments: ['loading', 'not-found', 'longest-text'],
+});
+captureScreen('invitation-web-page', {
+  link: async context =>
+    `${API_URL}/links${await buildInvitationLink(context)}`,
 });

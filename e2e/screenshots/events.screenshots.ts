@@ -12,7 +12,7 @@ type LinkContext = {
 };
 
 /** The club's online event is upcoming, its workshop is full and its meetup is past. */
-const linkToEvent =
+const buildEventLink =
   (kind: EventKind, suffix = '') =>
   async ({client, findId}: LinkContext) => {
     const {data} = await listClubEvents({
@@ -22,11 +22,11 @@ const linkToEvent =
     return `/events/${data.items.find(event => event.kind === kind)?.id}${suffix}`;
   };
 
-const linkToEditor = async ({findId}: LinkContext) =>
+const buildEditorLink = async ({findId}: LinkContext) =>
   `/clubs/${await findId(CLUB_SEARCH_URL)}/event-editor`;
 
 captureScreen('detail', {
-  link: linkToEvent('online'),
+  link: buildEventLink('online'),
   request: '/events/*',
   treatments: ['loading', 'error', 'not-found', 'offline', 'longest-text'],
 });
@@ -34,11 +34,11 @@ captureScreen('detail-joinable', {
   link: async ({findId}) => `/events/${await findId('/me/events')}`,
 });
 captureScreen('detail-full', {
-  link: linkToEvent('workshop'),
+  link: buildEventLink('workshop'),
   treatments: ['longest-text'],
 });
 captureScreen('detail-waitlist-offer', {
-  link: linkToEvent('workshop'),
+  link: buildEventLink('workshop'),
   steps: ({page, t}) =>
     page
       .getByRole('button', {name: t('events.rsvp.going'), exact: true})
@@ -46,15 +46,15 @@ captureScreen('detail-waitlist-offer', {
 });
 captureScreen('detail-waitlisted', {
   user: 'canyildiz',
-  link: linkToEvent('workshop'),
+  link: buildEventLink('workshop'),
 });
 captureScreen('detail-non-member', {
   user: 'new',
-  link: linkToEvent('workshop'),
+  link: buildEventLink('workshop'),
 });
-captureScreen('detail-past', {link: linkToEvent('meetup')});
+captureScreen('detail-past', {link: buildEventLink('meetup')});
 captureScreen('detail-cancelled', {
-  link: linkToEvent('online'),
+  link: buildEventLink('online'),
   prepare: ({page}) =>
     page.route(`${API_URL}/events/*`, async route => {
       const response = await route.fetch();
@@ -66,23 +66,23 @@ captureScreen('detail-cancelled', {
 });
 
 captureScreen('attendees', {
-  link: linkToEvent('online', '/attendees'),
+  link: buildEventLink('online', '/attendees'),
   request: '/events/*/attendees',
   treatments: ['loading', 'empty'],
 });
 captureScreen('attendees-forbidden', {
   user: 'new',
-  link: linkToEvent('online', '/attendees'),
+  link: buildEventLink('online', '/attendees'),
 });
 
-captureScreen('editor-new', {link: linkToEditor});
+captureScreen('editor-new', {link: buildEditorLink});
 captureScreen('editor-invalid', {
-  link: linkToEditor,
+  link: buildEditorLink,
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('events.editor.submit')}).click(),
 });
 captureScreen('editor', {
-  link: linkToEvent('online'),
+  link: buildEventLink('online'),
   steps: async ({page, t}) => {
     await page.getByRole('button', {name: t('common.moreOptions')}).click();
     await page.getByRole('button', {name: t('events.menu.edit')}).click();

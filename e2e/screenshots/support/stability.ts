@@ -16,7 +16,9 @@ export const waitUntilIdle = async (
   page: Page,
   pendingRequests: Set<Request>,
 ): Promise<void> => {
-  await page.locator('#root [role]').first().waitFor({state: 'attached'});
+  // The second selector matches the server's own pages.
+  const content = page.locator('#root [role], body > main');
+  await content.first().waitFor({state: 'attached'});
 
   let previousMarkup: string | undefined;
   const isIdle = async (): Promise<boolean> => {

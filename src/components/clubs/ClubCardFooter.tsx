@@ -21,7 +21,7 @@ const ClubActivity = ({club}: Props) => {
   const {t} = useTranslation();
 
   return (
-    <Column flex>
+    <Column flex style={styles.activity}>
       {club.requestCount > 0 && (
         <AppText variant="secondaryStrong" color="accent">
           {t('clubs.requestCount', {count: club.requestCount})}
@@ -66,7 +66,13 @@ const ClubCardFooter = ({club}: Props) => {
   }
 
   return (
-    <Row gap="sm" paddingX="md" paddingY="sm" style={styles.footer}>
+    <Row
+      wrap
+      gap="sm"
+      justify="flex-end"
+      paddingX="md"
+      paddingY="sm"
+      style={styles.footer}>
       {club.memberPreview.length > 0 && (
         <AvatarStack users={club.memberPreview} />
       )}
@@ -79,6 +85,8 @@ const ClubCardFooter = ({club}: Props) => {
 };
 
 const styles = StyleSheet.create({
+  // On a narrow screen the button wraps before a word of the text breaks.
+  activity: {minWidth: 64},
   footer: {paddingTop: spacing.xs},
 });
 

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import ClubBanner from '../../components/clubs/ClubBanner';
 import ClubDetails from '../../components/clubs/ClubDetails';
@@ -12,14 +11,15 @@ import Column from '../../components/ui/Column';
 import Row from '../../components/ui/Row';
 import ClubCallBanner from '../../components/video/ClubCallBanner';
 import ClubCallButton from '../../components/video/ClubCallButton';
+import {useOverlayHeaderHeight} from '../../context/StatusBannerHeightContext';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {Club} from '../../services/api/generated/types.gen';
-import {layout, spacing} from '../../theme/metrics';
+import {spacing} from '../../theme/metrics';
 import {isClubAdmin, isClubMember} from '../../utils/clubMembership';
 import ClubAbout from './ClubAbout';
 import InviteButton from './InviteButton';
 
-const BANNER_HEIGHT = layout.headerHeight + 48;
+const BANNER_HEIGHT_BELOW_HEADER = 48;
 
 type Props = {club: Club};
 
@@ -57,11 +57,11 @@ const ClubNotices = ({club}: Props) => {
 };
 
 const ClubHeader = ({club}: Props) => {
-  const insets = useSafeAreaInsets();
+  const bannerHeight = useOverlayHeaderHeight() + BANNER_HEIGHT_BELOW_HEADER;
 
   return (
     <>
-      <ClubBanner club={club} height={insets.top + BANNER_HEIGHT} />
+      <ClubBanner club={club} height={bannerHeight} />
       {isClubMember(club) && <ClubCallBanner clubId={club.id} />}
       <Column gap="md" paddingX="lg" style={styles.content}>
         <Row gap="xs">
