@@ -49,7 +49,12 @@ export const useDecideReportGroup = (groupId: string) => {
   const {mutate: reverseSanctions} = useReverseSanctions();
 
   // Refetching the queue here could move a new group under the moderator's finger.
-  const removeFromQueue = () => {
+  const removeFromQueue = async () => {
+    // A running page load would write the group back, so wait for its end.
+    await queryClient.refetchQueries(
+      {queryKey: moderationKeys.queues, fetchStatus: 'fetching'},
+      {cancelRefetch: false},
+    );
     removeCachedItems(
       queryClient,
       item => item.id === groupId,
@@ -69,12 +74,12 @@ export const useDecideReportGroup = (groupId: string) => {
       ]);
       return response.data;
     },
-    onSuccess: ({sanctionIds}, {decision}) => {
+    onSuccess: async ({sanctionIds}, {decision}) => {
       const undoAction = {
         label: t('common.undo'),
         onPress: () => reverseSanctions(sanctionIds),
       };
-      removeFromQueue();
+      await removeFromQueue();
       showToast({
         kind: 'success',
         message: t(`moderation.decision.results.${decision}`),

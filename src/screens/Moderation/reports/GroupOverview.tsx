@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import Banner from '../../../components/ui/Banner';
 import BottomSheet from '../../../components/ui/BottomSheet';
@@ -10,7 +9,6 @@ import SectionHeader from '../../../components/ui/SectionHeader';
 import Avatar from '../../../components/users/Avatar';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import type {ReportGroup} from '../../../services/api/generated/types.gen';
-import {spacing} from '../../../theme/metrics';
 import {joinDetails} from '../../../utils/text';
 import {describeAuthorRecord} from './describeAuthorRecord';
 import UserSanctionList from './UserSanctionList';
@@ -23,7 +21,7 @@ const GroupOverview = ({group}: Props) => {
   const {author} = group.snapshot;
 
   return (
-    <Column gap="md" style={styles.overview}>
+    <Column gap="md" paddingX="lg">
       {group.decision && (
         <Banner
           rounded
@@ -62,9 +60,5 @@ const GroupOverview = ({group}: Props) => {
     </Column>
   );
 };
-
-const styles = StyleSheet.create({
-  overview: {paddingBottom: spacing.sm},
-});
 
 export default GroupOverview;
