@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, delete, select, update
 
 from derkenar.access.sessions import is_session_active
 from derkenar.access.users import is_suspended
-from derkenar.database import insert_row, update_row
+from derkenar.database import insert_row, lock_row, update_row
 from derkenar.errors.common import UnauthorizedError
 from derkenar.extensions import db
 from derkenar.models.session import UserSession
@@ -55,8 +55,15 @@ def authenticate_session(session_id: UUID) -> User:
 
 
 def clear_expired_suspension(user: User) -> None:
-    if user.status == UserStatus.SUSPENDED and not is_suspended(user):
+    if has_expired_suspension(user):
+        # Reloads the row, so that a concurrent new suspension is not overwritten.
+        lock_row(user)
+    if has_expired_suspension(user):
         update_row(user, {"status": UserStatus.ACTIVE, "suspended_until": None})
+
+
+def has_expired_suspension(user: User) -> bool:
+    return user.status == UserStatus.SUSPENDED and not is_suspended(user)
 
 
 def revoke_session(session_id: UUID) -> None:

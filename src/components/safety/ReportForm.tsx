@@ -3,6 +3,10 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import {
+  useDirtySignal,
+  type DirtySignalProps,
+} from '../../hooks/useDirtySignal';
 import {limits} from '../../services/api/generated/limits.gen';
 import type {
   CreateReportRequest,
@@ -14,13 +18,12 @@ import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
 import FormChoiceChips from '../ui/form/FormChoiceChips';
-import {useDirtySignal, type FormSheetChildProps} from '../ui/form/FormSheet';
 import FormTextField from '../ui/form/FormTextField';
 import {USER_REPORT_REASONS} from './reportReasons';
 
 const NOTE_LIMITS = limits.CreateReportRequest.note;
 
-type Props = FormSheetChildProps & {
+type Props = DirtySignalProps & {
   targetType: TargetType;
   error: Error | null;
   isSubmitting: boolean;

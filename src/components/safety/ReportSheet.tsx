@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
+import type {DirtySignalProps} from '../../hooks/useDirtySignal';
 import {useCreateReport} from '../../hooks/useReports';
 import type {ReportTarget} from '../../stores/safetyStore';
-import FormSheet, {type FormSheetChildProps} from '../ui/form/FormSheet';
+import FormSheet from '../ui/form/FormSheet';
 import ReportConfirmation from './ReportConfirmation';
 import ReportForm from './ReportForm';
 
-type StepsProps = FormSheetChildProps & {
+type StepsProps = DirtySignalProps & {
   target: ReportTarget;
   onClose: () => void;
 };

@@ -5,6 +5,10 @@ import {v4 as generateUuid} from 'uuid';
 
 import DiscardChangesPrompt from '../../components/ui/form/DiscardChangesPrompt';
 import {useCreateComment, type CommentDraft} from '../../hooks/useComments';
+import {
+  useDirtySignal,
+  type DirtySignalProps,
+} from '../../hooks/useDirtySignal';
 import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import CommentInput from './CommentInput';
 
@@ -14,9 +18,13 @@ const createDraft = (text = ''): CommentDraft => ({
   idempotencyKey: generateUuid(),
 });
 
-type Props = {postId: string; inputRef: Ref<TextInput>; onSent: () => void};
+type Props = DirtySignalProps & {
+  postId: string;
+  inputRef: Ref<TextInput>;
+  onSent: () => void;
+};
 
-const CommentComposer = ({postId, inputRef, onSent}: Props) => {
+const CommentComposer = ({postId, inputRef, onSent, onDirtyChange}: Props) => {
   const {t} = useTranslation();
   const confirmText = useConfirmText();
   const [draft, setDraft] = useState(createDraft);
@@ -24,6 +32,8 @@ const CommentComposer = ({postId, inputRef, onSent}: Props) => {
     setDraft(current => (current === sentDraft ? createDraft() : current));
     onSent();
   });
+  const isDirty = draft.text.trim() !== '';
+  useDirtySignal(isDirty, onDirtyChange);
 
   return (
     <>
@@ -38,7 +48,7 @@ const CommentComposer = ({postId, inputRef, onSent}: Props) => {
           onPress: () => confirmText(draft.text, () => creation.mutate(draft)),
         }}
       />
-      <DiscardChangesPrompt hasUnsavedChanges={draft.text.trim() !== ''} />
+      <DiscardChangesPrompt hasUnsavedChanges={isDirty} />
     </>
   );
 };

@@ -2,17 +2,22 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useUpdateComment} from '../../hooks/useComments';
+import {
+  useDirtySignal,
+  type DirtySignalProps,
+} from '../../hooks/useDirtySignal';
 import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import type {Comment} from '../../services/api/generated/types.gen';
 import CommentInput from './CommentInput';
 
-type Props = {comment: Comment; onSaved: () => void};
+type Props = DirtySignalProps & {comment: Comment; onSaved: () => void};
 
-const CommentEditor = ({comment, onSaved}: Props) => {
+const CommentEditor = ({comment, onSaved, onDirtyChange}: Props) => {
   const {t} = useTranslation();
   const confirmText = useConfirmText();
   const [text, setText] = useState(comment.text);
   const update = useUpdateComment(comment.id, onSaved);
+  useDirtySignal(text !== comment.text, onDirtyChange);
 
   return (
     <CommentInput

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import MenuButton from '../../components/posts/MenuButton';
 import {useSafetyActions} from '../../components/safety/useSafetyActions';
-import BottomSheet from '../../components/ui/BottomSheet';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
+import FormSheet from '../../components/ui/form/FormSheet';
 import {useDeleteComment} from '../../hooks/useComments';
 import {useCopyText} from '../../hooks/useCopyText';
 import {useCurrentUserId} from '../../hooks/useCurrentUser';
@@ -50,12 +50,18 @@ const CommentMenu = ({comment, postAuthorId}: Props) => {
           ...safetyActions,
         ]}
       />
-      <BottomSheet
+      <FormSheet
         visible={editSheet.isOpen}
         title={t('posts.comments.editTitle')}
         onClose={editSheet.close}>
-        <CommentEditor comment={comment} onSaved={editSheet.close} />
-      </BottomSheet>
+        {childProps => (
+          <CommentEditor
+            {...childProps}
+            comment={comment}
+            onSaved={editSheet.close}
+          />
+        )}
+      </FormSheet>
       <ConfirmDialog
         visible={deleteDialog.isOpen}
         title={t('posts.comments.deleteTitle')}

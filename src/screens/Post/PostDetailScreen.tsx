@@ -1,5 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
@@ -24,16 +24,19 @@ const PostDetailScreen = ({route}: ScreenProps<'PostDetail'>) => {
   const {query, comments} = useComments(postId);
   const inputRef = useRef<TextInput>(null);
   const listRef = useRef<FlashListRef<Comment>>(null);
+  // A block or removal hides the post, but a typed comment stays on the screen.
+  const [hasDraft, setHasDraft] = useState(false);
   const acceptsComments = getVisibleData(postQuery)?.state === 'visible';
 
   return (
     <Screen
       header={<ScreenHeader title={t('posts.detail.title')} />}
       footer={
-        acceptsComments && (
+        (acceptsComments || hasDraft) && (
           <CommentComposer
             postId={postId}
             inputRef={inputRef}
+            onDirtyChange={setHasDraft}
             onSent={() => listRef.current?.scrollToEnd()}
           />
         )

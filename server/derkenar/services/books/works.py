@@ -11,7 +11,9 @@ from derkenar.database import update_row
 from derkenar.extensions import db
 from derkenar.models.book import Book
 from derkenar.models.book_index import SearchDocument
+from derkenar.models.moderation import AuditAction
 from derkenar.models.user import User
+from derkenar.services.moderation.audit import record_book_action
 
 
 def join_works(actor: User, book_id: UUID, other_book_id: UUID) -> None:
@@ -19,6 +21,7 @@ def join_works(actor: User, book_id: UUID, other_book_id: UUID) -> None:
     require_moderator(actor)
     book, other_book = get_visible_book(actor, book_id), get_visible_book(actor, other_book_id)
     merge_works({book.work_id: other_book.work_id})
+    record_book_action(actor, AuditAction.EDITIONS_JOINED, book)
 
 
 def split_edition(actor: User, book_id: UUID) -> None:
@@ -27,6 +30,7 @@ def split_edition(actor: User, book_id: UUID) -> None:
     book = lock_visible_book(actor, book_id)
     update_row(book, {"work_id": uuid4(), "is_work_locked": True})
     _copy_work_ids_to_documents([book.id])
+    record_book_action(actor, AuditAction.EDITION_SPLIT, book)
 
 
 def merge_works(target_ids: Mapping[UUID, UUID]) -> None:

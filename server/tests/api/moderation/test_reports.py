@@ -89,6 +89,13 @@ def test_post_written_after_a_block_is_not_reportable(reporter, author):
     assert get_error(send_report(reporter, create_post(author))) == (404, "not_found")
 
 
+def test_club_admin_reports_a_message_written_after_a_block(reporter, author):
+    club = create_club(reporter)
+    create_block(add_member(club, author), reporter)
+
+    assert send_report(reporter, create_message(author, club)).status_code == 201
+
+
 def test_message_between_other_users_is_not_reportable(reporter, author):
     message = create_message(author, create_conversation(author, create_user()))
 

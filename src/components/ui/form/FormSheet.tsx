@@ -1,27 +1,16 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {DirtySignalProps} from '../../../hooks/useDirtySignal';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import BottomSheet from '../BottomSheet';
 import ConfirmDialog from '../ConfirmDialog';
-
-export type FormSheetChildProps = {onDirtyChange: (isDirty: boolean) => void};
-
-/** Tells the surrounding FormSheet whether the mounted form holds unsent text. */
-export const useDirtySignal = (
-  isDirty: boolean,
-  onDirtyChange: FormSheetChildProps['onDirtyChange'],
-): void =>
-  useEffect(() => {
-    onDirtyChange(isDirty);
-    return () => onDirtyChange(false);
-  }, [isDirty, onDirtyChange]);
 
 type Props = {
   visible: boolean;
   title: string;
   onClose: () => void;
-  children: (props: FormSheetChildProps) => ReactNode;
+  children: (props: DirtySignalProps) => ReactNode;
 };
 
 /** A bottom sheet that asks before it discards typed text. */

@@ -5,11 +5,11 @@ import {z} from 'zod';
 
 import Button from '../../../components/ui/Button';
 import Column from '../../../components/ui/Column';
+import FormTextField from '../../../components/ui/form/FormTextField';
 import {
   useDirtySignal,
-  type FormSheetChildProps,
-} from '../../../components/ui/form/FormSheet';
-import FormTextField from '../../../components/ui/form/FormTextField';
+  type DirtySignalProps,
+} from '../../../hooks/useDirtySignal';
 import {useAppealSanction} from '../../../hooks/useSanctions';
 import {limits} from '../../../services/api/generated/limits.gen';
 import {showSuccessToast} from '../../../services/toast';
@@ -17,7 +17,7 @@ import {createTextSchema} from '../../../utils/fieldSchemas';
 
 const TEXT_LIMITS = limits.AppealRequest.text;
 
-type Props = FormSheetChildProps & {sanctionId: string; onSent: () => void};
+type Props = DirtySignalProps & {sanctionId: string; onSent: () => void};
 
 const AppealForm = ({sanctionId, onSent, onDirtyChange}: Props) => {
   const {t} = useTranslation();

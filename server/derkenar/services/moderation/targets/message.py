@@ -8,7 +8,7 @@ from derkenar.database import lock_row, update_row
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.chat import ChatChannel, Conversation, Message
-from derkenar.models.club import Club
+from derkenar.models.club import Club, Membership, MembershipRole
 from derkenar.models.moderation import Sanction
 from derkenar.models.report import TargetType
 from derkenar.models.user import User
@@ -30,7 +30,10 @@ def collect_evidence(reporter: User, message_id: UUID) -> Evidence:
         Message.id == message_id,
         Message.state == ContentState.VISIBLE,
         Message.deleted_at.is_(None),
-        was_not_blocked_at(Message.created_at, Message.sender_id, reporter),
+        or_(
+            was_not_blocked_at(Message.created_at, Message.sender_id, reporter),
+            is_channel_admin(reporter),
+        ),
         was_in_channel(reporter),
     )
     context = copy_latest_messages(
@@ -67,6 +70,16 @@ def was_in_channel(user: User) -> ColumnElement[bool]:
             Club.chat_channel_id == Message.channel_id,
             was_member_since(Message.created_at, Club.id, user),
         ),
+    )
+
+
+def is_channel_admin(user: User) -> ColumnElement[bool]:
+    """A club admin can read the messages that a block hides."""
+    return exists().where(
+        Club.chat_channel_id == Message.channel_id,
+        Membership.club_id == Club.id,
+        Membership.user_id == user.id,
+        Membership.role != MembershipRole.MEMBER,
     )
 
 
