@@ -5,7 +5,7 @@ from derkenar.models.event import Event, RsvpAnswer
 from derkenar.schemas.events import CreateEventRequest
 from derkenar.services.events.lifecycle import create_event
 from derkenar.services.events.rsvps import join_waitlist, set_rsvp
-from derkenar.services.notifications.content import TURKEY_TIME_ZONE
+from derkenar.utils.clock import TURKEY_TIME_ZONE
 
 from .clock import SEED_START_TIME, rewind_clock
 from .lookups import get_book, get_club, get_user

@@ -11,8 +11,11 @@ from derkenar.errors.posts import ContentRemovedError
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.comment import Comment
+from derkenar.models.note import Note, NoteReply
 from derkenar.models.post import Post
 from derkenar.models.user import User
+
+AuthoredContent = Post | Comment | Note | NoteReply
 
 
 def is_post_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
@@ -64,11 +67,11 @@ def get_visible_comment(viewer: User, comment_id: UUID) -> Comment:
     )
 
 
-def require_author(actor: User, content: Post | Comment) -> None:
+def require_author(actor: User, content: AuthoredContent) -> None:
     if content.author_id != actor.id:
         raise ForbiddenError("Only the author can change this content")
 
 
-def require_not_removed(content: Post | Comment) -> None:
+def require_not_removed(content: AuthoredContent) -> None:
     if content.state == ContentState.REMOVED:
         raise ContentRemovedError

@@ -12,6 +12,7 @@ class MessageKind(StrEnum):
     TEXT = auto()
     PHOTO = auto()
     BOOK = auto()
+    POLL = auto()
 
 
 class ReactionKind(StrEnum):
@@ -92,6 +93,7 @@ class Message(Base):
         CheckConstraint("is_spoiler OR spoiler_page IS NULL", name="page_only_on_spoiler"),
         Index("uq_messages_pinned", "channel_id", unique=True, postgresql_where="is_pinned"),
         build_sparse_index("book_id"),
+        build_sparse_index("poll_id"),
         build_sparse_index("spoiler_book_id"),
     )
 
@@ -104,6 +106,7 @@ class Message(Base):
     text: Mapped[str]
     photo_key: Mapped[str | None] = mapped_column(ForeignKey("media.key"), index=True)
     book_id: Mapped[UUID | None] = mapped_column(ForeignKey("books.id"))
+    poll_id: Mapped[UUID | None] = mapped_column(ForeignKey("polls.id", ondelete="SET NULL"))
     reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id"))
 
     is_spoiler: Mapped[bool] = mapped_column(default=False)

@@ -16,6 +16,8 @@ class TargetType(StrEnum):
     USER = auto()
     MESSAGE = auto()
     CLUB = auto()
+    NOTE = auto()
+    NOTE_REPLY = auto()
 
 
 class ReportReason(StrEnum):

@@ -23,8 +23,11 @@ from derkenar.models.event import Event, Rsvp, WaitlistEntry
 from derkenar.models.follow import Follow
 from derkenar.models.media import Media
 from derkenar.models.moderation import Sanction
+from derkenar.models.note import Note, NoteReply
 from derkenar.models.notification import Notification, NotificationSetting
+from derkenar.models.poll import PollOption, PollVote
 from derkenar.models.post import Like, Post, PostPhoto
+from derkenar.models.reading import Reading
 from derkenar.models.report import Report
 from derkenar.models.session import UserSession
 from derkenar.models.shelf import ShelfEntry
@@ -52,6 +55,8 @@ def select_event(event_id: IdColumn) -> Label[Any]:
     event = build_json_object(title=Event.title, startsAt=Event.starts_at)
     return select(event).where(Event.id == event_id).label("event")
 
+
+POLL_OPTIONS = select(PollOption.poll_id, select_book(PollOption.book_id), PollOption.starts_at)
 
 EXPORT_SECTIONS: dict[str, AnySelect] = {
     "shelf": select(
@@ -124,6 +129,25 @@ EXPORT_SECTIONS: dict[str, AnySelect] = {
         Membership.request_note,
         Membership.joined_at,
     ).where(Membership.user_id == VIEWER_ID, Membership.club_id == Club.id),
+    "marginNotes": select(
+        Note.id,
+        select_book(Reading.book_id),
+        Note.page,
+        Note.page_count,
+        Note.quotation,
+        Note.text,
+        Note.state,
+        Note.created_at,
+    )
+    .join_from(Note, Reading)
+    .where(Note.author_id == VIEWER_ID, Note.deleted_at.is_(None)),
+    "noteReplies": select(
+        NoteReply.note_id, NoteReply.text, NoteReply.state, NoteReply.created_at
+    ).where(NoteReply.author_id == VIEWER_ID, NoteReply.deleted_at.is_(None)),
+    "pollNominations": POLL_OPTIONS.where(PollOption.nominator_id == VIEWER_ID),
+    "pollVotes": POLL_OPTIONS.add_columns(PollVote.created_at).where(
+        PollVote.option_id == PollOption.id, PollVote.user_id == VIEWER_ID
+    ),
     "rsvps": select(select_event(Rsvp.event_id), Rsvp.answer, Rsvp.created_at).where(
         Rsvp.user_id == VIEWER_ID
     ),

@@ -3,10 +3,14 @@
 from sqlalchemy import func, select, true
 
 from derkenar.access.books import is_book_listed
+from derkenar.access.chat import IS_CLUB_ACTIVE
+from derkenar.access.readings import IS_CURRENT
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID
 from derkenar.models.book import Book
+from derkenar.models.club import Club
 from derkenar.models.follow import Follow
+from derkenar.models.reading import Reading
 from derkenar.models.shelf import Shelf, ShelfEntry
 from derkenar.models.user import User
 from derkenar.queries.books import BOOK_SUMMARIES
@@ -53,6 +57,23 @@ def paginate_books_read_by_followees() -> PaginatedStatement:
     )
 
 
+def paginate_books_read_by_clubs() -> PaginatedStatement:
+    club_count = func.count().label("club_count")
+    books = (
+        select(Reading.book_id, club_count)
+        .join(Club)
+        .where(IS_CURRENT, IS_CLUB_ACTIVE)
+        .group_by(Reading.book_id)
+        .order_by(club_count.desc(), Reading.book_id.desc())
+        .subquery()
+    )
+    return paginate_statement(
+        LISTED_BOOKS.join(books, books.c.book_id == Book.id),
+        order_by=[books.c.club_count, books.c.book_id],
+        descending=True,
+    )
+
+
 COLLECTIONS = {
     BookCollection.POPULAR: paginate_statement(
         LISTED_BOOKS.where(Book.shelf_count > 0),
@@ -60,6 +81,7 @@ COLLECTIONS = {
         descending=True,
     ),
     BookCollection.FOLLOWING: paginate_books_read_by_followees(),
+    BookCollection.CLUBS: paginate_books_read_by_clubs(),
     BookCollection.TOP_RATED: paginate_statement(
         LISTED_BOOKS.where(Book.rating_count > 0, Book.weighted_rating > MIN_TOP_WEIGHTED_RATING),
         order_by=[Book.weighted_rating, Book.id],

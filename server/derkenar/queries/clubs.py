@@ -34,6 +34,7 @@ from derkenar.models.event import Event
 from derkenar.models.user import User
 from derkenar.queries.club_members import MEMBER_ORDER, get_membership_fields
 from derkenar.queries.pagination import AnySelect, fetch_page, paginate_statement
+from derkenar.queries.readings.summaries import select_current_reading
 from derkenar.queries.rows import build_json_array, build_json_object, fetch_one
 from derkenar.queries.summaries import select_user_summary
 from derkenar.schemas.base import Page
@@ -71,6 +72,7 @@ def select_clubs() -> AnySelect:
             select_member_preview().label("member_preview"),
             select_request_count().label("request_count"),
             select_next_event().label("next_event"),
+            select_current_reading(Club.id).label("current_reading"),
         )
         .outerjoin_from(
             Club,

@@ -12,6 +12,7 @@ from derkenar.models.club import Membership
 from derkenar.models.event import Event, Rsvp, RsvpAnswer, WaitlistEntry
 from derkenar.models.user import User
 from derkenar.queries.pagination import AnySelect, fetch_page, paginate_statement
+from derkenar.queries.readings.summaries import select_latest_reading_id
 from derkenar.queries.rows import build_json_array, fetch_one
 from derkenar.queries.summaries import (
     get_user_summary_fields,
@@ -38,6 +39,7 @@ def select_events() -> AnySelect:
         Membership.user_id == VIEWER_ID,
         is_club_member(Membership.club_id),
     )
+    reading_id = select_latest_reading_id(Event.club_id, Event.book_id)
     return (
         select(
             Event.id,
@@ -58,6 +60,7 @@ def select_events() -> AnySelect:
             case((IS_MEMBER, Event.location)).label("location"),
             select_club_summary(Event.club_id).label("club"),
             select_book_summary(Event.book_id).label("book"),
+            case((IS_MEMBER, reading_id)).label("reading_id"),
             select_attendee_preview().label("attendee_preview"),
             select_waitlist_count().label("waitlist_count"),
             select_waitlist_position().label("waitlist_position"),

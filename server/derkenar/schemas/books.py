@@ -65,6 +65,7 @@ class ContributorBooksQuery(PageQuery):
 class BookCollection(StrEnum):
     POPULAR = "popular"
     FOLLOWING = "following"
+    CLUBS = "clubs"
     TOP_RATED = "top_rated"
     NEW = "new"
 

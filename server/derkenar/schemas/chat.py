@@ -4,6 +4,7 @@ from uuid import UUID
 from derkenar.models.base import ContentState
 from derkenar.models.chat import MessageKind, ReactionKind
 from derkenar.schemas.base import ResponseModel
+from derkenar.schemas.polls import PollSchema
 from derkenar.schemas.summaries import BookSummarySchema, PhotoSchema, UserSummarySchema
 
 
@@ -42,6 +43,7 @@ class MessageSchema(MessageSummarySchema):
     sender_id: UUID
     photo: PhotoSchema | None
     book: BookSummarySchema | None
+    poll: PollSchema | None
     reply_to_id: UUID | None
     # Also null when the quoted message is deleted or hidden from the viewer.
     reply_to: MessageSummarySchema | None

@@ -10,6 +10,7 @@ from derkenar.models.city import City
 from derkenar.models.club import ClubFormat, ClubVisibility, MembershipRole, MembershipState
 from derkenar.schemas.base import OMITTED, PageQuery, RequestModel, ResponseModel
 from derkenar.schemas.fields import MediaKey, SearchText
+from derkenar.schemas.readings import ReadingSummarySchema
 from derkenar.schemas.summaries import ClubSummarySchema, UserSummarySchema
 from derkenar.utils.links import build_app_link
 
@@ -121,6 +122,7 @@ class ClubSchema(ClubSummarySchema):
     member_preview: list[UserSummarySchema]
     request_count: int = Field(description="Pending requests; 0 unless the viewer is an admin")
     next_event: NextEventSchema | None
+    current_reading: ReadingSummarySchema | None
 
 
 class InvitationSchema(ResponseModel):

@@ -63,6 +63,7 @@ class ClubEventSchema(ResponseModel):
     capacity: int | None
     book_id: UUID | None
     book: BookSummarySchema | None
+    reading_id: UUID | None = Field(description="The club's reading of `book`; for members only")
     state: EventState
     going_count: int
     waitlist_count: int

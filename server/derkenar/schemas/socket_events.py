@@ -23,6 +23,7 @@ from derkenar.schemas.chat_requests import (
 from derkenar.schemas.clubs import ClubChangedSchema
 from derkenar.schemas.moderation import ModerationChangedSchema
 from derkenar.schemas.notifications import NotificationsChangedSchema, PushMessageSchema
+from derkenar.schemas.readings import ReadingChangedSchema
 from derkenar.schemas.reports import BlockChangedSchema
 from derkenar.schemas.video import ClubCallSchema
 
@@ -66,4 +67,5 @@ class ServerEvents(BaseModel):
     moderation_changed: ModerationChangedSchema = Field(alias="moderation:changed")
     notifications_changed: NotificationsChangedSchema = Field(alias="notifications:changed")
     push_message: PushMessageSchema = Field(alias="push:message")
+    reading_changed: ReadingChangedSchema = Field(alias="reading:changed")
     typing: TypingSchema

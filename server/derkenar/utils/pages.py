@@ -1,5 +1,11 @@
+import math
+
+
 def convert_page(page: int, source_page_count: int | None, target_page_count: int | None) -> int:
-    """Return the page at the same position in another edition, or `page` if a count is unknown."""
+    """Return the first page of another edition that covers `page`, or `page` if a count is unknown.
+
+    Rounding up means that a user who reaches the result has passed all of `page`.
+    """
     if not source_page_count or not target_page_count:
         return page
-    return min(round(page * target_page_count / source_page_count), target_page_count)
+    return min(math.ceil(page * target_page_count / source_page_count), target_page_count)

@@ -341,6 +341,8 @@ def upgrade() -> None:
                 "user",
                 "message",
                 "club",
+                "note",
+                "note_reply",
                 name="targettype",
                 native_enum=False,
                 length=40,
@@ -756,6 +758,8 @@ def upgrade() -> None:
                 "user",
                 "message",
                 "club",
+                "note",
+                "note_reply",
                 name="targettype",
                 native_enum=False,
                 length=40,
@@ -953,6 +957,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_contributions_book_id"), "contributions", ["book_id"], unique=False)
     op.create_table(
+        "count_thresholds",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("work_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_count_thresholds_club_id")
+        ),
+        sa.PrimaryKeyConstraint("club_id", "work_id", "position", name=op.f("pk_count_thresholds")),
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -1043,74 +1057,26 @@ def upgrade() -> None:
         op.f("ix_memberships_user_id_state"), "memberships", ["user_id", "state"], unique=False
     )
     op.create_table(
-        "messages",
+        "polls",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("channel_id", sa.Uuid(), nullable=False),
-        sa.Column("sequence", sa.Integer(), nullable=False),
-        sa.Column("sender_id", sa.Uuid(), nullable=False),
-        sa.Column("client_message_id", sa.Text(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
         sa.Column(
             "kind",
-            sa.Enum("text", "photo", "book", name="messagekind", native_enum=False, length=40),
+            sa.Enum("book", "date", name="pollkind", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("photo_key", sa.Text(), nullable=True),
-        sa.Column("book_id", sa.Uuid(), nullable=True),
-        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
-        sa.Column("is_spoiler", sa.Boolean(), nullable=False),
-        sa.Column("spoiler_page", sa.Integer(), nullable=True),
-        sa.Column("spoiler_book_id", sa.Uuid(), nullable=True),
-        sa.Column("spoiler_page_count", sa.Integer(), nullable=True),
-        sa.Column("is_pinned", sa.Boolean(), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "is_spoiler OR spoiler_page IS NULL", name=op.f("ck_messages_page_only_on_spoiler")
-        ),
-        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_messages_book_id")),
-        sa.ForeignKeyConstraint(
-            ["channel_id"], ["chat_channels.id"], name=op.f("fk_messages_channel_id")
-        ),
-        sa.ForeignKeyConstraint(["photo_key"], ["media.key"], name=op.f("fk_messages_photo_key")),
-        sa.ForeignKeyConstraint(
-            ["reply_to_id"], ["messages.id"], name=op.f("fk_messages_reply_to_id")
-        ),
-        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
-        sa.ForeignKeyConstraint(
-            ["spoiler_book_id"], ["books.id"], name=op.f("fk_messages_spoiler_book_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_messages_channel_id_sequence")),
-        sa.UniqueConstraint(
-            "sender_id",
-            "channel_id",
-            "client_message_id",
-            name=op.f("uq_messages_sender_id_channel_id_client_message_id"),
-        ),
+        sa.Column("allows_nominations", sa.Boolean(), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_result_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_polls_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_polls")),
     )
     op.create_index(
-        op.f("ix_messages_book_id"),
-        "messages",
-        ["book_id"],
+        op.f("ix_polls_closes_at"),
+        "polls",
+        ["closes_at"],
         unique=False,
-        postgresql_where=sa.text("book_id IS NOT NULL"),
-    )
-    op.create_index(op.f("ix_messages_photo_key"), "messages", ["photo_key"], unique=False)
-    op.create_index(
-        op.f("ix_messages_spoiler_book_id"),
-        "messages",
-        ["spoiler_book_id"],
-        unique=False,
-        postgresql_where=sa.text("spoiler_book_id IS NOT NULL"),
-    )
-    op.create_index(
-        "uq_messages_pinned", "messages", ["channel_id"], unique=True, postgresql_where="is_pinned"
+        postgresql_where=sa.text("is_result_pending"),
     )
     op.create_table(
         "posts",
@@ -1168,6 +1134,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_table(
+        "readings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("book_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "deleted_at IS NULL OR finished_at IS NOT NULL",
+            name=op.f("ck_readings_deleted_is_finished"),
+        ),
+        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_readings_book_id")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_readings_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_readings")),
+    )
+    op.create_index(op.f("ix_readings_book_id"), "readings", ["book_id"], unique=False)
+    op.create_index(
+        op.f("ix_readings_club_id_started_at_id"),
+        "readings",
+        ["club_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_readings_current",
+        "readings",
+        ["club_id"],
+        unique=True,
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
     op.create_table(
         "search_documents",
         sa.Column("book_id", sa.Uuid(), nullable=False),
@@ -1441,6 +1437,41 @@ def upgrade() -> None:
         postgresql_where=sa.text("event_id IS NULL AND ended_at IS NULL"),
     )
     op.create_table(
+        "checkpoints",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reading_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("page", sa.Integer(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "position",
+            sa.Double(),
+            sa.Computed("page::double precision / page_count", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("counted_position", sa.Double(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("due_on", sa.Date(), nullable=False),
+        sa.Column("is_reminder_pending", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "page BETWEEN 1 AND page_count", name=op.f("ck_checkpoints_page_within_edition")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reading_id"], ["readings.id"], name=op.f("fk_checkpoints_reading_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkpoints")),
+        sa.UniqueConstraint(
+            "reading_id", "idempotency_key", name=op.f("uq_checkpoints_reading_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_checkpoints_due_on"),
+        "checkpoints",
+        ["due_on"],
+        unique=False,
+        postgresql_where=sa.text("is_reminder_pending"),
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -1479,35 +1510,164 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
     op.create_table(
-        "message_reactions",
-        sa.Column("message_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Text(), nullable=False),
         sa.Column(
             "kind",
             sa.Enum(
-                "heart",
-                "thumbs_up",
-                "laugh",
-                "surprise",
-                "sad",
-                "thanks",
-                name="reactionkind",
-                native_enum=False,
-                length=40,
+                "text", "photo", "book", "poll", name="messagekind", native_enum=False, length=40
             ),
             nullable=False,
         ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("book_id", sa.Uuid(), nullable=True),
+        sa.Column("poll_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("is_spoiler", sa.Boolean(), nullable=False),
+        sa.Column("spoiler_page", sa.Integer(), nullable=True),
+        sa.Column("spoiler_book_id", sa.Uuid(), nullable=True),
+        sa.Column("spoiler_page_count", sa.Integer(), nullable=True),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "is_spoiler OR spoiler_page IS NULL", name=op.f("ck_messages_page_only_on_spoiler")
+        ),
+        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_messages_book_id")),
         sa.ForeignKeyConstraint(
-            ["message_id"], ["messages.id"], name=op.f("fk_message_reactions_message_id")
+            ["channel_id"], ["chat_channels.id"], name=op.f("fk_messages_channel_id")
+        ),
+        sa.ForeignKeyConstraint(["photo_key"], ["media.key"], name=op.f("fk_messages_photo_key")),
+        sa.ForeignKeyConstraint(
+            ["poll_id"], ["polls.id"], name=op.f("fk_messages_poll_id"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_message_reactions_user_id")
+            ["reply_to_id"], ["messages.id"], name=op.f("fk_messages_reply_to_id")
         ),
-        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_message_reactions")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["spoiler_book_id"], ["books.id"], name=op.f("fk_messages_spoiler_book_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_messages_channel_id_sequence")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "channel_id",
+            "client_message_id",
+            name=op.f("uq_messages_sender_id_channel_id_client_message_id"),
+        ),
     )
     op.create_index(
-        op.f("ix_message_reactions_user_id"), "message_reactions", ["user_id"], unique=False
+        op.f("ix_messages_book_id"),
+        "messages",
+        ["book_id"],
+        unique=False,
+        postgresql_where=sa.text("book_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_messages_photo_key"), "messages", ["photo_key"], unique=False)
+    op.create_index(
+        op.f("ix_messages_poll_id"),
+        "messages",
+        ["poll_id"],
+        unique=False,
+        postgresql_where=sa.text("poll_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_spoiler_book_id"),
+        "messages",
+        ["spoiler_book_id"],
+        unique=False,
+        postgresql_where=sa.text("spoiler_book_id IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_messages_pinned", "messages", ["channel_id"], unique=True, postgresql_where="is_pinned"
+    )
+    op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reading_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("page", sa.Integer(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "position",
+            sa.Double(),
+            sa.Computed("page::double precision / page_count", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("quotation", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "page BETWEEN 1 AND page_count", name=op.f("ck_notes_page_within_edition")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_notes_author_id")),
+        sa.ForeignKeyConstraint(["reading_id"], ["readings.id"], name=op.f("fk_notes_reading_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
+        sa.UniqueConstraint(
+            "author_id",
+            "reading_id",
+            "idempotency_key",
+            name=op.f("uq_notes_author_id_reading_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_notes_reading_id_position_created_at_id"),
+        "notes",
+        ["reading_id", "position", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "poll_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("book_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("nominator_id", sa.Uuid(), nullable=True),
+        sa.Column("is_winner", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(book_id IS NULL) <> (starts_at IS NULL)", name=op.f("ck_poll_options_book_or_date")
+        ),
+        sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_poll_options_book_id")),
+        sa.ForeignKeyConstraint(
+            ["nominator_id"], ["users.id"], name=op.f("fk_poll_options_nominator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["poll_id"], ["polls.id"], name=op.f("fk_poll_options_poll_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_options")),
+        sa.UniqueConstraint("poll_id", "book_id", name=op.f("uq_poll_options_poll_id_book_id")),
+        sa.UniqueConstraint("poll_id", "starts_at", name=op.f("uq_poll_options_poll_id_starts_at")),
+    )
+    op.create_index(op.f("ix_poll_options_book_id"), "poll_options", ["book_id"], unique=False)
+    op.create_index(
+        op.f("ix_poll_options_nominator_id"), "poll_options", ["nominator_id"], unique=False
+    )
+    op.create_index(
+        "uq_poll_options_winner",
+        "poll_options",
+        ["poll_id"],
+        unique=True,
+        postgresql_where=sa.text("is_winner"),
     )
     op.create_table(
         "post_photos",
@@ -1611,6 +1771,70 @@ def upgrade() -> None:
         op.f("ix_call_participants_user_id"), "call_participants", ["user_id"], unique=False
     )
     op.create_table(
+        "message_reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "heart",
+                "thumbs_up",
+                "laugh",
+                "surprise",
+                "sad",
+                "thanks",
+                name="reactionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_message_reactions_message_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_message_reactions_user_id")
+        ),
+        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_message_reactions")),
+    )
+    op.create_index(
+        op.f("ix_message_reactions_user_id"), "message_reactions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "note_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "removed", name="contentstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_note_replies_author_id")
+        ),
+        sa.ForeignKeyConstraint(["note_id"], ["notes.id"], name=op.f("fk_note_replies_note_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_note_replies")),
+        sa.UniqueConstraint(
+            "author_id",
+            "note_id",
+            "idempotency_key",
+            name=op.f("uq_note_replies_author_id_note_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_note_replies_note_id_created_at_id"),
+        "note_replies",
+        ["note_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient_id", sa.Uuid(), nullable=False),
@@ -1709,6 +1933,21 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "poll_votes",
+        sa.Column("option_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["option_id"],
+            ["poll_options.id"],
+            name=op.f("fk_poll_votes_option_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_poll_votes_user_id")),
+        sa.PrimaryKeyConstraint("option_id", "user_id", name=op.f("pk_poll_votes")),
+    )
+    op.create_index(op.f("ix_poll_votes_user_id"), "poll_votes", ["user_id"], unique=False)
+    op.create_table(
         "video_tickets",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -1732,25 +1971,33 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_avatar_key"), "users", type_="foreignkey")
     op.drop_table("video_tickets")
+    op.drop_table("poll_votes")
     op.drop_table("notifications")
+    op.drop_table("note_replies")
+    op.drop_table("message_reactions")
     op.drop_table("call_participants")
     op.drop_table("waitlist_entries")
     op.drop_table("snapshot_photos")
     op.drop_table("rsvps")
     op.drop_table("post_photos")
-    op.drop_table("message_reactions")
+    op.drop_table("poll_options")
+    op.drop_table("notes")
+    op.drop_table("messages")
     op.drop_table("likes")
     op.drop_table("comments")
+    op.drop_table("checkpoints")
     op.drop_table("calls")
     op.drop_table("snapshots")
     op.drop_table("shelf_import_rows")
     op.drop_table("shelf_entry_versions")
     op.drop_table("shelf_entries")
     op.drop_table("search_documents")
+    op.drop_table("readings")
     op.drop_table("posts")
-    op.drop_table("messages")
+    op.drop_table("polls")
     op.drop_table("memberships")
     op.drop_table("events")
+    op.drop_table("count_thresholds")
     op.drop_table("contributions")
     op.drop_table("book_corrections")
     op.drop_table("audit_entries")

@@ -1,3 +1,4 @@
+from pydantic.alias_generators import to_snake
 from sqlalchemy import select
 
 from derkenar.database import commit_transaction
@@ -13,7 +14,7 @@ from tests.support.clients import create_client
 
 
 def build_report_body(target, **fields):
-    identity = {"targetType": type(target).__name__.lower(), "targetId": str(target.id)}
+    identity = {"targetType": to_snake(type(target).__name__), "targetId": str(target.id)}
     return identity | {"reason": "harassment"} | fields
 
 

@@ -16,6 +16,14 @@ from tests.factories.events import create_event
 from tests.factories.media import upload_photo
 from tests.factories.moderation import create_report_group, create_sanction
 from tests.factories.posts import create_comment, create_post
+from tests.factories.readings import (
+    create_checkpoint,
+    create_note,
+    create_poll,
+    create_reading,
+    create_reply,
+    list_option_ids,
+)
 from tests.factories.rows import save_row
 from tests.factories.users import create_block, create_user
 from tests.support.clients import create_client
@@ -24,6 +32,7 @@ from tests.support.shelf_imports import build_row, list_import_rows, preview_row
 DEFAULT_PATH_PARAMETERS = {
     "bookId": "{book.id}",
     "channelId": "{club.chat_channel_id}",
+    "checkpointId": "{checkpoint.id}",
     "clubId": "{club.id}",
     "code": "{club.invitation_code}",
     "commentId": "{comment.id}",
@@ -34,7 +43,12 @@ DEFAULT_PATH_PARAMETERS = {
     "importId": "{own_import[id]}",
     "key": "{photo[key]}",
     "messageId": "{message.id}",
+    "noteId": "{note.id}",
+    "optionId": "{poll_option_id}",
+    "pollId": "{poll.id}",
     "postId": "{post.id}",
+    "readingId": "{reading.id}",
+    "replyId": "{reply.id}",
     "rowId": "{own_import[row_id]}",
     "sanctionId": "{appealed_sanction.id}",
     "userId": "{owner.id}",
@@ -157,6 +171,43 @@ class Scenario:
     @cached_property
     def own_import(self):
         return create_shelf_import(self.actor)
+
+    @cached_property
+    def reading(self):
+        return create_reading(self.club)
+
+    @cached_property
+    def checkpoint(self):
+        return create_checkpoint(self.owner, self.reading)
+
+    @cached_property
+    def note(self):
+        return create_note(self.owner, self.reading)
+
+    @cached_property
+    def own_note(self):
+        return create_note(self.actor, self.reading)
+
+    @cached_property
+    def reply(self):
+        return create_reply(self.owner, self.note)
+
+    @cached_property
+    def own_reply(self):
+        return create_reply(self.actor, self.own_note)
+
+    @cached_property
+    def poll(self):
+        return create_poll(self.owner, self.club, allowsNominations=True)
+
+    @cached_property
+    def poll_option_id(self):
+        return list_option_ids(self.poll)[0]
+
+    @cached_property
+    def tied_poll(self):
+        create_client(self.owner).put(f"/polls/{self.poll.id}/closure")
+        return self.poll
 
     @cached_property
     def report_group(self):

@@ -50,6 +50,7 @@ export const toDisplayMessage = (
   spoilerPage: pending.spoiler?.page ?? null,
   spoilerPageCount: null,
   spoilerBookId: null,
+  poll: null,
   reactions: [],
   isPinned: false,
   isDeleted: false,

@@ -39,6 +39,7 @@ const books: Translation<typeof tr> = {
   collections: {
     popular: 'On the most shelves',
     following: 'From readers you follow',
+    clubs: 'What clubs are reading',
     top_rated: 'Loved by readers',
     new: 'Newly added',
     emptyTitle: 'This shelf is still empty',

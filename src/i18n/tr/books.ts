@@ -36,6 +36,7 @@ const books = {
   collections: {
     popular: 'Raflarda en çok',
     following: 'Takip ettiklerinin rafından',
+    clubs: 'Kulüpler ne okuyor?',
     top_rated: 'Okurların sevdikleri',
     new: 'Yeni eklenenler',
     emptyTitle: 'Bu raf henüz boş',

@@ -8,7 +8,13 @@ import {useOpenTab} from '../../hooks/useAppNavigation';
 import {useBookCollection} from '../../hooks/useBooks';
 import type {ScreenProps} from '../../navigation/routes';
 
-const COLLECTIONS = ['popular', 'following', 'top_rated', 'new'] as const;
+const COLLECTIONS = [
+  'clubs',
+  'popular',
+  'following',
+  'top_rated',
+  'new',
+] as const;
 
 const BookCollectionScreen = ({route}: ScreenProps<'BookCollection'>) => {
   const {t} = useTranslation();

@@ -45,6 +45,7 @@ const LibraryCollections = () => {
             padded={false}
             keyboardDismissMode="on-drag"
             onRefresh={() => queryClient.refetchQueries(COLLECTION_QUERIES)}>
+            <CollectionSection collection="clubs" layout="covers" />
             <CollectionSection collection="popular" layout="covers" />
             <CollectionSection collection="following" layout="rows" />
             <CollectionSection collection="top_rated" layout="covers" />

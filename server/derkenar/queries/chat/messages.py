@@ -32,6 +32,7 @@ from derkenar.models.book import Book
 from derkenar.models.chat import Message, MessageReaction
 from derkenar.models.user import User
 from derkenar.queries.pagination import ROW_LIMIT, AnySelect, fetch_page, paginate_statement
+from derkenar.queries.polls import select_message_poll
 from derkenar.queries.rows import build_json_object, fetch_all, fetch_one
 from derkenar.queries.summaries import (
     Fields,
@@ -103,6 +104,7 @@ CHANNEL_MESSAGES: AnySelect = select(
     Message.is_pinned,
     select_photo(Message.photo_key).label("photo"),
     select_book_summary(Message.book_id).label("book"),
+    select_message_poll().label("poll"),
     select_quoted_message().label("reply_to"),
     select_reaction_counts().label("reactions"),
 ).where(Message.channel_id == CHANNEL_ID, Message.sequence > bindparam("cleared_sequence"))

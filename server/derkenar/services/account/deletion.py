@@ -8,6 +8,7 @@ from derkenar.models.chat import Message
 from derkenar.models.club import Club
 from derkenar.models.comment import Comment
 from derkenar.models.media import Media
+from derkenar.models.note import Note, NoteReply
 from derkenar.models.post import Like, Post
 from derkenar.models.user import User, UserRole, UserStatus
 from derkenar.schemas.account import DeleteAccountRequest
@@ -20,6 +21,8 @@ from derkenar.services.follows import end_all_follows
 from derkenar.services.media.purge import delete_unattached_media
 from derkenar.services.moderation.sanctions import erase_removed_profiles
 from derkenar.services.posts import delete_post
+from derkenar.services.readings.notes import erase_notes
+from derkenar.services.readings.replies import erase_replies
 from derkenar.services.shelf.entries import clear_shelf
 from derkenar.services.video.calls import end_user_calls
 
@@ -49,6 +52,8 @@ def erase_account(user: User, *, erase_content: bool) -> None:
     if erase_content:
         erase_club_covers(user)
         erase_messages(Message.sender_id == user.id)
+        erase_notes(Note.author_id == user.id)
+        erase_replies(NoteReply.author_id == user.id)
 
     clear_shelf(user)
     lock_related_posts(user)

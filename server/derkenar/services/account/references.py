@@ -23,7 +23,9 @@ from derkenar.models.follow import Follow
 from derkenar.models.mail import OutgoingMail
 from derkenar.models.media import Media
 from derkenar.models.moderation import AuditEntry, Sanction
+from derkenar.models.note import Note, NoteReply
 from derkenar.models.notification import Notification, NotificationSetting
+from derkenar.models.poll import PollOption, PollVote
 from derkenar.models.post import Like, Post
 from derkenar.models.report import Report, ReportGroup, Snapshot
 from derkenar.models.session import UserSession
@@ -47,6 +49,7 @@ DELETED_REFERENCES: References = [
     Notification.recipient_id,
     NotificationSetting.user_id,
     OutgoingMail.user_id,
+    PollVote.user_id,
     ShelfImport.user_id,
     UserSession.user_id,
 ]
@@ -66,6 +69,7 @@ COUNTED_REFERENCES: References = [
 # The column is set to NULL.
 CLEARED_REFERENCES: References = [
     Book.suggested_by_id,
+    PollOption.nominator_id,
 ]
 
 # The rows stay and refer to the anonymized user.
@@ -80,6 +84,8 @@ RETAINED_REFERENCES: References = [
     ConversationParticipant.user_id,
     Media.owner_id,
     Message.sender_id,
+    Note.author_id,
+    NoteReply.author_id,
     Post.author_id,
     Report.reporter_id,
     ReportGroup.author_id,

@@ -14,6 +14,7 @@ from derkenar.extensions import db
 from derkenar.models.base import Base
 from derkenar.models.book import Book, BookStatus
 from derkenar.models.moderation import AuditAction
+from derkenar.models.poll import PollOption
 from derkenar.models.shelf import ShelfEntry, ShelfEntryVersion
 from derkenar.models.user import User
 from derkenar.services.books.indexing import save_books
@@ -21,6 +22,7 @@ from derkenar.services.catalog.shelf_merging import merge_entry_versions, merge_
 from derkenar.services.catalog.suggestions import notify_suggester
 from derkenar.services.imports.catalog import copy_values
 from derkenar.services.moderation.audit import record_book_action
+from derkenar.services.polls.merging import merge_poll_options
 from derkenar.services.shelf.totals import lock_books, recompute_book_totals
 
 INHERITED_FIELDS = [
@@ -37,6 +39,7 @@ INHERITED_FIELDS = [
 CONFLICT_RESOLVERS: dict[type[Base], Callable[[Book, Book], None]] = {
     ShelfEntry: merge_shelf_entries,
     ShelfEntryVersion: merge_entry_versions,
+    PollOption: merge_poll_options,
 }
 
 

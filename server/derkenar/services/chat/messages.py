@@ -14,6 +14,7 @@ from derkenar.access.users import require_social_write_access
 from derkenar.database import update_row
 from derkenar.extensions import db
 from derkenar.models.chat import Message, MessageKind, MessageReaction
+from derkenar.models.poll import Poll
 from derkenar.models.user import User
 from derkenar.schemas.chat_requests import MessageRequest, PinMessageRequest, ReactToMessageRequest
 from derkenar.services.chat.delivery import announce_message_change
@@ -56,6 +57,7 @@ def erase_messages(condition: ColumnElement[bool]) -> None:
     """Clear the content of matching messages. Their rows keep the sequence and the client id."""
     message_ids = select(Message.id).where(condition)
     db.session.execute(delete(MessageReaction).where(MessageReaction.message_id.in_(message_ids)))
+    db.session.execute(delete(Poll).where(Poll.id.in_(select(Message.poll_id).where(condition))))
     db.session.execute(
         update(Message)
         .where(condition, Message.deleted_at.is_(None))

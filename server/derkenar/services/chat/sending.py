@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, select
 from derkenar.access.books import get_visible_book
 from derkenar.access.chat import CHANNEL_ID, ChannelAccess, get_access_by_name, get_visible_message
 from derkenar.access.media import require_own_media
+from derkenar.access.readings import get_progress
 from derkenar.access.users import require_social_write_access
 from derkenar.database import insert_row
 from derkenar.errors.chat import ReplyTargetUnavailableError
@@ -14,6 +15,7 @@ from derkenar.models.chat import Message, MessageKind
 from derkenar.models.shelf import ShelfEntry
 from derkenar.models.user import User
 from derkenar.queries.chat.messages import get_broadcast_message, get_message
+from derkenar.queries.readings.readings import find_current_reading
 from derkenar.schemas.chat import MessageSchema
 from derkenar.schemas.chat_requests import SendMessageRequest
 from derkenar.services.chat.conversations import record_direct_message
@@ -77,8 +79,8 @@ def build_message(access: ChannelAccess, request: SendMessageRequest) -> Message
         message.book_id = get_visible_book(access.actor, request.book_id).id
     if request.reply_to_id:
         message.reply_to_id = get_reply_target(access, request.reply_to_id).id
-    if request.spoiler_book_id:
-        set_spoiler_edition(access.actor, message, request.spoiler_book_id)
+    if book_id := find_spoiler_book_id(access, request):
+        set_spoiler_edition(access.actor, message, book_id)
     return message
 
 
@@ -87,6 +89,17 @@ def get_reply_target(access: ChannelAccess, message_id: UUID) -> Message:
         return get_visible_message(access, message_id)
     except NotFoundError as error:
         raise ReplyTargetUnavailableError from error
+
+
+def find_spoiler_book_id(access: ChannelAccess, request: SendMessageRequest) -> UUID | None:
+    """In a club, a page without a book refers to the sender's edition of the current reading."""
+    if request.spoiler_book_id or not (request.spoiler_page and access.club_id):
+        return request.spoiler_book_id
+    reading = find_current_reading(access.club_id)
+    if reading is None:
+        return None
+    progress = get_progress(access.actor, reading.book_id)
+    return progress.book_id if request.spoiler_page <= (progress.page_count or 0) else None
 
 
 def set_spoiler_edition(actor: User, message: Message, book_id: UUID) -> None:

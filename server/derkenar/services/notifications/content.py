@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 from derkenar.models.chat import Message
 from derkenar.models.comment import Comment
@@ -14,10 +13,10 @@ from derkenar.schemas.notification_texts import (
     SPOILER_TEXTS,
     format_notification_text,
 )
+from derkenar.utils.clock import TURKEY_TIME_ZONE
 from derkenar.utils.links import build_app_link
 
 # The server does not know a device's time zone, so it names the one that it uses.
-TURKEY_TIME_ZONE = ZoneInfo("Europe/Istanbul")
 TIME_FORMATS = {Locale.TR: "%d.%m.%Y %H:%M (TSİ)", Locale.EN: "%d/%m/%Y %H:%M (Turkey time)"}
 
 MAIL_FOOTERS = {

@@ -109,6 +109,15 @@ export const limits = {
             minLength: 1
         }
     },
+    CreateCheckpointRequest: {
+        page: {
+            maximum: 50000,
+            minimum: 1
+        },
+        label: {
+            maxLength: 60
+        }
+    },
     CreateClubRequest: {
         name: {
             maxLength: 60,
@@ -123,6 +132,19 @@ export const limits = {
         },
         rules: {
             maxLength: 2000
+        }
+    },
+    CreateNoteRequest: {
+        page: {
+            maximum: 50000,
+            minimum: 1
+        },
+        text: {
+            maxLength: 2000,
+            minLength: 1
+        },
+        quotation: {
+            maxLength: 500
         }
     },
     DeleteAccountRequest: {
@@ -178,6 +200,26 @@ export const limits = {
         limit: {
             maximum: 200,
             minimum: 1
+        }
+    },
+    NoteReplyRequest: {
+        text: {
+            maxLength: 500,
+            minLength: 1
+        }
+    },
+    CreatePollRequest: {
+        question: {
+            maxLength: 120,
+            minLength: 1
+        },
+        options: {
+            maxItems: 20
+        }
+    },
+    PollVoteRequest: {
+        optionIds: {
+            maxItems: 20
         }
     },
     CreatePostRequest: {
@@ -385,6 +427,15 @@ export const limits = {
             minLength: 1
         }
     },
+    UpdateCheckpointRequest: {
+        page: {
+            maximum: 50000,
+            minimum: 1
+        },
+        label: {
+            maxLength: 60
+        }
+    },
     UpdateClubRequest: {
         name: {
             maxLength: 60,
@@ -429,6 +480,19 @@ export const limits = {
         capacity: {
             maximum: 10000,
             minimum: 1
+        }
+    },
+    UpdateNoteRequest: {
+        page: {
+            maximum: 50000,
+            minimum: 1
+        },
+        text: {
+            maxLength: 2000,
+            minLength: 1
+        },
+        quotation: {
+            maxLength: 500
         }
     },
     UpdatePostRequest: {

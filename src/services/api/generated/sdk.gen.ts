@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptConversationData, AcceptConversationErrors, AcceptConversationResponses, AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, AddFlaggedTermData, AddFlaggedTermErrors, AddFlaggedTermResponses, AppealSanctionData, AppealSanctionErrors, AppealSanctionResponses, BlockUserData, BlockUserErrors, BlockUserResponses, CancelEventData, CancelEventErrors, CancelEventResponses, ChangeEmailData, ChangeEmailErrors, ChangeEmailResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, ConfirmShelfImportData, ConfirmShelfImportErrors, ConfirmShelfImportResponses, CountCatalogQueueData, CountCatalogQueueErrors, CountCatalogQueueResponses, CountModerationQueueData, CountModerationQueueErrors, CountModerationQueueResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBookData, CreateBookErrors, CreateBookResponses, CreateClubData, CreateClubErrors, CreateClubInvitationData, CreateClubInvitationErrors, CreateClubInvitationResponses, CreateClubResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreateIsbnImportData, CreateIsbnImportErrors, CreateIsbnImportResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateShelfImportData, CreateShelfImportErrors, CreateShelfImportResponses, DecideBookCorrectionData, DecideBookCorrectionErrors, DecideBookCorrectionResponses, DecideBookSuggestionsData, DecideBookSuggestionsErrors, DecideBookSuggestionsResponses, DecideJoinRequestsData, DecideJoinRequestsErrors, DecideJoinRequestsResponses, DecideReportGroupData, DecideReportGroupErrors, DecideReportGroupResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteClubData, DeleteClubErrors, DeleteClubResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteConversationData, DeleteConversationErrors, DeleteConversationResponses, DeleteFlaggedTermData, DeleteFlaggedTermErrors, DeleteFlaggedTermResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteShelfImportData, DeleteShelfImportErrors, DeleteShelfImportResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, ExportAccountData, ExportAccountErrors, ExportAccountResponses, ExportShelfData, ExportShelfErrors, ExportShelfResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetBookData, GetBookErrors, GetBookResponses, GetChatUnreadCountsData, GetChatUnreadCountsErrors, GetChatUnreadCountsResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetClubData, GetClubErrors, GetClubInvitationData, GetClubInvitationErrors, GetClubInvitationResponses, GetClubResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetEventCalendarData, GetEventCalendarErrors, GetEventCalendarResponses, GetEventData, GetEventErrors, GetEventResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFlaggedTermsData, GetFlaggedTermsErrors, GetFlaggedTermsResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetInvitingClubData, GetInvitingClubErrors, GetInvitingClubResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, GetProfileByHandleData, GetProfileByHandleErrors, GetProfileByHandleResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportableUserData, GetReportableUserErrors, GetReportableUserResponses, GetReportGroupData, GetReportGroupErrors, GetReportGroupResponses, GetShelfImportData, GetShelfImportErrors, GetShelfImportResponses, JoinClubData, JoinClubErrors, JoinClubResponses, JoinWaitlistData, JoinWaitlistErrors, JoinWaitlistResponses, JoinWorksData, JoinWorksErrors, JoinWorksResponses, LeaveClubData, LeaveClubErrors, LeaveClubResponses, LeaveWaitlistData, LeaveWaitlistErrors, LeaveWaitlistResponses, LikePostData, LikePostErrors, LikePostResponses, ListAppealsData, ListAppealsErrors, ListAppealsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlockedMessagesData, ListBlockedMessagesErrors, ListBlockedMessagesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookCorrectionsData, ListBookCorrectionsErrors, ListBookCorrectionsResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListBookSuggestionsData, ListBookSuggestionsErrors, ListBookSuggestionsResponses, ListClubEventsData, ListClubEventsErrors, ListClubEventsResponses, ListClubMembersData, ListClubMembersErrors, ListClubMembersResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListClubsData, ListClubsErrors, ListClubsResponses, ListCollectionBooksData, ListCollectionBooksErrors, ListCollectionBooksResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListContributorWorksData, ListContributorWorksErrors, ListContributorWorksResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListEventAttendeesData, ListEventAttendeesErrors, ListEventAttendeesResponses, ListFollowedReadersData, ListFollowedReadersErrors, ListFollowedReadersResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListGroupReportsData, ListGroupReportsErrors, ListGroupReportsResponses, ListManagedMembersData, ListManagedMembersErrors, ListManagedMembersResponses, ListMessageReactionsData, ListMessageReactionsErrors, ListMessageReactionsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOtherEditionsData, ListOtherEditionsErrors, ListOtherEditionsResponses, ListOwnClubsData, ListOwnClubsErrors, ListOwnClubsResponses, ListOwnEventsData, ListOwnEventsErrors, ListOwnEventsResponses, ListOwnSanctionsData, ListOwnSanctionsErrors, ListOwnSanctionsResponses, ListReportGroupsData, ListReportGroupsErrors, ListReportGroupsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListShelfImportRowsData, ListShelfImportRowsErrors, ListShelfImportRowsResponses, ListShelfImportsData, ListShelfImportsErrors, ListShelfImportsResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, ListUserSanctionsData, ListUserSanctionsErrors, ListUserSanctionsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MergeBookData, MergeBookErrors, MergeBookResponses, MuteChannelData, MuteChannelErrors, MuteChannelResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectAppealData, RejectAppealErrors, RejectAppealResponses, RemoveClubMemberData, RemoveClubMemberErrors, RemoveClubMemberResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ReverseSanctionData, ReverseSanctionErrors, ReverseSanctionResponses, RevokeClubInvitationData, RevokeClubInvitationErrors, RevokeClubInvitationResponses, RevokeOtherSessionsData, RevokeOtherSessionsErrors, RevokeOtherSessionsResponses, SearchBooksData, SearchBooksErrors, SearchBooksResponses, SearchCatalogData, SearchCatalogErrors, SearchCatalogResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SendEmailChangeCodeData, SendEmailChangeCodeErrors, SendEmailChangeCodeResponses, SendEmailVerificationCodeData, SendEmailVerificationCodeErrors, SendEmailVerificationCodeResponses, SendPasswordResetCodeData, SendPasswordResetCodeErrors, SendPasswordResetCodeResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetRsvpData, SetRsvpErrors, SetRsvpResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SetShelfImportRowBookData, SetShelfImportRowBookErrors, SetShelfImportRowBookResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, SplitEditionData, SplitEditionErrors, SplitEditionResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, StartConversationData, StartConversationErrors, StartConversationResponses, SubmitBookCorrectionData, SubmitBookCorrectionErrors, SubmitBookCorrectionResponses, SuggestBookData, SuggestBookErrors, SuggestBookResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnmuteChannelData, UnmuteChannelErrors, UnmuteChannelResponses, UpdateBookData, UpdateBookErrors, UpdateBookResponses, UpdateClubData, UpdateClubErrors, UpdateClubMemberData, UpdateClubMemberErrors, UpdateClubMemberResponses, UpdateClubResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateEventData, UpdateEventErrors, UpdateEventResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses } from './types.gen';
+import type { AcceptConversationData, AcceptConversationErrors, AcceptConversationResponses, AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptRulesData, AcceptRulesErrors, AcceptRulesResponses, AddFlaggedTermData, AddFlaggedTermErrors, AddFlaggedTermResponses, AppealSanctionData, AppealSanctionErrors, AppealSanctionResponses, BlockUserData, BlockUserErrors, BlockUserResponses, BreakPollTieData, BreakPollTieErrors, BreakPollTieResponses, CancelEventData, CancelEventErrors, CancelEventResponses, ChangeEmailData, ChangeEmailErrors, ChangeEmailResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckLivenessData, CheckLivenessErrors, CheckLivenessResponses, ClosePollData, ClosePollErrors, ClosePollResponses, ConfirmShelfImportData, ConfirmShelfImportErrors, ConfirmShelfImportResponses, CountCatalogQueueData, CountCatalogQueueErrors, CountCatalogQueueResponses, CountModerationQueueData, CountModerationQueueErrors, CountModerationQueueResponses, CountPassedNotesData, CountPassedNotesErrors, CountPassedNotesResponses, CountShelfEntriesData, CountShelfEntriesErrors, CountShelfEntriesResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBookData, CreateBookErrors, CreateBookResponses, CreateCheckpointData, CreateCheckpointErrors, CreateCheckpointResponses, CreateClubData, CreateClubErrors, CreateClubInvitationData, CreateClubInvitationErrors, CreateClubInvitationResponses, CreateClubResponses, CreateClubVideoTicketData, CreateClubVideoTicketErrors, CreateClubVideoTicketResponses, CreateCommentData, CreateCommentErrors, CreateCommentResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateEventVideoTicketData, CreateEventVideoTicketErrors, CreateEventVideoTicketResponses, CreateIsbnImportData, CreateIsbnImportErrors, CreateIsbnImportResponses, CreateNoteData, CreateNoteErrors, CreateNoteReplyData, CreateNoteReplyErrors, CreateNoteReplyResponses, CreateNoteResponses, CreatePollData, CreatePollErrors, CreatePollResponses, CreatePostData, CreatePostErrors, CreatePostResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateShelfImportData, CreateShelfImportErrors, CreateShelfImportResponses, DecideBookCorrectionData, DecideBookCorrectionErrors, DecideBookCorrectionResponses, DecideBookSuggestionsData, DecideBookSuggestionsErrors, DecideBookSuggestionsResponses, DecideJoinRequestsData, DecideJoinRequestsErrors, DecideJoinRequestsResponses, DecideReportGroupData, DecideReportGroupErrors, DecideReportGroupResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteCheckpointData, DeleteCheckpointErrors, DeleteCheckpointResponses, DeleteClubData, DeleteClubErrors, DeleteClubResponses, DeleteCommentData, DeleteCommentErrors, DeleteCommentResponses, DeleteConversationData, DeleteConversationErrors, DeleteConversationResponses, DeleteFlaggedTermData, DeleteFlaggedTermErrors, DeleteFlaggedTermResponses, DeleteNoteData, DeleteNoteErrors, DeleteNoteReplyData, DeleteNoteReplyErrors, DeleteNoteReplyResponses, DeleteNoteResponses, DeletePostData, DeletePostErrors, DeletePostResponses, DeleteReadingData, DeleteReadingErrors, DeleteReadingResponses, DeleteShelfImportData, DeleteShelfImportErrors, DeleteShelfImportResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, ExportAccountData, ExportAccountErrors, ExportAccountResponses, ExportShelfData, ExportShelfErrors, ExportShelfResponses, FinishReadingData, FinishReadingErrors, FinishReadingResponses, FollowUserData, FollowUserErrors, FollowUserResponses, GetBookData, GetBookErrors, GetBookResponses, GetChatUnreadCountsData, GetChatUnreadCountsErrors, GetChatUnreadCountsResponses, GetClubCallData, GetClubCallErrors, GetClubCallResponses, GetClubData, GetClubErrors, GetClubInvitationData, GetClubInvitationErrors, GetClubInvitationResponses, GetClubResponses, GetConversationData, GetConversationErrors, GetConversationResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetDiscoverFeedData, GetDiscoverFeedErrors, GetDiscoverFeedResponses, GetEventCalendarData, GetEventCalendarErrors, GetEventCalendarResponses, GetEventData, GetEventErrors, GetEventResponses, GetFeedData, GetFeedErrors, GetFeedResponses, GetFlaggedTermsData, GetFlaggedTermsErrors, GetFlaggedTermsResponses, GetHandleAvailabilityData, GetHandleAvailabilityErrors, GetHandleAvailabilityResponses, GetInvitingClubData, GetInvitingClubErrors, GetInvitingClubResponses, GetNoteData, GetNoteErrors, GetNoteResponses, GetNotificationSettingsData, GetNotificationSettingsErrors, GetNotificationSettingsResponses, GetPostData, GetPostErrors, GetPostResponses, GetProfileByHandleData, GetProfileByHandleErrors, GetProfileByHandleResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReadingData, GetReadingErrors, GetReadingResponses, GetReportableUserData, GetReportableUserErrors, GetReportableUserResponses, GetReportGroupData, GetReportGroupErrors, GetReportGroupResponses, GetShelfImportData, GetShelfImportErrors, GetShelfImportResponses, GetViewerPageData, GetViewerPageErrors, GetViewerPageResponses, JoinClubData, JoinClubErrors, JoinClubResponses, JoinWaitlistData, JoinWaitlistErrors, JoinWaitlistResponses, JoinWorksData, JoinWorksErrors, JoinWorksResponses, LeaveClubData, LeaveClubErrors, LeaveClubResponses, LeaveWaitlistData, LeaveWaitlistErrors, LeaveWaitlistResponses, LikePostData, LikePostErrors, LikePostResponses, ListAppealsData, ListAppealsErrors, ListAppealsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlockedMessagesData, ListBlockedMessagesErrors, ListBlockedMessagesResponses, ListBlockedUsersData, ListBlockedUsersErrors, ListBlockedUsersResponses, ListBookCorrectionsData, ListBookCorrectionsErrors, ListBookCorrectionsResponses, ListBookReviewsData, ListBookReviewsErrors, ListBookReviewsResponses, ListBookSuggestionsData, ListBookSuggestionsErrors, ListBookSuggestionsResponses, ListCheckpointsData, ListCheckpointsErrors, ListCheckpointsResponses, ListClubEventsData, ListClubEventsErrors, ListClubEventsResponses, ListClubMembersData, ListClubMembersErrors, ListClubMembersResponses, ListClubPostsData, ListClubPostsErrors, ListClubPostsResponses, ListClubReadingsData, ListClubReadingsErrors, ListClubReadingsResponses, ListClubsData, ListClubsErrors, ListClubsResponses, ListCollectionBooksData, ListCollectionBooksErrors, ListCollectionBooksResponses, ListCommentsData, ListCommentsErrors, ListCommentsResponses, ListContributorWorksData, ListContributorWorksErrors, ListContributorWorksResponses, ListConversationsData, ListConversationsErrors, ListConversationsResponses, ListEventAttendeesData, ListEventAttendeesErrors, ListEventAttendeesResponses, ListFollowedReadersData, ListFollowedReadersErrors, ListFollowedReadersResponses, ListFolloweesData, ListFolloweesErrors, ListFolloweesResponses, ListFollowersData, ListFollowersErrors, ListFollowersResponses, ListGroupReportsData, ListGroupReportsErrors, ListGroupReportsResponses, ListManagedMembersData, ListManagedMembersErrors, ListManagedMembersResponses, ListMessageReactionsData, ListMessageReactionsErrors, ListMessageReactionsResponses, ListNoteRepliesData, ListNoteRepliesErrors, ListNoteRepliesResponses, ListNotesData, ListNotesErrors, ListNotesResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOtherEditionsData, ListOtherEditionsErrors, ListOtherEditionsResponses, ListOwnClubsData, ListOwnClubsErrors, ListOwnClubsResponses, ListOwnEventsData, ListOwnEventsErrors, ListOwnEventsResponses, ListOwnSanctionsData, ListOwnSanctionsErrors, ListOwnSanctionsResponses, ListReadingClubsData, ListReadingClubsErrors, ListReadingClubsResponses, ListReportGroupsData, ListReportGroupsErrors, ListReportGroupsResponses, ListShelfEntriesData, ListShelfEntriesErrors, ListShelfEntriesResponses, ListShelfImportRowsData, ListShelfImportRowsErrors, ListShelfImportRowsResponses, ListShelfImportsData, ListShelfImportsErrors, ListShelfImportsResponses, ListSuggestedUsersData, ListSuggestedUsersErrors, ListSuggestedUsersResponses, ListUserPostsData, ListUserPostsErrors, ListUserPostsResponses, ListUserSanctionsData, ListUserSanctionsErrors, ListUserSanctionsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, MergeBookData, MergeBookErrors, MergeBookResponses, MuteChannelData, MuteChannelErrors, MuteChannelResponses, NominatePollOptionData, NominatePollOptionErrors, NominatePollOptionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectAppealData, RejectAppealErrors, RejectAppealResponses, RemoveClubMemberData, RemoveClubMemberErrors, RemoveClubMemberResponses, RemoveShelfEntryData, RemoveShelfEntryErrors, RemoveShelfEntryResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ReverseSanctionData, ReverseSanctionErrors, ReverseSanctionResponses, RevokeClubInvitationData, RevokeClubInvitationErrors, RevokeClubInvitationResponses, RevokeOtherSessionsData, RevokeOtherSessionsErrors, RevokeOtherSessionsResponses, SearchBooksData, SearchBooksErrors, SearchBooksResponses, SearchCatalogData, SearchCatalogErrors, SearchCatalogResponses, SearchUsersData, SearchUsersErrors, SearchUsersResponses, SendEmailChangeCodeData, SendEmailChangeCodeErrors, SendEmailChangeCodeResponses, SendEmailVerificationCodeData, SendEmailVerificationCodeErrors, SendEmailVerificationCodeResponses, SendPasswordResetCodeData, SendPasswordResetCodeErrors, SendPasswordResetCodeResponses, SetNotificationSettingData, SetNotificationSettingErrors, SetNotificationSettingResponses, SetPollVotesData, SetPollVotesErrors, SetPollVotesResponses, SetRsvpData, SetRsvpErrors, SetRsvpResponses, SetShelfEntryData, SetShelfEntryErrors, SetShelfEntryResponses, SetShelfImportRowBookData, SetShelfImportRowBookErrors, SetShelfImportRowBookResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, SplitEditionData, SplitEditionErrors, SplitEditionResponses, StartClubCallData, StartClubCallErrors, StartClubCallResponses, StartConversationData, StartConversationErrors, StartConversationResponses, StartReadingData, StartReadingErrors, StartReadingResponses, SubmitBookCorrectionData, SubmitBookCorrectionErrors, SubmitBookCorrectionResponses, SuggestBookData, SuggestBookErrors, SuggestBookResponses, SwitchShelfEditionData, SwitchShelfEditionErrors, SwitchShelfEditionResponses, UnblockUserData, UnblockUserErrors, UnblockUserResponses, UnfollowUserData, UnfollowUserErrors, UnfollowUserResponses, UnlikePostData, UnlikePostErrors, UnlikePostResponses, UnmuteChannelData, UnmuteChannelErrors, UnmuteChannelResponses, UpdateBookData, UpdateBookErrors, UpdateBookResponses, UpdateCheckpointData, UpdateCheckpointErrors, UpdateCheckpointResponses, UpdateClubData, UpdateClubErrors, UpdateClubMemberData, UpdateClubMemberErrors, UpdateClubMemberResponses, UpdateClubResponses, UpdateCommentData, UpdateCommentErrors, UpdateCommentResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateEventData, UpdateEventErrors, UpdateEventResponses, UpdateNoteData, UpdateNoteErrors, UpdateNoteReplyData, UpdateNoteReplyErrors, UpdateNoteReplyResponses, UpdateNoteResponses, UpdatePostData, UpdatePostErrors, UpdatePostResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, WithdrawPollOptionData, WithdrawPollOptionErrors, WithdrawPollOptionResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -133,6 +133,16 @@ export const getBook = <ThrowOnError extends boolean = true>(options: Options<Ge
 });
 
 /**
+ * List Reading Clubs
+ */
+export const listReadingClubs = <ThrowOnError extends boolean = true>(options: Options<ListReadingClubsData, ThrowOnError>) => (options.client ?? client).get<ListReadingClubsResponses, ListReadingClubsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/books/{bookId}/clubs',
+    ...options
+});
+
+/**
  * Submit Book Correction
  */
 export const submitBookCorrection = <ThrowOnError extends boolean = true>(options: Options<SubmitBookCorrectionData, ThrowOnError>) => (options.client ?? client).post<SubmitBookCorrectionResponses, SubmitBookCorrectionErrors, ThrowOnError>({
@@ -156,6 +166,16 @@ export const listOtherEditions = <ThrowOnError extends boolean = true>(options: 
 });
 
 /**
+ * Count Passed Notes
+ */
+export const countPassedNotes = <ThrowOnError extends boolean = true>(options: Options<CountPassedNotesData, ThrowOnError>) => (options.client ?? client).get<CountPassedNotesResponses, CountPassedNotesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/books/{bookId}/passed-notes',
+    ...options
+});
+
+/**
  * List Followed Readers
  */
 export const listFollowedReaders = <ThrowOnError extends boolean = true>(options: Options<ListFollowedReadersData, ThrowOnError>) => (options.client ?? client).get<ListFollowedReadersResponses, ListFollowedReadersErrors, ThrowOnError>({
@@ -172,6 +192,16 @@ export const listBookReviews = <ThrowOnError extends boolean = true>(options: Op
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/books/{bookId}/reviews',
+    ...options
+});
+
+/**
+ * Get Viewer Page
+ */
+export const getViewerPage = <ThrowOnError extends boolean = true>(options: Options<GetViewerPageData, ThrowOnError>) => (options.client ?? client).get<GetViewerPageResponses, GetViewerPageErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/books/{bookId}/viewer-page',
     ...options
 });
 
@@ -425,6 +455,20 @@ export const listManagedMembers = <ThrowOnError extends boolean = true>(options:
 });
 
 /**
+ * Create Poll
+ */
+export const createPoll = <ThrowOnError extends boolean = true>(options: Options<CreatePollData, ThrowOnError>) => (options.client ?? client).post<CreatePollResponses, CreatePollErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/polls',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * List Club Posts
  */
 export const listClubPosts = <ThrowOnError extends boolean = true>(options: Options<ListClubPostsData, ThrowOnError>) => (options.client ?? client).get<ListClubPostsResponses, ListClubPostsErrors, ThrowOnError>({
@@ -432,6 +476,30 @@ export const listClubPosts = <ThrowOnError extends boolean = true>(options: Opti
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/clubs/{clubId}/posts',
     ...options
+});
+
+/**
+ * List Club Readings
+ */
+export const listClubReadings = <ThrowOnError extends boolean = true>(options: Options<ListClubReadingsData, ThrowOnError>) => (options.client ?? client).get<ListClubReadingsResponses, ListClubReadingsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/readings',
+    ...options
+});
+
+/**
+ * Start Reading
+ */
+export const startReading = <ThrowOnError extends boolean = true>(options: Options<StartReadingData, ThrowOnError>) => (options.client ?? client).post<StartReadingResponses, StartReadingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/clubs/{clubId}/readings',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**
@@ -1191,6 +1259,86 @@ export const listUserSanctions = <ThrowOnError extends boolean = true>(options: 
 });
 
 /**
+ * Delete Note Reply
+ */
+export const deleteNoteReply = <ThrowOnError extends boolean = true>(options: Options<DeleteNoteReplyData, ThrowOnError>) => (options.client ?? client).delete<DeleteNoteReplyResponses, DeleteNoteReplyErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/note-replies/{replyId}',
+    ...options
+});
+
+/**
+ * Update Note Reply
+ */
+export const updateNoteReply = <ThrowOnError extends boolean = true>(options: Options<UpdateNoteReplyData, ThrowOnError>) => (options.client ?? client).patch<UpdateNoteReplyResponses, UpdateNoteReplyErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/note-replies/{replyId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Note
+ */
+export const deleteNote = <ThrowOnError extends boolean = true>(options: Options<DeleteNoteData, ThrowOnError>) => (options.client ?? client).delete<DeleteNoteResponses, DeleteNoteErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notes/{noteId}',
+    ...options
+});
+
+/**
+ * Get Note
+ */
+export const getNote = <ThrowOnError extends boolean = true>(options: Options<GetNoteData, ThrowOnError>) => (options.client ?? client).get<GetNoteResponses, GetNoteErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notes/{noteId}',
+    ...options
+});
+
+/**
+ * Update Note
+ */
+export const updateNote = <ThrowOnError extends boolean = true>(options: Options<UpdateNoteData, ThrowOnError>) => (options.client ?? client).patch<UpdateNoteResponses, UpdateNoteErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notes/{noteId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Note Replies
+ */
+export const listNoteReplies = <ThrowOnError extends boolean = true>(options: Options<ListNoteRepliesData, ThrowOnError>) => (options.client ?? client).get<ListNoteRepliesResponses, ListNoteRepliesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notes/{noteId}/replies',
+    ...options
+});
+
+/**
+ * Create Note Reply
+ */
+export const createNoteReply = <ThrowOnError extends boolean = true>(options: Options<CreateNoteReplyData, ThrowOnError>) => (options.client ?? client).post<CreateNoteReplyResponses, CreateNoteReplyErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/notes/{noteId}/replies',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * List Notifications
  */
 export const listNotifications = <ThrowOnError extends boolean = true>(options?: Options<ListNotificationsData, ThrowOnError>) => (options?.client ?? client).get<ListNotificationsResponses, ListNotificationsErrors, ThrowOnError>({
@@ -1221,6 +1369,68 @@ export const countUnreadNotifications = <ThrowOnError extends boolean = true>(op
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/notifications/unread-count',
     ...options
+});
+
+/**
+ * Close Poll
+ */
+export const closePoll = <ThrowOnError extends boolean = true>(options: Options<ClosePollData, ThrowOnError>) => (options.client ?? client).put<ClosePollResponses, ClosePollErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/polls/{pollId}/closure',
+    ...options
+});
+
+/**
+ * Nominate Poll Option
+ */
+export const nominatePollOption = <ThrowOnError extends boolean = true>(options: Options<NominatePollOptionData, ThrowOnError>) => (options.client ?? client).post<NominatePollOptionResponses, NominatePollOptionErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/polls/{pollId}/options',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Withdraw Poll Option
+ */
+export const withdrawPollOption = <ThrowOnError extends boolean = true>(options: Options<WithdrawPollOptionData, ThrowOnError>) => (options.client ?? client).delete<WithdrawPollOptionResponses, WithdrawPollOptionErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/polls/{pollId}/options/{optionId}',
+    ...options
+});
+
+/**
+ * Set Poll Votes
+ */
+export const setPollVotes = <ThrowOnError extends boolean = true>(options: Options<SetPollVotesData, ThrowOnError>) => (options.client ?? client).put<SetPollVotesResponses, SetPollVotesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/polls/{pollId}/votes',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Break Poll Tie
+ */
+export const breakPollTie = <ThrowOnError extends boolean = true>(options: Options<BreakPollTieData, ThrowOnError>) => (options.client ?? client).put<BreakPollTieResponses, BreakPollTieErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/polls/{pollId}/winner',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**
@@ -1312,6 +1522,106 @@ export const likePost = <ThrowOnError extends boolean = true>(options: Options<L
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/posts/{postId}/like',
     ...options
+});
+
+/**
+ * Delete Reading
+ */
+export const deleteReading = <ThrowOnError extends boolean = true>(options: Options<DeleteReadingData, ThrowOnError>) => (options.client ?? client).delete<DeleteReadingResponses, DeleteReadingErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/readings/{readingId}',
+    ...options
+});
+
+/**
+ * Get Reading
+ */
+export const getReading = <ThrowOnError extends boolean = true>(options: Options<GetReadingData, ThrowOnError>) => (options.client ?? client).get<GetReadingResponses, GetReadingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/readings/{readingId}',
+    ...options
+});
+
+/**
+ * List Checkpoints
+ */
+export const listCheckpoints = <ThrowOnError extends boolean = true>(options: Options<ListCheckpointsData, ThrowOnError>) => (options.client ?? client).get<ListCheckpointsResponses, ListCheckpointsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/readings/{readingId}/checkpoints',
+    ...options
+});
+
+/**
+ * Create Checkpoint
+ */
+export const createCheckpoint = <ThrowOnError extends boolean = true>(options: Options<CreateCheckpointData, ThrowOnError>) => (options.client ?? client).post<CreateCheckpointResponses, CreateCheckpointErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/readings/{readingId}/checkpoints',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Checkpoint
+ */
+export const deleteCheckpoint = <ThrowOnError extends boolean = true>(options: Options<DeleteCheckpointData, ThrowOnError>) => (options.client ?? client).delete<DeleteCheckpointResponses, DeleteCheckpointErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/readings/{readingId}/checkpoints/{checkpointId}',
+    ...options
+});
+
+/**
+ * Update Checkpoint
+ */
+export const updateCheckpoint = <ThrowOnError extends boolean = true>(options: Options<UpdateCheckpointData, ThrowOnError>) => (options.client ?? client).patch<UpdateCheckpointResponses, UpdateCheckpointErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/readings/{readingId}/checkpoints/{checkpointId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Finish Reading
+ */
+export const finishReading = <ThrowOnError extends boolean = true>(options: Options<FinishReadingData, ThrowOnError>) => (options.client ?? client).put<FinishReadingResponses, FinishReadingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/readings/{readingId}/completion',
+    ...options
+});
+
+/**
+ * List Notes
+ */
+export const listNotes = <ThrowOnError extends boolean = true>(options: Options<ListNotesData, ThrowOnError>) => (options.client ?? client).get<ListNotesResponses, ListNotesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/readings/{readingId}/notes',
+    ...options
+});
+
+/**
+ * Create Note
+ */
+export const createNote = <ThrowOnError extends boolean = true>(options: Options<CreateNoteData, ThrowOnError>) => (options.client ?? client).post<CreateNoteResponses, CreateNoteErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/readings/{readingId}/notes',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**

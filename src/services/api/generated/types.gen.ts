@@ -233,7 +233,7 @@ export type Book = {
 /**
  * BookCollection
  */
-export type BookCollection = 'popular' | 'following' | 'top_rated' | 'new';
+export type BookCollection = 'popular' | 'following' | 'clubs' | 'top_rated' | 'new';
 
 /**
  * BookCorrectionSchema
@@ -727,6 +727,80 @@ export type ChatUnreadCounts = {
 };
 
 /**
+ * CheckpointSchema
+ */
+export type Checkpoint = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Page
+     */
+    page: number;
+    /**
+     * Pagecount
+     */
+    pageCount: number;
+    viewerPage: ViewerPage;
+    /**
+     * Label
+     */
+    label: string;
+    /**
+     * Dueon
+     */
+    dueOn: string;
+    /**
+     * Reachedcount
+     *
+     * Null in a club of fewer than three members
+     */
+    reachedCount: number | null;
+};
+
+/**
+ * Page[CheckpointSchema]
+ */
+export type CheckpointPage = {
+    /**
+     * Items
+     */
+    items: Array<Checkpoint>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * CheckpointSummarySchema
+ */
+export type CheckpointSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Page
+     */
+    page: number;
+    /**
+     * Pagecount
+     */
+    pageCount: number;
+    viewerPage: ViewerPage;
+    /**
+     * Label
+     */
+    label: string;
+    /**
+     * Dueon
+     */
+    dueOn: string;
+};
+
+/**
  * City
  *
  * The 81 provinces of Turkey, in plate code order.
@@ -836,6 +910,7 @@ export type Club = {
      */
     requestCount: number;
     nextEvent: NextEvent | null;
+    currentReading: ReadingSummary | null;
     /**
      * Coverurl
      */
@@ -921,6 +996,12 @@ export type ClubEvent = {
      */
     bookId: string | null;
     book: BookSummary | null;
+    /**
+     * Readingid
+     *
+     * The club's reading of `book`; for members only
+     */
+    readingId: string | null;
     state: EventState;
     /**
      * Goingcount
@@ -1246,6 +1327,26 @@ export type CreateBookRequest = {
 };
 
 /**
+ * CreateCheckpointRequest
+ *
+ * `page` is a page of the user's own edition.
+ */
+export type CreateCheckpointRequest = {
+    /**
+     * Page
+     */
+    page: number;
+    /**
+     * Label
+     */
+    label?: string;
+    /**
+     * Dueon
+     */
+    dueOn: string;
+};
+
+/**
  * CreateClubRequest
  */
 export type CreateClubRequest = {
@@ -1309,6 +1410,49 @@ export type CreateEventRequest = {
      * Bookid
      */
     bookId?: string | null;
+};
+
+/**
+ * CreateNoteRequest
+ *
+ * `page` is a page of the user's own edition.
+ */
+export type CreateNoteRequest = {
+    /**
+     * Page
+     */
+    page: number;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Quotation
+     */
+    quotation?: string | null;
+};
+
+/**
+ * CreatePollRequest
+ */
+export type CreatePollRequest = {
+    kind: PollKind;
+    /**
+     * Question
+     */
+    question: string;
+    /**
+     * Options
+     */
+    options: Array<PollOptionRequest>;
+    /**
+     * Closesat
+     */
+    closesAt: string;
+    /**
+     * Allowsnominations
+     */
+    allowsNominations?: boolean;
 };
 
 /**
@@ -1517,7 +1661,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'already_decided' | 'appeal_unavailable' | 'author_deleted' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'incorrect_password' | 'internal_error' | 'invalid_code' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'rate_limited' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'report_limit_reached' | 'rules_not_accepted' | 'self_follow' | 'service_unavailable' | 'suggestion_already_decided' | 'term_list_full' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'already_decided' | 'appeal_unavailable' | 'author_deleted' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'incorrect_password' | 'internal_error' | 'invalid_code' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'nomination_has_votes' | 'nomination_limit_reached' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'page_count_required' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'poll_closed' | 'poll_full' | 'poll_not_tied' | 'rate_limited' | 'reading_finished' | 'reading_has_notes' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'report_limit_reached' | 'rules_not_accepted' | 'schedule_full' | 'self_follow' | 'service_unavailable' | 'suggestion_already_decided' | 'term_list_full' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * EventKind
@@ -1932,6 +2076,7 @@ export type Message = {
     senderId: string;
     photo: Photo | null;
     book: BookSummary | null;
+    poll: Poll | null;
     /**
      * Replytoid
      */
@@ -2004,7 +2149,7 @@ export type MessageHistoryRequest = {
 /**
  * MessageKind
  */
-export type MessageKind = 'text' | 'photo' | 'book';
+export type MessageKind = 'text' | 'photo' | 'book' | 'poll';
 
 /**
  * Page[MessageSchema]
@@ -2138,6 +2283,129 @@ export type NextEvent = {
      * Startsat
      */
     startsAt: string;
+};
+
+/**
+ * NoteSchema
+ *
+ * Only its author receives a note whose `state` is `removed`.
+ */
+export type Note = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Readingid
+     */
+    readingId: string;
+    /**
+     * Authorid
+     */
+    authorId: string;
+    author: UserSummary;
+    /**
+     * Page
+     */
+    page: number;
+    /**
+     * Pagecount
+     */
+    pageCount: number;
+    viewerPage: ViewerPage;
+    /**
+     * Text
+     *
+     * Null while the note is beyond the viewer's page
+     */
+    text: string | null;
+    /**
+     * Quotation
+     */
+    quotation: string | null;
+    /**
+     * Replycount
+     */
+    replyCount: number;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Editedat
+     */
+    editedAt: string | null;
+};
+
+/**
+ * Page[NoteSchema]
+ */
+export type NotePage = {
+    /**
+     * Items
+     */
+    items: Array<Note>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * NoteReplySchema
+ */
+export type NoteReply = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Noteid
+     */
+    noteId: string;
+    /**
+     * Authorid
+     */
+    authorId: string;
+    author: UserSummary;
+    /**
+     * Text
+     */
+    text: string;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Editedat
+     */
+    editedAt: string | null;
+};
+
+/**
+ * Page[NoteReplySchema]
+ */
+export type NoteReplyPage = {
+    /**
+     * Items
+     */
+    items: Array<NoteReply>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * NoteReplyRequest
+ */
+export type NoteReplyRequest = {
+    /**
+     * Text
+     */
+    text: string;
 };
 
 /**
@@ -2276,6 +2544,22 @@ export type OwnShelfEntry = {
 };
 
 /**
+ * PassedNotesSchema
+ */
+export type PassedNotes = {
+    /**
+     * Count
+     */
+    count: number;
+    /**
+     * Readingid
+     *
+     * The reading that has most of these notes
+     */
+    readingId: string | null;
+};
+
+/**
  * PasswordResetCodeRequest
  */
 export type PasswordResetCodeRequest = {
@@ -2327,6 +2611,125 @@ export type PinMessageRequest = {
      * Ispinned
      */
     isPinned: boolean;
+};
+
+/**
+ * PollSchema
+ */
+export type Poll = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Clubid
+     */
+    clubId: string;
+    kind: PollKind;
+    /**
+     * Allowsnominations
+     */
+    allowsNominations: boolean;
+    /**
+     * Closesat
+     */
+    closesAt: string;
+    /**
+     * Isclosed
+     */
+    isClosed: boolean;
+    /**
+     * Votercount
+     */
+    voterCount: number;
+    /**
+     * Options
+     */
+    options: Array<PollOption>;
+    /**
+     * Isreadingstarted
+     *
+     * The club started one of the books after closing
+     */
+    isReadingStarted: boolean;
+    /**
+     * Winneroptionid
+     */
+    readonly winnerOptionId: string | null;
+    /**
+     * Tiedoptionids
+     */
+    readonly tiedOptionIds: Array<string>;
+};
+
+/**
+ * PollKind
+ */
+export type PollKind = 'book' | 'date';
+
+/**
+ * PollOptionSchema
+ */
+export type PollOption = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummary | null;
+    /**
+     * Startsat
+     */
+    startsAt: string | null;
+    /**
+     * Votecount
+     */
+    voteCount: number;
+    /**
+     * Hasownvote
+     */
+    hasOwnVote: boolean;
+    /**
+     * Isownnomination
+     */
+    isOwnNomination: boolean;
+};
+
+/**
+ * PollOptionRequest
+ *
+ * `bookId` in a book poll, `startsAt` in a date poll.
+ */
+export type PollOptionRequest = {
+    /**
+     * Bookid
+     */
+    bookId?: string | null;
+    /**
+     * Startsat
+     */
+    startsAt?: string | null;
+};
+
+/**
+ * PollVoteRequest
+ *
+ * Replaces the user's votes. An empty list withdraws them.
+ */
+export type PollVoteRequest = {
+    /**
+     * Optionids
+     */
+    optionIds: Array<string>;
+};
+
+/**
+ * PollWinnerRequest
+ */
+export type PollWinnerRequest = {
+    /**
+     * Optionid
+     */
+    optionId: string;
 };
 
 /**
@@ -2576,6 +2979,61 @@ export type PushMessage = {
 };
 
 /**
+ * RatedReadingSchema
+ *
+ * Members' ratings of any edition. Both totals are 0 until the reading is finished.
+ */
+export type RatedReading = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummary;
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Bookid
+     */
+    bookId: string;
+    /**
+     * Startedat
+     */
+    startedAt: string;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Notecount
+     */
+    noteCount: number;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+};
+
+/**
+ * Page[RatedReadingSchema]
+ */
+export type RatedReadingPage = {
+    /**
+     * Items
+     */
+    items: Array<RatedReading>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * ReactToMessageRequest
  *
  * A user has one reaction to a message; null removes it.
@@ -2646,6 +3104,80 @@ export type ReadChannelRequest = {
      * Sequence
      */
     sequence: number;
+};
+
+/**
+ * ReadingChangedSchema
+ *
+ * A note, reply or checkpoint has changed. The event carries no content.
+ */
+export type ReadingChanged = {
+    /**
+     * Readingid
+     */
+    readingId: string;
+};
+
+/**
+ * ReadingDetailSchema
+ */
+export type ReadingDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummary;
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Bookid
+     */
+    bookId: string;
+    /**
+     * Startedat
+     */
+    startedAt: string;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Notecount
+     */
+    noteCount: number;
+    club: ClubSummary;
+    /**
+     * Canmanage
+     */
+    canManage: boolean;
+    /**
+     * The edition that the viewer reads
+     */
+    viewerBook: BookSummary;
+    /**
+     * Redactednotecount
+     */
+    redactedNoteCount: number;
+    /**
+     * Notedistribution
+     *
+     * Note counts in equal parts of the book
+     */
+    noteDistribution: Array<number>;
+    nextCheckpoint: CheckpointSummary | null;
+};
+
+/**
+ * ReadingSummarySchema
+ */
+export type ReadingSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummary;
 };
 
 /**
@@ -3061,6 +3593,7 @@ export type ServerEvents = {
     'moderation:changed': ModerationChanged;
     'notifications:changed': NotificationsChanged;
     'push:message': PushMessage;
+    'reading:changed': ReadingChanged;
     typing: Typing;
 };
 
@@ -3484,6 +4017,16 @@ export type StartConversationRequest = {
 };
 
 /**
+ * StartReadingRequest
+ */
+export type StartReadingRequest = {
+    /**
+     * Bookid
+     */
+    bookId: string;
+};
+
+/**
  * SubscribeMediaRequest
  */
 export type SubscribeMediaRequest = {
@@ -3570,7 +4113,7 @@ export type SwitchEditionRequest = {
 /**
  * TargetType
  */
-export type TargetType = 'post' | 'comment' | 'user' | 'message' | 'club';
+export type TargetType = 'post' | 'comment' | 'user' | 'message' | 'club' | 'note' | 'note_reply';
 
 /**
  * TypingSchema
@@ -3655,6 +4198,24 @@ export type UpdateBookRequest = {
      * Coverkey
      */
     coverKey?: string | null;
+};
+
+/**
+ * UpdateCheckpointRequest
+ */
+export type UpdateCheckpointRequest = {
+    /**
+     * Page
+     */
+    page?: number;
+    /**
+     * Label
+     */
+    label?: string;
+    /**
+     * Dueon
+     */
+    dueOn?: string;
 };
 
 /**
@@ -3752,6 +4313,24 @@ export type UpdateEventRequest = {
 export type UpdateMemberRequest = {
     role?: MembershipRole;
     state?: MembershipState;
+};
+
+/**
+ * UpdateNoteRequest
+ */
+export type UpdateNoteRequest = {
+    /**
+     * Page
+     */
+    page?: number;
+    /**
+     * Text
+     */
+    text?: string;
+    /**
+     * Quotation
+     */
+    quotation?: string | null;
 };
 
 /**
@@ -3930,6 +4509,26 @@ export type VideoTicket = {
      * Expiresat
      */
     expiresAt: string;
+};
+
+/**
+ * ViewerPageSchema
+ *
+ * A page as it is numbered in the viewer's own edition.
+ */
+export type ViewerPage = {
+    /**
+     * Page
+     */
+    page: number;
+    /**
+     * Isapproximate
+     */
+    isApproximate: boolean;
+    /**
+     * Isreached
+     */
+    isReached: boolean;
 };
 
 /**
@@ -4577,6 +5176,7 @@ export type ClubWritable = {
      */
     requestCount: number;
     nextEvent: NextEvent | null;
+    currentReading: ReadingSummaryWritable | null;
 };
 
 /**
@@ -4628,6 +5228,12 @@ export type ClubEventWritable = {
      */
     bookId: string | null;
     book: BookSummaryWritable | null;
+    /**
+     * Readingid
+     *
+     * The club's reading of `book`; for members only
+     */
+    readingId: string | null;
     state: EventState;
     /**
      * Goingcount
@@ -5062,6 +5668,7 @@ export type MessageWritable = {
     senderId: string;
     photo: PhotoWritable | null;
     book: BookSummaryWritable | null;
+    poll: PollWritable | null;
     /**
      * Replytoid
      */
@@ -5168,6 +5775,119 @@ export type ModerationChangedWritable = {
 };
 
 /**
+ * NoteSchema
+ *
+ * Only its author receives a note whose `state` is `removed`.
+ */
+export type NoteWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Readingid
+     */
+    readingId: string;
+    /**
+     * Authorid
+     */
+    authorId: string;
+    author: UserSummaryWritable;
+    /**
+     * Page
+     */
+    page: number;
+    /**
+     * Pagecount
+     */
+    pageCount: number;
+    viewerPage: ViewerPage;
+    /**
+     * Text
+     *
+     * Null while the note is beyond the viewer's page
+     */
+    text: string | null;
+    /**
+     * Quotation
+     */
+    quotation: string | null;
+    /**
+     * Replycount
+     */
+    replyCount: number;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Editedat
+     */
+    editedAt: string | null;
+};
+
+/**
+ * Page[NoteSchema]
+ */
+export type NotePageWritable = {
+    /**
+     * Items
+     */
+    items: Array<NoteWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * NoteReplySchema
+ */
+export type NoteReplyWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Noteid
+     */
+    noteId: string;
+    /**
+     * Authorid
+     */
+    authorId: string;
+    author: UserSummaryWritable;
+    /**
+     * Text
+     */
+    text: string;
+    state: ContentState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Editedat
+     */
+    editedAt: string | null;
+};
+
+/**
+ * Page[NoteReplySchema]
+ */
+export type NoteReplyPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<NoteReplyWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * NotificationSchema
  *
  * The newest notification of a group. `link` is the app path that a tap opens.
@@ -5252,6 +5972,74 @@ export type PhotoWritable = {
      * Height
      */
     height: number;
+};
+
+/**
+ * PollSchema
+ */
+export type PollWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Clubid
+     */
+    clubId: string;
+    kind: PollKind;
+    /**
+     * Allowsnominations
+     */
+    allowsNominations: boolean;
+    /**
+     * Closesat
+     */
+    closesAt: string;
+    /**
+     * Isclosed
+     */
+    isClosed: boolean;
+    /**
+     * Votercount
+     */
+    voterCount: number;
+    /**
+     * Options
+     */
+    options: Array<PollOptionWritable>;
+    /**
+     * Isreadingstarted
+     *
+     * The club started one of the books after closing
+     */
+    isReadingStarted: boolean;
+};
+
+/**
+ * PollOptionSchema
+ */
+export type PollOptionWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummaryWritable | null;
+    /**
+     * Startsat
+     */
+    startsAt: string | null;
+    /**
+     * Votecount
+     */
+    voteCount: number;
+    /**
+     * Hasownvote
+     */
+    hasOwnVote: boolean;
+    /**
+     * Isownnomination
+     */
+    isOwnNomination: boolean;
 };
 
 /**
@@ -5465,6 +6253,61 @@ export type ProfileWritable = {
 };
 
 /**
+ * RatedReadingSchema
+ *
+ * Members' ratings of any edition. Both totals are 0 until the reading is finished.
+ */
+export type RatedReadingWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummaryWritable;
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Bookid
+     */
+    bookId: string;
+    /**
+     * Startedat
+     */
+    startedAt: string;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Notecount
+     */
+    noteCount: number;
+    /**
+     * Ratingsum
+     */
+    ratingSum: number;
+    /**
+     * Ratingcount
+     */
+    ratingCount: number;
+};
+
+/**
+ * Page[RatedReadingSchema]
+ */
+export type RatedReadingPageWritable = {
+    /**
+     * Items
+     */
+    items: Array<RatedReadingWritable>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * ReactionSchema
  */
 export type ReactionWritable = {
@@ -5484,6 +6327,68 @@ export type ReactionPageWritable = {
      * Nextcursor
      */
     nextCursor: string | null;
+};
+
+/**
+ * ReadingDetailSchema
+ */
+export type ReadingDetailWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummaryWritable;
+    /**
+     * Clubid
+     */
+    clubId: string;
+    /**
+     * Bookid
+     */
+    bookId: string;
+    /**
+     * Startedat
+     */
+    startedAt: string;
+    /**
+     * Finishedat
+     */
+    finishedAt: string | null;
+    /**
+     * Notecount
+     */
+    noteCount: number;
+    club: ClubSummaryWritable;
+    /**
+     * Canmanage
+     */
+    canManage: boolean;
+    /**
+     * The edition that the viewer reads
+     */
+    viewerBook: BookSummaryWritable;
+    /**
+     * Redactednotecount
+     */
+    redactedNoteCount: number;
+    /**
+     * Notedistribution
+     *
+     * Note counts in equal parts of the book
+     */
+    noteDistribution: Array<number>;
+    nextCheckpoint: CheckpointSummary | null;
+};
+
+/**
+ * ReadingSummarySchema
+ */
+export type ReadingSummaryWritable = {
+    /**
+     * Id
+     */
+    id: string;
+    book: BookSummaryWritable;
 };
 
 /**
@@ -5675,6 +6580,7 @@ export type ServerEventsWritable = {
     'moderation:changed': ModerationChangedWritable;
     'notifications:changed': NotificationsChangedWritable;
     'push:message': PushMessage;
+    'reading:changed': ReadingChanged;
     typing: TypingWritable;
 };
 
@@ -6256,6 +7162,42 @@ export type GetBookResponses = {
 
 export type GetBookResponse = GetBookResponses[keyof GetBookResponses];
 
+export type ListReadingClubsData = {
+    body?: never;
+    path: {
+        bookId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/books/{bookId}/clubs';
+};
+
+export type ListReadingClubsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListReadingClubsError = ListReadingClubsErrors[keyof ListReadingClubsErrors];
+
+export type ListReadingClubsResponses = {
+    /**
+     * Successful response
+     */
+    200: ClubPage;
+};
+
+export type ListReadingClubsResponse = ListReadingClubsResponses[keyof ListReadingClubsResponses];
+
 export type SubmitBookCorrectionData = {
     body?: BookCorrectionRequest;
     path: {
@@ -6318,6 +7260,46 @@ export type ListOtherEditionsResponses = {
 };
 
 export type ListOtherEditionsResponse = ListOtherEditionsResponses[keyof ListOtherEditionsResponses];
+
+export type CountPassedNotesData = {
+    body?: never;
+    path: {
+        bookId: string;
+    };
+    query: {
+        /**
+         * Page
+         */
+        page: number;
+        /**
+         * Pagecount
+         */
+        pageCount: number;
+        /**
+         * Previouspage
+         */
+        previousPage: number;
+    };
+    url: '/books/{bookId}/passed-notes';
+};
+
+export type CountPassedNotesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CountPassedNotesError = CountPassedNotesErrors[keyof CountPassedNotesErrors];
+
+export type CountPassedNotesResponses = {
+    /**
+     * Successful response
+     */
+    200: PassedNotes;
+};
+
+export type CountPassedNotesResponse = CountPassedNotesResponses[keyof CountPassedNotesResponses];
 
 export type ListFollowedReadersData = {
     body?: never;
@@ -6391,6 +7373,42 @@ export type ListBookReviewsResponses = {
 };
 
 export type ListBookReviewsResponse = ListBookReviewsResponses[keyof ListBookReviewsResponses];
+
+export type GetViewerPageData = {
+    body?: never;
+    path: {
+        bookId: string;
+    };
+    query: {
+        /**
+         * Page
+         */
+        page: number;
+        /**
+         * Pagecount
+         */
+        pageCount: number;
+    };
+    url: '/books/{bookId}/viewer-page';
+};
+
+export type GetViewerPageErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetViewerPageError = GetViewerPageErrors[keyof GetViewerPageErrors];
+
+export type GetViewerPageResponses = {
+    /**
+     * Successful response
+     */
+    200: ViewerPage;
+};
+
+export type GetViewerPageResponse = GetViewerPageResponses[keyof GetViewerPageResponses];
 
 export type GetChatUnreadCountsData = {
     body?: never;
@@ -7073,6 +8091,39 @@ export type ListManagedMembersResponses = {
 
 export type ListManagedMembersResponse = ListManagedMembersResponses[keyof ListManagedMembersResponses];
 
+export type CreatePollData = {
+    body?: CreatePollRequest;
+    headers?: {
+        /**
+         * Idempotency Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/polls';
+};
+
+export type CreatePollErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreatePollError = CreatePollErrors[keyof CreatePollErrors];
+
+export type CreatePollResponses = {
+    /**
+     * Successful response
+     */
+    201: Poll;
+};
+
+export type CreatePollResponse = CreatePollResponses[keyof CreatePollResponses];
+
 export type ListClubPostsData = {
     body?: never;
     path: {
@@ -7108,6 +8159,69 @@ export type ListClubPostsResponses = {
 };
 
 export type ListClubPostsResponse = ListClubPostsResponses[keyof ListClubPostsResponses];
+
+export type ListClubReadingsData = {
+    body?: never;
+    path: {
+        clubId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/clubs/{clubId}/readings';
+};
+
+export type ListClubReadingsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListClubReadingsError = ListClubReadingsErrors[keyof ListClubReadingsErrors];
+
+export type ListClubReadingsResponses = {
+    /**
+     * Successful response
+     */
+    200: RatedReadingPage;
+};
+
+export type ListClubReadingsResponse = ListClubReadingsResponses[keyof ListClubReadingsResponses];
+
+export type StartReadingData = {
+    body?: StartReadingRequest;
+    path: {
+        clubId: string;
+    };
+    query?: never;
+    url: '/clubs/{clubId}/readings';
+};
+
+export type StartReadingErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type StartReadingError = StartReadingErrors[keyof StartReadingErrors];
+
+export type StartReadingResponses = {
+    /**
+     * Successful response
+     */
+    201: ReadingDetail;
+};
+
+export type StartReadingResponse = StartReadingResponses[keyof StartReadingResponses];
 
 export type CreateClubVideoTicketData = {
     body?: never;
@@ -9098,6 +10212,223 @@ export type ListUserSanctionsResponses = {
 
 export type ListUserSanctionsResponse = ListUserSanctionsResponses[keyof ListUserSanctionsResponses];
 
+export type DeleteNoteReplyData = {
+    body?: never;
+    path: {
+        replyId: string;
+    };
+    query?: never;
+    url: '/note-replies/{replyId}';
+};
+
+export type DeleteNoteReplyErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteNoteReplyError = DeleteNoteReplyErrors[keyof DeleteNoteReplyErrors];
+
+export type DeleteNoteReplyResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteNoteReplyResponse = DeleteNoteReplyResponses[keyof DeleteNoteReplyResponses];
+
+export type UpdateNoteReplyData = {
+    body?: NoteReplyRequest;
+    path: {
+        replyId: string;
+    };
+    query?: never;
+    url: '/note-replies/{replyId}';
+};
+
+export type UpdateNoteReplyErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UpdateNoteReplyError = UpdateNoteReplyErrors[keyof UpdateNoteReplyErrors];
+
+export type UpdateNoteReplyResponses = {
+    /**
+     * Successful response
+     */
+    200: NoteReply;
+};
+
+export type UpdateNoteReplyResponse = UpdateNoteReplyResponses[keyof UpdateNoteReplyResponses];
+
+export type DeleteNoteData = {
+    body?: never;
+    path: {
+        noteId: string;
+    };
+    query?: never;
+    url: '/notes/{noteId}';
+};
+
+export type DeleteNoteErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteNoteError = DeleteNoteErrors[keyof DeleteNoteErrors];
+
+export type DeleteNoteResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteNoteResponse = DeleteNoteResponses[keyof DeleteNoteResponses];
+
+export type GetNoteData = {
+    body?: never;
+    path: {
+        noteId: string;
+    };
+    query?: {
+        /**
+         * Reveal
+         *
+         * Include text beyond the viewer's page
+         */
+        reveal?: boolean;
+    };
+    url: '/notes/{noteId}';
+};
+
+export type GetNoteErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetNoteError = GetNoteErrors[keyof GetNoteErrors];
+
+export type GetNoteResponses = {
+    /**
+     * Successful response
+     */
+    200: Note;
+};
+
+export type GetNoteResponse = GetNoteResponses[keyof GetNoteResponses];
+
+export type UpdateNoteData = {
+    body?: UpdateNoteRequest;
+    path: {
+        noteId: string;
+    };
+    query?: never;
+    url: '/notes/{noteId}';
+};
+
+export type UpdateNoteErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UpdateNoteError = UpdateNoteErrors[keyof UpdateNoteErrors];
+
+export type UpdateNoteResponses = {
+    /**
+     * Successful response
+     */
+    200: Note;
+};
+
+export type UpdateNoteResponse = UpdateNoteResponses[keyof UpdateNoteResponses];
+
+export type ListNoteRepliesData = {
+    body?: never;
+    path: {
+        noteId: string;
+    };
+    query?: {
+        /**
+         * Reveal
+         *
+         * Include text beyond the viewer's page
+         */
+        reveal?: boolean;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/notes/{noteId}/replies';
+};
+
+export type ListNoteRepliesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListNoteRepliesError = ListNoteRepliesErrors[keyof ListNoteRepliesErrors];
+
+export type ListNoteRepliesResponses = {
+    /**
+     * Successful response
+     */
+    200: NoteReplyPage;
+};
+
+export type ListNoteRepliesResponse = ListNoteRepliesResponses[keyof ListNoteRepliesResponses];
+
+export type CreateNoteReplyData = {
+    body?: NoteReplyRequest;
+    headers?: {
+        /**
+         * Idempotency Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        noteId: string;
+    };
+    query?: never;
+    url: '/notes/{noteId}/replies';
+};
+
+export type CreateNoteReplyErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateNoteReplyError = CreateNoteReplyErrors[keyof CreateNoteReplyErrors];
+
+export type CreateNoteReplyResponses = {
+    /**
+     * Successful response
+     */
+    201: NoteReply;
+};
+
+export type CreateNoteReplyResponse = CreateNoteReplyResponses[keyof CreateNoteReplyResponses];
+
 export type ListNotificationsData = {
     body?: never;
     path?: never;
@@ -9182,6 +10513,142 @@ export type CountUnreadNotificationsResponses = {
 };
 
 export type CountUnreadNotificationsResponse = CountUnreadNotificationsResponses[keyof CountUnreadNotificationsResponses];
+
+export type ClosePollData = {
+    body?: never;
+    path: {
+        pollId: string;
+    };
+    query?: never;
+    url: '/polls/{pollId}/closure';
+};
+
+export type ClosePollErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ClosePollError = ClosePollErrors[keyof ClosePollErrors];
+
+export type ClosePollResponses = {
+    /**
+     * Successful response
+     */
+    200: Poll;
+};
+
+export type ClosePollResponse = ClosePollResponses[keyof ClosePollResponses];
+
+export type NominatePollOptionData = {
+    body?: PollOptionRequest;
+    path: {
+        pollId: string;
+    };
+    query?: never;
+    url: '/polls/{pollId}/options';
+};
+
+export type NominatePollOptionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type NominatePollOptionError = NominatePollOptionErrors[keyof NominatePollOptionErrors];
+
+export type NominatePollOptionResponses = {
+    /**
+     * Successful response
+     */
+    200: Poll;
+};
+
+export type NominatePollOptionResponse = NominatePollOptionResponses[keyof NominatePollOptionResponses];
+
+export type WithdrawPollOptionData = {
+    body?: never;
+    path: {
+        pollId: string;
+        optionId: string;
+    };
+    query?: never;
+    url: '/polls/{pollId}/options/{optionId}';
+};
+
+export type WithdrawPollOptionErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type WithdrawPollOptionError = WithdrawPollOptionErrors[keyof WithdrawPollOptionErrors];
+
+export type WithdrawPollOptionResponses = {
+    /**
+     * Successful response
+     */
+    200: Poll;
+};
+
+export type WithdrawPollOptionResponse = WithdrawPollOptionResponses[keyof WithdrawPollOptionResponses];
+
+export type SetPollVotesData = {
+    body?: PollVoteRequest;
+    path: {
+        pollId: string;
+    };
+    query?: never;
+    url: '/polls/{pollId}/votes';
+};
+
+export type SetPollVotesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type SetPollVotesError = SetPollVotesErrors[keyof SetPollVotesErrors];
+
+export type SetPollVotesResponses = {
+    /**
+     * Successful response
+     */
+    200: Poll;
+};
+
+export type SetPollVotesResponse = SetPollVotesResponses[keyof SetPollVotesResponses];
+
+export type BreakPollTieData = {
+    body?: PollWinnerRequest;
+    path: {
+        pollId: string;
+    };
+    query?: never;
+    url: '/polls/{pollId}/winner';
+};
+
+export type BreakPollTieErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type BreakPollTieError = BreakPollTieErrors[keyof BreakPollTieErrors];
+
+export type BreakPollTieResponses = {
+    /**
+     * Successful response
+     */
+    200: Poll;
+};
+
+export type BreakPollTieResponse = BreakPollTieResponses[keyof BreakPollTieResponses];
 
 export type CreatePostData = {
     body?: CreatePostRequest;
@@ -9417,6 +10884,287 @@ export type LikePostResponses = {
 };
 
 export type LikePostResponse = LikePostResponses[keyof LikePostResponses];
+
+export type DeleteReadingData = {
+    body?: never;
+    path: {
+        readingId: string;
+    };
+    query?: never;
+    url: '/readings/{readingId}';
+};
+
+export type DeleteReadingErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteReadingError = DeleteReadingErrors[keyof DeleteReadingErrors];
+
+export type DeleteReadingResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteReadingResponse = DeleteReadingResponses[keyof DeleteReadingResponses];
+
+export type GetReadingData = {
+    body?: never;
+    path: {
+        readingId: string;
+    };
+    query?: never;
+    url: '/readings/{readingId}';
+};
+
+export type GetReadingErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type GetReadingError = GetReadingErrors[keyof GetReadingErrors];
+
+export type GetReadingResponses = {
+    /**
+     * Successful response
+     */
+    200: ReadingDetail;
+};
+
+export type GetReadingResponse = GetReadingResponses[keyof GetReadingResponses];
+
+export type ListCheckpointsData = {
+    body?: never;
+    path: {
+        readingId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/readings/{readingId}/checkpoints';
+};
+
+export type ListCheckpointsErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListCheckpointsError = ListCheckpointsErrors[keyof ListCheckpointsErrors];
+
+export type ListCheckpointsResponses = {
+    /**
+     * Successful response
+     */
+    200: CheckpointPage;
+};
+
+export type ListCheckpointsResponse = ListCheckpointsResponses[keyof ListCheckpointsResponses];
+
+export type CreateCheckpointData = {
+    body?: CreateCheckpointRequest;
+    headers?: {
+        /**
+         * Idempotency Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        readingId: string;
+    };
+    query?: never;
+    url: '/readings/{readingId}/checkpoints';
+};
+
+export type CreateCheckpointErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateCheckpointError = CreateCheckpointErrors[keyof CreateCheckpointErrors];
+
+export type CreateCheckpointResponses = {
+    /**
+     * Successful response
+     */
+    201: CheckpointSummary;
+};
+
+export type CreateCheckpointResponse = CreateCheckpointResponses[keyof CreateCheckpointResponses];
+
+export type DeleteCheckpointData = {
+    body?: never;
+    path: {
+        readingId: string;
+        checkpointId: string;
+    };
+    query?: never;
+    url: '/readings/{readingId}/checkpoints/{checkpointId}';
+};
+
+export type DeleteCheckpointErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type DeleteCheckpointError = DeleteCheckpointErrors[keyof DeleteCheckpointErrors];
+
+export type DeleteCheckpointResponses = {
+    /**
+     * Successful response
+     */
+    204: void;
+};
+
+export type DeleteCheckpointResponse = DeleteCheckpointResponses[keyof DeleteCheckpointResponses];
+
+export type UpdateCheckpointData = {
+    body?: UpdateCheckpointRequest;
+    path: {
+        readingId: string;
+        checkpointId: string;
+    };
+    query?: never;
+    url: '/readings/{readingId}/checkpoints/{checkpointId}';
+};
+
+export type UpdateCheckpointErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type UpdateCheckpointError = UpdateCheckpointErrors[keyof UpdateCheckpointErrors];
+
+export type UpdateCheckpointResponses = {
+    /**
+     * Successful response
+     */
+    200: CheckpointSummary;
+};
+
+export type UpdateCheckpointResponse = UpdateCheckpointResponses[keyof UpdateCheckpointResponses];
+
+export type FinishReadingData = {
+    body?: never;
+    path: {
+        readingId: string;
+    };
+    query?: never;
+    url: '/readings/{readingId}/completion';
+};
+
+export type FinishReadingErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type FinishReadingError = FinishReadingErrors[keyof FinishReadingErrors];
+
+export type FinishReadingResponses = {
+    /**
+     * Successful response
+     */
+    200: ReadingDetail;
+};
+
+export type FinishReadingResponse = FinishReadingResponses[keyof FinishReadingResponses];
+
+export type ListNotesData = {
+    body?: never;
+    path: {
+        readingId: string;
+    };
+    query?: {
+        /**
+         * Reveal
+         *
+         * Include text beyond the viewer's page
+         */
+        reveal?: boolean;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/readings/{readingId}/notes';
+};
+
+export type ListNotesErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type ListNotesError = ListNotesErrors[keyof ListNotesErrors];
+
+export type ListNotesResponses = {
+    /**
+     * Successful response
+     */
+    200: NotePage;
+};
+
+export type ListNotesResponse = ListNotesResponses[keyof ListNotesResponses];
+
+export type CreateNoteData = {
+    body?: CreateNoteRequest;
+    headers?: {
+        /**
+         * Idempotency Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        readingId: string;
+    };
+    query?: never;
+    url: '/readings/{readingId}/notes';
+};
+
+export type CreateNoteErrors = {
+    /**
+     * Error
+     */
+    default: ErrorBody;
+};
+
+export type CreateNoteError = CreateNoteErrors[keyof CreateNoteErrors];
+
+export type CreateNoteResponses = {
+    /**
+     * Successful response
+     */
+    201: Note;
+};
+
+export type CreateNoteResponse = CreateNoteResponses[keyof CreateNoteResponses];
 
 export type CreateReportData = {
     body?: CreateReportRequest;

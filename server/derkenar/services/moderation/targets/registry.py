@@ -8,7 +8,15 @@ from derkenar.models.moderation import Sanction
 from derkenar.models.report import TargetType
 from derkenar.models.user import User
 from derkenar.services.moderation.evidence import Evidence
-from derkenar.services.moderation.targets import club, comment, message, post, user
+from derkenar.services.moderation.targets import (
+    club,
+    comment,
+    message,
+    note,
+    note_reply,
+    post,
+    user,
+)
 
 
 class TargetModule(Protocol):
@@ -25,4 +33,6 @@ TARGET_MODULES: dict[TargetType, TargetModule] = {
     TargetType.USER: user,
     TargetType.MESSAGE: message,
     TargetType.CLUB: club,
+    TargetType.NOTE: note,
+    TargetType.NOTE_REPLY: note_reply,
 }
