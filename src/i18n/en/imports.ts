@@ -115,9 +115,9 @@ const imports: Translation<typeof tr> = {
     invalid_number: 'The page number cannot be read.',
     invalid_rating: 'The rating must be a number from 0 to 5.',
     invalid_date:
-      'The finish date is unreadable or in the future. Write it like 2024-03-25.',
+      'The finish date is unreadable or in the future. Write it like 25.03.2024.',
     ambiguous_date:
-      'Day and month cannot be told apart. Write the date like 2024-03-25.',
+      'Day and month cannot be told apart. Write the date like 25.03.2024.',
     partial_date: 'The date has no day, so the finish date stays empty.',
     rejected_book: 'This book was not accepted into the Library.',
     note_kept:

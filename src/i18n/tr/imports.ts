@@ -113,8 +113,8 @@ const imports = {
     invalid_number: 'Sayfa numarası okunamadı.',
     invalid_rating: 'Puan 0 ile 5 arasında bir sayı olmalı.',
     invalid_date:
-      'Bitirme tarihi okunamadı ya da ileri bir tarih. 2024-03-25 gibi yaz.',
-    ambiguous_date: 'Tarihte gün ile ay ayırt edilemiyor. 2024-03-25 gibi yaz.',
+      'Bitirme tarihi okunamadı ya da ileri bir tarih. 25.03.2024 gibi yaz.',
+    ambiguous_date: 'Tarihte gün ile ay ayırt edilemiyor. 25.03.2024 gibi yaz.',
     partial_date: 'Tarihte gün yazmadığı için bitirme tarihi boş kalıyor.',
     rejected_book: 'Bu kitap kütüphaneye kabul edilmemiş.',
     note_kept: 'Burada yazdığın not korundu; dosyadaki inceleme eklenmedi.',

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import AppText from '../../../components/ui/AppText';
-import Card from '../../../components/ui/Card';
 import ChoiceChips from '../../../components/ui/ChoiceChips';
 import Column from '../../../components/ui/Column';
 import type {
@@ -35,7 +34,7 @@ const CustomShelfMapper = ({customShelves, mappings, onChange}: Props) => {
   }
 
   return (
-    <Card gap="sm">
+    <Column gap="xs">
       <AppText role="heading" variant="name">
         {t('imports.customShelves.title')}
       </AppText>
@@ -57,7 +56,7 @@ const CustomShelfMapper = ({customShelves, mappings, onChange}: Props) => {
           </Column>
         );
       })}
-    </Card>
+    </Column>
   );
 };
 
