@@ -6,6 +6,10 @@ import {z} from 'zod';
 import Button from '../../../components/ui/Button';
 import ChoiceChips from '../../../components/ui/ChoiceChips';
 import Column from '../../../components/ui/Column';
+import {
+  useDirtySignal,
+  type FormSheetChildProps,
+} from '../../../components/ui/form/FormSheet';
 import FormTextField from '../../../components/ui/form/FormTextField';
 import {useDecideBookSuggestions} from '../../../hooks/useCatalog';
 import {limits} from '../../../services/api/generated/limits.gen';
@@ -14,9 +18,9 @@ import {countCodePoints} from '../../../utils/text';
 const COMMON_REASONS = ['notFound', 'incomplete', 'notABook'] as const;
 const {maxLength} = limits.SuggestionDecisionRequest.reason;
 
-type Props = {bookIds: string[]; onRejected: () => void};
+type Props = FormSheetChildProps & {bookIds: string[]; onRejected: () => void};
 
-const RejectionForm = ({bookIds, onRejected}: Props) => {
+const RejectionForm = ({bookIds, onRejected, onDirtyChange}: Props) => {
   const {t} = useTranslation();
   const decideSuggestions = useDecideBookSuggestions();
   const reason = z
@@ -31,6 +35,7 @@ const RejectionForm = ({bookIds, onRejected}: Props) => {
     resolver: zodResolver(z.object({reason})),
     defaultValues: {reason: ''},
   });
+  useDirtySignal(form.formState.isDirty, onDirtyChange);
 
   const handleSubmit = form.handleSubmit(values =>
     decideSuggestions.mutate(

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import BottomSheet from '../../../components/ui/BottomSheet';
+import FormSheet from '../../../components/ui/form/FormSheet';
 import Column from '../../../components/ui/Column';
 import EmptyState from '../../../components/ui/EmptyState';
 import ListSkeleton from '../../../components/ui/ListSkeleton';
@@ -86,15 +86,18 @@ const SuggestionList = () => {
           onReject={() => handleReject(selectedIds)}
         />
       )}
-      <BottomSheet
+      <FormSheet
         visible={rejectionSheet.isOpen}
         onClose={rejectionSheet.close}
         title={t('catalog.rejection.title', {count: rejectedIds.length})}>
-        <RejectionForm
-          bookIds={rejectedIds}
-          onRejected={rejectionSheet.close}
-        />
-      </BottomSheet>
+        {sheetProps => (
+          <RejectionForm
+            {...sheetProps}
+            bookIds={rejectedIds}
+            onRejected={rejectionSheet.close}
+          />
+        )}
+      </FormSheet>
     </Column>
   );
 };

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import BottomSheet from '../../../components/ui/BottomSheet';
+import FormSheet from '../../../components/ui/form/FormSheet';
 import IconTile from '../../../components/ui/IconTile';
 import ListRow from '../../../components/ui/ListRow';
 import ListSection from '../../../components/ui/ListSection';
@@ -51,12 +51,14 @@ const ImportStart = ({onOpenImport}: Props) => {
           description={t('imports.help.storyGraph')}
         />
       </ListSection>
-      <BottomSheet
+      <FormSheet
         visible={isbnSheet.isOpen}
         onClose={isbnSheet.close}
         title={t('imports.isbns.title')}>
-        <IsbnImportForm onCreated={onOpenImport} />
-      </BottomSheet>
+        {sheetProps => (
+          <IsbnImportForm {...sheetProps} onCreated={onOpenImport} />
+        )}
+      </FormSheet>
     </Screen>
   );
 };

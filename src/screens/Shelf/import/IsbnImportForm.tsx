@@ -6,6 +6,10 @@ import {z} from 'zod';
 import Button from '../../../components/ui/Button';
 import Column from '../../../components/ui/Column';
 import FormChoiceChips from '../../../components/ui/form/FormChoiceChips';
+import {
+  useDirtySignal,
+  type FormSheetChildProps,
+} from '../../../components/ui/form/FormSheet';
 import FormTextField from '../../../components/ui/form/FormTextField';
 import {useCreateIsbnImport} from '../../../hooks/useShelfImports';
 import {limits} from '../../../services/api/generated/limits.gen';
@@ -14,9 +18,11 @@ import {SHELVES} from '../../../utils/shelfChanges';
 
 const {maxLength} = limits.IsbnImportRequest.text;
 
-type Props = {onCreated: (shelfImport: ShelfImport) => void};
+type Props = FormSheetChildProps & {
+  onCreated: (shelfImport: ShelfImport) => void;
+};
 
-const IsbnImportForm = ({onCreated}: Props) => {
+const IsbnImportForm = ({onCreated, onDirtyChange}: Props) => {
   const {t} = useTranslation();
   const createImport = useCreateIsbnImport();
   const schema = z.object({
@@ -31,6 +37,7 @@ const IsbnImportForm = ({onCreated}: Props) => {
     resolver: zodResolver(schema),
     defaultValues: {text: '', shelf: 'read' as const},
   });
+  useDirtySignal(form.formState.isDirty, onDirtyChange);
 
   const handleSubmit = form.handleSubmit(values =>
     createImport.mutate(values, {onSuccess: onCreated}),
