@@ -1,0 +1,42 @@
+import {randomUUID} from 'node:crypto';
+
+import {API_URL} from '../support/stack';
+import {captureScreen} from './support/captureScreen';
+
+captureScreen('account', {link: '/settings/account'});
+captureScreen('password-change', {link: '/settings/password'});
+captureScreen('email-change', {link: '/settings/email'});
+captureScreen('email-verification', {
+  user: 'new',
+  link: '/settings/email-verification',
+});
+captureScreen('email-code-refused', {
+  user: 'new',
+  link: '/settings/email-verification',
+  steps: async ({page, t}) => {
+    await page.getByRole('button', {name: t('account.code.send')}).click();
+    await page.getByRole('textbox').fill('204816');
+    await page.getByRole('button', {name: t('common.confirm')}).click();
+  },
+});
+captureScreen('deletion', {link: '/settings/account-deletion'});
+captureScreen('password-reset', {user: null, link: '/password-reset'});
+captureScreen('password-reset-code', {
+  user: null,
+  link: async () =>
+    `/password-reset?email=ada.${randomUUID().slice(0, 4)}@example.com`,
+  steps: ({page, t}) =>
+    page.getByRole('button', {name: t('account.code.send')}).click(),
+});
+
+const SERVER_PAGES = {
+  rules: 'rules',
+  privacy: 'privacy',
+  contact: 'contact',
+  deletion: 'account-deletion',
+  link: 'links/books/1',
+};
+
+for (const [name, path] of Object.entries(SERVER_PAGES)) {
+  captureScreen(`page-${name}`, {user: null, link: `${API_URL}/${path}`});
+}
