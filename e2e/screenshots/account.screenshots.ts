@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 
+import {test} from '../support/fixtures';
 import {API_URL} from '../support/stack';
-import {captureScreen} from './support/captureScreen';
+import {captureScreen, getScreenshotPath} from './support/captureScreen';
 
 captureScreen('account', {link: '/settings/account'});
 captureScreen('password-change', {link: '/settings/password'});
@@ -38,5 +39,9 @@ const SERVER_PAGES = {
 };
 
 for (const [name, path] of Object.entries(SERVER_PAGES)) {
-  captureScreen(`page-${name}`, {user: null, link: `${API_URL}/${path}`});
+  test(`page-${name}`, async ({createPage, language}) => {
+    const page = await createPage(null);
+    await page.goto(`${API_URL}/${path}?locale=${language}`);
+    await page.screenshot({path: getScreenshotPath(), fullPage: true});
+  });
 }

@@ -106,15 +106,11 @@ export const useExportAccount = () => {
 };
 
 export const useDeleteAccount = () => {
-  const {t} = useTranslation();
   const services = useServices();
 
   return useMutation({
     mutationFn: (body: DeleteAccountRequest) => deleteAccount({body}),
-    onSuccess: async () => {
-      await endSession(services);
-      showSuccessToast(t('account.deletion.success'));
-    },
+    onSuccess: () => endSession(services, 'deletion'),
     meta: {handledErrorCodes: ['incorrect_password']},
   });
 };

@@ -43,7 +43,7 @@ export const useSuggestedUsers = () =>
 
 export const useProfile = (target: {userId: string} | {handle: string}) => {
   const currentUser = useCurrentUser();
-  const hasId = 'userId' in target;
+  const hasId = !('handle' in target);
 
   return useQuery({
     queryKey: hasId

@@ -8,10 +8,11 @@ import {createPersistedStore} from './createPersistedStore';
 import {listDraftPhotos} from './draftStore';
 import {deleteOutboxPhotos, useOutboxStore} from './outboxStore';
 
+type EndReason = 'signOut' | 'expiry' | 'deletion';
 type SessionState = {
   user: CurrentUser | null;
-  /** Whether the server, not the user, ended the last session. */
-  hasExpired: boolean;
+  /** Why the last session ended. */
+  endReason: EndReason | null;
 };
 type Session = {token: string; user: CurrentUser};
 
@@ -19,7 +20,7 @@ type Session = {token: string; user: CurrentUser};
 export const useSessionStore = createPersistedStore<SessionState>({
   name: 'session',
   version: 1,
-  initialState: {user: null, hasExpired: false},
+  initialState: {user: null, endReason: null},
 });
 
 export const selectIsOnboarded = ({user}: SessionState): boolean =>
@@ -56,22 +57,25 @@ export const startSession = async (
 /** Signs out, but keeps the account's stored outbox and drafts for its return. */
 const closeSession = async (
   services: DeviceServices,
-  {hasExpired}: Pick<SessionState, 'hasExpired'>,
+  endReason: EndReason,
 ): Promise<void> => {
   sessionToken = null;
   await Promise.all([
-    useSessionStore.save({user: null, hasExpired}),
+    useSessionStore.save({user: null, endReason}),
     services.tokenStorage.deleteToken(),
   ]);
   accountStores.forEach(store => store.unload());
 };
 
 /** Signs out and erases the account's data from the device. */
-export const endSession = async (services: DeviceServices): Promise<void> => {
+export const endSession = async (
+  services: DeviceServices,
+  endReason: EndReason = 'signOut',
+): Promise<void> => {
   const {items} = useOutboxStore.getState();
   const draftPhotos = [...listDraftPhotos(), ...listUnsentChatPhotos()];
   accountStores.forEach(store => store.erase());
-  await closeSession(services, {hasExpired: false});
+  await closeSession(services, endReason);
   await Promise.all([
     ...items.map(item => deleteOutboxPhotos(item, services.photos)),
     ...draftPhotos.map(photo => services.photos.deletePhoto(photo)),
@@ -113,7 +117,7 @@ export const handleSessionError = (
 ): void => {
   const {user} = useSessionStore.getState();
   if (error.code === 'unauthorized') {
-    closeSession(services, {hasExpired: true});
+    closeSession(services, 'expiry');
   } else if (user && error.code === 'account_suspended') {
     setCurrentUser({
       ...user,

@@ -36,7 +36,7 @@ type ScreenOptions = {
   treatments?: TreatmentName[];
 };
 
-const getScreenshotPath = (): string => {
+export const getScreenshotPath = (): string => {
   const {project, title, titlePath} = test.info();
   const [filePath = ''] = titlePath;
   const area = path.basename(filePath, '.screenshots.ts');

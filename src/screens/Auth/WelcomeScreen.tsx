@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import AppText from '../../components/ui/AppText';
-import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
 import IconLabel from '../../components/ui/IconLabel';
@@ -12,8 +11,8 @@ import Touchable from '../../components/ui/Touchable';
 import {LANGUAGE_NAMES} from '../../i18n/languages';
 import type {ScreenProps} from '../../navigation/routes';
 import {setLanguagePreference} from '../../stores/preferencesStore';
-import {useSessionStore} from '../../stores/sessionStore';
 import {layout, spacing} from '../../theme/metrics';
+import SessionEndBanner from './SessionEndBanner';
 import WelcomeCovers from './WelcomeCovers';
 
 const LanguageSwitch = () => {
@@ -31,11 +30,9 @@ const LanguageSwitch = () => {
 
 const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>) => {
   const {t} = useTranslation();
-  const hasExpired = useSessionStore(state => state.hasExpired);
 
   return (
-    <Screen
-      header={hasExpired && <Banner message={t('auth.sessionExpired')} />}>
+    <Screen header={<SessionEndBanner />}>
       <ScrollContent
         padded={false}
         alwaysBounceVertical={false}

@@ -38,7 +38,7 @@ const ProfileScreen = ({route}: ScreenProps<'Profile'>) => {
         query={query}
         skeleton={<ProfileSkeleton />}
         notFound={
-          <ProfileNotFound userId={'userId' in target ? target.userId : null} />
+          <ProfileNotFound userId={'handle' in target ? null : target.userId} />
         }>
         {profile => <ProfileContent profile={profile} onScroll={onScroll} />}
       </QueryContent>
