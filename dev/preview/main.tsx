@@ -11,7 +11,11 @@ const startPreview = async (container: HTMLElement) => {
   // A phone has its fonts before the first layout.
   await Promise.all([...document.fonts].map(font => font.load()));
 
-  createRoot(container).render(
+  // An error that a boundary catches is reported as uncaught, which fails a browser test.
+  const root = createRoot(container, {
+    onCaughtError: error => reportError(error),
+  });
+  root.render(
     window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH_PX ? (
       <PhoneFrame services={services} />
     ) : (

@@ -59,6 +59,7 @@ captureScreen('feed', {
     'loading-next-page',
     'failed-next-page',
     'longest-text',
+    'large-text',
   ],
 });
 

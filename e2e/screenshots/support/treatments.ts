@@ -8,6 +8,7 @@ import {
 import type {TFunction} from 'i18next';
 
 import {API_URL} from '../../support/stack';
+import {enlargeText} from './largeText';
 import {lengthenText} from './longestText';
 
 type Context = {
@@ -125,6 +126,7 @@ export const TREATMENTS = {
       scrollToFooter(page.getByText(t('common.states.pageFailed'))),
   },
   'longest-text': {intercept: lengthenResponses},
+  'large-text': {intercept: enlargeText},
 } satisfies Record<string, Treatment>;
 
 export type TreatmentName = keyof typeof TREATMENTS;
