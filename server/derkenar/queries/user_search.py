@@ -34,7 +34,7 @@ from derkenar.queries.pagination import (
     fetch_page,
     paginate_statement,
 )
-from derkenar.queries.users import LISTED_USERS, is_following
+from derkenar.queries.users import LISTED_USERS
 from derkenar.schemas.base import Page, PageQuery
 from derkenar.schemas.users import ListedUserSchema, UserSearchQuery
 from derkenar.utils.folding import fold_text
@@ -54,11 +54,12 @@ NAME_TSQUERY = bindparam("name_tsquery", type_=Text)
 HAS_MATCHING_NAME = or_(
     NAME_TSQUERY.is_(None), User.search_lexemes.bool_op("@@")(NAME_TSQUERY.cast(TSQUERY))
 )
+FOLLOWEE_IDS = select(Follow.followee_id).where(Follow.follower_id == VIEWER_ID)
 IS_SUGGESTED = and_(
     User.id != VIEWER_ID,
     User.status == UserStatus.ACTIVE,
     User.rules_accepted_at.is_not(None),
-    ~is_following(VIEWER_ID, User.id),
+    User.id.not_in(FOLLOWEE_IDS),
 )
 
 
@@ -78,11 +79,10 @@ def select_tier(priority: ColumnElement[int], *conditions: ColumnElement[bool]) 
 
 def select_search_tiers() -> Subquery:
     has_exact_handle = User.handle == bindparam("handle")
-    followee_ids = select(Follow.followee_id).where(Follow.follower_id == VIEWER_ID)
     return union_all(
         select_tier(literal(2), has_exact_handle),
-        select_tier(literal(1), ~has_exact_handle, HAS_MATCHING_NAME, User.id.in_(followee_ids)),
-        select_tier(literal(0), ~has_exact_handle, HAS_MATCHING_NAME, User.id.not_in(followee_ids)),
+        select_tier(literal(1), ~has_exact_handle, HAS_MATCHING_NAME, User.id.in_(FOLLOWEE_IDS)),
+        select_tier(literal(0), ~has_exact_handle, HAS_MATCHING_NAME, User.id.not_in(FOLLOWEE_IDS)),
     ).subquery()
 
 

@@ -111,3 +111,15 @@ def test_list_runs_two_statements():
         client.get("/notifications")
 
     assert len(statements) == 2
+
+
+def test_setting_one_toggle_keeps_the_other():
+    client = create_client(create_user())
+    client.put("/me/notification-settings", json={"category": "events", "isMailEnabled": False})
+
+    response = client.put(
+        "/me/notification-settings", json={"category": "events", "isEnabled": False}
+    )
+
+    [events] = [item for item in response.json["categories"] if item["category"] == "events"]
+    assert (events["isEnabled"], events["isMailEnabled"]) == (False, False)

@@ -14,9 +14,9 @@
 
 <h2>Who sees it</h2>
 <ul>
-  <li>Signed-in readers see your profile, follows, shelf, ratings, finish dates, posts and comments. They also see the members and events of open clubs.</li>
+  <li>Signed-in readers see your profile, follows, shelf, ratings, finish dates, posts and comments. They also see clubs and their events, and the members of open clubs.</li>
   <li>A club’s chat and margin notes, and the posts of a club that requires approval, are for its members. A direct message is for its recipient.</li>
-  <li>No other reader sees your e-mail or your shelf notes.</li>
+  <li>No other reader sees your e-mail, your shelf notes or your current page.</li>
   <li>Moderators see reported content, including recent messages around a report, and text that you publish despite a wording warning.</li>
   <li>Our hosting, storage and e-mail providers process data on our behalf.</li>
 </ul>

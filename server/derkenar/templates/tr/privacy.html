@@ -14,9 +14,9 @@
 
 <h2>Kimler görür?</h2>
 <ul>
-  <li>Giriş yapmış okurlar profilini, takiplerini, rafını, puanlarını, bitirme tarihlerini, gönderilerini ve yorumlarını görür. Açık kulüplerin üyelerini ve etkinliklerini de görebilirler.</li>
+  <li>Giriş yapmış okurlar profilini, takiplerini, rafını, puanlarını, bitirme tarihlerini, gönderilerini ve yorumlarını görür. Kulüpleri, etkinlikleri ve açık kulüplerin üyelerini de görebilirler.</li>
   <li>Bir kulübün sohbeti ve kenar notları ile onayla girilen kulüplerin gönderileri üyelere özeldir. Özel mesajı alıcısı görür.</li>
-  <li>E-postanı ve raf notlarını başka hiçbir okur görmez.</li>
+  <li>E-postanı, raf notlarını ve kaldığın sayfayı başka hiçbir okur görmez.</li>
   <li>Moderatörler şikâyet edilen içeriği, şikâyetle ilgili son mesajları ve dil uyarısına rağmen yayımladığın metinleri görür.</li>
   <li>Barındırma, depolama ve e-posta sağlayıcılarımız verileri bizim adımıza işler.</li>
 </ul>
