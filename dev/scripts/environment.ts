@@ -47,6 +47,7 @@ export const DEVELOPMENT_STACK: Stack = {
 export const getStackEnvironment = (stack: Stack): Environment => ({
   FLASK_APP: 'derkenar.app:create_app',
   PYTHONUNBUFFERED: '1',
+  LOG_LEVEL: 'WARNING',
   DATABASE_URL: stack.databaseUrl,
   REDIS_URL: process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0',
   REDIS_KEY_PREFIX: stack.redisKeyPrefix,

@@ -1,33 +1,40 @@
-from pathlib import Path
-
 from apiflask import APIFlask
 from flask import Flask
 from flask_cors import CORS
 from jwt import Key
-from pydantic_core import from_json
-from socketio import RedisManager
-from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from derkenar.api.blueprints import BLUEPRINTS
 from derkenar.api.error_handlers import register_error_handlers
 from derkenar.api.json_provider import PydanticJsonProvider
 from derkenar.api.request_class import ApiRequest
 from derkenar.api.request_hooks import register_request_hooks
+from derkenar.api.request_logging import register_request_logging
 from derkenar.cli.command_groups import COMMAND_GROUPS
 from derkenar.config import Settings
-from derkenar.extensions import db, jwt, migrate, socketio
+from derkenar.database_engine import init_database
+from derkenar.extensions import jwt, socketio
 from derkenar.integrations.mail import init_mail
+from derkenar.integrations.message_queue import RedisMessageQueue
 from derkenar.integrations.rate_limits import init_rate_limits
 from derkenar.sockets.handlers import register_socket_handlers
 
 # Upload routes raise this limit for their own request.
 MAX_REQUEST_BYTES = 256 * 1024
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
-def create_app(settings: Settings | None = None, *, use_message_queue: bool = True) -> APIFlask:
-    """Build the application. Without the message queue, socket events stay in this process."""
+def create_app(
+    settings: Settings | None = None,
+    *,
+    use_message_queue: bool = True,
+    use_request_timeouts: bool = False,
+) -> APIFlask:
+    """Build the application.
+
+    Without `use_message_queue`, socket events stay in this process. Without
+    `use_request_timeouts`, statements have no time limit, as migrations, commands and tasks need.
+    """
     settings = settings or Settings()
     app = APIFlask("derkenar", title="Derkenar", spec_path=None, docs_path=None, json_errors=False)
     app.json = PydanticJsonProvider(app)
@@ -41,14 +48,17 @@ def create_app(settings: Settings | None = None, *, use_message_queue: bool = Tr
         JWT_ACCESS_TOKEN_EXPIRES=False,
     )
 
-    init_database(app, settings)
+    init_database(app, settings, use_request_timeouts)
     init_sockets(app, settings, use_message_queue)
     init_rate_limits(app, settings)
     init_mail(app, settings)
     jwt.init_app(app)
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, expose_headers=["Retry-After"], max_age=3600)
+    if settings.trusted_proxy_count:
+        trust_proxies(app, settings.trusted_proxy_count)
 
+    register_request_logging(app)
     register_request_hooks(app)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
@@ -58,27 +68,14 @@ def create_app(settings: Settings | None = None, *, use_message_queue: bool = Tr
     return app
 
 
-def init_database(app: Flask, settings: Settings) -> None:
-    database_url = make_url(settings.database_url).set(drivername="postgresql+psycopg2")
-    app.config["SQLALCHEMY_DATABASE_URI"] = database_url
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        "pool_size": settings.database_pool_size,
-        "max_overflow": 0,
-        "hide_parameters": True,
-        "json_deserializer": from_json,
-        # JIT compilation takes longer than any statement that a request runs.
-        "connect_args": {"options": "-c timezone=UTC -c jit=off"},
-    }
-    db.init_app(app)
-    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+def trust_proxies(app: Flask, proxy_count: int) -> None:
+    """Read the client address from X-Forwarded-For. URLs come from PUBLIC_URL, not headers."""
+    middleware = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=0)
+    app.wsgi_app = middleware  # type: ignore[method-assign]  # Flask's way to add middleware.
 
 
 def init_sockets(app: Flask, settings: Settings, use_message_queue: bool) -> None:
-    message_queue = RedisManager(
-        settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:socketio",
-        redis_options={"socket_connect_timeout": 1},
-    )
+    message_queue = RedisMessageQueue(settings.redis_url, f"{settings.redis_key_prefix}:socketio")
     socketio.init_app(
         app,
         async_mode="gevent",

@@ -1,3 +1,5 @@
+from typing import Literal
+
 from flask import current_app
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -11,9 +13,12 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str
     cors_origins: list[str] = []
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    # No DEBUG: at that level libraries log credentials and payloads.
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
     database_url: str
-    database_pool_size: int = 10
+    database_pool_size: int = Field(default=10, ge=1)
 
     redis_url: str
     redis_key_prefix: str = "derkenar"

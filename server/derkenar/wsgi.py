@@ -1,11 +1,14 @@
 """Entry point for gunicorn's gevent worker."""
 
-import psycopg2.extensions
-import psycopg2.extras
+from psycopg2.extensions import set_wait_callback
 
 from derkenar.app import create_app
+from derkenar.config import Settings
+from derkenar.database_engine import wait_for_database
+from derkenar.logs import configure_logging
 
-# gevent has patched select(), so a query now yields to other requests while it waits.
-psycopg2.extensions.set_wait_callback(psycopg2.extras.wait_select)
+settings = Settings()
+configure_logging(settings.log_level)
+set_wait_callback(wait_for_database)
 
-app = create_app()
+app = create_app(settings, use_request_timeouts=True)

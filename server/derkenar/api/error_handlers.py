@@ -4,9 +4,10 @@ import logging
 
 from apiflask import HTTPError
 from flask import Flask, Response, jsonify
-from sqlalchemy import exc
+from sqlalchemy.exc import SQLAlchemyError
 from werkzeug.exceptions import HTTPException
 
+from derkenar.database_engine import is_database_unavailable
 from derkenar.errors.common import (
     ApiError,
     InvalidInputError,
@@ -31,8 +32,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPError, handle_validation_error)
     app.register_error_handler(HTTPException, handle_http_exception)
-    app.register_error_handler(exc.OperationalError, handle_database_outage)
-    app.register_error_handler(exc.TimeoutError, handle_database_outage)
+    app.register_error_handler(SQLAlchemyError, handle_database_error)
 
 
 def handle_api_error(error: ApiError) -> Response:
@@ -59,6 +59,8 @@ def handle_http_exception(error: HTTPException) -> Response:
     return handle_api_error(InvalidInputError("The request body or a header cannot be parsed"))
 
 
-def handle_database_outage(error: exc.SQLAlchemyError) -> Response:
+def handle_database_error(error: SQLAlchemyError) -> Response:
+    if not is_database_unavailable(error):
+        raise error
     logger.error("Database unavailable", exc_info=error)
     return handle_api_error(ServiceUnavailableError(retry_after_seconds=1))

@@ -1,19 +1,18 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, FileSchema
-from flask import Response, request
+from flask import Response
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from derkenar.api.authentication import allow_anonymous, get_actor
 from derkenar.api.error_handlers import handle_api_error
-from derkenar.database import commit_transaction
+from derkenar.api.uploads import accept_upload
 from derkenar.errors.media import PhotoTooLargeError
 from derkenar.schemas.media import MediaQuery, UploadMediaRequest
 from derkenar.schemas.summaries import PhotoSchema
 from derkenar.services.media import files
 from derkenar.utils.media_urls import SIGNATURE_PERIOD_SECONDS
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 DOWNLOAD_HEADERS = {
     "Cache-Control": f"private, max-age={SIGNATURE_PERIOD_SECONDS}, immutable",
     "X-Content-Type-Options": "nosniff",
@@ -22,19 +21,13 @@ DOWNLOAD_HEADERS = {
 blueprint = APIBlueprint("media", __name__)
 
 
-@blueprint.before_request
-def prepare_upload() -> None:
-    request.max_content_length = files.MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
-    # Returns the connection that authentication used, so slow uploads cannot drain the pool.
-    commit_transaction()
-
-
 @blueprint.errorhandler(RequestEntityTooLarge)
 def handle_oversized_upload(_error: RequestEntityTooLarge) -> Response:
     return handle_api_error(PhotoTooLargeError())
 
 
 @blueprint.post("/media")
+@accept_upload(files.MAX_PHOTO_BYTES)
 @blueprint.input(UploadMediaRequest, location="files", arg_name="body")
 @blueprint.output(PhotoSchema, status_code=201)
 def upload_media(body: UploadMediaRequest) -> PhotoSchema:

@@ -2,13 +2,12 @@ from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from flask import Response, request
+from flask import Response
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from derkenar.api.authentication import get_actor
 from derkenar.api.error_handlers import handle_api_error
-from derkenar.api.media import MULTIPART_OVERHEAD_BYTES
-from derkenar.database import commit_transaction
+from derkenar.api.uploads import accept_upload
 from derkenar.errors.imports import ImportFileTooLargeError
 from derkenar.queries import shelf_imports as queries
 from derkenar.schemas.base import Page, PageQuery
@@ -34,20 +33,13 @@ CSV_RESPONSES: dict[int | str, Any] = {
 blueprint = APIBlueprint("shelf_imports", __name__)
 
 
-@blueprint.before_request
-def prepare_upload() -> None:
-    if request.endpoint == "shelf_imports.create_shelf_import":
-        request.max_content_length = MAX_SHELF_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
-        # Frees the database connection for as long as the upload takes.
-        commit_transaction()
-
-
 @blueprint.errorhandler(RequestEntityTooLarge)
 def handle_oversized_upload(_error: RequestEntityTooLarge) -> Response:
     return handle_api_error(ImportFileTooLargeError())
 
 
 @blueprint.post("/shelf-imports")
+@accept_upload(MAX_SHELF_FILE_BYTES)
 @blueprint.input(ShelfFileRequest, location="files", arg_name="body")
 @blueprint.output(ShelfImportSchema, status_code=201)
 def create_shelf_import(body: ShelfFileRequest) -> ShelfImportSchema:

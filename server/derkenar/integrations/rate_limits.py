@@ -15,8 +15,36 @@ from derkenar.config import Settings
 from derkenar.errors.common import RateLimitedError
 
 REDIS_TIMEOUT_SECONDS = 0.5
+REDIS_RETRY_INTERVAL_SECONDS = 5
 
 logger = logging.getLogger(__name__)
+
+
+class FailoverLimiter:
+    """While Redis is down each process counts on its own, so requests keep working."""
+
+    def __init__(self, storage: RedisStorage) -> None:
+        self.shared_limiter = MovingWindowRateLimiter(storage)
+        self.process_limiter = MovingWindowRateLimiter(MemoryStorage())
+        self.redis_retry_time: float | None = None
+
+    def run_action(self, action: Callable[[RateLimiter], None]) -> None:
+        if self.redis_retry_time is not None and time.monotonic() >= self.redis_retry_time:
+            self.probe_redis()
+        if self.redis_retry_time is None:
+            try:
+                action(self.shared_limiter)
+                return
+            except RedisError as error:
+                logger.warning("Rate limits are per process because Redis failed: %s", error)
+                self.redis_retry_time = time.monotonic() + REDIS_RETRY_INTERVAL_SECONDS
+        action(self.process_limiter)
+
+    def probe_redis(self) -> None:
+        """Callers hold a database connection, so only one at a time waits for a hanging Redis."""
+        self.redis_retry_time = time.monotonic() + REDIS_RETRY_INTERVAL_SECONDS
+        if self.shared_limiter.storage.check():
+            self.redis_retry_time = None
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
@@ -26,8 +54,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
         socket_timeout=REDIS_TIMEOUT_SECONDS,
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
     )
-    app.extensions["shared_rate_limiter"] = MovingWindowRateLimiter(storage)
-    app.extensions["process_rate_limiter"] = MovingWindowRateLimiter(MemoryStorage())
+    app.extensions["rate_limiter"] = FailoverLimiter(storage)
 
 
 def enforce_rate_limit(limit: RateLimitItem, key: str) -> None:
@@ -47,9 +74,5 @@ def reset_rate_limit(limit: RateLimitItem, key: str) -> None:
 
 
 def run_with_limiter(action: Callable[[RateLimiter], None]) -> None:
-    """While Redis is down each process counts on its own, so requests keep working."""
-    try:
-        action(current_app.extensions["shared_rate_limiter"])
-    except RedisError as error:
-        logger.warning("Rate limits are per process because Redis failed: %s", error)
-        action(current_app.extensions["process_rate_limiter"])
+    limiter: FailoverLimiter = current_app.extensions["rate_limiter"]
+    limiter.run_action(action)

@@ -2,13 +2,14 @@
 
 import logging
 from collections.abc import Callable
-from typing import Any, TypeVar
+from typing import Any, NoReturn, TypeVar
 
 from limits import RateLimitItemPerMinute
 from pydantic import ValidationError
-from sqlalchemy import exc
+from socketio import exceptions
 
 from derkenar.database import commit_transaction
+from derkenar.database_engine import is_database_unavailable
 from derkenar.errors.common import ApiError, InvalidInputError, ServiceUnavailableError
 from derkenar.extensions import socketio
 from derkenar.integrations.rate_limits import enforce_rate_limit
@@ -57,12 +58,22 @@ def run_in_transaction(action: Callable[[], ResponseModel | None]) -> Acknowledg
     try:
         result = action()
         commit_transaction()
-    except ApiError as error:
-        return {"error": serialize_error(error)}
-    except (exc.OperationalError, exc.TimeoutError):
-        logger.exception("Database unavailable")
-        return {"error": serialize_error(ServiceUnavailableError())}
-    except Exception:
-        logger.exception("Socket event failed")
-        return {"error": serialize_error(ApiError())}
+    except Exception as error:
+        return {"error": serialize_error(convert_to_api_error(error))}
     return {"data": result.model_dump(mode="json") if result else None}
+
+
+def refuse_connection(error: Exception) -> NoReturn:
+    """Answer a failed connect handler. Without an answer the client waits and never retries."""
+    api_error = convert_to_api_error(error)
+    raise exceptions.ConnectionRefusedError(api_error.code, serialize_error(api_error)) from error
+
+
+def convert_to_api_error(error: Exception) -> ApiError:
+    if isinstance(error, ApiError):
+        return error
+    if is_database_unavailable(error):
+        logger.error("Database unavailable", exc_info=error)
+        return ServiceUnavailableError(retry_after_seconds=1)
+    logger.error("Socket event failed", exc_info=error)
+    return ApiError()
