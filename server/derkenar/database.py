@@ -3,9 +3,10 @@
 import logging
 from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager
-from typing import TypeVar
+from typing import Any, TypeVar
 
 import psycopg2
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, inspect, select
 from sqlalchemy.exc import IntegrityError
 
 from derkenar.errors.common import ApiError
@@ -13,6 +14,7 @@ from derkenar.extensions import db
 from derkenar.models.base import Base
 
 ModelT = TypeVar("ModelT", bound=Base)
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 
@@ -36,6 +38,26 @@ def lock_row(row: Base) -> None:
     """Reload `row` and block other writers of it until the transaction ends."""
     # FOR NO KEY UPDATE lets concurrent transactions insert rows that refer to this one.
     db.session.refresh(row, with_for_update={"key_share": True})
+
+
+def add_row_lock(statement: SelectT, model: type[Base], *, skip_locked: bool = False) -> SelectT:
+    """Make `statement` lock and reload the `model` rows that it selects, as `lock_row` does."""
+    locking_statement = statement.with_for_update(key_share=True, of=model, skip_locked=skip_locked)
+    return locking_statement.execution_options(populate_existing=True)
+
+
+def lock_rows(model: type[ModelT], *conditions: ColumnElement[bool]) -> list[ModelT]:
+    """Lock the matching rows in primary key order, so that two callers cannot deadlock."""
+    statement = select(model).where(*conditions).order_by(*inspect(model).primary_key)
+    return list(db.session.scalars(add_row_lock(statement, model)))
+
+
+def claim_row(
+    model: type[ModelT], *conditions: ColumnElement[bool], order_by: SQLColumnExpression[Any]
+) -> ModelT | None:
+    """Lock the first matching row that no other transaction has locked."""
+    statement = select(model).where(*conditions).order_by(order_by).limit(1)
+    return db.session.scalar(add_row_lock(statement, model, skip_locked=True))
 
 
 @contextmanager

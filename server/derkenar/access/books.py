@@ -1,9 +1,11 @@
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from derkenar.access.viewer import VIEWER_ID, IdValue
+from derkenar.database import lock_rows
 from derkenar.errors.common import NotFoundError
 from derkenar.extensions import db
 from derkenar.models.book import Book, BookStatus
@@ -57,6 +59,28 @@ def lock_visible_book(viewer: User, book_id: UUID) -> Book:
     book = _fetch_book(LOCKED_BOOK, viewer, book_id)
     # A merge may have committed while this transaction waited for the lock.
     return lock_visible_book(viewer, book.merged_into_id) if book.merged_into_id else book
+
+
+def lock_books(book_ids: Collection[UUID]) -> list[Book]:
+    """Call this before writing the books' shelf entries in bulk."""
+    return lock_rows(Book, Book.id.in_(book_ids))
+
+
+def lock_resolved_books(book_ids: Collection[UUID]) -> dict[UUID, Book]:
+    """Map each id to its locked book, or to the locked book that it has been merged into."""
+    books = lock_books(book_ids)
+    target_ids = [book.merged_into_id for book in books if book.merged_into_id]
+    targets = lock_resolved_books(target_ids) if target_ids else {}
+    return {
+        book.id: targets[book.merged_into_id] if book.merged_into_id else book for book in books
+    }
+
+
+def lock_visible_books(viewer: User, *book_ids: UUID) -> list[Book]:
+    """Like `lock_visible_book`, with the result in the order of `book_ids`."""
+    visible_ids = [get_visible_book(viewer, book_id).id for book_id in book_ids]
+    books = lock_resolved_books(visible_ids)
+    return [books[book_id] for book_id in visible_ids]
 
 
 def _fetch_book(statement: Select[Book], viewer: User, book_id: UUID) -> Book:

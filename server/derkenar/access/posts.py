@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 
-from derkenar.access.clubs import is_club_member
+from derkenar.access.clubs import is_club_member, require_club_member
 from derkenar.access.lookup import get_row
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID, IdValue
@@ -10,6 +10,7 @@ from derkenar.errors.common import ForbiddenError, NotFoundError
 from derkenar.errors.posts import ContentRemovedError
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
+from derkenar.models.club import Club
 from derkenar.models.comment import Comment
 from derkenar.models.note import Note, NoteReply
 from derkenar.models.post import Post
@@ -18,12 +19,16 @@ from derkenar.models.user import User
 AuthoredContent = Post | Comment | Note | NoteReply
 
 
+def is_in_post_audience(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
+    return or_(~Post.is_members_only, is_club_member(Post.club_id, viewer_id))
+
+
 def is_post_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
     """Authors always see their own posts, a removed one as its removal notice."""
     is_visible_to_others = and_(
         Post.state == ContentState.VISIBLE,
         is_not_blocked(Post.author_id, viewer_id),
-        or_(~Post.is_members_only, is_club_member(Post.club_id, viewer_id)),
+        is_in_post_audience(viewer_id),
     )
     return and_(Post.deleted_at.is_(None), or_(Post.author_id == viewer_id, is_visible_to_others))
 
@@ -65,6 +70,12 @@ def get_visible_comment(viewer: User, comment_id: UUID) -> Comment:
         Post.id == Comment.post_id,
         is_post_visible(viewer.id),
     )
+
+
+def require_post_audience(actor: User, visible_post: Post) -> None:
+    """After leaving the club, an author can only read and delete their members-only post."""
+    if visible_post.is_members_only and visible_post.author_id == actor.id:
+        require_club_member(actor, db.session.get_one(Club, visible_post.club_id))
 
 
 def require_author(actor: User, content: AuthoredContent) -> None:

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from derkenar.access.posts import get_visible_post, is_comment_visible
+from derkenar.access.posts import get_visible_post, is_comment_visible, require_post_audience
 from derkenar.access.viewer import VIEWER_ID
 from derkenar.models.comment import Comment
 from derkenar.models.user import User
@@ -39,4 +39,5 @@ def get_own_comment(author: User, comment_id: UUID) -> CommentSchema:
 
 def list_comments(viewer: User, post_id: UUID, query: PageQuery) -> Page[CommentSchema]:
     post = get_visible_post(viewer, post_id)
+    require_post_audience(viewer, post)
     return fetch_page(POST_COMMENTS, CommentSchema, query, viewer_id=viewer.id, post_id=post.id)

@@ -7,6 +7,7 @@ from derkenar.access.clubs import get_visible_club, require_club_member
 from derkenar.access.posts import is_post_visible
 from derkenar.access.users import get_visible_user
 from derkenar.access.viewer import VIEWER_ID
+from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.club import ClubVisibility
 from derkenar.models.follow import Follow
@@ -107,3 +108,8 @@ def list_club_posts(viewer: User, club_id: UUID, query: PageQuery) -> Page[PostS
     if club.visibility == ClubVisibility.APPROVAL:
         require_club_member(viewer, club)
     return fetch_page(CLUB_POSTS, PostSchema, query, viewer_id=viewer.id, club_id=club.id)
+
+
+def list_photo_keys(post: Post) -> list[str]:
+    keys = select(PostPhoto.media_key).filter_by(post_id=post.id).order_by(PostPhoto.position)
+    return list(db.session.scalars(keys))

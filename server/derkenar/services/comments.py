@@ -11,6 +11,7 @@ from derkenar.access.posts import (
     lock_visible_post,
     require_author,
     require_not_removed,
+    require_post_audience,
 )
 from derkenar.access.users import require_social_write_access
 from derkenar.database import lock_row, update_row
@@ -39,6 +40,7 @@ def create_comment(
     """A repeated `idempotency_key` returns the first comment."""
     require_social_write_access(actor)
     post = lock_visible_post(actor, post_id)
+    require_post_audience(actor, post)
     require_not_removed(post)
 
     identity = {"author_id": actor.id, "idempotency_key": idempotency_key or str(uuid4())}
@@ -64,6 +66,7 @@ def update_comment(actor: User, comment_id: UUID, text: str) -> None:
     comment = get_visible_comment(actor, comment_id)
     require_author(actor, comment)
     post = lock_visible_post(actor, comment.post_id)
+    require_post_audience(actor, post)
     lock_row(comment)
     if comment.deleted_at:
         raise NotFoundError

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from derkenar.access.books import get_visible_book
+from derkenar.access.books import lock_visible_book
 from derkenar.access.clubs import lock_visible_club, require_club_member
 from derkenar.access.lookup import get_row
 from derkenar.access.media import require_own_media
@@ -14,6 +14,7 @@ from derkenar.access.posts import (
     lock_visible_post,
     require_author,
     require_not_removed,
+    require_post_audience,
 )
 from derkenar.access.users import require_social_write_access
 from derkenar.database import lock_row, update_row
@@ -24,8 +25,10 @@ from derkenar.models.comment import Comment
 from derkenar.models.notification import NotificationKind
 from derkenar.models.post import Like, Post, PostKind, PostPhoto
 from derkenar.models.user import User
+from derkenar.queries.posts import list_photo_keys
 from derkenar.schemas.posts import CreatePostRequest, UpdatePostRequest
 from derkenar.schemas.shelf import ChangeTiming
+from derkenar.services.media.purge import delete_detached_media
 from derkenar.services.mentions import find_mentioned_user_ids
 from derkenar.services.moderation.targets.post import check_post_terms
 from derkenar.services.notifications.content import NotificationContent
@@ -62,14 +65,15 @@ def validate_new_post(actor: User, body: CreatePostRequest) -> dict[str, Any]:
     """Return the column values of the post."""
     require_social_write_access(actor)
     validate_review_fields(body.kind, body.book_id, body.rating)
-    values = body.model_dump(exclude={"photo_keys"})
+    values = body.model_dump(exclude={"photo_keys", *ChangeTiming.model_fields})
     if body.club_id:
         # Without the lock, a post could stay public in a club that starts to require approval.
         club = lock_visible_club(actor, body.club_id)
         require_club_member(actor, club)
         values["is_members_only"] = club.visibility == ClubVisibility.APPROVAL
     if body.book_id:
-        values["book_id"] = get_visible_book(actor, body.book_id).id
+        # Without the lock, a concurrent merge would leave the post on the duplicate.
+        values["book_id"] = lock_visible_book(actor, body.book_id).id
     require_own_media(actor, body.photo_keys)
     return values
 
@@ -85,10 +89,11 @@ def update_post(actor: User, post_id: UUID, body: UpdatePostRequest) -> None:
     require_social_write_access(actor)
     post = get_visible_post(actor, post_id)
     require_author(actor, post)
+    require_post_audience(actor, post)
 
     values = body.model_dump(exclude_unset=True, exclude={"photo_keys"})
     if body.book_id and body.book_id != post.book_id:
-        values["book_id"] = get_visible_book(actor, body.book_id).id
+        values["book_id"] = lock_visible_book(actor, body.book_id).id
     book_id, rating = values.get("book_id", post.book_id), values.get("rating", post.rating)
     if book_id and rating and (book_id, rating) != (post.book_id, post.rating):
         # This locks the book, so it precedes the lock of the post.
@@ -117,15 +122,19 @@ def apply_changes(actor: User, post: Post, changes: dict[str, Any]) -> None:
 
 
 def replace_photos(actor: User, post: Post, keys: list[str]) -> None:
-    current_keys = db.session.scalars(
-        select(PostPhoto.media_key).where(PostPhoto.post_id == post.id).order_by(PostPhoto.position)
-    )
-    if list(current_keys) == keys:
+    previous_keys = list_photo_keys(post)
+    if previous_keys == keys:
         return
     require_own_media(actor, keys)
-    db.session.execute(delete(PostPhoto).where(PostPhoto.post_id == post.id))
+    detach_photos(post)
     attach_photos(post, keys)
+    delete_detached_media(previous_keys)
     update_row(post, {"edited_at": get_current_time()})
+
+
+def detach_photos(post: Post) -> Sequence[str]:
+    statement = delete(PostPhoto).filter_by(post_id=post.id).returning(PostPhoto.media_key)
+    return db.session.scalars(statement).all()
 
 
 def attach_photos(post: Post, keys: list[str]) -> None:
@@ -145,7 +154,7 @@ def delete_post(actor: User, post_id: UUID) -> None:
         return
 
     erased = {"text": "", "deleted_at": get_current_time()}
-    db.session.execute(delete(PostPhoto).where(PostPhoto.post_id == post.id))
+    delete_detached_media(detach_photos(post))
     db.session.execute(delete(Like).where(Like.post_id == post.id))
     db.session.execute(update(Comment).where(Comment.post_id == post.id).values(erased))
     update_row(post, erased | {"rating": None, "like_count": 0, "comment_count": 0})

@@ -3,7 +3,7 @@ import pytest
 from derkenar.models.base import ContentState
 from derkenar.models.post import Like
 from tests.factories.books import create_book
-from tests.factories.media import create_media
+from tests.factories.media import create_media, upload_photo
 from tests.factories.posts import create_comment, create_post, create_review, publish_post
 from tests.factories.users import create_suspended_user, create_user
 from tests.support.clients import create_client, get_error
@@ -116,3 +116,22 @@ def test_suspended_author_can_delete_a_post():
     author = create_suspended_user()
 
     assert create_client(author).delete(f"/posts/{create_post(author).id}").status_code == 204
+
+
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
+def test_detached_photo_is_no_longer_served(client, method):
+    photo = upload_photo(client).json
+    post = publish_post(client, photoKeys=[photo["key"]]).json
+
+    client.open(f"/posts/{post['id']}", method=method, json={"photoKeys": []})
+
+    assert client.get(photo["url"]).status_code == 404
+
+
+def test_delete_keeps_a_photo_that_another_post_shows(client):
+    photo = upload_photo(client).json
+    post, _ = (publish_post(client, photoKeys=[photo["key"]]).json for _ in range(2))
+
+    client.delete(f"/posts/{post['id']}")
+
+    assert client.get(photo["url"]).status_code == 200

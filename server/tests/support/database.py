@@ -1,10 +1,17 @@
 import os
+from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import contextmanager
 
 from sqlalchemy import NullPool, create_engine, event, func, make_url, select, text
 
+from derkenar.database import commit_transaction
 from derkenar.extensions import db
 from derkenar.models.base import Base
+
+POLL_INTERVAL_SECONDS = 0.01
+IS_BLOCKING_A_TRANSACTION = text(
+    "SELECT true FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 @contextmanager
@@ -52,3 +59,13 @@ def record_statements():
         yield statements
     finally:
         event.remove(db.engine, "before_cursor_execute", record_statement)
+
+
+def commit_while_blocking(call):
+    """Commit the test's transaction once `call` waits for one of its locks or has returned."""
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        future = executor.submit(call)
+        while not future.done() and not db.session.scalar(IS_BLOCKING_A_TRANSACTION):
+            wait([future], timeout=POLL_INTERVAL_SECONDS)
+        commit_transaction()
+    return future.result()

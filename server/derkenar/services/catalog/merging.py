@@ -6,7 +6,9 @@ from uuid import UUID
 
 from sqlalchemy import Column, update
 
-from derkenar.access.books import get_visible_book
+from derkenar.access.books import (
+    lock_visible_books,
+)
 from derkenar.access.users import require_moderator
 from derkenar.database import update_row
 from derkenar.errors.common import InvalidInputError
@@ -23,7 +25,7 @@ from derkenar.services.catalog.suggestions import notify_suggester
 from derkenar.services.imports.catalog import copy_values
 from derkenar.services.moderation.audit import record_book_action
 from derkenar.services.polls.merging import merge_poll_options
-from derkenar.services.shelf.totals import lock_books, recompute_book_totals
+from derkenar.services.shelf.totals import recompute_book_totals
 
 INHERITED_FIELDS = [
     "original_title",
@@ -46,7 +48,7 @@ CONFLICT_RESOLVERS: dict[type[Base], Callable[[Book, Book], None]] = {
 def merge_books(actor: User, duplicate_id: UUID, target_id: UUID) -> Book:
     """Move every reference to the target. The duplicate's row stays to resolve its id."""
     require_moderator(actor)
-    duplicate, target = lock_both_books(actor, duplicate_id, target_id)
+    duplicate, target = lock_visible_books(actor, duplicate_id, target_id)
     if duplicate_id == target_id:
         raise InvalidInputError(fields={"targetBookId": "Must differ from the merged book"})
     if duplicate is target:
@@ -64,15 +66,6 @@ def merge_books(actor: User, duplicate_id: UUID, target_id: UUID) -> Book:
     if duplicate.status == BookStatus.PENDING and target.is_listed:
         notify_suggester(duplicate, target)
     return target
-
-
-def lock_both_books(actor: User, duplicate_id: UUID, target_id: UUID) -> tuple[Book, Book]:
-    duplicate, target = get_visible_book(actor, duplicate_id), get_visible_book(actor, target_id)
-    lock_books([duplicate.id, target.id])
-    # Another merge may have committed while this transaction waited for the locks.
-    if duplicate.merged_into_id or target.merged_into_id:
-        return lock_both_books(actor, duplicate_id, target_id)
-    return duplicate, target
 
 
 def inherit_details(duplicate: Book, target: Book) -> None:

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import select
 
+from derkenar.access.books import lock_books
 from derkenar.access.users import require_moderator
 from derkenar.errors.catalog import SuggestionAlreadyDecidedError
 from derkenar.errors.common import NotFoundError
@@ -18,7 +19,6 @@ from derkenar.services.books.indexing import save_books
 from derkenar.services.moderation.audit import record_book_action
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
-from derkenar.services.shelf.totals import lock_books
 
 
 def decide_suggestions(actor: User, request: SuggestionDecisionRequest) -> None:

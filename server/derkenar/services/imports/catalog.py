@@ -5,11 +5,11 @@ from dataclasses import dataclass, field
 from itertools import islice
 from typing import IO
 
+from derkenar.access.books import lock_resolved_books
 from derkenar.models.book import Book
 from derkenar.services.books.indexing import save_books
 from derkenar.services.imports.book_lookup import resolve_book_ids
 from derkenar.services.imports.book_rows import CATALOG_SCHEMA, BookValues, map_catalog_record
-from derkenar.services.shelf.totals import lock_books
 from derkenar.utils.tables.errors import RowError, RowErrorCode
 from derkenar.utils.tables.header import override_columns
 from derkenar.utils.tables.parser import TableRecord, parse_table
@@ -96,7 +96,7 @@ def write_books(
 
 def lock_books_by_isbn(isbns: list[str | None]) -> dict[str | None, Book]:
     id_by_isbn = resolve_book_ids(Book.isbn13, isbns)
-    book_by_id = {book.id: book for book in lock_books(list(id_by_isbn.values()))}
+    book_by_id = lock_resolved_books(list(id_by_isbn.values()))
     return {isbn: book_by_id[book_id] for isbn, book_id in id_by_isbn.items()}
 
 

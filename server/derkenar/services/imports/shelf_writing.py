@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from derkenar.access.books import lock_resolved_books
 from derkenar.extensions import db
 from derkenar.models.book import Book
 from derkenar.models.shelf import ShelfEntry, ShelfEntryVersion
@@ -16,7 +17,7 @@ from derkenar.services.imports.book_lookup import resolve_book_ids
 from derkenar.services.imports.pending_books import assign_pending_books
 from derkenar.services.shelf.book_columns import build_book_columns
 from derkenar.services.shelf.entries import ENTRY_FIELDS
-from derkenar.services.shelf.totals import lock_books, recompute_book_totals
+from derkenar.services.shelf.totals import recompute_book_totals
 from derkenar.services.shelf.versions import ChangeTimestamp
 from derkenar.utils.clock import get_current_time
 from derkenar.utils.tables.errors import RowErrorCode
@@ -48,9 +49,10 @@ def find_skip_reason(row: ShelfImportRow) -> RowErrorCode | None:
 
 def write_entries(user_id: UUID, rows: Sequence[ShelfImportRow]) -> None:
     resolved_ids = resolve_book_ids(Book.id, (row.book_id for row in rows))
-    books = {book.id: book for book in lock_books(list(resolved_ids.values()))}
-    entries = load_by_book_id(ShelfEntry, user_id, list(books))
-    versions = load_by_book_id(ShelfEntryVersion, user_id, list(books))
+    books = lock_resolved_books(list(resolved_ids.values()))
+    book_ids = [book.id for book in books.values()]
+    entries = load_by_book_id(ShelfEntry, user_id, book_ids)
+    versions = load_by_book_id(ShelfEntryVersion, user_id, book_ids)
 
     for row in rows:
         book = books[resolved_ids[row.book_id]]
@@ -61,7 +63,7 @@ def write_entries(user_id: UUID, rows: Sequence[ShelfImportRow]) -> None:
             row.outcome = ShelfImportRowOutcome.UPDATED
         else:
             row.outcome = ShelfImportRowOutcome.UNCHANGED
-    recompute_book_totals(list(books))
+    recompute_book_totals(book_ids)
 
 
 def load_by_book_id(

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import timedelta
 from functools import partial
 
@@ -15,6 +16,12 @@ UNATTACHED_MEDIA_LIFETIME = timedelta(days=1)
 
 def purge_unattached_media() -> None:
     delete_unattached_media(Media.created_at < get_current_time() - UNATTACHED_MEDIA_LIFETIME)
+
+
+def delete_detached_media(keys: Sequence[str]) -> None:
+    """Delete the photos that a user took back, whose URLs would otherwise work until the purge."""
+    if keys:
+        delete_unattached_media(Media.key.in_(keys))
 
 
 def delete_unattached_media(condition: ColumnElement[bool]) -> None:

@@ -40,6 +40,8 @@ class NotificationContent:
     post: Post | None = None
     comment: Comment | None = None
     message: Message | None = None
+    # Mails this notification although the policy of its kind does not.
+    is_mailed: bool = False
 
 
 def format_title(content: NotificationContent, locale: Locale) -> str:

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Select, Uuid, and_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
-from derkenar.access.posts import is_post_visible
+from derkenar.access.posts import is_in_post_audience, is_post_visible
 from derkenar.access.users import is_not_blocked
 from derkenar.extensions import db
 from derkenar.integrations.push import send_push
@@ -38,7 +38,10 @@ RECIPIENT_IDS = select(User.id).where(
         ~NotificationSetting.is_enabled,
     ),
     or_(ACTOR_ID.is_(None), and_(User.id != ACTOR_ID, is_not_blocked(User.id, ACTOR_ID))),
-    or_(POST_ID.is_(None), exists().where(Post.id == POST_ID, is_post_visible(User.id))),
+    or_(
+        POST_ID.is_(None),
+        exists().where(Post.id == POST_ID, is_post_visible(User.id), is_in_post_audience(User.id)),
+    ),
 )
 LISTED_RECIPIENT_IDS = RECIPIENT_IDS.where(IS_LISTED_USER)
 INSERT_NOTIFICATION = (
@@ -60,7 +63,7 @@ def notify_users(user_ids: UserIds, content: NotificationContent) -> None:
     if not recipient_ids:
         return
     push_notification(recipient_ids, content)
-    if policy.is_mailed:
+    if policy.is_mailed or content.is_mailed:
         mail_notification(recipient_ids, content)
 
 

@@ -5,7 +5,12 @@ from uuid import UUID
 
 from sqlalchemy import and_, delete, select
 
-from derkenar.access.books import BOOK_ID, get_visible_book, lock_visible_book
+from derkenar.access.books import (
+    BOOK_ID,
+    lock_books,
+    lock_visible_book,
+    lock_visible_books,
+)
 from derkenar.access.viewer import VIEWER_ID
 from derkenar.database import update_row
 from derkenar.errors.shelf import DifferentWorkError, EditionAlreadyShelvedError, NotOnShelfError
@@ -15,7 +20,7 @@ from derkenar.models.shelf import Shelf, ShelfEntry, ShelfEntryVersion
 from derkenar.models.user import User
 from derkenar.schemas.shelf import ChangeTiming, SetShelfEntryRequest
 from derkenar.services.shelf.book_columns import build_book_columns
-from derkenar.services.shelf.totals import lock_books, replace_rating
+from derkenar.services.shelf.totals import replace_rating
 from derkenar.services.shelf.versions import build_timestamp, is_superseded, record_change
 from derkenar.utils.clock import get_current_time
 from derkenar.utils.pages import convert_page
@@ -69,8 +74,7 @@ def remove_shelf_entry(actor: User, book_id: UUID, timing: ChangeTiming) -> None
 
 def switch_edition(actor: User, source_id: UUID, target_id: UUID) -> ShelfEntry:
     """Move the entry to another edition of its work, with its rating, dates and note."""
-    source, target = get_visible_book(actor, source_id), get_visible_book(actor, target_id)
-    lock_books([source.id, target.id])
+    source, target = lock_visible_books(actor, source_id, target_id)
     if source.work_id != target.work_id:
         raise DifferentWorkError
     entry, source_version = _load_entry(actor, source)
@@ -160,6 +164,6 @@ def _move_entry(entry: ShelfEntry, source: Book, target: Book) -> None:
     target.shelf_count += 1
     replace_rating(target, None, entry.rating)
     if entry.current_page:
-        source_page_count = entry.page_count or source.pages
+        source_page_count = source.pages or entry.page_count
         entry.current_page = convert_page(entry.current_page, source_page_count, target.pages)
     update_row(entry, {"book_id": target.id, "page_count": None, **build_book_columns(target)})

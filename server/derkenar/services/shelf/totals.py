@@ -24,13 +24,6 @@ def replace_rating(book: Book, old_rating: float | None, new_rating: float | Non
     book.rating_distribution = distribution
 
 
-def lock_books(book_ids: Collection[UUID]) -> list[Book]:
-    """Lock and reload the books in id order. Call this before writing their entries in bulk."""
-    statement = select(Book).where(Book.id.in_(book_ids)).order_by(Book.id)
-    locking_statement = statement.with_for_update(key_share=True)
-    return list(db.session.scalars(locking_statement.execution_options(populate_existing=True)))
-
-
 def recompute_book_totals(book_ids: Collection[UUID]) -> None:
     """Recount the totals of locked books after a bulk write of their entries."""
     star_counts = [
