@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import (
     Boolean,
     ColumnElement,
+    Integer,
     ScalarSelect,
     Text,
     all_,
@@ -32,6 +33,7 @@ from derkenar.models.club import (
 )
 from derkenar.models.event import Event
 from derkenar.models.user import User
+from derkenar.queries.city_distances import sort_cities_by_distance
 from derkenar.queries.club_members import MEMBER_ORDER, get_membership_fields
 from derkenar.queries.pagination import AnySelect, fetch_page, paginate_statement
 from derkenar.queries.readings.summaries import select_current_reading
@@ -45,6 +47,13 @@ MEMBER_PREVIEW_SIZE = 3
 
 CITY = bindparam("city", type_=Club.city.type)
 FORMAT = bindparam("format", type_=Club.format.type)
+
+CITY_PRIORITY = func.coalesce(
+    func.array_position(
+        bindparam("cities", type_=ARRAY(Text)), Club.city.cast(Text), type_=Integer
+    ),
+    0,
+)
 
 OwnMembership = aliased(Membership, name="own_membership")
 IS_MEMBER = OwnMembership.state == MembershipState.ACTIVE
@@ -139,7 +148,7 @@ MATCHING_CLUBS = paginate_statement(
         or_(FORMAT.is_(None), Club.format == FORMAT, Club.format == ClubFormat.BOTH),
     ),
     order_by=[
-        case((Club.city == bindparam("viewer_city"), 1), else_=0),
+        CITY_PRIORITY,
         Club.member_count,
         Club.id,
     ],
@@ -158,13 +167,13 @@ def list_own_clubs(viewer: User, query: OwnClubsQuery) -> Page[ClubSchema]:
 
 
 def list_clubs(viewer: User, query: ClubsQuery) -> Page[ClubSchema]:
-    """List the clubs of the viewer's own city first, and larger clubs before smaller ones."""
+    """List the clubs of the nearest city first, and within a city the largest first."""
     return fetch_page(
         MATCHING_CLUBS,
         ClubSchema,
         query,
         viewer_id=viewer.id,
-        viewer_city=viewer.city,
+        cities=list(reversed(sort_cities_by_distance(viewer.city))) if viewer.city else [],
         # Query words are alphanumeric, so they hold no LIKE wildcard.
         name_patterns=[f"%{word}%" for word in split_query_words(query.q)],
         city=query.city,

@@ -9,7 +9,7 @@ from derkenar.models.base import ContentState
 from derkenar.models.city import City
 from derkenar.models.club import ClubFormat, ClubVisibility, MembershipRole, MembershipState
 from derkenar.schemas.base import OMITTED, PageQuery, RequestModel, ResponseModel
-from derkenar.schemas.fields import MediaKey, SearchText
+from derkenar.schemas.fields import NULL_AS_EMPTY_TEXT, MediaKey, SearchText
 from derkenar.schemas.readings import ReadingSummarySchema
 from derkenar.schemas.summaries import ClubSummarySchema, UserSummarySchema
 from derkenar.utils.links import build_app_link
@@ -31,12 +31,12 @@ class CreateClubRequest(RequestModel):
 
 class UpdateClubRequest(RequestModel):
     name: ClubName = OMITTED
-    description: ClubDescription = OMITTED
+    description: Annotated[ClubDescription | None, NULL_AS_EMPTY_TEXT] = None
     city: City | None = None
     cover_key: MediaKey | None = None
     visibility: ClubVisibility = OMITTED
     format: ClubFormat = OMITTED
-    rules: ClubRules = OMITTED
+    rules: Annotated[ClubRules | None, NULL_AS_EMPTY_TEXT] = None
 
 
 class ClubsQuery(PageQuery):

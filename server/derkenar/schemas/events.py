@@ -7,7 +7,7 @@ from pydantic import Field, StringConstraints, computed_field
 from derkenar.models.club import MembershipRole
 from derkenar.models.event import EventKind, EventState, RsvpAnswer
 from derkenar.schemas.base import OMITTED, RequestModel, ResponseModel
-from derkenar.schemas.fields import UtcDatetime
+from derkenar.schemas.fields import NULL_AS_EMPTY_TEXT, UtcDatetime
 from derkenar.schemas.summaries import BookSummarySchema, ClubSummarySchema, UserSummarySchema
 from derkenar.utils.video_urls import build_room_url
 
@@ -18,12 +18,15 @@ EventCapacity = Annotated[int, Field(ge=1, le=10_000, strict=True)]
 
 
 class CreateEventRequest(RequestModel):
-    """`isOnline` applies to a workshop. An in-person event needs `location`."""
+    """An in-person event needs `location`.
+
+    `isOnline` applies to a workshop. If it is omitted, a workshop without `location` is online.
+    """
 
     title: EventTitle
     description: EventDescription = ""
     kind: EventKind
-    is_online: bool = False
+    is_online: bool = OMITTED
     starts_at: UtcDatetime
     ends_at: UtcDatetime
     location: EventLocation | None = None
@@ -33,7 +36,7 @@ class CreateEventRequest(RequestModel):
 
 class UpdateEventRequest(RequestModel):
     title: EventTitle = OMITTED
-    description: EventDescription = OMITTED
+    description: Annotated[EventDescription | None, NULL_AS_EMPTY_TEXT] = None
     kind: EventKind = OMITTED
     is_online: bool = OMITTED
     starts_at: UtcDatetime = OMITTED

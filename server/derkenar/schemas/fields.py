@@ -14,6 +14,8 @@ UtcDatetime = Annotated[
     Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
     AfterValidator(lambda value: value.astimezone(UTC)),
 ]
+# In an update, null clears a text that is stored as "" when absent.
+NULL_AS_EMPTY_TEXT = AfterValidator(lambda text: text or "")
 
 
 class IdempotencyHeaders(BaseModel):

@@ -94,3 +94,15 @@ def test_postponed_event_is_reminded_of_again(owner, event, run_task):
     run_task(hours=24)
 
     assert list_notification_kinds(owner).count("event_day_reminder") == 2
+
+
+def test_hour_reminder_is_mailed_to_an_attendee_who_had_no_day_reminder(
+    owner, event, run_task, mail_server
+):
+    run_task(hours=24)
+    late_attendee = add_attendee(event, create_user(email_verified_at=get_current_time()))
+
+    run_task(hours=1)
+
+    recipients = [mail["To"] for mail in mail_server.receive_due_mail()]
+    assert recipients == [owner.email, late_attendee.email]

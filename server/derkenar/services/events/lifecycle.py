@@ -22,7 +22,7 @@ from derkenar.services.clubs.changes import emit_club_change
 from derkenar.services.events.notifications import notify_about_event, select_attendee_ids
 from derkenar.services.events.reminders import get_next_reminder_time
 from derkenar.services.events.rsvps import promote_waitlist
-from derkenar.services.video.calls import end_event_call
+from derkenar.services.video.calls import end_event_call, reopen_event_call
 from derkenar.utils.clock import get_current_time
 
 EventValues = dict[str, Any]
@@ -53,7 +53,8 @@ def update_event(actor: User, event_id: UUID, body: UpdateEventRequest) -> None:
     require_upcoming(event)
 
     stored_values = {name: getattr(event, name) for name in UpdateEventRequest.model_fields}
-    values = validate_values(stored_values | body.model_dump(exclude_unset=True))
+    requested_values = body.model_dump(exclude_unset=True) | {"is_online": body.is_online}
+    values = validate_values(stored_values | requested_values)
     if body.book_id != event.book_id:
         values |= resolve_book(actor, body.book_id)
     if body.capacity is not None and body.capacity < event.going_count:
@@ -74,6 +75,8 @@ def apply_changes(event: Event, changes: EventValues) -> None:
         promote_waitlist(event)
     if not event.is_online:
         end_event_call(event.id)
+    elif changes.keys() & {"starts_at", "is_online"}:
+        reopen_event_call(event.id)
     emit_club_change(select_member_ids(event.club_id), event.club_id)
 
 
@@ -114,9 +117,14 @@ def validate_values(values: EventValues) -> EventValues:
     if values["ends_at"] <= get_current_time():
         raise InvalidInputError(fields={"endsAt": "Must be in the future"})
 
-    is_online_workshop = values["kind"] == EventKind.WORKSHOP and values["is_online"]
-    if values["kind"] == EventKind.ONLINE or is_online_workshop:
+    if is_online_event(values):
         return values | {"is_online": True, "location": None}
     if values["location"] is None:
         raise InvalidInputError(fields={"location": "Required for an in-person event"})
     return values | {"is_online": False}
+
+
+def is_online_event(values: EventValues) -> bool:
+    if values["kind"] != EventKind.WORKSHOP:
+        return bool(values["kind"] == EventKind.ONLINE)
+    return values["location"] is None if values["is_online"] is None else bool(values["is_online"])

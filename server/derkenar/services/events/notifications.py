@@ -13,13 +13,20 @@ def select_attendee_ids(event: Event) -> Select[UUID]:
     return select(Rsvp.user_id).where(Rsvp.event_id == event.id, Rsvp.answer == RsvpAnswer.GOING)
 
 
-def notify_about_event(user_ids: UserIds, event: Event, kind: NotificationKind) -> None:
+def build_event_link(event: Event) -> str:
+    return f"events/{event.id}"
+
+
+def notify_about_event(
+    user_ids: UserIds, event: Event, kind: NotificationKind, *, is_mailed: bool = False
+) -> None:
     """The notification has no actor, so a block with one admin does not suppress it."""
     content = NotificationContent(
         kind,
-        f"events/{event.id}",
+        build_event_link(event),
         subject=event.title,
         detail=event.location,
         occurs_at=event.starts_at,
+        is_mailed=is_mailed,
     )
     notify_users(user_ids, content)

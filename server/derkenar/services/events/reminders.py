@@ -2,13 +2,16 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import exists
 
-from derkenar.database import commit_transaction, update_row
-from derkenar.extensions import db
-from derkenar.models.event import Event
-from derkenar.models.notification import NotificationKind
-from derkenar.services.events.notifications import notify_about_event, select_attendee_ids
+from derkenar.database import claim_row, commit_transaction, update_row
+from derkenar.models.event import Event, Rsvp
+from derkenar.models.notification import Notification, NotificationKind
+from derkenar.services.events.notifications import (
+    build_event_link,
+    notify_about_event,
+    select_attendee_ids,
+)
 from derkenar.utils.clock import get_current_time
 
 FIRST_LEAD_TIME = timedelta(days=1)
@@ -28,14 +31,8 @@ def send_due_reminders() -> None:
 
 
 def claim_due_event() -> Event | None:
-    return db.session.scalar(
-        select(Event)
-        .where(Event.reminder_due_at <= get_current_time())
-        .order_by(Event.reminder_due_at)
-        .limit(1)
-        .with_for_update(key_share=True, skip_locked=True)
-        .execution_options(populate_existing=True)
-    )
+    is_due = Event.reminder_due_at <= get_current_time()
+    return claim_row(Event, is_due, order_by=Event.reminder_due_at)
 
 
 def send_reminder(event: Event) -> None:
@@ -44,8 +41,20 @@ def send_reminder(event: Event) -> None:
     update_row(event, {"reminder_due_at": get_next_reminder_time(event.starts_at, now)})
     if event.starts_at <= now:
         return
-    is_second = event.starts_at - now <= SECOND_LEAD_TIME
-    kind = (
-        NotificationKind.EVENT_HOUR_REMINDER if is_second else NotificationKind.EVENT_DAY_REMINDER
+    if event.starts_at - now > SECOND_LEAD_TIME:
+        notify_about_event(select_attendee_ids(event), event, NotificationKind.EVENT_DAY_REMINDER)
+    else:
+        send_hour_reminder(event)
+
+
+def send_hour_reminder(event: Event) -> None:
+    """Each attendee's first reminder is mailed, and for a late RSVP that is this one."""
+    had_day_reminder = exists().where(
+        Notification.recipient_id == Rsvp.user_id,
+        Notification.kind == NotificationKind.EVENT_DAY_REMINDER,
+        Notification.link == build_event_link(event),
+        Notification.occurs_at == event.starts_at,
     )
-    notify_about_event(select_attendee_ids(event), event, kind)
+    attendee_ids, kind = select_attendee_ids(event), NotificationKind.EVENT_HOUR_REMINDER
+    notify_about_event(attendee_ids.where(had_day_reminder), event, kind)
+    notify_about_event(attendee_ids.where(~had_day_reminder), event, kind, is_mailed=True)

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, exists, update
 
 from derkenar.access.clubs import lock_administered_club, select_member_ids
-from derkenar.database import insert_row, run_after_commit, update_row
+from derkenar.database import insert_row, lock_rows, run_after_commit, update_row
 from derkenar.extensions import db
 from derkenar.integrations.janus.rooms import destroy_room
 from derkenar.models.notification import NotificationKind
@@ -45,6 +45,10 @@ def end_event_call(event_id: UUID) -> None:
         end_call(call)
 
 
+def reopen_event_call(event_id: UUID) -> None:
+    db.session.execute(update(Call).filter_by(event_id=event_id).values(ended_at=None))
+
+
 def end_call(call: Call) -> None:
     """The caller holds the lock of `call`."""
     if call.ended_at:
@@ -68,14 +72,7 @@ def disconnect_participants(
 
 
 def lock_open_calls(*conditions: ColumnElement[bool]) -> list[Call]:
-    statement = (
-        select(Call)
-        .where(Call.ended_at.is_(None), *conditions)
-        .order_by(Call.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return list(db.session.scalars(statement))
+    return lock_rows(Call, Call.ended_at.is_(None), *conditions)
 
 
 def announce_club_call(call: Call) -> None:

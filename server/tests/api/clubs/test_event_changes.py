@@ -190,3 +190,23 @@ def test_cancelled_event_cannot_be_edited(event, owner_client):
     response = owner_client.patch(f"/events/{event.id}", json={"title": "New"})
 
     assert get_error(response) == (409, "event_cancelled")
+
+
+def test_workshop_without_a_location_is_online(club, owner_client):
+    assert publish_event(owner_client, club, kind="workshop").json["roomUrl"] is not None
+
+
+def test_location_makes_an_online_workshop_in_person(club, owner_client):
+    event = create_event(club, kind="workshop")
+
+    updated = owner_client.patch(f"/events/{event.id}", json={"location": "Moda"}).json
+
+    assert (updated["roomUrl"], updated["location"]) == (None, "Moda")
+
+
+def test_null_clears_the_description(club, owner_client):
+    event = create_event(club, description="Bring the book")
+
+    updated = owner_client.patch(f"/events/{event.id}", json={"description": None}).json
+
+    assert updated["description"] == ""

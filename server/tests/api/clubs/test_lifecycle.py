@@ -4,7 +4,7 @@ from functools import partial
 import pytest
 
 from derkenar.models.club import Club, MembershipRole
-from tests.factories.clubs import add_member, add_request
+from tests.factories.clubs import add_member, add_request, create_club
 from tests.factories.events import add_attendee, create_event
 from tests.factories.media import create_media
 from tests.factories.posts import create_post
@@ -147,3 +147,10 @@ def test_deletion_sends_attendees_a_cancellation_that_opens(club, owner_client):
 
     assert list_notification_kinds(attendee) == ["event_cancelled"]
     assert get_event(event, attendee)["state"] == "cancelled"
+
+
+@pytest.mark.parametrize("field", ["description", "rules"])
+def test_null_clears_a_text_field(owner, owner_client, field):
+    club = create_club(owner, **{field: "A text"})
+
+    assert owner_client.patch(f"/clubs/{club.id}", json={field: None}).json[field] == ""

@@ -156,3 +156,11 @@ def test_statement_count_is_fixed(owner, owner_client, club, path, expected_coun
         owner_client.get(url)
 
     assert len(statements) == expected_count
+
+
+def test_discover_lists_a_nearer_city_before_a_larger_club():
+    add_member(create_club(name="Van", city=City.VAN))
+    create_club(name="Manisa", city=City.MANISA)
+    client = create_client(create_user(city=City.IZMIR))
+
+    assert list_club_names(client, limit=1) == ["Manisa", "Van"]

@@ -1374,7 +1374,9 @@ export type CreateClubRequest = {
 /**
  * CreateEventRequest
  *
- * `isOnline` applies to a workshop. An in-person event needs `location`.
+ * An in-person event needs `location`.
+ *
+ * `isOnline` applies to a workshop. If it is omitted, a workshop without `location` is online.
  */
 export type CreateEventRequest = {
     /**
@@ -4229,7 +4231,7 @@ export type UpdateClubRequest = {
     /**
      * Description
      */
-    description?: string;
+    description?: string | null;
     city?: City | null;
     /**
      * Coverkey
@@ -4240,7 +4242,7 @@ export type UpdateClubRequest = {
     /**
      * Rules
      */
-    rules?: string;
+    rules?: string | null;
 };
 
 /**
@@ -4274,7 +4276,7 @@ export type UpdateEventRequest = {
     /**
      * Description
      */
-    description?: string;
+    description?: string | null;
     kind?: EventKind;
     /**
      * Isonline
