@@ -33,8 +33,15 @@ class NetworkSocket:
         self.connection.send(f"{engine_packet.MESSAGE}{outgoing.encode()}")
 
     def receive_packet(self):
-        while (frame := self.connection.recv()) == str(engine_packet.PING):
+        while (incoming := self.receive_frame()) is None:
+            continue
+        return incoming
+
+    def receive_frame(self):
+        """Return the packet in the next frame, or None after answering a ping."""
+        if (frame := self.connection.recv()) == str(engine_packet.PING):
             self.connection.send(str(engine_packet.PONG))
+            return None
         incoming = packet.Packet(encoded_packet=frame[1:])
         if incoming.packet_type == packet.EVENT:
             self.events.append(incoming.data)

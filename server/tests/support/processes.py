@@ -63,7 +63,7 @@ class ApiServer:
 
 
 @contextmanager
-def run_api_server(settings, worker_count=1):
+def run_api_server(settings, worker_count=1, stderr=None):
     """Run gunicorn with the production configuration, and yield once it answers."""
     # gunicorn inherits the listening socket, so no other process can take its port first.
     listener = socket.create_server(("127.0.0.1", 0))
@@ -74,7 +74,10 @@ def run_api_server(settings, worker_count=1):
         *("--workers", str(worker_count)),
         "--no-control-socket",
     ]
-    with listener, run_process(command, settings, pass_fds=[listener.fileno()]) as process:
+    with (
+        listener,
+        run_process(command, settings, pass_fds=[listener.fileno()], stderr=stderr) as process,
+    ):
         server = ApiServer(process, listener.getsockname()[1])
         listener.close()
         server.send_request("GET", "/health", timeout=STARTUP_TIMEOUT_SECONDS).raise_for_status()
