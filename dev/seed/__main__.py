@@ -13,6 +13,7 @@ from .chat import seed_chat
 from .clubs import seed_clubs
 from .events import seed_events
 from .imports import seed_imports
+from .polls import seed_polls
 from .posts import seed_posts
 from .readings import seed_readings
 from .safety import seed_safety
@@ -30,6 +31,7 @@ def seed_database() -> None:
     seed_chat()
     seed_events()
     seed_readings()
+    seed_polls()
     seed_imports()
     seed_catalog()
     seed_safety()

@@ -24,8 +24,7 @@ import {
 } from '../services/query/entityCache';
 import {postKeys} from '../services/queryKeys/posts';
 import {usePaginatedQuery} from './usePaginatedQuery';
-
-export type CommentDraft = {text: string; idempotencyKey: string};
+import type {TextDraft} from './useTextDraft';
 
 /** A sent comment is cached ahead of the unloaded pages, so a later page repeats it. */
 const mergePages = (pages: CommentPage[]): Comment[] => {
@@ -86,12 +85,12 @@ const cacheCreatedComment = async (
 
 export const useCreateComment = (
   postId: string,
-  onCreated: (draft: CommentDraft) => void,
+  onCreated: (draft: TextDraft) => void,
 ) => {
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: ({text, idempotencyKey}: CommentDraft) =>
+    mutationFn: ({text, idempotencyKey}: TextDraft) =>
       createComment({
         path: {postId},
         body: {text},

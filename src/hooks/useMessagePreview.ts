@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {MessageSummary} from '../services/api/generated/types.gen';
 import {useMessageSpoiler} from './useMessageSpoiler';
 
-export const useSpoilerLabel = (page: number | null): string => {
+export const useSpoilerLabel = (page: number | string | null): string => {
   const {t} = useTranslation();
   return page ? t('chat.spoiler.pageLabel', {page}) : t('chat.spoiler.label');
 };
@@ -11,8 +11,8 @@ export const useSpoilerLabel = (page: number | null): string => {
 /** One line that stands for a message in a quote, the pin or a conversation row. */
 export const useMessagePreview = (message: MessageSummary): string => {
   const {t} = useTranslation();
-  const {isRedacted} = useMessageSpoiler(message);
-  const spoilerLabel = useSpoilerLabel(message.spoilerPage);
+  const {isRedacted, page} = useMessageSpoiler(message);
+  const spoilerLabel = useSpoilerLabel(page);
 
   if (message.isDeleted) {
     return t('chat.message.deleted');

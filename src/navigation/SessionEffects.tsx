@@ -6,12 +6,14 @@ import {useLocaleSync} from '../hooks/useLocaleSync';
 import {useMessageDelivery} from '../hooks/useMessageDelivery';
 import {useNotificationUpdates} from '../hooks/useNotifications';
 import {useOutboxReplay} from '../hooks/useOutboxReplay';
+import {useReadingUpdates} from '../hooks/useReadings';
 import {useSafetyEvents} from '../hooks/useSafetyEvents';
 import {useOpenPendingLink} from './deepLinks';
 
 /** Runs the hooks that stay active on every screen of a signed-in session. */
 const SessionEffects = () => {
   useClubUpdates();
+  useReadingUpdates();
   useCurrentUserSync();
   useOpenPendingLink();
   useOutboxReplay();

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 
-/** The spoilers revealed since the app started, keyed by `USER_ID:POST_ID`. */
+/** The spoilers revealed since the app started, keyed by `USER_ID:CONTENT_ID`. */
 export const useRevealedSpoilerStore = create<Record<string, boolean>>(
   () => ({}),
 );

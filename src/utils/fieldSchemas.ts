@@ -39,3 +39,8 @@ export const createOptionalIntegerSchema = (
       value => value === null || (value >= minimum && value <= maximum),
       t('common.validation.range', {min: minimum, max: maximum}),
     );
+
+export const createIntegerSchema = (t: TFunction, range: NumberRange) =>
+  createOptionalIntegerSchema(t, range).pipe(
+    z.number(t('common.validation.required')),
+  );

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {usePhotoPicker} from '../../hooks/usePhotoPicker';
 import {updateMessageDraft} from '../../stores/chatStore';
@@ -11,10 +12,11 @@ import IconButton from '../ui/IconButton';
 import SpoilerSheet from './SpoilerSheet';
 import {useSetAttachment} from './useSetAttachment';
 
-type Props = {channel: string};
+type Props = {channel: string; pollClubId?: string};
 
-const AttachmentButton = ({channel}: Props) => {
+const AttachmentButton = ({channel, pollClubId}: Props) => {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const menu = useDisclosure();
   const bookPicker = useDisclosure();
   const spoilerSheet = useDisclosure();
@@ -49,6 +51,12 @@ const AttachmentButton = ({channel}: Props) => {
             icon: 'camera',
             label: t('photos.takePhoto'),
             onPress: photoPicker.takePhoto,
+          },
+          pollClubId !== undefined && {
+            icon: 'vote',
+            label: t('polls.start'),
+            onPress: () =>
+              navigation.navigate('PollEditor', {clubId: pollClubId}),
           },
           {
             icon: 'eye-off',

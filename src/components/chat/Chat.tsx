@@ -16,12 +16,14 @@ import ChatHistory from './ChatHistory';
 
 type Props = {
   channelName: string;
+  /** The club's id, if the user can start a poll in it. */
+  pollClubId?: string;
   /** Replaces the input. */
   footer?: ReactNode;
 };
 
 /** A club's chat or a conversation, for a `<Screen hasOwnFooter>`. Key it by its channel. */
-const Chat = ({channelName, footer}: Props) => {
+const Chat = ({channelName, pollClubId, footer}: Props) => {
   const inputRef = useRef<TextInput>(null);
   // Reading both here moves a message from pending to sent in one render.
   const query = useChannel(channelName);
@@ -55,7 +57,13 @@ const Chat = ({channelName, footer}: Props) => {
         <ChatFallback query={query} />
       )}
       <ScreenFooter>
-        {footer ?? <ChatComposer channel={channelName} inputRef={inputRef} />}
+        {footer ?? (
+          <ChatComposer
+            channel={channelName}
+            pollClubId={pollClubId}
+            inputRef={inputRef}
+          />
+        )}
       </ScreenFooter>
     </Column>
   );

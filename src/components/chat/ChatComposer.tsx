@@ -20,9 +20,9 @@ import AttachmentButton from './AttachmentButton';
 import ComposerNotice from './ComposerNotice';
 import DraftAttachments from './DraftAttachments';
 
-type Props = {channel: string; inputRef: Ref<TextInput>};
+type Props = {channel: string; pollClubId?: string; inputRef: Ref<TextInput>};
 
-const ChatComposer = ({channel, inputRef}: Props) => {
+const ChatComposer = ({channel, pollClubId, inputRef}: Props) => {
   const {t} = useTranslation();
   const draft = useMessageDraft(channel);
   const isSuspended = useCurrentUser().status === 'suspended';
@@ -61,7 +61,7 @@ const ChatComposer = ({channel, inputRef}: Props) => {
         characterLimit={MAX_MESSAGE_LENGTH}
         text={draft.text}
         onChangeText={handleChangeText}
-        leading={<AttachmentButton channel={channel} />}
+        leading={<AttachmentButton channel={channel} pollClubId={pollClubId} />}
         submitButton={{
           icon: 'send-horizontal',
           label: t('common.send'),

@@ -26,7 +26,7 @@ const MessageBubble = ({
   actionsRef,
 }: Props) => {
   const {colors} = useAppTheme();
-  const isFilled = isOwn && hasContent(message);
+  const isFilled = isOwn && hasContent(message) && message.kind !== 'poll';
   const isWide =
     message.kind !== 'text' || message.isSpoiler || message.state === 'removed';
   const bubbleColors = isFilled

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSpoilerLabel} from '../../hooks/useMessagePreview';
 import {useMessageSpoiler} from '../../hooks/useMessageSpoiler';
 import BookCard from '../books/BookCard';
+import PollCard from '../polls/PollCard';
 import RemovalNotice from '../posts/RemovalNotice';
 import Column from '../ui/Column';
 import IconLabel from '../ui/IconLabel';
@@ -20,8 +21,8 @@ type Props = {
 /** What a message says, for each `kind` of message. */
 const MessageContent = ({message, isOnFill, onLongPress}: Props) => {
   const {t} = useTranslation();
-  const {isRedacted, reveal} = useMessageSpoiler(message);
-  const spoilerLabel = useSpoilerLabel(message.spoilerPage);
+  const {isRedacted, page, opensAtPage, reveal} = useMessageSpoiler(message);
+  const spoilerLabel = useSpoilerLabel(page);
 
   if (message.isDeleted) {
     return <IconLabel icon="ban" label={t('chat.message.deleted')} />;
@@ -30,7 +31,22 @@ const MessageContent = ({message, isOnFill, onLongPress}: Props) => {
     return <RemovalNotice />;
   }
   if (isRedacted) {
-    return <RedactedSpoiler page={message.spoilerPage} onReveal={reveal} />;
+    return (
+      <RedactedSpoiler
+        page={page}
+        opensAtPage={opensAtPage}
+        onReveal={reveal}
+      />
+    );
+  }
+  if (message.poll) {
+    return (
+      <PollCard
+        key={message.poll.id}
+        question={message.text}
+        poll={message.poll}
+      />
+    );
   }
 
   return (

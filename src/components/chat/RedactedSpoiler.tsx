@@ -7,9 +7,13 @@ import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 
-type Props = {page: number | null; onReveal: () => void};
+type Props = {
+  page: number | string | null;
+  opensAtPage: boolean;
+  onReveal: () => void;
+};
 
-const RedactedSpoiler = ({page, onReveal}: Props) => {
+const RedactedSpoiler = ({page, opensAtPage, onReveal}: Props) => {
   const {t} = useTranslation();
 
   return (
@@ -22,7 +26,9 @@ const RedactedSpoiler = ({page, onReveal}: Props) => {
             : t('posts.spoiler.title')}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          {t('posts.spoiler.hint')}
+          {opensAtPage
+            ? t('readings.reveal.opensAtPage')
+            : t('posts.spoiler.hint')}
         </AppText>
       </Column>
       <AppText variant="secondaryStrong" color="accent">

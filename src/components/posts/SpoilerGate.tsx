@@ -1,8 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useCurrentUserId} from '../../hooks/useCurrentUser';
-import {useRevealedSpoilerStore} from '../../stores/spoilerStore';
+import {useSpoilerReveal} from '../../hooks/useSpoilerReveal';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -14,17 +13,14 @@ type Props = PropsWithChildren<{postId: string; isSpoiler: boolean}>;
 /** Renders a spoiler's children only after a tap, which reveals the post on every screen. */
 const SpoilerGate = ({postId, isSpoiler, children}: Props) => {
   const {t} = useTranslation();
-  const spoilerKey = `${useCurrentUserId()}:${postId}`;
-  const isRevealed = useRevealedSpoilerStore(state => state[spoilerKey]);
+  const {isRevealed, setIsRevealed} = useSpoilerReveal(postId);
 
   if (!isSpoiler || isRevealed) {
     return children;
   }
 
   return (
-    <Card
-      variant="inner"
-      onPress={() => useRevealedSpoilerStore.setState({[spoilerKey]: true})}>
+    <Card variant="inner" onPress={() => setIsRevealed(true)}>
       <Row gap="md">
         <IconTile icon="eye-off" tone="warning" />
         <Column flex>

@@ -60,7 +60,8 @@ const chat: Translation<typeof tr> = {
     label: 'Spoiler',
     pageLabel: 'Spoiler · p. {{page}}',
     aboutPage: 'About p. {{page}}',
-    description: 'Your message stays covered until it is tapped.',
+    description:
+      'Your message stays covered until a reader taps it or reaches the page. In a club, the book is the current reading unless you choose one.',
     page: 'Page',
     pageHint: 'Use the page in your own edition.',
     book: 'Book',

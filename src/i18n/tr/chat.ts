@@ -57,7 +57,8 @@ const chat = {
     label: 'Spoiler',
     pageLabel: 'Spoiler · s. {{page}}',
     aboutPage: 's. {{page}} hakkında',
-    description: 'Mesajın, dokunulana kadar kapalı görünür.',
+    description:
+      'Mesajın, dokunulana ya da okur o sayfaya gelene kadar kapalı görünür. Kulüpte kitap seçmezsen birlikte okuduğunuz kitap sayılır.',
     page: 'Sayfa',
     pageHint: 'Kendi baskındaki sayfayı yaz.',
     book: 'Kitap',

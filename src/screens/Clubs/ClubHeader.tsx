@@ -5,6 +5,7 @@ import ClubBanner from '../../components/clubs/ClubBanner';
 import ClubDetails from '../../components/clubs/ClubDetails';
 import JoinClubButton from '../../components/clubs/JoinClubButton';
 import RemovalNotice from '../../components/posts/RemovalNotice';
+import CurrentReadingCard from '../../components/readings/CurrentReadingCard';
 import AppText from '../../components/ui/AppText';
 import Banner from '../../components/ui/Banner';
 import Column from '../../components/ui/Column';
@@ -74,6 +75,7 @@ const ClubHeader = ({club}: Props) => {
           {isClubMember(club) && <ClubCallButton club={club} />}
           {isClubAdmin(club) && <InviteButton club={club} variant="round" />}
         </Row>
+        <CurrentReadingCard club={club} />
         <ClubAbout club={club} />
         <ClubNotices club={club} />
         <JoinClubButton club={club} />

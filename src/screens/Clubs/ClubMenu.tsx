@@ -50,6 +50,11 @@ const ClubMenu = ({club, variant}: Props) => {
             icon: 'share',
             onPress: () => shareLink('clubs', clubId, club.name),
           },
+          isClubMember(club) && {
+            label: t('readings.history.title'),
+            icon: 'history',
+            onPress: () => navigation.navigate('ReadingHistory', {clubId}),
+          },
           isClubAdmin(club) && {
             label: t('clubs.menu.edit'),
             icon: 'pencil',

@@ -15,6 +15,7 @@ import {isEventUpcoming} from '../../utils/events';
 import AttendanceCard from './AttendanceCard';
 import EventActions from './EventActions';
 import EventHeading from './EventHeading';
+import EventNotesCard from './EventNotesCard';
 import EventSchedule from './EventSchedule';
 import RsvpBar from './RsvpBar';
 
@@ -50,6 +51,9 @@ const EventDetailScreen = ({route}: ScreenProps<'EventDetail'>) => {
             <EventHeading event={event} />
             <EventSchedule event={event} />
             <AttendanceCard event={event} />
+            {event.readingId !== null && (
+              <EventNotesCard readingId={event.readingId} />
+            )}
             {event.description ? (
               <AppText selectable variant="reading">
                 {event.description}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import AdminEditorFallback from '../../components/clubs/AdminEditorFallback';
 import {getVisibleData} from '../../components/ui/QueryFallback';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useClub} from '../../hooks/useClubs';
 import {useCreateEvent, useEvent, useUpdateEvent} from '../../hooks/useEvents';
 import type {ScreenProps} from '../../navigation/routes';
 import type {ClubEvent} from '../../services/api/generated/types.gen';
@@ -93,6 +94,7 @@ const EventLoader = ({eventId, isDuplicate}: LoaderProps) => {
 
 const EventEditorScreen = ({route}: ScreenProps<'EventEditor'>) => {
   const {clubId, eventId, sourceEventId, startsAt} = route.params;
+  const currentBook = useClub(clubId).data?.currentReading?.book ?? null;
 
   if (eventId) {
     return <EventLoader eventId={eventId} />;
@@ -103,7 +105,7 @@ const EventEditorScreen = ({route}: ScreenProps<'EventEditor'>) => {
   return (
     <NewEventEditor
       clubId={clubId}
-      defaultValues={getNewEventValues(startsAt)}
+      defaultValues={{...getNewEventValues(startsAt), book: currentBook}}
     />
   );
 };

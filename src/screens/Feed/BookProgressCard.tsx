@@ -2,44 +2,52 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import BookCover from '../../components/books/BookCover';
+import PageUpdateSheet from '../../components/readings/PageUpdateSheet';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import ProgressBar from '../../components/ui/ProgressBar';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import type {BookSummary} from '../../services/api/generated/types.gen';
+import {formatProgress, getReadingProgress} from '../../utils/readingProgress';
 
 type Props = {book: BookSummary};
 
 const BookProgressCard = ({book}: Props) => {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const page = book.shelfEntry?.currentPage ?? 0;
-  const total = book.pages ?? book.shelfEntry?.pageCount;
-  const pageLabel = total
-    ? t('posts.feed.pageOfTotal', {page, total})
-    : t('shelf.page', {page});
+  const sheet = useDisclosure();
+  const progress = getReadingProgress(book);
 
   return (
-    <Card
-      onPress={() => navigation.navigate('BookDetail', {bookId: book.id})}
-      style={styles.card}>
-      <BookCover book={book} width={36} />
-      <Column flex gap="xs">
-        <AppText variant="nameSmall" numberOfLines={1}>
-          {book.title}
-        </AppText>
-        {total ? (
-          <ProgressBar
-            progress={page / total}
-            label={t('posts.feed.readingProgress')}
-          />
-        ) : null}
-        <AppText variant="caption" color="textSecondary">
-          {page > 0 ? pageLabel : t('posts.feed.noPage')}
-        </AppText>
-      </Column>
-    </Card>
+    <>
+      <Card
+        accessibilityHint={t('readings.progress.update')}
+        onPress={sheet.open}
+        style={styles.card}>
+        <BookCover book={book} width={36} />
+        <Column flex gap="xs">
+          <AppText variant="nameSmall" numberOfLines={1}>
+            {book.title}
+          </AppText>
+          {progress.pageCount !== null && (
+            <ProgressBar
+              progress={progress.position}
+              label={t('posts.feed.readingProgress')}
+            />
+          )}
+          <AppText variant="caption" color="textSecondary">
+            {progress.page > 0
+              ? formatProgress(progress)
+              : t('posts.feed.noPage')}
+          </AppText>
+        </Column>
+      </Card>
+      <PageUpdateSheet
+        book={book}
+        visible={sheet.isOpen}
+        onClose={sheet.close}
+      />
+    </>
   );
 };
 

@@ -1,22 +1,16 @@
-import {useState, type Ref} from 'react';
+import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
-import {v4 as generateUuid} from 'uuid';
 
 import DiscardChangesPrompt from '../../components/ui/form/DiscardChangesPrompt';
-import {useCreateComment, type CommentDraft} from '../../hooks/useComments';
+import {useCreateComment} from '../../hooks/useComments';
 import {
   useDirtySignal,
   type DirtySignalProps,
 } from '../../hooks/useDirtySignal';
 import {useConfirmText} from '../../hooks/useFlaggedTerms';
+import {useTextDraft} from '../../hooks/useTextDraft';
 import CommentInput from './CommentInput';
-
-/** Each text has its own key, so sending the same text again cannot duplicate it. */
-const createDraft = (text = ''): CommentDraft => ({
-  text,
-  idempotencyKey: generateUuid(),
-});
 
 type Props = DirtySignalProps & {
   postId: string;
@@ -27,9 +21,9 @@ type Props = DirtySignalProps & {
 const CommentComposer = ({postId, inputRef, onSent, onDirtyChange}: Props) => {
   const {t} = useTranslation();
   const confirmText = useConfirmText();
-  const [draft, setDraft] = useState(createDraft);
+  const {draft, setText, clearDraft} = useTextDraft();
   const creation = useCreateComment(postId, sentDraft => {
-    setDraft(current => (current === sentDraft ? createDraft() : current));
+    clearDraft(sentDraft);
     onSent();
   });
   const isDirty = draft.text.trim() !== '';
@@ -40,7 +34,7 @@ const CommentComposer = ({postId, inputRef, onSent, onDirtyChange}: Props) => {
       <CommentInput
         ref={inputRef}
         text={draft.text}
-        onChangeText={text => setDraft(createDraft(text))}
+        onChangeText={setText}
         submitButton={{
           icon: 'send-horizontal',
           label: t('posts.comments.send'),

@@ -3,8 +3,9 @@ import type {QueryClient, QueryKey} from '@tanstack/react-query';
 import {clubKeys} from '../queryKeys/clubs';
 import {eventKeys} from '../queryKeys/events';
 import {postKeys} from '../queryKeys/posts';
+import {readingKeys} from '../queryKeys/readings';
 
-/** Refetches what depends on a club, its events or the user's membership in it. */
+/** Refetches what depends on a club, its events, its readings or the user's membership in it. */
 export const refreshClubQueries = async (
   queryClient: QueryClient,
   clubId: string,
@@ -17,6 +18,8 @@ export const refreshClubQueries = async (
 
   refetchQueries(postKeys.lists);
   await Promise.all(
-    [clubKeys.club(clubId), clubKeys.lists, eventKeys.all].map(refetchQueries),
+    [clubKeys.club(clubId), clubKeys.lists, eventKeys.all, readingKeys.all].map(
+      refetchQueries,
+    ),
   );
 };

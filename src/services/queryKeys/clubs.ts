@@ -14,6 +14,7 @@ export const clubKeys = {
     includeRequested,
   ],
   discover: (filters: ClubFilters) => ['clubs', 'list', 'discover', filters],
+  readingBook: (bookId: string) => ['clubs', 'list', 'readingBook', bookId],
   /** The prefix of every query about one club. */
   club: (clubId: string) => ['clubs', clubId],
   detail: (clubId: string) => ['clubs', clubId, 'detail'],

@@ -21,7 +21,9 @@ import BookHeading from './BookHeading';
 import BookStatusBanner from './BookStatusBanner';
 import FollowedReaders from './FollowedReaders';
 import OtherEditions from './OtherEditions';
+import ProgressCard from './ProgressCard';
 import RatingCard from './RatingCard';
+import ReadingClubs from './ReadingClubs';
 import ShelfEntryCard from './ShelfEntryCard';
 
 const REVIEW_SCOPES = ['edition', 'work'] as const;
@@ -46,12 +48,14 @@ const BookOverview = ({book, onWriteReview}: OverviewProps) => {
             onPress={onWriteReview}
           />
         </Row>
+        {book.shelfEntry?.shelf === 'reading' && <ProgressCard book={book} />}
         <RatingCard book={book} />
         <FollowedReaders bookId={book.id} />
         <BookDescription description={book.description} />
         {book.shelfEntry && <ShelfEntryCard book={book} />}
         <BookFacts book={book} />
       </Column>
+      <ReadingClubs bookId={book.id} />
       <OtherEditions bookId={book.id} />
     </Column>
   );

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
+import EditionRow from '../../../components/books/EditionRow';
+import EditionsSheet from '../../../components/books/EditionsSheet';
 import Column from '../../../components/ui/Column';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import {useOtherEditions} from '../../../hooks/useBooks';
 import {useDisclosure} from '../../../hooks/useDisclosure';
-import EditionRow from './EditionRow';
-import EditionsSheet from './EditionsSheet';
 
 const INLINE_EDITION_COUNT = 6;
 

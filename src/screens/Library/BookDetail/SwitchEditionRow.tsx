@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import EditionsSheet from '../../../components/books/EditionsSheet';
 import ListRow from '../../../components/ui/ListRow';
 import Spinner from '../../../components/ui/Spinner';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -7,7 +8,6 @@ import {useDisclosure} from '../../../hooks/useDisclosure';
 import {usePendingShelfItems} from '../../../hooks/useOutbox';
 import {useSwitchEdition} from '../../../hooks/useShelf';
 import {showSuccessToast} from '../../../services/toast';
-import EditionsSheet from './EditionsSheet';
 
 type Props = {bookId: string};
 
@@ -49,7 +49,7 @@ const SwitchEditionRow = ({bookId}: Props) => {
         title={t('books.editions.switchTitle')}
         message={t('books.editions.switchMessage')}
         visible={sheet.isOpen}
-        onSelect={handleSelect}
+        onSelect={edition => handleSelect(edition.id)}
         onClose={sheet.close}
       />
     </>

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import BookRow, {type BookRowProps} from '../../../components/books/BookRow';
-import {joinNames} from '../../../utils/books';
-import {joinDetails} from '../../../utils/text';
+import {joinNames} from '../../utils/books';
+import {joinDetails} from '../../utils/text';
+import BookRow, {type BookRowProps} from './BookRow';
 
 /** A book row with the details that tell editions of one work apart. */
 const EditionRow = (props: BookRowProps) => {

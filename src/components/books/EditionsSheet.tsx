@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
 
-import BookList from '../../../components/books/BookList';
-import Banner from '../../../components/ui/Banner';
-import BottomSheet from '../../../components/ui/BottomSheet';
-import EmptyState from '../../../components/ui/EmptyState';
-import {useOtherEditions} from '../../../hooks/useBooks';
+import {useOtherEditions} from '../../hooks/useBooks';
+import type {BookSummary} from '../../services/api/generated/types.gen';
+import Banner from '../ui/Banner';
+import BottomSheet from '../ui/BottomSheet';
+import EmptyState from '../ui/EmptyState';
+import BookList from './BookList';
 import EditionRow from './EditionRow';
 
 type ListProps = {
   bookId: string;
   message?: string;
   /** Makes the sheet a picker; otherwise a row opens its edition. */
-  onSelect?: (editionId: string) => void;
+  onSelect?: (edition: BookSummary) => void;
 };
 
 const EditionList = ({bookId, message, onSelect}: ListProps) => {
@@ -26,7 +27,7 @@ const EditionList = ({bookId, message, onSelect}: ListProps) => {
           <EditionRow
             book={item}
             trailing={null}
-            onPress={() => onSelect(item.id)}
+            onPress={() => onSelect(item)}
           />
         ) : (
           <EditionRow book={item} />

@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+
+import CommentLayout from '../../../components/posts/CommentLayout';
+import FormSheet from '../../../components/ui/form/FormSheet';
+import {useDisclosure} from '../../../hooks/useDisclosure';
+import {useDeleteReply} from '../../../hooks/useNoteReplies';
+import type {NoteReply} from '../../../services/api/generated/types.gen';
+import ContentMenu from './ContentMenu';
+import ReplyEditor from './ReplyEditor';
+
+type Props = {reply: NoteReply; canManage?: boolean};
+
+const ReplyMenu = ({reply, canManage}: Props) => {
+  const {t} = useTranslation();
+  const editSheet = useDisclosure();
+  const deletion = useDeleteReply(reply.id);
+
+  return (
+    <>
+      <ContentMenu
+        targetType="note_reply"
+        content={reply}
+        canManage={canManage}
+        deletion={deletion}
+        onEdit={editSheet.open}
+      />
+      <FormSheet
+        visible={editSheet.isOpen}
+        title={t('readings.replies.editTitle')}
+        onClose={editSheet.close}>
+        {sheetProps => (
+          <ReplyEditor
+            {...sheetProps}
+            reply={reply}
+            onSaved={editSheet.close}
+          />
+        )}
+      </FormSheet>
+    </>
+  );
+};
+
+const ReplyRow = (props: Props) => (
+  <CommentLayout
+    content={props.reply}
+    menu={<ReplyMenu key={props.reply.id} {...props} />}
+  />
+);
+
+export default ReplyRow;
