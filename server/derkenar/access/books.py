@@ -1,13 +1,12 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
+from derkenar.access.lookup import get_selected_row
 from derkenar.access.viewer import VIEWER_ID, IdValue
-from derkenar.database import lock_rows
-from derkenar.errors.common import NotFoundError
-from derkenar.extensions import db
+from derkenar.database import add_row_lock, lock_rows
 from derkenar.models.book import Book, BookStatus
 from derkenar.models.shelf import ShelfEntry
 from derkenar.models.user import User, UserRole
@@ -44,19 +43,17 @@ def resolve_book_id(book_id: IdValue = BOOK_ID) -> ColumnElement[UUID]:
 
 
 VISIBLE_BOOK = select(Book).where(Book.id == resolve_book_id(), is_book_visible())
-LOCKED_BOOK = VISIBLE_BOOK.with_for_update(key_share=True, of=Book).execution_options(
-    populate_existing=True
-)
+LOCKED_BOOK = add_row_lock(VISIBLE_BOOK, Book)
 
 
 def get_visible_book(viewer: User, book_id: UUID) -> Book:
     """The id of the result differs from `book_id` when that book was merged into another."""
-    return _fetch_book(VISIBLE_BOOK, viewer, book_id)
+    return get_selected_row(VISIBLE_BOOK, viewer_id=viewer.id, book_id=book_id)
 
 
 def lock_visible_book(viewer: User, book_id: UUID) -> Book:
     """Like `get_visible_book`; the lock serializes all shelf writes for the book."""
-    book = _fetch_book(LOCKED_BOOK, viewer, book_id)
+    book = get_selected_row(LOCKED_BOOK, viewer_id=viewer.id, book_id=book_id)
     # A merge may have committed while this transaction waited for the lock.
     return lock_visible_book(viewer, book.merged_into_id) if book.merged_into_id else book
 
@@ -81,10 +78,3 @@ def lock_visible_books(viewer: User, *book_ids: UUID) -> list[Book]:
     visible_ids = [get_visible_book(viewer, book_id).id for book_id in book_ids]
     books = lock_resolved_books(visible_ids)
     return [books[book_id] for book_id in visible_ids]
-
-
-def _fetch_book(statement: Select[Book], viewer: User, book_id: UUID) -> Book:
-    book = db.session.scalar(statement, {"viewer_id": viewer.id, "book_id": book_id})
-    if book is None:
-        raise NotFoundError
-    return book

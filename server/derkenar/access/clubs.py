@@ -3,15 +3,20 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 from sqlalchemy.orm import aliased
 
-from derkenar.access.lookup import get_row
+from derkenar.access.lookup import get_selected_row
 from derkenar.access.users import require_social_write_access
 from derkenar.access.viewer import VIEWER_ID, IdColumn, IdValue
+from derkenar.database import add_row_lock
 from derkenar.errors.clubs import MembersOnlyError
-from derkenar.errors.common import ForbiddenError, NotFoundError
+from derkenar.errors.common import ForbiddenError
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
-from derkenar.models.club import Club, Membership, MembershipRole, MembershipState
+from derkenar.models.club import Club, ClubVisibility, Membership, MembershipRole, MembershipState
 from derkenar.models.user import User
+
+
+def is_club_active(club: type[Club] = Club) -> ColumnElement[bool]:
+    return and_(club.state == ContentState.VISIBLE, club.deleted_at.is_(None))
 
 
 def select_member_club_ids(viewer_id: IdValue = VIEWER_ID) -> Select[UUID]:
@@ -24,8 +29,7 @@ def select_member_club_ids(viewer_id: IdValue = VIEWER_ID) -> Select[UUID]:
         .where(
             membership.user_id == viewer_id,
             membership.state == MembershipState.ACTIVE,
-            club.state == ContentState.VISIBLE,
-            club.deleted_at.is_(None),
+            is_club_active(club),
         )
         .correlate_except(membership, club)
     )
@@ -53,24 +57,25 @@ def is_club_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
     )
 
 
+VISIBLE_CLUB = select(Club).where(Club.id == bindparam("club_id"), is_club_visible())
+LOCKED_CLUB = add_row_lock(VISIBLE_CLUB, Club)
+
+
 def get_visible_club(viewer: User, club_id: UUID) -> Club:
-    return get_row(Club, Club.id == club_id, is_club_visible(viewer.id))
+    return get_selected_row(VISIBLE_CLUB, viewer_id=viewer.id, club_id=club_id)
 
 
-LOCK_VISIBLE_CLUB = (
-    select(Club)
-    .where(Club.id == bindparam("club_id"), is_club_visible())
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
-)
+def get_readable_club(viewer: User, club_id: UUID) -> Club:
+    """Load a club whose posts and members the viewer may list."""
+    club = get_visible_club(viewer, club_id)
+    if club.visibility == ClubVisibility.APPROVAL:
+        require_club_member(viewer, club)
+    return club
 
 
 def lock_visible_club(viewer: User, club_id: UUID) -> Club:
     """Load the club. The lock serializes all writes to its memberships, events and RSVPs."""
-    club = db.session.scalar(LOCK_VISIBLE_CLUB, {"club_id": club_id, "viewer_id": viewer.id})
-    if club is None:
-        raise NotFoundError
-    return club
+    return get_selected_row(LOCKED_CLUB, viewer_id=viewer.id, club_id=club_id)
 
 
 def lock_administered_club(actor: User, club_id: UUID) -> Club:
@@ -87,8 +92,8 @@ def find_membership(club: Club, user_id: UUID) -> Membership | None:
 
 def require_club_member(actor: User, club: Club) -> Membership:
     membership = find_membership(club, actor.id)
-    is_club_active = club.state == ContentState.VISIBLE and club.deleted_at is None
-    if membership is None or membership.state != MembershipState.ACTIVE or not is_club_active:
+    is_active = club.state == ContentState.VISIBLE and club.deleted_at is None
+    if membership is None or membership.state != MembershipState.ACTIVE or not is_active:
         raise MembersOnlyError
     return membership
 

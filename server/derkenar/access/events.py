@@ -3,11 +3,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select
 
 from derkenar.access.clubs import is_club_visible
-from derkenar.access.lookup import get_row
+from derkenar.access.lookup import get_selected_row
 from derkenar.access.viewer import CURRENT_TIME, VIEWER_ID
-from derkenar.errors.common import NotFoundError
+from derkenar.database import add_row_lock
 from derkenar.errors.events import EventCancelledError, EventEndedError
-from derkenar.extensions import db
 from derkenar.models.club import Club
 from derkenar.models.event import Event, EventState, Rsvp
 from derkenar.models.user import User
@@ -15,19 +14,10 @@ from derkenar.utils.clock import get_current_time
 
 IS_UPCOMING = and_(Event.state == EventState.SCHEDULED, Event.ends_at > CURRENT_TIME)
 
-LOCK_EVENT_CLUB = (
-    select(Club)
-    .join(Event, Event.club_id == Club.id)
-    .where(Event.id == bindparam("event_id"), is_club_visible())
-    .with_for_update(key_share=True, of=Club)
-    .execution_options(populate_existing=True)
-)
-LOCK_EVENT = (
-    select(Event)
-    .where(Event.id == bindparam("event_id"))
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
-)
+HAS_EVENT_ID = Event.id == bindparam("event_id")
+EVENT_CLUB = select(Club).join(Event).where(HAS_EVENT_ID, is_club_visible())
+LOCKED_EVENT_CLUB = add_row_lock(EVENT_CLUB, Club)
+LOCKED_EVENT = add_row_lock(select(Event).where(HAS_EVENT_ID), Event)
 
 
 def is_event_visible() -> ColumnElement[bool]:
@@ -39,26 +29,13 @@ def is_event_visible() -> ColumnElement[bool]:
 
 
 def get_event_club(viewer: User, event_id: UUID) -> Club:
-    return get_row(Club, Club.id == Event.club_id, Event.id == event_id, is_club_visible(viewer.id))
+    return get_selected_row(EVENT_CLUB, viewer_id=viewer.id, event_id=event_id)
 
 
 def lock_visible_event(viewer: User, event_id: UUID) -> tuple[Club, Event]:
     """Lock the club first, so that no membership ends while the event is being changed."""
-    club = db.session.scalar(LOCK_EVENT_CLUB, {"event_id": event_id, "viewer_id": viewer.id})
-    if club is None:
-        raise NotFoundError
-    return club, db.session.scalars(LOCK_EVENT, {"event_id": event_id}).one()
-
-
-def lock_events(*conditions: ColumnElement[bool]) -> list[Event]:
-    statement = (
-        select(Event)
-        .where(*conditions)
-        .order_by(Event.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return list(db.session.scalars(statement))
+    club = get_selected_row(LOCKED_EVENT_CLUB, viewer_id=viewer.id, event_id=event_id)
+    return club, get_selected_row(LOCKED_EVENT, event_id=event_id)
 
 
 def require_upcoming(event: Event) -> None:

@@ -1,6 +1,6 @@
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 
 from derkenar.errors.common import NotFoundError
 from derkenar.extensions import db
@@ -11,7 +11,11 @@ ModelT = TypeVar("ModelT", bound=Base)
 
 def get_row(model: type[ModelT], *conditions: ColumnElement[bool]) -> ModelT:
     """Load the row that meets `conditions`. A hidden row raises the same error as an absent one."""
-    row = db.session.scalar(select(model).where(*conditions))
+    return get_selected_row(select(model).where(*conditions))
+
+
+def get_selected_row(statement: Select[ModelT], **parameters: object) -> ModelT:
+    row = db.session.scalar(statement, parameters)
     if row is None:
         raise NotFoundError
     return row

@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 
 from derkenar.access.clubs import is_club_member, require_club_member
-from derkenar.access.lookup import get_row
+from derkenar.access.lookup import get_row, get_selected_row
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID, IdValue
-from derkenar.errors.common import ForbiddenError, NotFoundError
+from derkenar.database import add_row_lock
+from derkenar.errors.common import ForbiddenError
 from derkenar.errors.posts import ContentRemovedError
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
@@ -43,23 +44,16 @@ def is_comment_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
 
 
 VISIBLE_POST = select(Post).where(Post.id == bindparam("post_id"), is_post_visible())
-LOCKED_POST = VISIBLE_POST.with_for_update(key_share=True).execution_options(populate_existing=True)
+LOCKED_POST = add_row_lock(VISIBLE_POST, Post)
 
 
 def get_visible_post(viewer: User, post_id: UUID) -> Post:
-    return _fetch_post(VISIBLE_POST, viewer, post_id)
+    return get_selected_row(VISIBLE_POST, viewer_id=viewer.id, post_id=post_id)
 
 
 def lock_visible_post(viewer: User, post_id: UUID) -> Post:
     """Load the post and block other writers of it, its counters included, until commit."""
-    return _fetch_post(LOCKED_POST, viewer, post_id)
-
-
-def _fetch_post(statement: Select[Post], viewer: User, post_id: UUID) -> Post:
-    post = db.session.scalar(statement, {"post_id": post_id, "viewer_id": viewer.id})
-    if post is None:
-        raise NotFoundError
-    return post
+    return get_selected_row(LOCKED_POST, viewer_id=viewer.id, post_id=post_id)
 
 
 def get_visible_comment(viewer: User, comment_id: UUID) -> Comment:

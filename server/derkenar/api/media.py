@@ -8,7 +8,8 @@ from derkenar.api.authentication import allow_anonymous, get_actor
 from derkenar.api.error_handlers import handle_api_error
 from derkenar.api.uploads import accept_upload
 from derkenar.errors.media import PhotoTooLargeError
-from derkenar.schemas.media import MediaQuery, UploadMediaRequest
+from derkenar.schemas.fields import FileUploadRequest
+from derkenar.schemas.media import MediaQuery
 from derkenar.schemas.summaries import PhotoSchema
 from derkenar.services.media import files
 from derkenar.utils.media_urls import SIGNATURE_PERIOD_SECONDS
@@ -28,9 +29,9 @@ def handle_oversized_upload(_error: RequestEntityTooLarge) -> Response:
 
 @blueprint.post("/media")
 @accept_upload(files.MAX_PHOTO_BYTES)
-@blueprint.input(UploadMediaRequest, location="files", arg_name="body")
+@blueprint.input(FileUploadRequest, location="files", arg_name="body")
 @blueprint.output(PhotoSchema, status_code=201)
-def upload_media(body: UploadMediaRequest) -> PhotoSchema:
+def upload_media(body: FileUploadRequest) -> PhotoSchema:
     return PhotoSchema.model_validate(files.upload_media(get_actor(), body.file.read()))
 
 

@@ -11,10 +11,10 @@ from derkenar.api.uploads import accept_upload
 from derkenar.errors.imports import ImportFileTooLargeError
 from derkenar.queries import shelf_imports as queries
 from derkenar.schemas.base import Page, PageQuery
+from derkenar.schemas.fields import FileUploadRequest
 from derkenar.schemas.shelf_imports import (
     ConfirmShelfImportRequest,
     IsbnImportRequest,
-    ShelfFileRequest,
     ShelfImportRowBookRequest,
     ShelfImportRowQuery,
     ShelfImportRowSchema,
@@ -40,9 +40,9 @@ def handle_oversized_upload(_error: RequestEntityTooLarge) -> Response:
 
 @blueprint.post("/shelf-imports")
 @accept_upload(MAX_SHELF_FILE_BYTES)
-@blueprint.input(ShelfFileRequest, location="files", arg_name="body")
+@blueprint.input(FileUploadRequest, location="files", arg_name="body")
 @blueprint.output(ShelfImportSchema, status_code=201)
-def create_shelf_import(body: ShelfFileRequest) -> ShelfImportSchema:
+def create_shelf_import(body: FileUploadRequest) -> ShelfImportSchema:
     file_name = body.file.filename or ""
     shelf_import = shelf_imports.create_file_import(get_actor(), body.file.stream, file_name)
     return queries.get_shelf_import(get_actor(), shelf_import.id)

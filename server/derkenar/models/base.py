@@ -1,9 +1,9 @@
 from datetime import datetime
-from enum import StrEnum
-from typing import Annotated
+from enum import StrEnum, auto
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import Column, DateTime, Enum, MetaData, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
@@ -40,5 +40,15 @@ class Base(DeclarativeBase):
 
 
 class ContentState(StrEnum):
-    VISIBLE = "visible"
-    REMOVED = "removed"
+    VISIBLE = auto()
+    REMOVED = auto()
+
+
+def list_referencing_columns(model: type[Base]) -> list[Column[Any]]:
+    """Return every column of the schema that has a foreign key to `model`."""
+    return [
+        foreign_key.parent
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table is model.__table__
+    ]

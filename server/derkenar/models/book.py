@@ -1,4 +1,4 @@
-from enum import StrEnum
+from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Integer, text
@@ -13,9 +13,9 @@ IS_PENDING = text("status = 'pending' AND merged_into_id IS NULL")
 
 
 class BookStatus(StrEnum):
-    PUBLISHED = "published"
-    PENDING = "pending"
-    REJECTED = "rejected"
+    PUBLISHED = auto()
+    PENDING = auto()
+    REJECTED = auto()
 
 
 class Book(Base):

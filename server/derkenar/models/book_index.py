@@ -1,6 +1,6 @@
 """Lookup tables derived from the listed books."""
 
-from enum import IntEnum, StrEnum
+from enum import IntEnum, StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
@@ -24,8 +24,8 @@ class PopularityTier(IntEnum):
 
 
 class ContributorRole(StrEnum):
-    AUTHOR = "author"
-    TRANSLATOR = "translator"
+    AUTHOR = auto()
+    TRANSLATOR = auto()
 
 
 class SearchDocument(Base):

@@ -1,5 +1,5 @@
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint
@@ -11,27 +11,27 @@ from derkenar.utils.folding import split_words
 
 
 class ClubVisibility(StrEnum):
-    OPEN = "open"
-    APPROVAL = "approval"
+    OPEN = auto()
+    APPROVAL = auto()
 
 
 class ClubFormat(StrEnum):
-    ONLINE = "online"
-    IN_PERSON = "in_person"
-    BOTH = "both"
+    ONLINE = auto()
+    IN_PERSON = auto()
+    BOTH = auto()
 
 
 class MembershipRole(StrEnum):
-    OWNER = "owner"
-    ADMIN = "admin"
-    MEMBER = "member"
+    OWNER = auto()
+    ADMIN = auto()
+    MEMBER = auto()
 
 
 class MembershipState(StrEnum):
-    REQUESTED = "requested"
-    ACTIVE = "active"
-    LEFT = "left"
-    REMOVED = "removed"
+    REQUESTED = auto()
+    ACTIVE = auto()
+    LEFT = auto()
+    REMOVED = auto()
 
 
 class Club(Base):

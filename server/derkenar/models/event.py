@@ -1,5 +1,5 @@
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
@@ -9,19 +9,19 @@ from derkenar.models.base import Base, CreationTime, PrimaryKey
 
 
 class EventKind(StrEnum):
-    MEETUP = "meetup"
-    ONLINE = "online"
-    WORKSHOP = "workshop"
+    MEETUP = auto()
+    ONLINE = auto()
+    WORKSHOP = auto()
 
 
 class EventState(StrEnum):
-    SCHEDULED = "scheduled"
-    CANCELLED = "cancelled"
+    SCHEDULED = auto()
+    CANCELLED = auto()
 
 
 class RsvpAnswer(StrEnum):
-    GOING = "going"
-    NOT_GOING = "not_going"
+    GOING = auto()
+    NOT_GOING = auto()
 
 
 class Event(Base):
@@ -64,7 +64,7 @@ class Rsvp(Base):
 
 
 class WaitlistEntry(Base):
-    """Entries receive freed seats in the order of their ids."""
+    """Entries are promoted to RSVPs in the order of their ids."""
 
     __tablename__ = "waitlist_entries"
     __table_args__ = (UniqueConstraint("event_id", "user_id"),)

@@ -1,5 +1,5 @@
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
@@ -9,8 +9,8 @@ from derkenar.models.base import Base, ContentState, CreationTime, PrimaryKey
 
 
 class PostKind(StrEnum):
-    THOUGHT = "thought"
-    REVIEW = "review"
+    THOUGHT = auto()
+    REVIEW = auto()
 
 
 class Post(Base):

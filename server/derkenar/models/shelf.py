@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint
@@ -12,9 +12,9 @@ from derkenar.utils.clock import get_current_time
 
 
 class Shelf(StrEnum):
-    READ = "read"
-    READING = "reading"
-    WANT = "want"
+    READ = auto()
+    READING = auto()
+    WANT = auto()
 
 
 def build_sort_index(name: str, *sort_columns: str) -> Index:

@@ -2,9 +2,13 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, case, select
 
-from derkenar.access.clubs import get_visible_club, require_club_admin, require_club_member
+from derkenar.access.clubs import (
+    get_readable_club,
+    get_visible_club,
+    require_club_admin,
+)
 from derkenar.access.users import is_not_blocked
-from derkenar.models.club import ClubVisibility, Membership, MembershipState
+from derkenar.models.club import Membership, MembershipState
 from derkenar.models.user import User
 from derkenar.queries.pagination import fetch_page, paginate_statement
 from derkenar.queries.summaries import Fields, label_fields, select_user_summary
@@ -46,9 +50,7 @@ MANAGED_MEMBERS = paginate_statement(
 
 
 def list_members(viewer: User, club_id: UUID, query: PageQuery) -> Page[ClubMemberSchema]:
-    club = get_visible_club(viewer, club_id)
-    if club.visibility == ClubVisibility.APPROVAL:
-        require_club_member(viewer, club)
+    club = get_readable_club(viewer, club_id)
     return fetch_page(
         VISIBLE_MEMBERS, ClubMemberSchema, query, viewer_id=viewer.id, club_id=club.id
     )

@@ -3,13 +3,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, bindparam, exists, or_, select
 
-from derkenar.access.clubs import get_visible_club, require_club_member
+from derkenar.access.clubs import get_readable_club
 from derkenar.access.posts import is_post_visible
 from derkenar.access.users import get_visible_user
 from derkenar.access.viewer import VIEWER_ID
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
-from derkenar.models.club import ClubVisibility
 from derkenar.models.follow import Follow
 from derkenar.models.post import Like, Post, PostPhoto
 from derkenar.models.user import User
@@ -104,9 +103,7 @@ def list_user_posts(viewer: User, user_id: UUID, query: UserPostsQuery) -> Page[
 
 
 def list_club_posts(viewer: User, club_id: UUID, query: PageQuery) -> Page[PostSchema]:
-    club = get_visible_club(viewer, club_id)
-    if club.visibility == ClubVisibility.APPROVAL:
-        require_club_member(viewer, club)
+    club = get_readable_club(viewer, club_id)
     return fetch_page(CLUB_POSTS, PostSchema, query, viewer_id=viewer.id, club_id=club.id)
 
 

@@ -72,14 +72,14 @@ ENTRIES_BY_SORT = {
 
 
 def list_shelf_entries(viewer: User, user_id: UUID, query: ShelfQuery) -> Page[ShelfEntrySchema]:
-    parameters = _build_filter_parameters(viewer, user_id, query.q)
+    parameters = build_filter_parameters(viewer, user_id, query.q)
     return fetch_page(
         ENTRIES_BY_SORT[query.sort], ShelfEntrySchema, query, shelf=query.shelf, **parameters
     )
 
 
 def count_shelf_entries(viewer: User, user_id: UUID, query: ShelfCountsQuery) -> ShelfCountsSchema:
-    parameters = _build_filter_parameters(viewer, user_id, query.q)
+    parameters = build_filter_parameters(viewer, user_id, query.q)
     return fetch_one(SHELF_COUNTS, ShelfCountsSchema, **parameters)
 
 
@@ -89,7 +89,7 @@ def get_private_entry(entry: ShelfEntry) -> PrivateShelfEntrySchema:
     )
 
 
-def _build_filter_parameters(viewer: User, user_id: UUID, search_text: str) -> dict[str, object]:
+def build_filter_parameters(viewer: User, user_id: UUID, search_text: str) -> dict[str, object]:
     owner = viewer if user_id == viewer.id else get_visible_user(viewer, user_id)
     # Words are alphanumeric, so they hold no LIKE wildcard.
     patterns = [f"% {word}%" for word in split_query_words(search_text)]

@@ -5,8 +5,8 @@ from typing import Any
 from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, select
 from sqlalchemy.orm import aliased
 
+from derkenar.access.clubs import is_club_active
 from derkenar.access.viewer import VIEWER_ID, IdColumn
-from derkenar.models.base import ContentState
 from derkenar.models.book import Book
 from derkenar.models.club import Club
 from derkenar.models.media import Media
@@ -85,7 +85,7 @@ def select_club_summary(club_id: IdColumn) -> ScalarSelect[Any]:
     club = aliased(Club)
     return (
         select(build_json_object(id=club.id, name=club.name, cover_key=club.cover_key))
-        .where(club.id == club_id, club.state == ContentState.VISIBLE, club.deleted_at.is_(None))
+        .where(club.id == club_id, is_club_active(club))
         .correlate_except(club)
         .scalar_subquery()
     )

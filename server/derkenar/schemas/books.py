@@ -1,4 +1,4 @@
-from enum import StrEnum
+from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
@@ -63,11 +63,11 @@ class ContributorBooksQuery(PageQuery):
 
 
 class BookCollection(StrEnum):
-    POPULAR = "popular"
-    FOLLOWING = "following"
-    CLUBS = "clubs"
-    TOP_RATED = "top_rated"
-    NEW = "new"
+    POPULAR = auto()
+    FOLLOWING = auto()
+    CLUBS = auto()
+    TOP_RATED = auto()
+    NEW = auto()
 
 
 class BookCollectionQuery(PageQuery):

@@ -1,5 +1,5 @@
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
@@ -67,8 +67,8 @@ class UpdateMemberRequest(RequestModel):
 
 
 class JoinDecision(StrEnum):
-    ACCEPT = "accept"
-    DECLINE = "decline"
+    ACCEPT = auto()
+    DECLINE = auto()
 
 
 class JoinDecisionRequest(RequestModel):

@@ -3,6 +3,7 @@
 from datetime import UTC, datetime
 from typing import Annotated
 
+from apiflask.fields import UploadFile
 from pydantic import AfterValidator, AwareDatetime, BaseModel, Field, StringConstraints
 
 Rating = Annotated[float, Field(ge=0.5, le=5, multiple_of=0.5, strict=True)]
@@ -28,3 +29,7 @@ class OptionalIdempotencyHeaders(BaseModel):
     """Like `IdempotencyHeaders`; without the header each request creates a row."""
 
     idempotency_key: ClientKey | None = None
+
+
+class FileUploadRequest(BaseModel):
+    file: UploadFile

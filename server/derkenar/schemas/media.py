@@ -1,12 +1,7 @@
-from apiflask.fields import UploadFile
-from pydantic import BaseModel, Field
+from pydantic import Field
 
 from derkenar.schemas.base import QueryModel
 from derkenar.utils.media_urls import MediaSize
-
-
-class UploadMediaRequest(BaseModel):
-    file: UploadFile
 
 
 class MediaQuery(QueryModel):

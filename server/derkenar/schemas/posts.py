@@ -1,5 +1,5 @@
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
@@ -49,8 +49,8 @@ class UserPostsQuery(PageQuery):
 
 
 class ReviewScope(StrEnum):
-    EDITION = "edition"
-    WORK = "work"
+    EDITION = auto()
+    WORK = auto()
 
 
 class BookReviewsQuery(PageQuery):

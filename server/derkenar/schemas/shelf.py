@@ -1,5 +1,5 @@
 from datetime import date, datetime, timedelta
-from enum import StrEnum
+from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import Field, field_validator
@@ -13,6 +13,12 @@ from derkenar.utils.clock import get_current_time
 MAX_PAGE_COUNT = 50_000
 MAX_NOTE_LENGTH = 50_000
 MAX_UTC_OFFSET = timedelta(hours=14)
+MIN_FINISH_DATE = date(1900, 1, 1)
+
+
+def get_max_finish_date() -> date:
+    """Return today's date in the time zone that is furthest ahead."""
+    return (get_current_time() + MAX_UTC_OFFSET).date()
 
 
 class ChangeTiming(RequestModel):
@@ -25,7 +31,7 @@ class ChangeTiming(RequestModel):
 class SetShelfEntryRequest(ChangeTiming):
     shelf: Shelf = OMITTED
     rating: Rating | None = None
-    finished_at: date | None = Field(default=None, ge=date(1900, 1, 1))
+    finished_at: date | None = Field(default=None, ge=MIN_FINISH_DATE)
     current_page: int | None = Field(default=None, ge=0, le=MAX_PAGE_COUNT, strict=True)
     page_count: int | None = Field(default=None, ge=1, le=MAX_PAGE_COUNT, strict=True)
     note: str | None = Field(default=None, max_length=MAX_NOTE_LENGTH)
@@ -33,7 +39,7 @@ class SetShelfEntryRequest(ChangeTiming):
     @field_validator("finished_at")
     @classmethod
     def reject_future_date(cls, value: date | None) -> date | None:
-        if value and value > (get_current_time() + MAX_UTC_OFFSET).date():
+        if value and value > get_max_finish_date():
             raise ValueError("finishedAt must not be in the future")
         return value
 
@@ -52,11 +58,11 @@ class SwitchEditionRequest(RequestModel):
 
 
 class ShelfSort(StrEnum):
-    RECENT = "recent"
-    FINISHED = "finished"
-    RATING = "rating"
-    TITLE = "title"
-    AUTHOR = "author"
+    RECENT = auto()
+    FINISHED = auto()
+    RATING = auto()
+    TITLE = auto()
+    AUTHOR = auto()
 
 
 class ShelfCountsQuery(QueryModel):

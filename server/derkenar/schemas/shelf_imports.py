@@ -1,8 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from apiflask.fields import UploadFile
-from pydantic import BaseModel, Field
+from pydantic import Field
 
 from derkenar.models.shelf import Shelf
 from derkenar.models.shelf_import import (
@@ -16,10 +15,6 @@ from derkenar.utils.tables.errors import RowErrorCode
 
 MAX_SHELF_NAME_LENGTH = 100
 MAX_CUSTOM_SHELF_COUNT = 50
-
-
-class ShelfFileRequest(BaseModel):
-    file: UploadFile
 
 
 class IsbnImportRequest(RequestModel):

@@ -42,39 +42,39 @@ POST_BY_IDEMPOTENCY_KEY = select(Post).where(
 INSERT_POST = insert(Post).on_conflict_do_nothing().returning(Post)
 
 
-def create_post(actor: User, body: CreatePostRequest, idempotency_key: str) -> Post:
+def create_post(actor: User, request: CreatePostRequest, idempotency_key: str) -> Post:
     """A repeated `idempotency_key` returns the first post, even if it would be refused now."""
     identity = {"author_id": actor.id, "idempotency_key": idempotency_key}
     if existing_post := db.session.scalar(POST_BY_IDEMPOTENCY_KEY, identity):
         return existing_post
 
-    post = db.session.scalar(INSERT_POST, identity | validate_new_post(actor, body))
+    post = db.session.scalar(INSERT_POST, identity | validate_new_post(actor, request))
     if post is None:
         # A concurrent request with the same key committed first.
         return db.session.scalars(POST_BY_IDEMPOTENCY_KEY, identity).one()
 
-    attach_photos(post, body.photo_keys)
+    attach_photos(post, request.photo_keys)
     if post.book_id and post.rating:
-        rate_book(actor, post.book_id, post.rating, body)
+        rate_book(actor, post.book_id, post.rating, request)
     notify_about_post(actor, post, NotificationKind.MENTIONED, find_mentioned_user_ids(post.text))
     check_post_terms(post)
     return post
 
 
-def validate_new_post(actor: User, body: CreatePostRequest) -> dict[str, Any]:
+def validate_new_post(actor: User, request: CreatePostRequest) -> dict[str, Any]:
     """Return the column values of the post."""
     require_social_write_access(actor)
-    validate_review_fields(body.kind, body.book_id, body.rating)
-    values = body.model_dump(exclude={"photo_keys", *ChangeTiming.model_fields})
-    if body.club_id:
+    validate_review_fields(request.kind, request.book_id, request.rating)
+    values = request.model_dump(exclude={"photo_keys", *ChangeTiming.model_fields})
+    if request.club_id:
         # Without the lock, a post could stay public in a club that starts to require approval.
-        club = lock_visible_club(actor, body.club_id)
+        club = lock_visible_club(actor, request.club_id)
         require_club_member(actor, club)
         values["is_members_only"] = club.visibility == ClubVisibility.APPROVAL
-    if body.book_id:
+    if request.book_id:
         # Without the lock, a concurrent merge would leave the post on the duplicate.
-        values["book_id"] = lock_visible_book(actor, body.book_id).id
-    require_own_media(actor, body.photo_keys)
+        values["book_id"] = lock_visible_book(actor, request.book_id).id
+    require_own_media(actor, request.photo_keys)
     return values
 
 
@@ -85,15 +85,15 @@ def validate_review_fields(kind: PostKind, book_id: UUID | None, rating: float |
         raise InvalidInputError(fields={"rating": "Allowed only when kind is review"})
 
 
-def update_post(actor: User, post_id: UUID, body: UpdatePostRequest) -> None:
+def update_post(actor: User, post_id: UUID, request: UpdatePostRequest) -> None:
     require_social_write_access(actor)
     post = get_visible_post(actor, post_id)
     require_author(actor, post)
     require_post_audience(actor, post)
 
-    values = body.model_dump(exclude_unset=True, exclude={"photo_keys"})
-    if body.book_id and body.book_id != post.book_id:
-        values["book_id"] = lock_visible_book(actor, body.book_id).id
+    values = request.model_dump(exclude_unset=True, exclude={"photo_keys"})
+    if request.book_id and request.book_id != post.book_id:
+        values["book_id"] = lock_visible_book(actor, request.book_id).id
     book_id, rating = values.get("book_id", post.book_id), values.get("rating", post.rating)
     if book_id and rating and (book_id, rating) != (post.book_id, post.rating):
         # This locks the book, so it precedes the lock of the post.
@@ -104,8 +104,8 @@ def update_post(actor: User, post_id: UUID, body: UpdatePostRequest) -> None:
     changes = {name: value for name, value in values.items() if value != getattr(post, name)}
     if changes:
         apply_changes(actor, post, changes)
-    if "photo_keys" in body.model_fields_set:
-        replace_photos(actor, post, body.photo_keys or [])
+    if "photo_keys" in request.model_fields_set:
+        replace_photos(actor, post, request.photo_keys or [])
     if "text" in changes:
         check_post_terms(post)
 

@@ -10,29 +10,29 @@ from derkenar.utils.turkish import build_sort_key
 MAX_KEY_LENGTH = 200
 MIN_GIVEN_NAME_SIMILARITY = 0.65
 
-_BRACKETS_PATTERN = re.compile(r"[(\[]([^()\[\]]*)[)\]]")
-_LAST_SEGMENT_PATTERN = re.compile(r"(.+)[-–—:/&](.+)")
-_VOLUME_PATTERN = re.compile(r"\d\s*\.\s*(?:c[iİ]lt|k[iİ]tap)|(?:c[iİ]lt|k[iİ]tap)\W*\d", re.I)
-_SERIES_PATTERN = re.compile(r"\b(?:serisi|series|dizisi|uclemesi|trilogy)\b")
+BRACKETS_PATTERN = re.compile(r"[(\[]([^()\[\]]*)[)\]]")
+LAST_SEGMENT_PATTERN = re.compile(r"(.+)[-–—:/&](.+)")
+VOLUME_PATTERN = re.compile(r"\d\s*\.\s*(?:c[iİ]lt|k[iİ]tap)|(?:c[iİ]lt|k[iİ]tap)\W*\d", re.I)
+SERIES_PATTERN = re.compile(r"\b(?:serisi|series|dizisi|uclemesi|trilogy)\b")
 # Matches the folded words that shops and publishers append to describe a printing.
-_EDITION_PATTERN = re.compile(
+EDITION_PATTERN = re.compile(
     r"\b(?:ciltli|ciltsiz|somizli|kutulu|hediyeli|imzali|tam metin|gunumuz turkcesi\w*"
     r"|(?:\d+|tek|bez) (?:cilt|kitap)|\w+ (?:kapak|baski|baskisi|basim)"
     r"|(?:cep|midi|mini|orta|buyuk) boy|klasikler|klasikleri)\b"
 )
-_VOLUME_NUMBER_PATTERN = re.compile(r"\b(?:\d{1,2}|i{2,3}|iv|vi{1,3})\b")
-_NAME_SUFFIXES = frozenset(["jr", "sr"])
+VOLUME_NUMBER_PATTERN = re.compile(r"\b(?:\d{1,2}|i{2,3}|iv|vi{1,3})\b")
+NAME_SUFFIXES = frozenset(["jr", "sr"])
 # English and Turkish transliterate differently: Chekhov and Çehov, Dostoevsky and Dostoyevski.
-_TRANSLITERATIONS = {"ch": "c", "sh": "s", "kh": "h", "yev": "ev", "ky": "ki"}
+TRANSLITERATIONS = {"ch": "c", "sh": "s", "kh": "h", "yev": "ev", "ky": "ki"}
 
 
 def strip_title_suffixes(title: str) -> str:
     """Remove "(2 Cilt)", "- Modern Klasikler 163" or "(Dune, #2)", but keep "(2. Cilt)"."""
-    stripped_title = _BRACKETS_PATTERN.sub(
-        lambda match: "" if _is_edition_label(match[1]) or _is_series_label(match[1]) else match[0],
+    stripped_title = BRACKETS_PATTERN.sub(
+        lambda match: "" if is_edition_label(match[1]) or is_series_label(match[1]) else match[0],
         title,
     )
-    while (match := _LAST_SEGMENT_PATTERN.match(stripped_title)) and _is_edition_label(match[2]):
+    while (match := LAST_SEGMENT_PATTERN.match(stripped_title)) and is_edition_label(match[2]):
         stripped_title = match[1]
     return stripped_title.strip() or title
 
@@ -52,60 +52,60 @@ def build_name_sort_key(name: str) -> str:
 
 def build_name_key(name: str) -> str:
     """Return the first given name and the surname: middle names vary between publishers."""
-    given_names, surname = _split_name(name)
+    given_names, surname = split_name(name)
     return " ".join([*given_names[:1], surname])[:MAX_KEY_LENGTH]
 
 
 def build_work_key(title_key: str, author: str) -> str | None:
-    _, surname = _split_name(author)
+    _, surname = split_name(author)
     return f"{surname[:MAX_KEY_LENGTH]}/{title_key}" if surname and title_key else None
 
 
 def build_original_work_key(original_title: str, title_key: str, author: str) -> str | None:
     """Volumes often share an original title, so the key takes the numbers of `title_key`."""
     original_key = build_title_key(original_title)
-    if not original_key or _SERIES_PATTERN.search(original_key):
+    if not original_key or SERIES_PATTERN.search(original_key):
         return None
-    numbers = _VOLUME_NUMBER_PATTERN.findall(title_key)
+    numbers = VOLUME_NUMBER_PATTERN.findall(title_key)
     missing_numbers = [number for number in numbers if number not in original_key.split()]
     return build_work_key(" ".join([original_key, *missing_numbers]), author)
 
 
 def is_same_person(first_name: str, second_name: str) -> bool:
     """True for equal surnames whose given names are absent, abbreviated or spelled alike."""
-    first_given_names, first_surname = _split_name(first_name)
-    second_given_names, second_surname = _split_name(second_name)
+    first_given_names, first_surname = split_name(first_name)
+    second_given_names, second_surname = split_name(second_name)
     if first_surname != second_surname:
         return False
     if not first_given_names or not second_given_names:
         return True
     return any(
-        _is_same_given_name(first, second)
+        is_same_given_name(first, second)
         for first in first_given_names
         for second in second_given_names
     )
 
 
-def _is_edition_label(text: str) -> bool:
-    has_edition_words = _EDITION_PATTERN.search(" ".join(split_words(text))) is not None
-    return has_edition_words and not _VOLUME_PATTERN.search(text)
+def is_edition_label(text: str) -> bool:
+    has_edition_words = EDITION_PATTERN.search(" ".join(split_words(text))) is not None
+    return has_edition_words and not VOLUME_PATTERN.search(text)
 
 
-def _is_series_label(text: str) -> bool:
-    return "#" in text[1:] or _SERIES_PATTERN.search(" ".join(split_words(text))) is not None
+def is_series_label(text: str) -> bool:
+    return "#" in text[1:] or SERIES_PATTERN.search(" ".join(split_words(text))) is not None
 
 
-def _split_name(name: str) -> tuple[list[str], str]:
+def split_name(name: str) -> tuple[list[str], str]:
     words = [
-        word for word in split_words(_BRACKETS_PATTERN.sub("", name)) if word not in _NAME_SUFFIXES
+        word for word in split_words(BRACKETS_PATTERN.sub("", name)) if word not in NAME_SUFFIXES
     ]
     *given_names, surname = words or [""]
-    for spelling, common_spelling in _TRANSLITERATIONS.items():
+    for spelling, common_spelling in TRANSLITERATIONS.items():
         surname = surname.replace(spelling, common_spelling)
     return given_names, surname
 
 
-def _is_same_given_name(first: str, second: str) -> bool:
+def is_same_given_name(first: str, second: str) -> bool:
     if first.startswith(second) or second.startswith(first):
         return True
     return (

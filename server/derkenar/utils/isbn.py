@@ -3,7 +3,7 @@
 from stdnum import isbn
 from stdnum.exceptions import ValidationError
 
-_ISBN_LENGTHS = (10, 13)
+ISBN_LENGTHS = (10, 13)
 
 
 def parse_isbn(text: str) -> str | None:
@@ -12,7 +12,7 @@ def parse_isbn(text: str) -> str | None:
     Hyphens and spaces are ignored.
     """
     # stdnum pads nine digits to an ISBN-10, which would accept a partly typed number.
-    if sum(character.isalnum() for character in text) not in _ISBN_LENGTHS:
+    if sum(character.isalnum() for character in text) not in ISBN_LENGTHS:
         return None
     try:
         return isbn.to_isbn13(isbn.validate(text))

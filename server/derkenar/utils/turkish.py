@@ -7,10 +7,10 @@ from functools import lru_cache
 
 from derkenar.utils.folding import fold_text
 
-_ALPHABET = "abcçdefgğhıijklmnoöpqrsştuüvwxyz"
-_SORT_CODES = dict(zip(_ALPHABET, string.ascii_uppercase + string.ascii_lowercase, strict=False))
-_NUMBER_WIDTH = 6
-_NUMBER_PATTERN = re.compile(r"[0-9]+")
+ALPHABET = "abcçdefgğhıijklmnoöpqrsştuüvwxyz"
+SORT_CODES = dict(zip(ALPHABET, string.ascii_uppercase + string.ascii_lowercase, strict=False))
+NUMBER_WIDTH = 6
+NUMBER_PATTERN = re.compile(r"[0-9]+")
 
 
 def to_turkish_lowercase(text: str) -> str:
@@ -23,15 +23,15 @@ def build_sort_key(text: str) -> str:
 
     Case, punctuation and non-Turkish accents are ignored, and numbers sort by value.
     """
-    encoded_text = "".join(map(_encode_character, to_turkish_lowercase(text)))
-    padded_text = _NUMBER_PATTERN.sub(lambda match: match[0].zfill(_NUMBER_WIDTH), encoded_text)
+    encoded_text = "".join(map(encode_character, to_turkish_lowercase(text)))
+    padded_text = NUMBER_PATTERN.sub(lambda match: match[0].zfill(NUMBER_WIDTH), encoded_text)
     return " ".join(padded_text.split())
 
 
 @lru_cache(maxsize=4096)
-def _encode_character(character: str) -> str:
-    if character in _SORT_CODES:
-        return _SORT_CODES[character]
+def encode_character(character: str) -> str:
+    if character in SORT_CODES:
+        return SORT_CODES[character]
     if character.isspace() or character == "-":
         return " "
-    return "".join(_SORT_CODES.get(base, base) for base in fold_text(character) if base.isalnum())
+    return "".join(SORT_CODES.get(base, base) for base in fold_text(character) if base.isalnum())

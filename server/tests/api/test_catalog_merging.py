@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import PrimaryKeyConstraint, UniqueConstraint
 
-from derkenar.models.base import Base
+from derkenar.models.base import Base, list_referencing_columns
 from derkenar.models.book import Book, BookStatus
-from derkenar.services.catalog.merging import CONFLICT_RESOLVERS, list_book_references
+from derkenar.services.catalog.merging import CONFLICT_RESOLVERS
 from tests.factories.books import create_book, create_shelf_entry
 from tests.factories.clubs import create_club
 from tests.factories.events import create_event
@@ -36,7 +36,7 @@ def is_under_unique_constraint(column):
 
 def test_every_book_id_column_is_moved():
     columns = {column for table in Base.metadata.tables.values() for column in table.columns}
-    unmoved_columns = columns - set(list_book_references())
+    unmoved_columns = columns - set(list_referencing_columns(Book))
 
     unmoved_names = {str(column) for column in unmoved_columns if "book_id" in column.name}
 
@@ -45,7 +45,7 @@ def test_every_book_id_column_is_moved():
 
 
 def test_every_unique_book_reference_has_a_conflict_resolver():
-    unique_columns = filter(is_under_unique_constraint, list_book_references())
+    unique_columns = filter(is_under_unique_constraint, list_referencing_columns(Book))
 
     table_names = {column.table.name for column in unique_columns} - SEARCH_INDEX_TABLES
 

@@ -42,68 +42,68 @@ STORED_WORKS = select_stored_works()
 def assign_works(books: Sequence[Book]) -> None:
     """Set the keys and `work_id` of each book. A book that matches two works merges them."""
     for book in books:
-        _update_keys(book)
+        update_keys(book)
     unlocked_books = [book for book in books if not book.is_work_locked]
-    index = _load_work_index(unlocked_books)
+    index = load_work_index(unlocked_books)
     stored_work_ids = {work_id for works in index.values() for _, work_id in works}
     stored_work_ids.update(book.work_id for book in books if book in db.session)
 
     replacements: dict[UUID, UUID] = {}
     for book in unlocked_books:
-        matches = _find_matching_works(book, index)
+        matches = find_matching_works(book, index)
         if book.is_listed:
             work_ids = {
-                _resolve_work_id(work_id, replacements) for work_id in [book.work_id, *matches]
+                resolve_work_id(work_id, replacements) for work_id in [book.work_id, *matches]
             }
             target_id = min(work_ids & stored_work_ids or work_ids)
             replacements |= dict.fromkeys(work_ids - {target_id}, target_id)
-            for key in _get_keys(book):
+            for key in get_keys(book):
                 index[key].add((book.authors[0], target_id))
         elif matches:
             # An unreviewed record may join a work but never merges two.
             book.work_id = min(matches)
 
-    final_ids = {work_id: _resolve_work_id(work_id, replacements) for work_id in replacements}
+    final_ids = {work_id: resolve_work_id(work_id, replacements) for work_id in replacements}
     for book in books:
         book.work_id = final_ids.get(book.work_id, book.work_id)
     merge_works({work_id: final_ids[work_id] for work_id in stored_work_ids & final_ids.keys()})
 
 
-def _update_keys(book: Book) -> None:
-    previous_keys = _get_keys(book)
+def update_keys(book: Book) -> None:
+    previous_keys = get_keys(book)
     author = book.authors[0] if book.authors else ""
     book.title_key = build_title_key(book.title)
     book.work_key = build_work_key(book.title_key, author)
     book.original_work_key = build_original_work_key(
         book.original_title or "", book.title_key, author
     )
-    has_new_identity = bool(previous_keys) and previous_keys.isdisjoint(_get_keys(book))
+    has_new_identity = bool(previous_keys) and previous_keys.isdisjoint(get_keys(book))
     if has_new_identity and not book.is_work_locked:
         book.work_id = uuid4()
 
 
-def _get_keys(book: Book) -> set[str]:
+def get_keys(book: Book) -> set[str]:
     return {key for key in (book.work_key, book.original_work_key) if key}
 
 
-def _load_work_index(books: Sequence[Book]) -> WorkIndex:
-    keys = list({key for book in books for key in _get_keys(book)})
+def load_work_index(books: Sequence[Book]) -> WorkIndex:
+    keys = list({key for book in books for key in get_keys(book)})
     index: WorkIndex = defaultdict(set)
     for key, author, work_id in db.session.execute(STORED_WORKS, {"keys": keys}):
         index[key].add((author, work_id))
     return index
 
 
-def _find_matching_works(book: Book, index: WorkIndex) -> list[UUID]:
+def find_matching_works(book: Book, index: WorkIndex) -> list[UUID]:
     return [
         work_id
-        for key in _get_keys(book)
+        for key in get_keys(book)
         for author, work_id in index[key]
         if is_same_person(author, book.authors[0])
     ]
 
 
-def _resolve_work_id(work_id: UUID, replacements: dict[UUID, UUID]) -> UUID:
+def resolve_work_id(work_id: UUID, replacements: dict[UUID, UUID]) -> UUID:
     while work_id in replacements:
         work_id = replacements[work_id]
     return work_id

@@ -37,19 +37,19 @@ def save_books(books: Sequence[Book]) -> None:
     stored_books = [book for book in books if inspect(book).persistent]
     new_books = [book for book in books if inspect(book).transient]
     for book in new_books:
-        _apply_defaults(book)
+        apply_defaults(book)
     with db.session.no_autoflush:
         assign_works(books)
     db.session.flush()
-    insert_rows(Book, [_get_column_values(book) for book in new_books])
+    insert_rows(Book, [get_column_values(book) for book in new_books])
 
     if stored_books:
-        _delete_index_rows(stored_books)
+        delete_index_rows(stored_books)
         refresh_book_columns(stored_books)
     if listed_books := [book for book in books if book.is_listed]:
-        _insert_search_documents(listed_books)
+        insert_search_documents(listed_books)
         insert_rows(
-            Contribution, [row for book in listed_books for row in _build_contributions(book)]
+            Contribution, [row for book in listed_books for row in build_contributions(book)]
         )
 
     for book in new_books:
@@ -57,25 +57,25 @@ def save_books(books: Sequence[Book]) -> None:
     db.session.add_all(new_books)
 
 
-def _apply_defaults(book: Book) -> None:
+def apply_defaults(book: Book) -> None:
     values = inspect(book).dict
     for name, default in COLUMN_DEFAULTS.items():
         if values.get(name) is None:
             setattr(book, name, default.arg(None) if default.is_callable else default.arg)
 
 
-def _get_column_values(book: Book) -> dict[str, object]:
+def get_column_values(book: Book) -> dict[str, object]:
     values = inspect(book).dict
     return {name: values.get(name) for name in INSERTED_COLUMN_NAMES}
 
 
-def _delete_index_rows(books: Sequence[Book]) -> None:
+def delete_index_rows(books: Sequence[Book]) -> None:
     book_ids = [book.id for book in books]
     db.session.execute(delete(SearchDocument).where(SearchDocument.book_id.in_(book_ids)))
     db.session.execute(delete(Contribution).where(Contribution.book_id.in_(book_ids)))
 
 
-def _insert_search_documents(books: Sequence[Book]) -> None:
+def insert_search_documents(books: Sequence[Book]) -> None:
     documents = []
     vocabulary: set[str] = set()
     for book in books:
@@ -88,16 +88,16 @@ def _insert_search_documents(books: Sequence[Book]) -> None:
                 "work_id": book.work_id,
                 "title_key": book.title_key,
                 "lexemes": build_tsvector(words),
-                "completeness": _measure_completeness(book),
+                "completeness": measure_completeness(book),
                 "popularity": book.shelf_count,
             }
         )
     insert_rows(SearchDocument, documents)
-    new_words = _insert_lexemes(word + WORD_END for word in vocabulary)
-    _insert_lexemes(collect_prefixes(word.removesuffix(WORD_END) for word in new_words))
+    new_words = insert_lexemes(word + WORD_END for word in vocabulary)
+    insert_lexemes(collect_prefixes(word.removesuffix(WORD_END) for word in new_words))
 
 
-def _insert_lexemes(lexemes: Iterable[str]) -> Sequence[str]:
+def insert_lexemes(lexemes: Iterable[str]) -> Sequence[str]:
     """Return those of `lexemes` that were not stored yet."""
     # Sorted, so that two concurrent batches cannot deadlock on their new rows.
     rows = select(func.string_to_table(" ".join(sorted(lexemes)), " "))
@@ -105,13 +105,13 @@ def _insert_lexemes(lexemes: Iterable[str]) -> Sequence[str]:
     return db.session.scalars(statement.returning(SearchLexeme.lexeme)).all()
 
 
-def _measure_completeness(book: Book) -> int:
+def measure_completeness(book: Book) -> int:
     has_plain_title = strip_title_suffixes(book.title) == book.title
     details = [book.cover_key, book.description, book.translators, book.publisher, book.year]
     return 2 * has_plain_title + sum(map(bool, details))
 
 
-def _build_contributions(book: Book) -> list[dict[str, object]]:
+def build_contributions(book: Book) -> list[dict[str, object]]:
     title_sort_key = build_title_sort_key(book.title)
     names_by_role = {
         ContributorRole.AUTHOR: book.authors,

@@ -21,7 +21,7 @@ def suggest_book(actor: User, request: SuggestBookRequest) -> tuple[Book, bool]:
     lock_key = f"book-suggestion:{request.isbn13 or actor.id}"
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_key, 0))))
 
-    book = _find_existing_book(actor, request)
+    book = find_existing_book(actor, request)
     if book and (book.merged_into_id or book.status != BookStatus.REJECTED):
         return get_visible_book(actor, book.id), False
 
@@ -37,7 +37,7 @@ def suggest_book(actor: User, request: SuggestBookRequest) -> tuple[Book, bool]:
     return book, True
 
 
-def _find_existing_book(actor: User, request: SuggestBookRequest) -> Book | None:
+def find_existing_book(actor: User, request: SuggestBookRequest) -> Book | None:
     if request.isbn13:
         return db.session.scalar(select(Book).where(Book.isbn13 == request.isbn13))
     # Without an ISBN, a repeated request is recognized by its content.

@@ -29,7 +29,7 @@ def split_edition(actor: User, book_id: UUID) -> None:
     require_moderator(actor)
     book = lock_visible_book(actor, book_id)
     update_row(book, {"work_id": uuid4(), "is_work_locked": True})
-    _copy_work_ids_to_documents([book.id])
+    copy_work_ids_to_documents([book.id])
     record_book_action(actor, AuditAction.EDITION_SPLIT, book)
 
 
@@ -43,10 +43,10 @@ def merge_works(target_ids: Mapping[UUID, UUID]) -> None:
         .values(work_id=case(dict(target_ids), value=Book.work_id))
         .returning(Book.id)
     )
-    _copy_work_ids_to_documents(list(moved_book_ids))
+    copy_work_ids_to_documents(list(moved_book_ids))
 
 
-def _copy_work_ids_to_documents(book_ids: list[UUID]) -> None:
+def copy_work_ids_to_documents(book_ids: list[UUID]) -> None:
     db.session.execute(
         update(SearchDocument)
         .where(SearchDocument.book_id == Book.id, Book.id.in_(book_ids))

@@ -1,10 +1,9 @@
 """Merges a duplicate book into the record that stays."""
 
 from collections.abc import Callable
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Column, update
+from sqlalchemy import update
 
 from derkenar.access.books import (
     lock_visible_books,
@@ -13,7 +12,7 @@ from derkenar.access.users import require_moderator
 from derkenar.database import update_row
 from derkenar.errors.common import InvalidInputError
 from derkenar.extensions import db
-from derkenar.models.base import Base
+from derkenar.models.base import Base, list_referencing_columns
 from derkenar.models.book import Book, BookStatus
 from derkenar.models.moderation import AuditAction
 from derkenar.models.poll import PollOption
@@ -84,16 +83,6 @@ def move_references(duplicate: Book, target: Book) -> None:
     for resolve_conflicts in CONFLICT_RESOLVERS.values():
         resolve_conflicts(duplicate, target)
         db.session.flush()
-    for column in list_book_references():
+    for column in list_referencing_columns(Book):
         statement = update(column.table).where(column == duplicate.id)
         db.session.execute(statement.values({column: target.id}))
-
-
-def list_book_references() -> list[Column[Any]]:
-    """Return every column with a foreign key to books, so a new table moves with no change here."""
-    return [
-        foreign_key.parent
-        for table in Base.metadata.tables.values()
-        for foreign_key in table.foreign_keys
-        if foreign_key.target_fullname == "books.id"
-    ]

@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from derkenar.access.clubs import get_visible_club, lock_administered_club, select_member_ids
-from derkenar.access.events import IS_UPCOMING, lock_events
+from derkenar.access.events import IS_UPCOMING
 from derkenar.access.lookup import get_row
 from derkenar.access.media import require_own_media
 from derkenar.access.users import require_social_write_access
-from derkenar.database import insert_row, lock_row, update_row
+from derkenar.database import insert_row, lock_row, lock_rows, update_row
 from derkenar.errors.common import ForbiddenError
 from derkenar.extensions import db
 from derkenar.models.chat import ChatChannel
@@ -26,7 +26,9 @@ from derkenar.services.video.calls import end_club_calls
 from derkenar.utils.clock import get_current_time
 
 
-def create_club(actor: User, body: CreateClubRequest, idempotency_key: str | None = None) -> Club:
+def create_club(
+    actor: User, request: CreateClubRequest, idempotency_key: str | None = None
+) -> Club:
     """A repeated `idempotency_key` returns the first club."""
     require_social_write_access(actor)
     # Serializes concurrent retries, so the second one finds the club of the first.
@@ -35,24 +37,24 @@ def create_club(actor: User, body: CreateClubRequest, idempotency_key: str | Non
     if idempotency_key and (club := db.session.scalar(select(Club).filter_by(**identity))):
         return club
 
-    if body.cover_key:
-        require_own_media(actor, [body.cover_key])
+    if request.cover_key:
+        require_own_media(actor, [request.cover_key])
     channel = insert_row(ChatChannel())
     club = insert_row(
-        Club(owner_id=actor.id, chat_channel_id=channel.id, **identity, **body.model_dump())
+        Club(owner_id=actor.id, chat_channel_id=channel.id, **identity, **request.model_dump())
     )
     ownership = Membership(club_id=club.id, user_id=actor.id, role=MembershipRole.OWNER)
     activate_memberships(club, [ownership])
     return club
 
 
-def update_club(actor: User, club_id: UUID, body: UpdateClubRequest) -> None:
+def update_club(actor: User, club_id: UUID, request: UpdateClubRequest) -> None:
     club = lock_administered_club(actor, club_id)
-    if body.cover_key and body.cover_key != club.cover_key:
-        require_own_media(actor, [body.cover_key])
+    if request.cover_key and request.cover_key != club.cover_key:
+        require_own_media(actor, [request.cover_key])
 
     previous_visibility = club.visibility
-    update_row(club, body.model_dump(exclude_unset=True))
+    update_row(club, request.model_dump(exclude_unset=True))
     if club.visibility != previous_visibility:
         apply_visibility(club)
     emit_club_change(select_member_ids(club.id), club.id)
@@ -79,7 +81,7 @@ def delete_club(actor: User, club_id: UUID) -> None:
 
 def close_club(club: Club) -> None:
     """Cancel the upcoming events and end the calls of a club whose lock the caller holds."""
-    for event in lock_events(Event.club_id == club.id, IS_UPCOMING):
+    for event in lock_rows(Event, Event.club_id == club.id, IS_UPCOMING):
         apply_cancellation(event)
     end_club_calls(club.id)
     emit_club_change(select_member_ids(club.id), club.id)

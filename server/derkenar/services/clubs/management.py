@@ -16,25 +16,25 @@ from derkenar.services.clubs.join_requests import accept_requests, decline_reque
 from derkenar.services.clubs.memberships import end_membership, transfer_ownership
 
 
-def decide_requests(actor: User, club_id: UUID, body: JoinDecisionRequest) -> None:
+def decide_requests(actor: User, club_id: UUID, request: JoinDecisionRequest) -> None:
     """Users whose request was withdrawn or decided in the meantime are skipped."""
     club = lock_administered_club(actor, club_id)
-    requests = list_requests(club, Membership.user_id.in_(body.user_ids))
-    if body.decision == JoinDecision.ACCEPT:
-        accept_requests(club, requests)
+    memberships = list_requests(club, Membership.user_id.in_(request.user_ids))
+    if request.decision == JoinDecision.ACCEPT:
+        accept_requests(club, memberships)
     else:
-        decline_requests(club, requests)
+        decline_requests(club, memberships)
 
 
 def update_member(
-    actor: User, club_id: UUID, user_id: UUID, body: UpdateMemberRequest
+    actor: User, club_id: UUID, user_id: UUID, request: UpdateMemberRequest
 ) -> Membership:
     club = lock_administered_club(actor, club_id)
     membership = get_membership(club, user_id)
-    if body.state and body.state != membership.state:
-        change_state(actor, club, membership, body.state)
-    if body.role and body.role != membership.role:
-        change_role(actor, club, membership, body.role)
+    if request.state and request.state != membership.state:
+        change_state(actor, club, membership, request.state)
+    if request.role and request.role != membership.role:
+        change_role(actor, club, membership, request.role)
     return membership
 
 

@@ -40,7 +40,7 @@ def activate_memberships(club: Club, memberships: Sequence[Membership]) -> None:
 
 
 def end_membership(club: Club, membership: Membership, state: MembershipState) -> None:
-    """Every way out of a club ends here: it also frees the user's seats and ends their call."""
+    """Every way out of a club ends here: it also ends the user's upcoming RSVPs and call."""
     if membership.role == MembershipRole.OWNER:
         raise OwnerCannotLeaveError
     was_active = membership.state == MembershipState.ACTIVE

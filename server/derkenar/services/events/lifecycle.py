@@ -31,7 +31,7 @@ NOTIFIED_FIELDS = {"starts_at", "ends_at", "location", "is_online"}
 
 
 def create_event(
-    actor: User, club_id: UUID, body: CreateEventRequest, idempotency_key: str | None = None
+    actor: User, club_id: UUID, request: CreateEventRequest, idempotency_key: str | None = None
 ) -> Event:
     """A repeated `idempotency_key` returns the first event."""
     club = lock_administered_club(actor, club_id)
@@ -39,8 +39,8 @@ def create_event(
     if idempotency_key and (event := db.session.scalar(select(Event).filter_by(**identity))):
         return event
 
-    values = validate_values(body.model_dump() | resolve_book(actor, body.book_id))
-    reminder_due_at = get_next_reminder_time(body.starts_at, get_current_time())
+    values = validate_values(request.model_dump() | resolve_book(actor, request.book_id))
+    reminder_due_at = get_next_reminder_time(request.starts_at, get_current_time())
     event = insert_row(Event(**identity, **values, reminder_due_at=reminder_due_at))
     other_member_ids = select_member_ids(club.id).where(Membership.user_id != actor.id)
     notify_about_event(other_member_ids, event, NotificationKind.EVENT_CREATED)
@@ -48,16 +48,16 @@ def create_event(
     return event
 
 
-def update_event(actor: User, event_id: UUID, body: UpdateEventRequest) -> None:
+def update_event(actor: User, event_id: UUID, request: UpdateEventRequest) -> None:
     event = lock_administered_event(actor, event_id)
     require_upcoming(event)
 
     stored_values = {name: getattr(event, name) for name in UpdateEventRequest.model_fields}
-    requested_values = body.model_dump(exclude_unset=True) | {"is_online": body.is_online}
+    requested_values = request.model_dump(exclude_unset=True) | {"is_online": request.is_online}
     values = validate_values(stored_values | requested_values)
-    if body.book_id != event.book_id:
-        values |= resolve_book(actor, body.book_id)
-    if body.capacity is not None and body.capacity < event.going_count:
+    if request.book_id != event.book_id:
+        values |= resolve_book(actor, request.book_id)
+    if request.capacity is not None and request.capacity < event.going_count:
         raise CapacityTooLowError
 
     changes = {name: value for name, value in values.items() if value != stored_values[name]}

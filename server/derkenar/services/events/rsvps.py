@@ -6,9 +6,9 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from derkenar.access.clubs import require_club_member
-from derkenar.access.events import IS_UPCOMING, lock_events, lock_visible_event, require_upcoming
+from derkenar.access.events import IS_UPCOMING, lock_visible_event, require_upcoming
 from derkenar.access.users import is_suspended, require_social_write_access
-from derkenar.database import update_row
+from derkenar.database import lock_rows, update_row
 from derkenar.errors.events import EventFullError
 from derkenar.extensions import db
 from derkenar.models.event import Event, Rsvp, RsvpAnswer, WaitlistEntry
@@ -26,10 +26,10 @@ def set_rsvp(actor: User, event_id: UUID, answer: RsvpAnswer) -> None:
 
 
 def join_waitlist(actor: User, event_id: UUID) -> None:
-    """Takes a seat at once when one has become free."""
+    """Answers `going` at once when the event is no longer full."""
     event = lock_event_for_rsvp(actor, event_id)
     rsvp = find_rsvp(event, actor.id)
-    if has_free_seat(event) or (rsvp and rsvp.answer == RsvpAnswer.GOING):
+    if has_free_capacity(event) or (rsvp and rsvp.answer == RsvpAnswer.GOING):
         store_answer(event, actor.id, RsvpAnswer.GOING)
         return
     delete_rsvp(event, actor.id)
@@ -45,7 +45,7 @@ def leave_waitlist(actor: User, event_id: UUID) -> None:
 
 def withdraw_from_upcoming_events(user_id: UUID, club_id: UUID) -> None:
     """The caller holds the lock of the club."""
-    for event in lock_events(Event.club_id == club_id, IS_UPCOMING):
+    for event in lock_rows(Event, Event.club_id == club_id, IS_UPCOMING):
         delete_waitlist_entry(event, user_id)
         delete_rsvp(event, user_id)
         promote_waitlist(event)
@@ -53,13 +53,15 @@ def withdraw_from_upcoming_events(user_id: UUID, club_id: UUID) -> None:
 
 def delete_user_rsvps(user_id: UUID) -> None:
     """Delete what a user who has left every club still holds in past and cancelled events."""
-    for event in lock_events(Event.id.in_(select(Rsvp.event_id).where(Rsvp.user_id == user_id))):
+    for event in lock_rows(
+        Event, Event.id.in_(select(Rsvp.event_id).where(Rsvp.user_id == user_id))
+    ):
         delete_rsvp(event, user_id)
     db.session.execute(delete(WaitlistEntry).where(WaitlistEntry.user_id == user_id))
 
 
 def promote_waitlist(event: Event) -> None:
-    """Give the free seats to the earliest entries. A suspended user is skipped and stays listed."""
+    """Fill the free capacity from the earliest entries. A suspended user stays on the waitlist."""
     waiting_users = db.session.scalars(
         select(User)
         .join(WaitlistEntry, WaitlistEntry.user_id == User.id)
@@ -68,7 +70,7 @@ def promote_waitlist(event: Event) -> None:
     )
     promoted_ids = []
     for user in waiting_users.all():
-        if has_free_seat(event) and not is_suspended(user):
+        if has_free_capacity(event) and not is_suspended(user):
             store_answer(event, user.id, RsvpAnswer.GOING)
             promoted_ids.append(user.id)
     if promoted_ids:
@@ -84,7 +86,7 @@ def lock_event_for_rsvp(actor: User, event_id: UUID) -> Event:
     return event
 
 
-def has_free_seat(event: Event) -> bool:
+def has_free_capacity(event: Event) -> bool:
     return event.capacity is None or event.going_count < event.capacity
 
 
@@ -95,7 +97,7 @@ def find_rsvp(event: Event, user_id: UUID) -> Rsvp | None:
 def store_answer(event: Event, user_id: UUID, answer: RsvpAnswer) -> None:
     rsvp = find_rsvp(event, user_id) or Rsvp(event_id=event.id, user_id=user_id)
     going_change = int(answer == RsvpAnswer.GOING) - int(rsvp.answer == RsvpAnswer.GOING)
-    if going_change > 0 and not has_free_seat(event):
+    if going_change > 0 and not has_free_capacity(event):
         raise EventFullError
     rsvp.answer = answer
     db.session.add(rsvp)

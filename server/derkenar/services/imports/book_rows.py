@@ -93,7 +93,7 @@ def map_catalog_record(record: TableRecord) -> BookValues:
     return BookValues(isbn13=isbn13, **values)
 
 
-def _parse_names(cell: str, field: str) -> list[str]:
+def parse_names(cell: str, field: str) -> list[str]:
     names = split_names(cell)
     if len(names) > MAX_NAME_COUNT:
         message = f"{field} has {len(names)} names; the limit is {MAX_NAME_COUNT}"
@@ -103,11 +103,11 @@ def _parse_names(cell: str, field: str) -> list[str]:
     return names
 
 
-def _parse_optional_line(cell: str, field: str, max_length: int) -> str | None:
+def parse_optional_line(cell: str, field: str, max_length: int) -> str | None:
     return cells.parse_single_line_cell(cells.remove_placeholder(cell), field, max_length)
 
 
-def _parse_description(cell: str) -> str | None:
+def parse_description(cell: str) -> str | None:
     text = cells.convert_html_to_text(cells.remove_placeholder(cell))
     return cells.parse_text_cell(text, "description", MAX_DESCRIPTION_LENGTH)
 
@@ -116,12 +116,12 @@ def _parse_description(cell: str) -> str | None:
 CELL_PARSERS: dict[str, Callable[[str], Any]] = {
     "title": partial(cells.parse_single_line_cell, field="title", max_length=MAX_TITLE_LENGTH),
     "original_title": partial(
-        _parse_optional_line, field="original_title", max_length=MAX_TITLE_LENGTH
+        parse_optional_line, field="original_title", max_length=MAX_TITLE_LENGTH
     ),
-    "authors": partial(_parse_names, field="authors"),
-    "translators": partial(_parse_names, field="translators"),
-    "publisher": partial(_parse_optional_line, field="publisher", max_length=MAX_NAME_LENGTH),
+    "authors": partial(parse_names, field="authors"),
+    "translators": partial(parse_names, field="translators"),
+    "publisher": partial(parse_optional_line, field="publisher", max_length=MAX_NAME_LENGTH),
     "year": partial(cells.parse_year_cell, min_year=MIN_YEAR, max_year=MAX_YEAR),
     "pages": partial(cells.parse_page_cell, max_page=MAX_PAGE_COUNT),
-    "description": _parse_description,
+    "description": parse_description,
 }

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.exc import OperationalError
 
-from derkenar.database import commit_transaction, update_row
+from derkenar.database import claim_row, commit_transaction, update_row
 from derkenar.errors.catalog import IsbnTakenError
 from derkenar.extensions import db
 from derkenar.models.shelf_import import (
@@ -41,13 +41,8 @@ def process_shelf_imports() -> None:
 
 
 def claim_import() -> ShelfImport | None:
-    return db.session.scalar(
-        select(ShelfImport)
-        .where(ShelfImport.state.in_([ShelfImportState.MATCHING, ShelfImportState.APPLYING]))
-        .order_by(ShelfImport.advanced_at)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
+    is_running = ShelfImport.state.in_([ShelfImportState.MATCHING, ShelfImportState.APPLYING])
+    return claim_row(ShelfImport, is_running, order_by=ShelfImport.advanced_at)
 
 
 def process_batch(shelf_import: ShelfImport) -> None:

@@ -9,7 +9,12 @@ from uuid import UUID
 
 from derkenar.models.shelf import Shelf
 from derkenar.models.shelf_import import ShelfImportRow, ShelfImportRowStatus
-from derkenar.schemas.shelf import MAX_NOTE_LENGTH, MAX_PAGE_COUNT, MAX_UTC_OFFSET
+from derkenar.schemas.shelf import (
+    MAX_NOTE_LENGTH,
+    MAX_PAGE_COUNT,
+    MIN_FINISH_DATE,
+    get_max_finish_date,
+)
 from derkenar.schemas.shelf_imports import MAX_SHELF_NAME_LENGTH
 from derkenar.services.imports.book_rows import (
     BOOK_COLUMN_NAMES,
@@ -18,14 +23,12 @@ from derkenar.services.imports.book_rows import (
     ISBN_COLUMN_NAMES,
     BookValues,
 )
-from derkenar.utils.clock import get_current_time
 from derkenar.utils.tables import cells
 from derkenar.utils.tables.dates import DateOrder, infer_date_order, parse_date_cell
 from derkenar.utils.tables.errors import RowError, RowErrorCode
 from derkenar.utils.tables.header import TableSchema, normalize_label
 from derkenar.utils.tables.parser import TableRecord
 
-EARLIEST_DATE = date(1900, 1, 1)
 SHELF_SCHEMA = TableSchema(
     column_names={
         "book_id": ["derkenar id"],
@@ -138,7 +141,7 @@ def read_dates(row: ShelfImportRow, values: Mapping[str, str], order: DateOrder 
 
 def parse_past_date(cell: str, order: DateOrder | None) -> date | None:
     value = parse_date_cell(cell, order)
-    if value and not EARLIEST_DATE <= value <= (get_current_time() + MAX_UTC_OFFSET).date():
+    if value and not MIN_FINISH_DATE <= value <= get_max_finish_date():
         raise RowError(RowErrorCode.INVALID_DATE, f"date {cell!r} is out of range")
     return value
 

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, delete, exists, or_, select
 from derkenar.database import run_after_commit
 from derkenar.extensions import db
 from derkenar.integrations.media_storage import delete_media_files
-from derkenar.models.base import Base
+from derkenar.models.base import list_referencing_columns
 from derkenar.models.media import Media
 from derkenar.utils.clock import get_current_time
 
@@ -39,11 +39,4 @@ def delete_unattached_media(condition: ColumnElement[bool]) -> None:
 
 def is_media_attached() -> ColumnElement[bool]:
     """True when any foreign key in the schema refers to the row."""
-    return or_(
-        *(
-            exists().where(foreign_key.parent == Media.key)
-            for table in Base.metadata.tables.values()
-            for foreign_key in table.foreign_keys
-            if foreign_key.target_fullname == "media.key"
-        )
-    )
+    return or_(*(exists().where(column == Media.key) for column in list_referencing_columns(Media)))

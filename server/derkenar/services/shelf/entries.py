@@ -44,31 +44,31 @@ ENTRY_WITH_VERSION = (
 def set_shelf_entry(actor: User, book_id: UUID, request: SetShelfEntryRequest) -> ShelfEntry:
     """Create or update the entry, skipping each field that holds a newer change."""
     book = lock_visible_book(actor, book_id)
-    entry, version = _load_entry(actor, book)
-    return _apply_request(book, entry, version, request)
+    entry, version = load_entry(actor, book)
+    return apply_request(book, entry, version, request)
 
 
 def rate_book(actor: User, book_id: UUID, rating: float, timing: ChangeTiming) -> None:
     """Set the rating of a review, unless the user changed or removed it after `timing`."""
     book = lock_visible_book(actor, book_id)
-    entry, version = _load_entry(actor, book)
+    entry, version = load_entry(actor, book)
     request = SetShelfEntryRequest(
         rating=rating, changed_at=timing.changed_at, sent_at=timing.sent_at
     )
     if not is_superseded(version, "rating", build_timestamp(request)):
-        _apply_request(book, entry, version, request)
+        apply_request(book, entry, version, request)
 
 
 def remove_shelf_entry(actor: User, book_id: UUID, timing: ChangeTiming) -> None:
     """Delete the entry, unless any of its fields changed after `timing`."""
     book = lock_visible_book(actor, book_id)
-    entry, version = _load_entry(actor, book)
+    entry, version = load_entry(actor, book)
     timestamp = build_timestamp(timing)
     if any(is_superseded(version, field, timestamp) for field in ENTRY_FIELDS):
         return
     record_change(version, ENTRY_FIELDS, timestamp)
     if entry:
-        _subtract_entry(book, entry.rating)
+        subtract_entry(book, entry.rating)
         db.session.delete(entry)
 
 
@@ -77,8 +77,8 @@ def switch_edition(actor: User, source_id: UUID, target_id: UUID) -> ShelfEntry:
     source, target = lock_visible_books(actor, source_id, target_id)
     if source.work_id != target.work_id:
         raise DifferentWorkError
-    entry, source_version = _load_entry(actor, source)
-    target_entry, target_version = _load_entry(actor, target)
+    entry, source_version = load_entry(actor, source)
+    target_entry, target_version = load_entry(actor, target)
     if target_entry and entry in (None, target_entry):
         return target_entry
     if target_entry:
@@ -88,7 +88,7 @@ def switch_edition(actor: User, source_id: UUID, target_id: UUID) -> ShelfEntry:
 
     for version in (source_version, target_version):
         record_change(version, ENTRY_FIELDS, build_timestamp(ChangeTiming()))
-    _move_entry(entry, source, target)
+    move_entry(entry, source, target)
     return entry
 
 
@@ -103,18 +103,18 @@ def clear_shelf(actor: User) -> None:
         .returning(ShelfEntry.book_id, ShelfEntry.rating)
     )
     for book_id, rating in deleted_entries:
-        _subtract_entry(books_by_id[book_id], rating)
+        subtract_entry(books_by_id[book_id], rating)
     db.session.execute(delete(ShelfEntryVersion).where(ShelfEntryVersion.user_id == actor.id))
 
 
-def _load_entry(actor: User, book: Book) -> tuple[ShelfEntry | None, ShelfEntryVersion]:
+def load_entry(actor: User, book: Book) -> tuple[ShelfEntry | None, ShelfEntryVersion]:
     parameters = {"viewer_id": actor.id, "book_id": book.id}
     entry, stored_version = db.session.execute(ENTRY_WITH_VERSION, parameters).one()
     version = stored_version or ShelfEntryVersion(user_id=actor.id, book_id=book.id, timestamps={})
     return entry, version
 
 
-def _apply_request(
+def apply_request(
     book: Book, entry: ShelfEntry | None, version: ShelfEntryVersion, request: SetShelfEntryRequest
 ) -> ShelfEntry:
     timestamp = build_timestamp(request)
@@ -127,7 +127,7 @@ def _apply_request(
         if not is_superseded(version, field, timestamp)
     }
 
-    entry = entry or _add_entry(version.user_id, book, _choose_initial_shelf(changes))
+    entry = entry or add_entry(version.user_id, book, choose_initial_shelf(changes))
     record_change(version, changes, timestamp)
     replace_rating(book, entry.rating, changes.get("rating", entry.rating))
     if any(getattr(entry, field) != changes[field] for field in PUBLIC_FIELDS & changes.keys()):
@@ -136,7 +136,7 @@ def _apply_request(
     return entry
 
 
-def _choose_initial_shelf(changes: dict[str, Any]) -> Shelf:
+def choose_initial_shelf(changes: dict[str, Any]) -> Shelf:
     fields_with_value = {field for field, value in changes.items() if value is not None}
     if not fields_with_value:
         raise NotOnShelfError
@@ -147,20 +147,20 @@ def _choose_initial_shelf(changes: dict[str, Any]) -> Shelf:
     return Shelf.READING if fields_with_value & {"current_page", "page_count"} else Shelf.WANT
 
 
-def _add_entry(user_id: UUID, book: Book, shelf: Shelf) -> ShelfEntry:
+def add_entry(user_id: UUID, book: Book, shelf: Shelf) -> ShelfEntry:
     entry = ShelfEntry(user_id=user_id, book_id=book.id, shelf=shelf, **build_book_columns(book))
     db.session.add(entry)
     book.shelf_count += 1
     return entry
 
 
-def _subtract_entry(book: Book, rating: float | None) -> None:
+def subtract_entry(book: Book, rating: float | None) -> None:
     book.shelf_count -= 1
     replace_rating(book, rating, None)
 
 
-def _move_entry(entry: ShelfEntry, source: Book, target: Book) -> None:
-    _subtract_entry(source, entry.rating)
+def move_entry(entry: ShelfEntry, source: Book, target: Book) -> None:
+    subtract_entry(source, entry.rating)
     target.shelf_count += 1
     replace_rating(target, None, entry.rating)
     if entry.current_page:

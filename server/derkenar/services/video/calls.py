@@ -22,7 +22,7 @@ def start_club_call(actor: User, club_id: UUID) -> None:
     club = lock_administered_club(actor, club_id)
     if find_club_call(club.id):
         return
-    announce_club_call(insert_row(Call(club_id=club.id)))
+    emit_club_call_change(insert_row(Call(club_id=club.id)))
     content = NotificationContent(
         NotificationKind.CALL_STARTED, f"clubs/{club.id}", actor=actor, subject=club.name
     )
@@ -58,7 +58,7 @@ def end_call(call: Call) -> None:
         update_row(participant, {"socket_id": None})
     run_after_commit(lambda: destroy_room(call.id))
     if call.event_id is None:
-        announce_club_call(call)
+        emit_club_call_change(call)
 
 
 def disconnect_participants(
@@ -75,6 +75,6 @@ def lock_open_calls(*conditions: ColumnElement[bool]) -> list[Call]:
     return lock_rows(Call, Call.ended_at.is_(None), *conditions)
 
 
-def announce_club_call(call: Call) -> None:
+def emit_club_call_change(call: Call) -> None:
     state = ClubCallSchema(club_id=call.club_id, is_active=not call.ended_at, participant_count=0)
     emit_to_users(select_member_ids(call.club_id), "call:changed", state)

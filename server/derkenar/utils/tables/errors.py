@@ -1,12 +1,12 @@
-from enum import StrEnum
+from enum import StrEnum, auto
 
 
 class TableErrorCode(StrEnum):
-    TOO_LARGE = "import_file_too_large"
-    UNREADABLE = "import_file_unreadable"
-    MISSING_COLUMN = "import_column_missing"
-    AMBIGUOUS_COLUMN = "import_column_ambiguous"
-    AMBIGUOUS_SHEET = "import_sheet_ambiguous"
+    TOO_LARGE = auto()
+    UNREADABLE = auto()
+    MISSING_COLUMN = auto()
+    AMBIGUOUS_COLUMN = auto()
+    AMBIGUOUS_SHEET = auto()
 
 
 class TableError(Exception):
@@ -18,22 +18,22 @@ class TableError(Exception):
 
 
 class RowErrorCode(StrEnum):
-    MALFORMED_ROW = "malformed_row"
-    MISSING_TITLE = "missing_title"
-    MISSING_AUTHOR = "missing_author"
-    TEXT_TOO_LONG = "text_too_long"
-    INVALID_ISBN = "invalid_isbn"
-    ROUNDED_ISBN = "rounded_isbn"
-    UNKNOWN_ISBN = "unknown_isbn"
-    DUPLICATE_ROW = "duplicate_row"
-    INVALID_NUMBER = "invalid_number"
-    INVALID_RATING = "invalid_rating"
-    INVALID_DATE = "invalid_date"
-    AMBIGUOUS_DATE = "ambiguous_date"
-    PARTIAL_DATE = "partial_date"
-    REJECTED_BOOK = "rejected_book"
-    UNMAPPED_SHELF = "unmapped_shelf"
-    NOTE_KEPT = "note_kept"
+    MALFORMED_ROW = auto()
+    MISSING_TITLE = auto()
+    MISSING_AUTHOR = auto()
+    TEXT_TOO_LONG = auto()
+    INVALID_ISBN = auto()
+    ROUNDED_ISBN = auto()
+    UNKNOWN_ISBN = auto()
+    DUPLICATE_ROW = auto()
+    INVALID_NUMBER = auto()
+    INVALID_RATING = auto()
+    INVALID_DATE = auto()
+    AMBIGUOUS_DATE = auto()
+    PARTIAL_DATE = auto()
+    REJECTED_BOOK = auto()
+    UNMAPPED_SHELF = auto()
+    NOTE_KEPT = auto()
 
 
 class RowError(Exception):

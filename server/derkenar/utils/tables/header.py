@@ -8,8 +8,8 @@ from derkenar.utils.folding import split_words
 from derkenar.utils.tables.errors import TableError, TableErrorCode
 from derkenar.utils.tables.sources import MAX_COLUMN_COUNT, SourceRow
 
-_HEADER_SEARCH_ROW_COUNT = 30
-_MAX_COLUMN_NAME_LENGTH = 100
+HEADER_SEARCH_ROW_COUNT = 30
+MAX_COLUMN_NAME_LENGTH = 100
 
 
 @dataclass(frozen=True)
@@ -51,8 +51,8 @@ def find_header(rows: Iterable[SourceRow], schema: TableSchema) -> Header:
         for field, names in schema.column_names.items()
         for name in names
     }
-    leading_rows = islice(rows, _HEADER_SEARCH_ROW_COUNT)
-    candidates = [_build_header(row, field_by_label) for row in leading_rows]
+    leading_rows = islice(rows, HEADER_SEARCH_ROW_COUNT)
+    candidates = [build_header(row, field_by_label) for row in leading_rows]
     return max(candidates, key=score_header, default=Header(1, [], {}))
 
 
@@ -74,18 +74,18 @@ def validate_header(header: Header, schema: TableSchema) -> None:
         raise TableError(
             TableErrorCode.MISSING_COLUMN,
             f"No column for {', '.join(missing_fields)}. "
-            f"Columns on line {header.line_number}: {_quote_names(header.column_names)}.",
+            f"Columns on line {header.line_number}: {quote_names(header.column_names)}.",
         )
     for field, indexes in header.indexes_by_field.items():
         if len(indexes) > 1:
-            names = _quote_names(header.column_names[index] for index in indexes)
+            names = quote_names(header.column_names[index] for index in indexes)
             raise TableError(
                 TableErrorCode.AMBIGUOUS_COLUMN, f"More than one column for {field}: {names}."
             )
 
 
-def _build_header(row: SourceRow, field_by_label: Mapping[str, str]) -> Header:
-    names = [cell.strip()[:_MAX_COLUMN_NAME_LENGTH] for cell in row.cells[:MAX_COLUMN_COUNT]]
+def build_header(row: SourceRow, field_by_label: Mapping[str, str]) -> Header:
+    names = [cell.strip()[:MAX_COLUMN_NAME_LENGTH] for cell in row.cells[:MAX_COLUMN_COUNT]]
     indexes_by_field: dict[str, list[int]] = {}
     for index, name in enumerate(names):
         if field := field_by_label.get(normalize_label(name)):
@@ -93,5 +93,5 @@ def _build_header(row: SourceRow, field_by_label: Mapping[str, str]) -> Header:
     return Header(row.line_number, names, indexes_by_field)
 
 
-def _quote_names(names: Iterable[str]) -> str:
+def quote_names(names: Iterable[str]) -> str:
     return ", ".join(repr(name) for name in names if name) or "none"

@@ -23,9 +23,9 @@ from derkenar.utils.tables.sources import (
     read_worksheet_rows,
 )
 
-_DELIMITERS = ",;\t"
-_ZIP_SIGNATURE = b"PK\x03\x04"
-_MAX_WORKBOOK_EXPANSION_RATIO = 5
+DELIMITERS = ",;\t"
+ZIP_SIGNATURE = b"PK\x03\x04"
+MAX_WORKBOOK_EXPANSION_RATIO = 5
 
 
 @dataclass(frozen=True)
@@ -48,35 +48,35 @@ def parse_table(
     if size_bytes > max_bytes:
         message = f"The file has {size_bytes} bytes; the limit is {max_bytes}."
         raise TableError(TableErrorCode.TOO_LARGE, message)
-    if _is_workbook(stream):
-        header, rows = _open_worksheet(stream, schema, max_bytes, sheet_name)
+    if is_workbook(stream):
+        header, rows = open_worksheet(stream, schema, max_bytes, sheet_name)
     else:
-        header, rows = _open_csv(stream, schema)
+        header, rows = open_csv(stream, schema)
     validate_header(header, schema)
-    return _read_records(rows, header)
+    return read_records(rows, header)
 
 
-def _is_workbook(stream: IO[bytes]) -> bool:
+def is_workbook(stream: IO[bytes]) -> bool:
     stream.seek(0)
-    signature = stream.read(len(_ZIP_SIGNATURE))
+    signature = stream.read(len(ZIP_SIGNATURE))
     stream.seek(0)
-    return signature == _ZIP_SIGNATURE
+    return signature == ZIP_SIGNATURE
 
 
-def _open_csv(stream: IO[bytes], schema: TableSchema) -> tuple[Header, Iterator[SourceRow]]:
+def open_csv(stream: IO[bytes], schema: TableSchema) -> tuple[Header, Iterator[SourceRow]]:
     text_stream = open_text(stream)
     headers = {
         delimiter: find_header(read_csv_rows(text_stream, delimiter), schema)
-        for delimiter in _DELIMITERS
+        for delimiter in DELIMITERS
     }
     delimiter = max(headers, key=lambda candidate: score_header(headers[candidate]))
     return headers[delimiter], read_csv_rows(text_stream, delimiter)
 
 
-def _open_worksheet(
+def open_worksheet(
     stream: IO[bytes], schema: TableSchema, max_bytes: int, sheet_name: str | None
 ) -> tuple[Header, Iterator[SourceRow]]:
-    workbook = open_workbook(stream, max_bytes * _MAX_WORKBOOK_EXPANSION_RATIO)
+    workbook = open_workbook(stream, max_bytes * MAX_WORKBOOK_EXPANSION_RATIO)
     headers = {
         sheet.title: find_header(read_worksheet_rows(workbook, sheet.title), schema)
         for sheet in workbook.worksheets
@@ -93,14 +93,14 @@ def _open_worksheet(
     return headers[best_name], read_worksheet_rows(workbook, best_name)
 
 
-def _read_records(rows: Iterable[SourceRow], header: Header) -> Iterator[TableRecord]:
+def read_records(rows: Iterable[SourceRow], header: Header) -> Iterator[TableRecord]:
     for row in rows:
         has_content = row.syntax_error or "".join(row.cells).strip()
         if has_content and row.line_number > header.line_number:
-            yield _build_record(row, header)
+            yield build_record(row, header)
 
 
-def _build_record(row: SourceRow, header: Header) -> TableRecord:
+def build_record(row: SourceRow, header: Header) -> TableRecord:
     column_count = len(header.column_names)
     if "".join(row.cells[column_count:]).strip():
         message = f"the row has {len(row.cells)} cells but the header has {column_count}"

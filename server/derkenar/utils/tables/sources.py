@@ -16,11 +16,11 @@ from openpyxl.workbook import Workbook
 from derkenar.utils.tables.errors import TableError, TableErrorCode
 
 ENCODING_SAMPLE_BYTES = 4 * 1024 * 1024
-_ENCODINGS = ["utf_8", "utf_16", "cp1254"]
-_MAX_WORKSHEET_ROW_COUNT = 1_048_576
+ENCODINGS = ["utf_8", "utf_16", "cp1254"]
+MAX_WORKSHEET_ROW_COUNT = 1_048_576
 MAX_COLUMN_COUNT = 256
 # openpyxl lets the errors of its ZIP and XML layers through unchanged.
-_WORKBOOK_ERRORS = (
+WORKBOOK_ERRORS = (
     zipfile.BadZipFile,
     zlib.error,
     SyntaxError,
@@ -45,9 +45,9 @@ def open_text(stream: IO[bytes]) -> IO[str]:
     # A sample that ends inside a character would rule out the correct encoding.
     while not sample[-2:].isascii() and (next_bytes := stream.read(2)):
         sample += next_bytes
-    matches = charset_normalizer.from_bytes(sample, cp_isolation=_ENCODINGS, threshold=math.inf)
-    # best() can rank cp1254 above valid UTF-8 in a short file, so _ENCODINGS sets the order.
-    match = min(matches, key=lambda candidate: _ENCODINGS.index(candidate.encoding), default=None)
+    matches = charset_normalizer.from_bytes(sample, cp_isolation=ENCODINGS, threshold=math.inf)
+    # best() can rank cp1254 above valid UTF-8 in a short file, so ENCODINGS sets the order.
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None:
         raise TableError(
             TableErrorCode.UNREADABLE,
@@ -76,7 +76,7 @@ def read_csv_rows(text_stream: IO[str], delimiter: str) -> Iterator[SourceRow]:
 
 
 def open_workbook(stream: IO[bytes], max_uncompressed_bytes: int) -> Workbook:
-    with _translate_workbook_errors():
+    with translate_workbook_errors():
         uncompressed_bytes = sum(member.file_size for member in zipfile.ZipFile(stream).infolist())
         if uncompressed_bytes > max_uncompressed_bytes:
             raise TableError(
@@ -90,17 +90,17 @@ def open_workbook(stream: IO[bytes], max_uncompressed_bytes: int) -> Workbook:
 def read_worksheet_rows(workbook: Workbook, sheet_name: str) -> Iterator[SourceRow]:
     # An explicit range replaces the stored dimensions, which some programs write wrongly.
     rows = workbook[sheet_name].iter_rows(
-        max_row=_MAX_WORKSHEET_ROW_COUNT, max_col=MAX_COLUMN_COUNT, values_only=True
+        max_row=MAX_WORKSHEET_ROW_COUNT, max_col=MAX_COLUMN_COUNT, values_only=True
     )
-    with _translate_workbook_errors():
+    with translate_workbook_errors():
         for line_number, values in enumerate(rows, start=1):
             yield SourceRow(line_number, ["" if value is None else str(value) for value in values])
 
 
 @contextmanager
-def _translate_workbook_errors() -> Iterator[None]:
+def translate_workbook_errors() -> Iterator[None]:
     try:
         yield
-    except _WORKBOOK_ERRORS as error:
+    except WORKBOOK_ERRORS as error:
         message = f"The file is not a valid XLSX workbook: {error}"
         raise TableError(TableErrorCode.UNREADABLE, message) from error

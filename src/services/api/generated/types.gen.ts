@@ -1676,6 +1676,16 @@ export type EventKind = 'meetup' | 'online' | 'workshop';
 export type EventState = 'scheduled' | 'cancelled';
 
 /**
+ * FileUploadRequest
+ */
+export type FileUploadRequest = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
  * FlaggedTermListSchema
  */
 export type FlaggedTermList = {
@@ -3732,16 +3742,6 @@ export type ShelfEntryPage = {
 };
 
 /**
- * ShelfFileRequest
- */
-export type ShelfFileRequest = {
-    /**
-     * File
-     */
-    file: Blob | File;
-};
-
-/**
  * ShelfImportSchema
  */
 export type ShelfImport = {
@@ -4380,16 +4380,6 @@ export type UpdatePostRequest = {
      * Rating
      */
     rating?: number | null;
-};
-
-/**
- * UploadMediaRequest
- */
-export type UploadMediaRequest = {
-    /**
-     * File
-     */
-    file: Blob | File;
 };
 
 /**
@@ -9435,7 +9425,7 @@ export type AppealSanctionResponses = {
 export type AppealSanctionResponse = AppealSanctionResponses[keyof AppealSanctionResponses];
 
 export type UploadMediaData = {
-    body?: UploadMediaRequest;
+    body?: FileUploadRequest;
     path?: never;
     query?: never;
     url: '/media';
@@ -11283,7 +11273,7 @@ export type ListShelfImportsResponses = {
 export type ListShelfImportsResponse = ListShelfImportsResponses[keyof ListShelfImportsResponses];
 
 export type CreateShelfImportData = {
-    body?: ShelfFileRequest;
+    body?: FileUploadRequest;
     path?: never;
     query?: never;
     url: '/shelf-imports';
