@@ -6,11 +6,11 @@ import {z} from 'zod';
 import Button from '../../../components/ui/Button';
 import ChoiceChips from '../../../components/ui/ChoiceChips';
 import Column from '../../../components/ui/Column';
+import FormTextField from '../../../components/ui/form/FormTextField';
 import {
   useDirtySignal,
-  type FormSheetChildProps,
-} from '../../../components/ui/form/FormSheet';
-import FormTextField from '../../../components/ui/form/FormTextField';
+  type DirtySignalProps,
+} from '../../../hooks/useDirtySignal';
 import {useDecideBookSuggestions} from '../../../hooks/useCatalog';
 import {limits} from '../../../services/api/generated/limits.gen';
 import {countCodePoints} from '../../../utils/text';
@@ -18,7 +18,7 @@ import {countCodePoints} from '../../../utils/text';
 const COMMON_REASONS = ['notFound', 'incomplete', 'notABook'] as const;
 const {maxLength} = limits.SuggestionDecisionRequest.reason;
 
-type Props = FormSheetChildProps & {bookIds: string[]; onRejected: () => void};
+type Props = DirtySignalProps & {bookIds: string[]; onRejected: () => void};
 
 const RejectionForm = ({bookIds, onRejected, onDirtyChange}: Props) => {
   const {t} = useTranslation();

@@ -6,11 +6,11 @@ import {z} from 'zod';
 import Button from '../../../components/ui/Button';
 import Column from '../../../components/ui/Column';
 import FormChoiceChips from '../../../components/ui/form/FormChoiceChips';
+import FormTextField from '../../../components/ui/form/FormTextField';
 import {
   useDirtySignal,
-  type FormSheetChildProps,
-} from '../../../components/ui/form/FormSheet';
-import FormTextField from '../../../components/ui/form/FormTextField';
+  type DirtySignalProps,
+} from '../../../hooks/useDirtySignal';
 import {useCreateIsbnImport} from '../../../hooks/useShelfImports';
 import {limits} from '../../../services/api/generated/limits.gen';
 import type {ShelfImport} from '../../../services/api/generated/types.gen';
@@ -18,7 +18,7 @@ import {SHELVES} from '../../../utils/shelfChanges';
 
 const {maxLength} = limits.IsbnImportRequest.text;
 
-type Props = FormSheetChildProps & {
+type Props = DirtySignalProps & {
   onCreated: (shelfImport: ShelfImport) => void;
 };
 
