@@ -119,21 +119,24 @@ test('a reconnect shows 100 missed messages once each, in order', async ({
   openApp,
 }) => {
   const {owner, channel, link} = await createClubWithMember(user);
-  await sendMessages(owner, channel, ['Before']);
+  const texts = buildTexts(101);
+  await sendMessages(owner, channel, texts.slice(0, 1));
   const page = await openApp(user, link);
-  await getMessage(page, 'Before').waitFor();
+  await getMessage(page, 'Message 1').waitFor();
   await page.context().setOffline(true);
   await page.getByText('Chat is unavailable').waitFor();
-  const texts = buildTexts(100);
-  await sendMessages(owner, channel, texts);
+  await sendMessages(owner, channel, texts.slice(1));
 
   await page.context().setOffline(false);
 
-  await expect(getMessage(page, 'Message 100')).toBeInViewport();
+  await expect(getMessage(page, 'Message 101')).toBeInViewport();
   const seenTexts = new Set<string>();
   while (seenTexts.size < texts.length) {
     const renderedTexts = await listRenderedTexts(page);
-    expect(texts.join()).toContain(renderedTexts.join());
+    // Recycled rows stay rendered off screen, so the texts need not be consecutive.
+    expect(renderedTexts).toEqual(
+      texts.filter(text => renderedTexts.includes(text)),
+    );
     renderedTexts.forEach(text => seenTexts.add(text));
     await scrollList(page, -500);
   }
@@ -242,4 +245,22 @@ test('a message from a stranger waits under Requests until accepted', async ({
   await sendText(page, 'Welcome');
 
   await expect(getMessage(senderPage, 'Welcome')).toBeVisible();
+});
+
+test('swiping a message to the right starts a reply', async ({
+  user,
+  openApp,
+}) => {
+  const {channel, link} = await createClubWithMember(user);
+  await sendMessages(user, channel, ['Thursday?']);
+  const page = await openApp(user, link);
+  await getMessage(page, 'Thursday?').hover();
+  const {y = 0} = (await getMessage(page, 'Thursday?').boundingBox()) ?? {};
+
+  await page.mouse.move(60, y);
+  await page.mouse.down();
+  await page.mouse.move(180, y, {steps: 8});
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', {name: 'Cancel reply'})).toBeVisible();
 });

@@ -33,7 +33,7 @@ it('retries a failed message under the same client id', async () => {
   await screen.findByLabelText(/· Not sent ·/);
 
   api.resetRoute('message:send');
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   await findSentMark();
   const [firstBody, secondBody] = listSentBodies();

@@ -1,6 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useLatestRef} from '../../hooks/useLatestRef';
 import {useReadMarker} from '../../hooks/useReadMarker';
@@ -10,13 +9,12 @@ import type {
   MessageSummary,
 } from '../../services/api/generated/types.gen';
 import type {PendingMessage} from '../../services/chat/messageDraft';
-import Banner from '../ui/Banner';
+import ChatUnavailableBanner from './ChatUnavailableBanner';
 import EmptyChat from './EmptyChat';
 import MessageList from './MessageList';
 import {getMessageKey, type MessageRowData} from './messageRows';
 import MessageSheets, {type MessageSheetName} from './MessageSheets';
 import PinnedMessageBanner from './PinnedMessageBanner';
-import {useIsChatUnavailable} from './useIsChatUnavailable';
 import {useMessageRows} from './useMessageRows';
 import {useScrollToMessage} from './useScrollToMessage';
 
@@ -27,8 +25,6 @@ type Props = {
 };
 
 const ChatHistory = ({channel, pendingMessages, onReply}: Props) => {
-  const {t} = useTranslation();
-  const isUnavailable = useIsChatUnavailable();
   const listRef = useRef<FlashListRef<MessageRowData>>(null);
   const rows = useMessageRows(channel, pendingMessages);
   const {highlightedId, scrollToMessage} = useScrollToMessage(
@@ -56,14 +52,7 @@ const ChatHistory = ({channel, pendingMessages, onReply}: Props) => {
 
   return (
     <>
-      {isUnavailable && (
-        <Banner
-          tone="neutral"
-          icon="refresh-cw"
-          title={t('chat.unavailable.title')}
-          message={t('chat.unavailable.reconnecting')}
-        />
-      )}
+      <ChatUnavailableBanner />
       {channel.pinnedMessage && (
         <PinnedMessageBanner
           message={channel.pinnedMessage}
