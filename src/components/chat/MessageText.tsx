@@ -1,13 +1,9 @@
-import {Linking, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {getErrorMessage} from '../../services/api/getErrorMessage';
-import {showErrorToast} from '../../services/toast';
+import {openWebLink} from '../../services/openWebLink';
 import {splitWebLinks} from '../../utils/webLinks';
 import MentionText from '../posts/MentionText';
 import AppText from '../ui/AppText';
-
-const openWebLink = (url: string) =>
-  Linking.openURL(url).catch(error => showErrorToast(getErrorMessage(error)));
 
 type Props = {text: string; isOnFill?: boolean};
 
