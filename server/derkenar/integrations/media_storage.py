@@ -9,6 +9,7 @@ from typing import TypeVar, get_args
 import fsspec
 import fsspec.asyn
 import gevent.monkey
+from botocore.exceptions import BotoCoreError
 from gevent.threadpool import ThreadPool
 
 from derkenar.config import get_settings
@@ -20,6 +21,9 @@ ResultT = TypeVar("ResultT")
 
 DISK_FULL_ERRNOS = {errno.ENOSPC, errno.EDQUOT}
 STORAGE_THREAD_COUNT = 16
+# The S3 client's own timeouts and retries add up to minutes.
+STORAGE_TIMEOUT_SECONDS = 15
+STORAGE_ERRORS = (OSError, BotoCoreError)
 
 logger = logging.getLogger(__name__)
 
@@ -28,9 +32,9 @@ def write_media_files(key: str, files: Mapping[MediaSize, bytes]) -> None:
     try:
         for size, content in files.items():
             run_storage_call(partial(write_file, build_file_url(key, size), content))
-    except OSError as error:
+    except STORAGE_ERRORS as error:
         logger.exception("Writing to the media storage failed")
-        if error.errno not in DISK_FULL_ERRNOS:
+        if not isinstance(error, OSError) or error.errno not in DISK_FULL_ERRNOS:
             raise ServiceUnavailableError("The media storage is not writable") from error
         delete_media_files(key)
         raise MediaStorageFullError from error
@@ -41,6 +45,9 @@ def read_media_file(key: str, size: MediaSize) -> bytes:
         return run_storage_call(partial(read_file, build_file_url(key, size)))
     except FileNotFoundError as error:
         raise NotFoundError from error
+    except STORAGE_ERRORS as error:
+        logger.exception("Reading from the media storage failed")
+        raise ServiceUnavailableError("The media storage is not readable") from error
 
 
 def delete_media_files(key: str) -> None:
@@ -74,7 +81,8 @@ def run_storage_call(function: Callable[[], ResultT]) -> ResultT:
     """Under gevent, fsspec's event loop shares the main thread and refuses S3 calls from it."""
     if not gevent.monkey.is_module_patched("threading"):
         return function()
-    return get_thread_pool().apply(function)
+    with gevent.Timeout(STORAGE_TIMEOUT_SECONDS, TimeoutError):
+        return get_thread_pool().apply(function)
 
 
 @cache

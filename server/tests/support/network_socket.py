@@ -24,7 +24,9 @@ class NetworkSocket:
         self.events = []
         self.connection.recv()
         self.send_packet(packet.Packet(packet.CONNECT, {"token": token}))
-        assert self.receive_packet().packet_type == packet.CONNECT
+        if (response := self.receive_packet()).packet_type != packet.CONNECT:
+            self.close()
+            raise ConnectionRefusedError(response.data["message"])
 
     def close(self):
         self.connection.shutdown()

@@ -63,16 +63,16 @@ class ApiServer:
 
 
 @contextmanager
-def run_api_server(settings, worker_count=1, stderr=None):
+def run_api_server(settings, worker_count=1, stderr=None, command_prefix=()):
     """Run gunicorn with the production configuration, and yield once it answers."""
     # gunicorn inherits the listening socket, so no other process can take its port first.
     listener = socket.create_server(("127.0.0.1", 0))
     command = [
-        *(sys.executable, "-m", "gunicorn", "derkenar.wsgi:app"),
+        *command_prefix,
+        *(sys.executable, "-m", "gunicorn"),
         *("--config", "python:derkenar.gunicorn_config"),
         *("--bind", f"fd://{listener.fileno()}"),
         *("--workers", str(worker_count)),
-        "--no-control-socket",
     ]
     with (
         listener,
