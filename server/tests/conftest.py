@@ -8,6 +8,9 @@ from redis import Redis
 from derkenar.app import create_app
 from derkenar.config import Settings
 from derkenar.extensions import db
+from tests.factories.books import create_book
+from tests.factories.users import create_user
+from tests.support.clients import create_client
 from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.mail import MailServer
 
@@ -50,6 +53,21 @@ def app_context(app, settings):
     with Redis.from_url(settings.redis_url) as redis:
         for key in redis.keys(f"{settings.redis_key_prefix}:*"):
             redis.delete(key)
+
+
+@pytest.fixture
+def user():
+    return create_user()
+
+
+@pytest.fixture
+def client(user):
+    return create_client(user)
+
+
+@pytest.fixture
+def book():
+    return create_book()
 
 
 @pytest.fixture

@@ -10,16 +10,10 @@ from derkenar.extensions import db
 from derkenar.models.media import Media
 from tests.factories.media import encode_image, upload_photo
 from tests.factories.rows import save_row
-from tests.factories.users import create_user
 from tests.support.clients import create_client, get_error
 from tests.support.database import count_rows
 
 MEBIBYTE = 1024 * 1024
-
-
-@pytest.fixture
-def client():
-    return create_client(create_user())
 
 
 def download_image(url):

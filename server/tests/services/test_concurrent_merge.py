@@ -10,20 +10,9 @@ from derkenar.services.catalog.merging import merge_books
 from derkenar.services.imports.shelf_job import process_shelf_imports
 from tests.factories.books import create_book, create_shelf_entry
 from tests.factories.posts import create_post, publish_post
-from tests.factories.users import create_moderator, create_user
-from tests.support.clients import create_client
+from tests.factories.users import create_moderator
 from tests.support.database import commit_while_blocking, count_rows, reload_row
 from tests.support.shelf_imports import ISBN, build_row, preview_rows
-
-
-@pytest.fixture
-def user():
-    return create_user()
-
-
-@pytest.fixture
-def client(user):
-    return create_client(user)
 
 
 @pytest.fixture

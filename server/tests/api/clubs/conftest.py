@@ -17,17 +17,6 @@ def owner_client(owner):
 
 
 @pytest.fixture
-def user():
-    """A user who is in no club."""
-    return create_user()
-
-
-@pytest.fixture
-def client(user):
-    return create_client(user)
-
-
-@pytest.fixture
 def club(owner):
     return create_club(owner)
 

@@ -27,7 +27,7 @@ def admin_client(club):
 @pytest.mark.parametrize(
     ("state", "expected_kind"), [("active", "join_accepted"), ("left", "join_declined")]
 )
-def test_requester_hears_the_answer(approval_club, owner_client, state, expected_kind):
+def test_requester_is_notified_of_the_decision(approval_club, owner_client, state, expected_kind):
     requester = add_request(approval_club)
 
     update_member(owner_client, approval_club, requester, state=state)
@@ -72,12 +72,19 @@ def test_requester_cannot_accept_their_own_request(approval_club, client, user):
     assert update_member(client, approval_club, user, state="active").status_code == 403
 
 
-def test_promoted_member_is_notified(club, owner_client):
+def test_owner_promotes_a_member(club, owner_client):
     member = add_member(club)
 
     update_member(owner_client, club, member, role="admin")
 
     assert get_membership(club, member)["role"] == "admin"
+
+
+def test_promoted_member_is_notified(club, owner_client):
+    member = add_member(club)
+
+    update_member(owner_client, club, member, role="admin")
+
     assert list_notification_kinds(member) == ["admin_appointed"]
 
 

@@ -50,13 +50,19 @@ def test_approval_club_takes_a_request_with_its_note(client, approval_club, owne
     assert reload_row(approval_club).member_count == 1
 
 
-def test_repeated_request_notifies_only_admins_and_only_once(client, approval_club, owner):
-    member = add_member(approval_club)
-
+def test_repeated_request_notifies_the_owner_once(client, approval_club, owner):
     client.put(f"/clubs/{approval_club.id}/membership")
+
     client.put(f"/clubs/{approval_club.id}/membership")
 
     assert list_notification_kinds(owner) == ["join_requested"]
+
+
+def test_request_does_not_notify_members(client, approval_club):
+    member = add_member(approval_club)
+
+    client.put(f"/clubs/{approval_club.id}/membership")
+
     assert list_notification_kinds(member) == []
 
 

@@ -16,7 +16,7 @@ from tests.support.notifications import list_notification_kinds
 
 @pytest.fixture
 def full_event(club, user):
-    """`user` holds its only seat."""
+    """`user` is its only attendee."""
     event = create_event(club, capacity=1)
     add_attendee(event, add_member(club, user))
     return event
@@ -34,7 +34,7 @@ def test_rsvp_returns_409_when_event_is_full(full_event, owner_client):
     assert (response.status_code, response.json["message"]) == (409, "Event full")
 
 
-def test_twenty_concurrent_rsvps_for_one_seat_give_one_success(club):
+def test_twenty_concurrent_rsvps_with_capacity_one_give_one_success(club):
     event = create_event(club, capacity=1)
     clients = [create_client(add_member(club)) for _ in range(20)]
     path = f"/events/{event.id}/rsvp"
@@ -55,7 +55,7 @@ def test_attendee_withdraws_from_a_full_event(full_event, client):
     assert send_rsvp(client, full_event, "not_going").json["goingCount"] == 0
 
 
-def test_declining_without_a_seat_frees_none(full_event, owner_client):
+def test_declining_without_an_rsvp_keeps_the_going_count(full_event, owner_client):
     assert send_rsvp(owner_client, full_event, "not_going").json["goingCount"] == 1
 
 
@@ -80,7 +80,7 @@ def test_rsvp_needs_an_upcoming_event(club, owner_client, fields, expected_code)
     assert get_error(send_rsvp(owner_client, create_event(club, **fields))) == (409, expected_code)
 
 
-def test_freed_seat_goes_to_the_first_in_line(club, full_event, client):
+def test_withdrawal_promotes_the_first_waitlist_entry(club, full_event, client):
     first, second = (add_waiting_member(club, full_event) for _ in range(2))
 
     send_rsvp(client, full_event, "not_going")
@@ -105,13 +105,13 @@ def test_joining_the_waitlist_again_keeps_the_position(club, full_event):
     assert (event["waitlistPosition"], event["waitlistCount"]) == (1, 2)
 
 
-def test_joining_the_waitlist_takes_a_free_seat(club, owner_client):
+def test_joining_the_waitlist_below_capacity_answers_going(club, owner_client):
     event = create_event(club, capacity=1)
 
     assert owner_client.put(f"/events/{event.id}/waitlist").json["answer"] == "going"
 
 
-def test_attendee_who_joins_the_waitlist_keeps_the_seat(full_event, client):
+def test_attendee_who_joins_the_waitlist_keeps_the_rsvp(full_event, client):
     event = client.put(f"/events/{full_event.id}/waitlist").json
 
     assert (event["answer"], event["waitlistPosition"]) == ("going", None)
@@ -148,7 +148,7 @@ def test_raised_capacity_promotes_waiting_members(
     assert event["goingCount"] == expected_count
 
 
-def test_leaving_the_club_passes_the_seat_on(club, full_event, client):
+def test_leaving_the_club_promotes_a_waiting_member(club, full_event, client):
     member = add_waiting_member(club, full_event)
 
     client.delete(f"/clubs/{club.id}/membership")
@@ -156,7 +156,7 @@ def test_leaving_the_club_passes_the_seat_on(club, full_event, client):
     assert get_event(full_event, member)["answer"] == "going"
 
 
-def test_removal_from_the_club_frees_the_seat(club, full_event, user, owner_client):
+def test_removal_from_the_club_deletes_the_rsvp(club, full_event, user, owner_client):
     owner_client.delete(f"/clubs/{club.id}/members/{user.id}")
 
     assert reload_row(full_event).going_count == 0

@@ -15,11 +15,6 @@ from tests.support.database import count_rows, reload_row
 from tests.support.shelf_imports import ISBN, build_row, confirm_import, import_rows, preview_rows
 
 
-@pytest.fixture
-def user():
-    return create_user()
-
-
 def load_only_row(model):
     return reload_row(db.session.scalars(select(model)).one())
 

@@ -55,12 +55,13 @@ def test_update_refuses_a_taken_isbn(client):
     assert get_error(response) == (409, "isbn_taken")
 
 
-def test_update_keeps_omitted_fields_and_clears_null_ones(client):
-    book = create_book(year=1998, pages=160)
+@pytest.mark.parametrize(
+    ("body", "expected_year"), [({"pages": 200}, 1998), ({"year": None}, None)]
+)
+def test_update_clears_a_field_only_with_null(client, body, expected_year):
+    book = create_book(year=1998)
 
-    updated = client.patch(f"/moderation/books/{book.id}", json={"year": None}).json
-
-    assert (updated["year"], updated["pages"]) == (None, 160)
+    assert client.patch(f"/moderation/books/{book.id}", json=body).json["year"] == expected_year
 
 
 def test_update_writes_an_audit_entry(client):

@@ -4,16 +4,11 @@ import pytest
 
 from derkenar.models.book import Book, BookStatus
 from tests.factories.books import create_book
-from tests.factories.users import create_suspended_user, create_user
+from tests.factories.users import create_suspended_user
 from tests.support.clients import create_client, get_error, run_concurrently
 from tests.support.database import count_rows
 
 ISBN = "9782253002697"
-
-
-@pytest.fixture
-def client():
-    return create_client(create_user())
 
 
 def suggest_book(client, **overrides):

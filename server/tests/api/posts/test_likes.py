@@ -1,28 +1,10 @@
 from functools import partial
 
-import pytest
-
 from derkenar.models.post import Like
-from tests.factories.posts import create_post
 from tests.factories.users import create_block, create_suspended_user, create_user
 from tests.support.clients import create_client, get_error, run_concurrently
 from tests.support.database import count_rows, reload_row
 from tests.support.notifications import list_notification_kinds
-
-
-@pytest.fixture
-def author():
-    return create_user()
-
-
-@pytest.fixture
-def post(author):
-    return create_post(author)
-
-
-@pytest.fixture
-def client():
-    return create_client(create_user())
 
 
 def test_repeated_like_counts_once(client, post):

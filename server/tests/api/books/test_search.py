@@ -5,15 +5,10 @@ from derkenar.models.book import BookStatus
 from derkenar.services.books.popularity import refresh_search_popularity
 from tests.factories.books import build_book, create_book, create_shelf_entry, store_books
 from tests.factories.users import create_user
-from tests.support.clients import create_client, get_error
+from tests.support.clients import get_error
 from tests.support.database import record_statements
 
 DOSTOYEVSKI = "Fyodor Mihayloviç Dostoyevski"
-
-
-@pytest.fixture
-def client():
-    return create_client(create_user())
 
 
 @pytest.fixture
@@ -33,12 +28,12 @@ def catalog():
     )
 
 
-def search(client, text):
+def search_books(client, text):
     return client.get("/books", query_string={"q": text}).json["items"]
 
 
 def search_titles(client, text):
-    return [book["title"] for book in search(client, text)]
+    return [book["title"] for book in search_books(client, text)]
 
 
 @pytest.mark.parametrize(
@@ -102,13 +97,13 @@ def test_search_matches_isbn(client, catalog, text, expected_title):
 
 @pytest.mark.parametrize("text", ["", " ", "&|!():*'\\", "qqqq wwww", "9780000000001", "z" * 200])
 def test_search_without_a_match_is_empty(client, catalog, text):
-    assert search(client, text) == []
+    assert search_books(client, text) == []
 
 
 def test_search_returns_one_row_per_work_with_its_edition_count(client, catalog):
     create_book(title="Suç ve Ceza (2 Cilt)", authors=[DOSTOYEVSKI])
 
-    rows = [(book["title"], book["editionCount"]) for book in search(client, "suc ve ceza")]
+    rows = [(book["title"], book["editionCount"]) for book in search_books(client, "suc ve ceza")]
 
     assert rows == [("Suç ve Ceza", 2)]
 
@@ -116,7 +111,7 @@ def test_search_returns_one_row_per_work_with_its_edition_count(client, catalog)
 def test_translator_query_returns_that_edition(client, catalog):
     edition = create_book(title="Suç ve Ceza", authors=[DOSTOYEVSKI], translators=["Ergin Altay"])
 
-    assert [book["id"] for book in search(client, "suc ceza altay")] == [str(edition.id)]
+    assert [book["id"] for book in search_books(client, "suc ceza altay")] == [str(edition.id)]
 
 
 def create_popular_book(title):
@@ -171,6 +166,6 @@ def test_forged_cursor_returns_422(client):
 @pytest.mark.parametrize(("text", "expected_count"), [("zola", 3), ("dostoyevsky", 6)])
 def test_search_runs_a_fixed_number_of_statements(client, catalog, text, expected_count):
     with record_statements() as statements:
-        search(client, text)
+        search_books(client, text)
 
     assert len(statements) == expected_count

@@ -21,11 +21,6 @@ ROUTES = {
 
 
 @pytest.fixture
-def author():
-    return create_user()
-
-
-@pytest.fixture
 def follower(author):
     follower = create_user()
     create_follow(follower, author)

@@ -1,19 +1,9 @@
 import pytest
 
 from tests.factories.books import create_book, create_shelf_entry, store_books
-from tests.factories.users import create_moderator, create_user
+from tests.factories.users import create_moderator
 from tests.support.clients import create_client, get_error
 from tests.support.database import reload_row
-
-
-@pytest.fixture
-def user():
-    return create_user()
-
-
-@pytest.fixture
-def client(user):
-    return create_client(user)
 
 
 @pytest.fixture

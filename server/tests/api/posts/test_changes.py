@@ -10,33 +10,23 @@ from tests.support.clients import create_client, get_error
 from tests.support.database import count_rows, reload_row
 
 
-@pytest.fixture
-def author():
-    return create_user()
-
-
-@pytest.fixture
-def client(author):
-    return create_client(author)
-
-
-def test_update_marks_the_post_as_edited(author, client):
-    updated = client.patch(f"/posts/{create_post(author).id}", json={"text": "Revised"}).json
+def test_update_marks_the_post_as_edited(user, client):
+    updated = client.patch(f"/posts/{create_post(user).id}", json={"text": "Revised"}).json
 
     assert updated["text"] == "Revised"
     assert updated["editedAt"] is not None
 
 
-def test_update_without_a_change_leaves_no_edited_mark(author, client):
-    post = create_post(author)
+def test_update_without_a_change_leaves_no_edited_mark(user, client):
+    post = create_post(user)
 
     updated = client.patch(f"/posts/{post.id}", json={"text": post.text, "photoKeys": []}).json
 
     assert updated["editedAt"] is None
 
 
-def test_update_keeps_omitted_fields(author, client):
-    fields = {"photoKeys": [create_media(author).key], "bookId": str(create_book().id)}
+def test_update_keeps_omitted_fields(user, client):
+    fields = {"photoKeys": [create_media(user).key], "bookId": str(create_book().id)}
     post = publish_post(client, **fields).json
 
     updated = client.patch(f"/posts/{post['id']}", json={"isSpoiler": True}).json
@@ -44,8 +34,8 @@ def test_update_keeps_omitted_fields(author, client):
     assert {name: updated[name] for name in fields} == fields
 
 
-def test_update_replaces_photos(author, client):
-    first, second, third = (create_media(author).key for _ in range(3))
+def test_update_replaces_photos(user, client):
+    first, second, third = (create_media(user).key for _ in range(3))
     post = publish_post(client, photoKeys=[first, second]).json
 
     updated = client.patch(f"/posts/{post['id']}", json={"photoKeys": [third, first]}).json
@@ -53,24 +43,24 @@ def test_update_replaces_photos(author, client):
     assert updated["photoKeys"] == [third, first]
 
 
-def test_update_refuses_the_media_key_of_another_user(author, client):
+def test_update_refuses_the_media_key_of_another_user(user, client):
     body = {"photoKeys": [create_media(create_user()).key]}
 
-    response = client.patch(f"/posts/{create_post(author).id}", json=body)
+    response = client.patch(f"/posts/{create_post(user).id}", json=body)
 
     assert get_error(response) == (422, "media_not_found")
 
 
-def test_update_cannot_clear_the_book_of_a_review(author, client):
-    review = create_review(author, create_book())
+def test_update_cannot_clear_the_book_of_a_review(user, client):
+    review = create_review(user, create_book())
 
     response = client.patch(f"/posts/{review.id}", json={"bookId": None})
 
     assert list(response.json["fields"]) == ["bookId"]
 
 
-def test_update_refuses_a_removed_post(author, client):
-    post = create_post(author, state=ContentState.REMOVED)
+def test_update_refuses_a_removed_post(user, client):
+    post = create_post(user, state=ContentState.REMOVED)
 
     response = client.patch(f"/posts/{post.id}", json={"text": "Revised"})
 
@@ -86,16 +76,16 @@ def test_only_the_author_changes_a_post(client, method):
     assert get_error(response) == (403, "forbidden")
 
 
-def test_deleted_post_is_not_found(author, client):
-    post = create_post(author)
+def test_deleted_post_is_not_found(user, client):
+    post = create_post(user)
 
     client.delete(f"/posts/{post.id}")
 
     assert client.get(f"/posts/{post.id}").status_code == 404
 
 
-def test_delete_erases_text_comments_and_likes(author, client):
-    post = create_post(author)
+def test_delete_erases_text_comments_and_likes(user, client):
+    post = create_post(user)
     comment = create_comment(post, create_user())
     client.put(f"/posts/{post.id}/like")
 
@@ -105,17 +95,17 @@ def test_delete_erases_text_comments_and_likes(author, client):
     assert count_rows(Like) == 0
 
 
-def test_delete_can_be_repeated(author, client):
-    post = create_post(author)
+def test_delete_can_be_repeated(user, client):
+    post = create_post(user)
     client.delete(f"/posts/{post.id}")
 
     assert client.delete(f"/posts/{post.id}").status_code == 204
 
 
 def test_suspended_author_can_delete_a_post():
-    author = create_suspended_user()
+    user = create_suspended_user()
 
-    assert create_client(author).delete(f"/posts/{create_post(author).id}").status_code == 204
+    assert create_client(user).delete(f"/posts/{create_post(user).id}").status_code == 204
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])

@@ -9,18 +9,7 @@ from tests.factories.books import create_book
 from tests.factories.clubs import add_member, create_club
 from tests.factories.posts import create_post, create_review
 from tests.factories.users import create_follow, create_user
-from tests.support.clients import create_client
 from tests.support.database import record_statements
-
-
-@pytest.fixture
-def viewer():
-    return create_user()
-
-
-@pytest.fixture
-def client(viewer):
-    return create_client(viewer)
 
 
 @pytest.fixture(params=[(200, 15_000), (0, 15_000), (0, 4)], ids=["merge", "scan", "short_scan"])
@@ -30,9 +19,9 @@ def feed_plan(request, monkeypatch):
     monkeypatch.setattr(feed, "SCAN_MAX_POST_COUNT", max_post_count)
 
 
-def create_followee(viewer):
+def create_followee(user):
     followee = create_user()
-    create_follow(viewer, followee)
+    create_follow(user, followee)
     return followee
 
 
@@ -46,23 +35,23 @@ def test_feed_of_a_new_account_is_empty(client):
     assert client.get("/feed").json == {"items": [], "nextCursor": None}
 
 
-def test_feed_merges_own_followed_and_club_posts_newest_first(viewer, client):
-    club = create_club(viewer)
-    create_post(viewer, text="own")
-    create_post(create_followee(viewer), text="followed")
+def test_feed_merges_own_followed_and_club_posts_newest_first(user, client):
+    club = create_club(user)
+    create_post(user, text="own")
+    create_post(create_followee(user), text="followed")
     create_post(add_member(club), text="club", club_id=club.id)
 
     assert get_texts(client.get_all_items("/feed")) == ["club", "followed", "own"]
 
 
-def test_feed_lists_the_club_post_of_a_followee_once(viewer, client):
-    create_post(create_followee(viewer), club_id=create_club(viewer).id)
+def test_feed_lists_the_club_post_of_a_followee_once(user, client):
+    create_post(create_followee(user), club_id=create_club(user).id)
 
     assert len(client.get_all_items("/feed")) == 1
 
 
-def test_paging_has_no_repeat_or_gap_while_posts_arrive(viewer, client):
-    followee = create_followee(viewer)
+def test_paging_has_no_repeat_or_gap_while_posts_arrive(user, client):
+    followee = create_followee(user)
     for text in "abcd":
         create_post(followee, text=text)
     cursor = client.get("/feed?limit=2").json["nextCursor"]
@@ -74,11 +63,11 @@ def test_paging_has_no_repeat_or_gap_while_posts_arrive(viewer, client):
 
 @pytest.mark.usefixtures("feed_plan")
 @pytest.mark.parametrize("limit", [2, 20])
-def test_pages_equal_a_sort_of_all_visible_posts(viewer, client, limit):
+def test_pages_equal_a_sort_of_all_visible_posts(user, client, limit):
     random = Random(limit)
     unfollowed = create_user()
-    authors = [create_followee(viewer) for _ in range(6)] + [unfollowed] * 3
-    club_ids = [None, None, create_club(viewer).id]
+    authors = [create_followee(user) for _ in range(6)] + [unfollowed] * 3
+    club_ids = [None, None, create_club(user).id]
     posts = [
         create_post(
             random.choice(authors),
@@ -98,8 +87,8 @@ def test_pages_equal_a_sort_of_all_visible_posts(viewer, client, limit):
     assert [post["id"] for post in client.get_all_items("/feed", limit=limit)] == expected
 
 
-def test_discover_tells_which_authors_the_viewer_follows(viewer, client):
-    create_post(create_followee(viewer))
+def test_discover_tells_which_authors_the_viewer_follows(user, client):
+    create_post(create_followee(user))
     create_post(create_user())
 
     items = client.get_all_items("/discover")
@@ -108,9 +97,9 @@ def test_discover_tells_which_authors_the_viewer_follows(viewer, client):
 
 
 @pytest.mark.parametrize(("path", "expected_count"), [("/feed", 3), ("/discover", 2)])
-def test_list_runs_a_fixed_number_of_statements(viewer, client, path, expected_count):
+def test_list_runs_a_fixed_number_of_statements(user, client, path, expected_count):
     for _ in range(5):
-        create_review(create_followee(viewer), create_book(), club_id=create_club().id)
+        create_review(create_followee(user), create_book(), club_id=create_club().id)
 
     with record_statements() as statements:
         client.get(path)
@@ -118,18 +107,18 @@ def test_list_runs_a_fixed_number_of_statements(viewer, client, path, expected_c
     assert len(statements) == expected_count
 
 
-def test_user_posts_can_be_filtered_by_kind(viewer, client):
-    create_review(viewer, create_book(), text="review")
-    create_post(viewer, text="thought")
-    path = f"/users/{viewer.id}/posts"
+def test_user_posts_can_be_filtered_by_kind(user, client):
+    create_review(user, create_book(), text="review")
+    create_post(user, text="thought")
+    path = f"/users/{user.id}/posts"
 
     assert get_texts(client.get_all_items(path)) == ["thought", "review"]
     assert get_texts(client.get_all_items(path, kind="review")) == ["review"]
 
 
-def test_book_reviews_exclude_thoughts_about_the_book(viewer, client):
+def test_book_reviews_exclude_thoughts_about_the_book(user, client):
     book = create_book()
-    create_review(viewer, book, text="review")
-    create_post(viewer, book_id=book.id)
+    create_review(user, book, text="review")
+    create_post(user, book_id=book.id)
 
     assert get_texts(client.get_all_items(f"/books/{book.id}/reviews")) == ["review"]

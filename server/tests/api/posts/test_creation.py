@@ -6,7 +6,6 @@ import pytest
 from derkenar.models.club import ClubVisibility
 from derkenar.models.post import Post
 from derkenar.models.user import UserStatus
-from tests.factories.books import create_book
 from tests.factories.clubs import create_club
 from tests.factories.media import create_media
 from tests.factories.posts import publish_post
@@ -16,30 +15,24 @@ from tests.support.clients import create_client, get_error, run_concurrently
 from tests.support.database import count_rows, record_statements
 
 
-@pytest.fixture
-def author():
-    return create_user()
-
-
-@pytest.fixture
-def client(author):
-    return create_client(author)
-
-
-def test_create_returns_the_post_with_its_author_and_book(author, client):
-    book = create_book()
-
-    response = publish_post(client, text="  Çok iyi  ", bookId=str(book.id), isSpoiler=True)
+def test_create_returns_the_post_with_its_author_and_book(user, client, book):
+    response = publish_post(client, bookId=str(book.id))
 
     assert response.status_code == 201
-    assert response.json["text"] == "Çok iyi"
-    assert response.json["isSpoiler"]
-    assert response.json["author"]["handle"] == author.handle
+    assert response.json["author"]["handle"] == user.handle
     assert response.json["book"]["title"] == book.title
 
 
-def test_create_keeps_the_order_of_photos(author, client):
-    keys = [create_media(author).key for _ in range(4)]
+def test_create_trims_the_text(client):
+    assert publish_post(client, text="  Çok iyi  ").json["text"] == "Çok iyi"
+
+
+def test_create_stores_the_spoiler_mark(client):
+    assert publish_post(client, isSpoiler=True).json["isSpoiler"]
+
+
+def test_create_keeps_the_order_of_photos(user, client):
+    keys = [create_media(user).key for _ in range(4)]
 
     assert publish_post(client, photoKeys=keys).json["photoKeys"] == keys
 
@@ -83,8 +76,8 @@ def test_create_in_a_club_requires_membership(client):
 @pytest.mark.parametrize(
     ("visibility", "expected"), [(ClubVisibility.OPEN, False), (ClubVisibility.APPROVAL, True)]
 )
-def test_only_a_post_in_an_approval_club_is_members_only(author, client, visibility, expected):
-    club = create_club(author, visibility=visibility)
+def test_only_a_post_in_an_approval_club_is_members_only(user, client, visibility, expected):
+    club = create_club(user, visibility=visibility)
 
     assert publish_post(client, clubId=str(club.id)).json["isMembersOnly"] is expected
 
@@ -101,9 +94,9 @@ def test_create_refuses_a_suspended_user():
     assert get_error(publish_post(client)) == (403, "account_suspended")
 
 
-def test_ten_concurrent_retries_create_one_post(author):
-    fields = {"idempotency_key": "key", "photoKeys": [create_media(author).key]}
-    calls = [partial(publish_post, create_client(author), **fields) for _ in range(10)]
+def test_ten_concurrent_retries_create_one_post(user):
+    fields = {"idempotency_key": "key", "photoKeys": [create_media(user).key]}
+    calls = [partial(publish_post, create_client(user), **fields) for _ in range(10)]
 
     responses = run_concurrently(calls)
 
@@ -111,10 +104,10 @@ def test_ten_concurrent_retries_create_one_post(author):
     assert count_rows(Post) == 1
 
 
-def test_retry_after_a_suspension_returns_the_first_post(author, client):
+def test_retry_after_a_suspension_returns_the_first_post(user, client):
     first = publish_post(client, "key").json
-    author.status = UserStatus.SUSPENDED
-    save_row(author)
+    user.status = UserStatus.SUSPENDED
+    save_row(user)
 
     assert publish_post(client, "key").json["id"] == first["id"]
 

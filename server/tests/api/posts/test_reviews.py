@@ -7,24 +7,7 @@ from derkenar.schemas.shelf import ChangeTiming
 from derkenar.services.shelf.entries import rate_book
 from tests.factories.books import create_book
 from tests.factories.posts import create_review, publish_post
-from tests.factories.users import create_user
-from tests.support.clients import create_client
 from tests.support.database import reload_row
-
-
-@pytest.fixture
-def author():
-    return create_user()
-
-
-@pytest.fixture
-def client(author):
-    return create_client(author)
-
-
-@pytest.fixture
-def book():
-    return create_book()
 
 
 def publish_review(client, book, rating, **fields):
@@ -47,26 +30,26 @@ def test_rated_review_shelves_the_book_as_read(client, book):
     assert (entry["shelf"], entry["rating"]) == ("read", 4.5)
 
 
-def test_rated_review_replaces_the_shelf_rating(author, client, book):
-    set_shelf_rating(author, book, 2)
+def test_rated_review_replaces_the_shelf_rating(user, client, book):
+    set_shelf_rating(user, book, 2)
 
     publish_review(client, book, 4.5)
 
     assert get_rating_totals(book) == (1, 4.5)
 
 
-def test_unrated_review_keeps_the_shelf_rating(author, client, book):
-    set_shelf_rating(author, book, 2)
+def test_unrated_review_keeps_the_shelf_rating(user, client, book):
+    set_shelf_rating(user, book, 2)
 
     publish_review(client, book, None)
 
     assert get_rating_totals(book) == (1, 2)
 
 
-def test_review_queued_offline_keeps_a_later_shelf_rating(author, client, book):
+def test_review_queued_offline_keeps_a_later_shelf_rating(user, client, book):
     now = datetime.now(UTC)
     timing = {"changedAt": (now - timedelta(hours=1)).isoformat(), "sentAt": now.isoformat()}
-    set_shelf_rating(author, book, 2)
+    set_shelf_rating(user, book, 2)
 
     publish_review(client, book, 4.5, **timing)
 
@@ -81,9 +64,9 @@ def test_editing_the_rating_updates_the_shelf(client, book):
     assert get_rating_totals(book) == (1, 3)
 
 
-def test_editing_the_text_keeps_a_later_shelf_rating(author, client, book):
+def test_editing_the_text_keeps_a_later_shelf_rating(user, client, book):
     review = publish_review(client, book, 4.5)
-    set_shelf_rating(author, book, 2)
+    set_shelf_rating(user, book, 2)
 
     updated = client.patch(f"/posts/{review['id']}", json={"text": "Revised", "rating": 4.5}).json
 
@@ -100,9 +83,9 @@ def test_deleting_a_review_keeps_the_shelf_rating(client, book):
 
 
 @pytest.mark.parametrize(("scope", "expected_count"), [("edition", 1), ("work", 2)])
-def test_scope_selects_one_edition_or_the_whole_work(author, client, book, scope, expected_count):
-    create_review(author, book)
-    create_review(author, create_book(title=book.title, publisher="Another publisher"))
-    create_review(author, create_book(title="Another work"))
+def test_scope_selects_one_edition_or_the_whole_work(user, client, book, scope, expected_count):
+    create_review(user, book)
+    create_review(user, create_book(title=book.title, publisher="Another publisher"))
+    create_review(user, create_book(title="Another work"))
 
     assert len(client.get_all_items(f"/books/{book.id}/reviews", scope=scope)) == expected_count

@@ -9,16 +9,6 @@ from tests.support.clients import create_client
 from tests.support.database import record_statements
 
 
-@pytest.fixture
-def user():
-    return create_user()
-
-
-@pytest.fixture
-def client(user):
-    return create_client(user)
-
-
 def list_titles(client, path, **query):
     return [book["title"] for book in client.get_all_items(path, limit=1, **query)]
 

@@ -13,21 +13,6 @@ from tests.support.clients import create_client, get_error, run_concurrently
 from tests.support.database import count_rows, record_statements, reload_row
 
 
-@pytest.fixture
-def user():
-    return create_user()
-
-
-@pytest.fixture
-def client(user):
-    return create_client(user)
-
-
-@pytest.fixture
-def book():
-    return create_book()
-
-
 def get_totals(book):
     reload_row(book)
     return book.shelf_count, book.rating_count, book.rating_sum, book.rating_distribution

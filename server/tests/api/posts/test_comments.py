@@ -4,32 +4,12 @@ from functools import partial
 import pytest
 
 from derkenar.models.base import ContentState
-from tests.factories.posts import create_comment, create_post
+from tests.factories.posts import create_comment
 from tests.factories.rows import save_row
 from tests.factories.users import create_block, create_suspended_user, create_user
 from tests.support.clients import create_client, get_error, run_concurrently
 from tests.support.database import record_statements, reload_row
 from tests.support.notifications import list_notification_kinds
-
-
-@pytest.fixture
-def author():
-    return create_user()
-
-
-@pytest.fixture
-def post(author):
-    return create_post(author)
-
-
-@pytest.fixture
-def commenter():
-    return create_user()
-
-
-@pytest.fixture
-def client(commenter):
-    return create_client(commenter)
 
 
 def send_comment(client, post, text="A comment", headers=None):
@@ -74,22 +54,22 @@ def test_suspended_user_is_refused_with_the_end_date(post):
     assert response.json["suspendedUntil"] == "2100-01-01T00:00:00Z"
 
 
-def test_list_pages_from_oldest_to_newest(client, commenter, post):
-    expected = [create_comment(post, commenter, text=str(index)).text for index in range(5)]
+def test_list_pages_from_oldest_to_newest(client, user, post):
+    expected = [create_comment(post, user, text=str(index)).text for index in range(5)]
 
     assert [comment["text"] for comment in list_comments(client, post, limit=2)] == expected
 
 
-def test_list_hides_the_comments_of_a_blocked_user(client, commenter, post):
+def test_list_hides_the_comments_of_a_blocked_user(client, user, post):
     blocked = create_user()
     create_comment(post, blocked)
-    create_block(commenter, blocked)
+    create_block(user, blocked)
 
     assert list_comments(client, post) == []
 
 
-def test_removed_comment_is_listed_only_for_its_author(author, client, commenter, post):
-    create_comment(post, commenter, state=ContentState.REMOVED)
+def test_removed_comment_is_listed_only_for_its_author(author, client, user, post):
+    create_comment(post, user, state=ContentState.REMOVED)
 
     assert [comment["state"] for comment in list_comments(client, post)] == ["removed"]
     assert list_comments(create_client(author), post) == []
@@ -105,8 +85,8 @@ def test_list_runs_three_statements(client, post):
     assert len(statements) == 3
 
 
-def test_update_marks_the_comment_as_edited(client, commenter, post):
-    comment = create_comment(post, commenter)
+def test_update_marks_the_comment_as_edited(client, user, post):
+    comment = create_comment(post, user)
 
     updated = client.patch(f"/comments/{comment.id}", json={"text": "Revised"}).json
 
@@ -114,16 +94,16 @@ def test_update_marks_the_comment_as_edited(client, commenter, post):
     assert updated["editedAt"] is not None
 
 
-def test_author_of_the_post_cannot_edit_a_comment(author, commenter, post):
-    comment = create_comment(post, commenter)
+def test_author_of_the_post_cannot_edit_a_comment(author, user, post):
+    comment = create_comment(post, user)
 
     response = create_client(author).patch(f"/comments/{comment.id}", json={"text": "Revised"})
 
     assert get_error(response) == (403, "forbidden")
 
 
-def test_author_of_the_post_can_delete_a_comment(author, client, commenter, post):
-    comment = create_comment(post, commenter)
+def test_author_of_the_post_can_delete_a_comment(author, client, user, post):
+    comment = create_comment(post, user)
 
     create_client(author).delete(f"/comments/{comment.id}")
 
@@ -136,8 +116,8 @@ def test_another_user_cannot_delete_a_comment(client, post):
     assert get_error(client.delete(f"/comments/{comment.id}")) == (403, "forbidden")
 
 
-def test_concurrent_deletions_decrement_the_count_once(client, commenter, post):
-    comment = create_comment(post, commenter)
+def test_concurrent_deletions_decrement_the_count_once(client, user, post):
+    comment = create_comment(post, user)
 
     responses = run_concurrently([partial(client.delete, f"/comments/{comment.id}")] * 5)
 
@@ -145,8 +125,8 @@ def test_concurrent_deletions_decrement_the_count_once(client, commenter, post):
     assert reload_row(post).comment_count == 0
 
 
-def test_deleting_a_removed_comment_keeps_the_count(client, commenter, post):
-    comment = create_comment(post, commenter, state=ContentState.REMOVED)
+def test_deleting_a_removed_comment_keeps_the_count(client, user, post):
+    comment = create_comment(post, user, state=ContentState.REMOVED)
     post.comment_count = 0
     save_row(post)
 

@@ -26,11 +26,6 @@ from tests.support.shelf_imports import (
 )
 
 
-@pytest.fixture
-def user():
-    return create_user()
-
-
 def test_import_passes_through_its_states(user):
     client = create_client(user)
 
