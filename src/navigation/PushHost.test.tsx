@@ -2,7 +2,6 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {FAKE_PUSH_TOKEN} from '../../dev/push/createFakePushService';
 import {api, renderApp} from '../../dev/testing/renderApp';
-import {openLink} from '../../dev/testing/systemEvents';
 
 const EVENT = {id: 'event-id', title: 'January meeting'};
 
