@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, func, or_, 
 from derkenar.access.lookup import get_row
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID, IdValue
+from derkenar.database import add_row_lock
 from derkenar.errors.clubs import MembersOnlyError
 from derkenar.errors.common import ForbiddenError, NotFoundError
 from derkenar.extensions import db
@@ -109,7 +110,7 @@ CHANNEL_ACCESS = (
     .where(ChatChannel.id == CHANNEL_ID)
     .execution_options(populate_existing=True)
 )
-LOCKED_CHANNEL_ACCESS = CHANNEL_ACCESS.with_for_update(key_share=True, of=ChatChannel)
+LOCKED_CHANNEL_ACCESS = add_row_lock(CHANNEL_ACCESS, ChatChannel)
 
 
 def get_channel_access(actor: User, channel_id: UUID, *, lock: bool = False) -> ChannelAccess:

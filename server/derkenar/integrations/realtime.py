@@ -13,10 +13,15 @@ def get_session_room(session_id: UUID) -> str:
 
 
 def emit_to_sessions(session_ids: Collection[UUID], event: str, payload: ResponseModel) -> None:
-    """Send `event` once the transaction commits."""
+    emit_to_rooms([get_session_room(session_id) for session_id in session_ids], event, payload)
+
+
+def emit_to_rooms(
+    rooms: list[str], event: str, payload: ResponseModel, namespace: str = "/"
+) -> None:
+    """Send `event` through every server process once the transaction commits."""
     # Socket.IO treats an empty list of rooms as a broadcast to everyone.
-    if not session_ids:
+    if not rooms:
         return
-    rooms = [get_session_room(session_id) for session_id in session_ids]
     data = payload.model_dump(mode="json")
-    run_after_commit(lambda: socketio.emit(event, data, to=rooms))
+    run_after_commit(lambda: socketio.emit(event, data, to=rooms, namespace=namespace))

@@ -1,25 +1,17 @@
 """Socket.IO delivery to video room pages."""
 
-from collections.abc import Collection
 from dataclasses import dataclass
 
-from derkenar.database import run_after_commit
 from derkenar.extensions import socketio
+from derkenar.integrations.realtime import emit_to_rooms
 from derkenar.schemas.base import ResponseModel
 from derkenar.schemas.video import CallRosterSchema, MediaOfferSchema, SpeakerChangeSchema
 
 VIDEO_NAMESPACE = "/video"
 
 
-def emit_roster(socket_ids: Collection[str], roster: CallRosterSchema) -> None:
-    """Send `roster` through every server process once the transaction commits."""
-    # Socket.IO treats an empty list of rooms as a broadcast to everyone.
-    if not socket_ids:
-        return
-    data = roster.model_dump(mode="json")
-    run_after_commit(
-        lambda: socketio.emit("call:roster", data, to=list(socket_ids), namespace=VIDEO_NAMESPACE)
-    )
+def emit_roster(socket_ids: list[str], roster: CallRosterSchema) -> None:
+    emit_to_rooms(socket_ids, "call:roster", roster, VIDEO_NAMESPACE)
 
 
 @dataclass(frozen=True)

@@ -8,6 +8,7 @@ from pydantic import Field, StringConstraints, model_validator
 from derkenar.models.chat import ReactionKind
 from derkenar.schemas.base import RequestModel
 from derkenar.schemas.fields import ClientKey, MediaKey
+from derkenar.schemas.shelf import MAX_PAGE_COUNT
 
 DEFAULT_HISTORY_LIMIT = 40
 MAX_HISTORY_LIMIT = 200
@@ -44,7 +45,7 @@ class SendMessageRequest(ChannelRequest):
     book_id: UUID | None = None
     reply_to_id: UUID | None = None
     is_spoiler: bool = False
-    spoiler_page: Annotated[int, Field(ge=1, le=99_999, strict=True)] | None = None
+    spoiler_page: Annotated[int, Field(ge=1, le=MAX_PAGE_COUNT, strict=True)] | None = None
     spoiler_book_id: UUID | None = None
 
     @model_validator(mode="after")

@@ -31,7 +31,7 @@ def register_chat_events() -> None:
     register_event("message:delete", MessageRequest, messages.delete_message)
     register_event("message:react", ReactToMessageRequest, messages.set_reaction)
     register_event("message:pin", PinMessageRequest, messages.set_pinned)
-    register_event("typing", TypingRequest, announce_typing)
+    register_event("typing", TypingRequest, emit_typing)
 
 
 def join_channel(actor: User, request: ChannelRequest) -> ChannelSchema:
@@ -52,6 +52,6 @@ def get_message(actor: User, request: MessageRequest) -> MessageSchema:
     return message_queries.get_message(access, request.message_id)
 
 
-def announce_typing(actor: User, request: TypingRequest) -> None:
+def emit_typing(actor: User, request: TypingRequest) -> None:
     access = get_access_by_name(actor, request.channel)
-    delivery.announce_typing(access, is_typing=request.is_typing)
+    delivery.emit_typing(access, is_typing=request.is_typing)

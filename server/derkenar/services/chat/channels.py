@@ -36,7 +36,7 @@ def mark_read(access: ChannelAccess, sequence: int) -> ChannelStatusSchema:
         "last_read_sequence": min(sequence, access.channel.last_sequence),
     }
     db.session.execute(ADVANCE_READ_MARKER, values)
-    return announce_status(access)
+    return emit_channel_status(access)
 
 
 def set_muted(actor: User, channel_id: UUID, *, is_muted: bool) -> ChannelStatusSchema:
@@ -44,10 +44,10 @@ def set_muted(actor: User, channel_id: UUID, *, is_muted: bool) -> ChannelStatus
     db.session.execute(
         SET_MUTED, {"channel_id": channel_id, "user_id": actor.id, "is_muted": is_muted}
     )
-    return announce_status(access)
+    return emit_channel_status(access)
 
 
-def announce_status(access: ChannelAccess) -> ChannelStatusSchema:
+def emit_channel_status(access: ChannelAccess) -> ChannelStatusSchema:
     status = get_channel_status(access)
     emit_to_users([access.actor.id], "channel:status", status)
     return status

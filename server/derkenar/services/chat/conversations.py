@@ -20,7 +20,7 @@ from derkenar.models.chat import (
 )
 from derkenar.models.follow import Follow
 from derkenar.models.user import User, UserStatus
-from derkenar.services.chat.channels import announce_status, mark_read
+from derkenar.services.chat.channels import emit_channel_status, mark_read
 
 NEW_CONVERSATION_LIMIT = RateLimitItemPerHour(200)
 
@@ -105,7 +105,7 @@ def choose_state(user_id: UUID, message: Message) -> ConversationState:
 def accept_conversation(actor: User, conversation_id: UUID) -> None:
     access, participant = lock_conversation(actor, conversation_id)
     update_row(participant, {"state": ConversationState.ACCEPTED})
-    announce_status(access)
+    emit_channel_status(access)
 
 
 def delete_conversation(actor: User, conversation_id: UUID) -> None:

@@ -54,7 +54,7 @@ def announce_message_change(message: Message, *, affects_unread_count: bool = Tr
     emit_to_sessions(session_ids, "message:changed", change)
 
 
-def announce_typing(access: ChannelAccess, *, is_typing: bool) -> None:
+def emit_typing(access: ChannelAccess, *, is_typing: bool) -> None:
     require_social_write_access(access.actor)
     session_ids = db.session.scalars(
         OTHER_USERS_SESSIONS, {"channel_id": access.channel.id, "sender_id": access.actor.id}

@@ -19,6 +19,7 @@ from derkenar.models.user import User
 from derkenar.schemas.chat_requests import MessageRequest, PinMessageRequest, ReactToMessageRequest
 from derkenar.services.chat.delivery import announce_message_change
 from derkenar.services.chat.notifications import notify_about_pin
+from derkenar.services.media.purge import delete_detached_media
 from derkenar.utils.clock import get_current_time
 
 ERASED_CONTENT = {
@@ -49,7 +50,9 @@ def delete_message(actor: User, request: MessageRequest) -> None:
         require_social_write_access(actor)
 
     if message.deleted_at is None:
+        photo_keys = [message.photo_key] if message.photo_key else []
         erase_messages(Message.id == message.id)
+        delete_detached_media(photo_keys)
         announce_message_change(message)
 
 

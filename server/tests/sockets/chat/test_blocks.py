@@ -81,10 +81,15 @@ def test_block_hides_reactions(owner, member, blocked):
     assert member.http.get_all_items(f"/messages/{message['id']}/reactions") == []
 
 
-def test_block_hides_a_pinned_message_and_its_notification(owner, member, blocked):
+def test_block_hides_a_pinned_message(owner, member, blocked):
     owner.pin_message(blocked.send_message())
 
     assert member.join_channel()["pinnedMessage"] is None
+
+
+def test_block_suppresses_the_notification_of_a_pin(owner, member, blocked):
+    owner.pin_message(blocked.send_message())
+
     assert list_notification_kinds(member.user) == []
 
 

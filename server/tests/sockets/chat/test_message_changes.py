@@ -1,7 +1,7 @@
 from derkenar.models.chat import Message, MessageReaction
 from tests.factories.chat import create_conversation, create_message, mark_message_removed
 from tests.factories.clubs import create_club
-from tests.factories.media import create_media
+from tests.factories.media import create_media, upload_photo
 from tests.support.chat import ChatClient
 from tests.support.database import count_rows
 
@@ -153,3 +153,11 @@ def test_removal_is_announced_to_open_chats(member, other_member):
 
     assert list_changed_ids(other_member) == [message["id"]]
     assert other_member.get_error_code("message:get", messageId=message["id"]) == "not_found"
+
+
+def test_photo_of_a_deleted_message_is_no_longer_served(member):
+    photo = upload_photo(member.http).json
+
+    member.delete_message(member.send_message(photoKey=photo["key"]))
+
+    assert member.http.get(photo["url"]).status_code == 404

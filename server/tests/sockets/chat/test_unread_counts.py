@@ -16,17 +16,24 @@ def test_each_channel_has_its_own_count(member, other_member):
     second_club = create_club(other_member.user)
     add_member(second_club, member.user)
     conversation = create_conversation(other_member.user, member.user)
+
     for chat in second_club, second_club, conversation:
         create_message(other_member.user, chat)
 
-    with record_statements() as statements:
-        counts = member.get_unread_counts()
-
-    assert len(statements) == 3
-    assert counts == {
+    assert member.get_unread_counts() == {
         f"club:{second_club.chat_channel_id}": 2,
         f"dm:{conversation.chat_channel_id}": 1,
     }
+
+
+def test_unread_counts_run_three_statements(club, member, other_member):
+    for chat in club, create_conversation(other_member.user, member.user):
+        create_message(other_member.user, chat)
+
+    with record_statements() as statements:
+        member.get_unread_counts()
+
+    assert len(statements) == 3
 
 
 def test_messages_from_before_joining_are_not_unread(club, owner):

@@ -275,7 +275,7 @@ export const limits = {
             minLength: 1
         },
         spoilerPage: {
-            maximum: 99999,
+            maximum: 50000,
             minimum: 1
         }
     },
