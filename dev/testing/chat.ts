@@ -8,10 +8,10 @@ import type {FakeServices} from './createFakeServices';
 import {pressButton} from './pressButton';
 import {api, renderApp, waitForSocket} from './renderApp';
 
-const club = buildClub({membership: buildMembership()});
+export const CHAT_CLUB = buildClub({membership: buildMembership()});
 
-export const CLUB_CHANNEL = getClubChannel(club);
-export const CLUB_CHAT_LINK = `clubs/${club.id}?tab=chat`;
+export const CLUB_CHANNEL = getClubChannel(CHAT_CLUB);
+export const CLUB_CHAT_LINK = `clubs/${CHAT_CLUB.id}?tab=chat`;
 
 /** Appends a message to the club's chat on the stand-in server. */
 export const storeMessage = (overrides: Partial<Message> = {}): Message => {
@@ -27,7 +27,7 @@ export const announceChange = ({channel, id: messageId}: Message): void =>
 export const findMessageInput = () => screen.findByLabelText('Write a message');
 
 export const renderClubChat = async (): Promise<FakeServices> => {
-  api.records.clubs.push(club);
+  api.records.clubs.push(CHAT_CLUB);
   const services = await renderApp({link: CLUB_CHAT_LINK});
   await findMessageInput();
   await waitForSocket();

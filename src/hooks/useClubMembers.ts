@@ -1,4 +1,8 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
   decideJoinRequests,
@@ -18,23 +22,38 @@ import {refreshClubQueries} from '../services/query/clubCache';
 import {clubKeys} from '../services/queryKeys/clubs';
 import {usePaginatedQuery} from './usePaginatedQuery';
 
-export const useClubMembers = (clubId: string) =>
+/** A `searchText` of null disables the query. */
+export const useClubMembers = (
+  clubId: string,
+  searchText: string | null = '',
+) =>
   usePaginatedQuery({
-    queryKey: clubKeys.members(clubId),
+    queryKey: clubKeys.members(clubId, searchText),
     fetchPage: (cursor, signal) =>
-      listClubMembers({path: {clubId}, query: {cursor}, signal}),
+      listClubMembers({
+        path: {clubId},
+        query: {q: searchText ?? '', cursor},
+        signal,
+      }),
+    enabled: searchText !== null,
+    placeholderData: keepPreviousData,
   });
 
-export const useManagedMembers = (clubId: string, state: MembershipState) =>
+export const useManagedMembers = (
+  clubId: string,
+  state: MembershipState,
+  searchText = '',
+) =>
   usePaginatedQuery({
-    queryKey: clubKeys.managedMembers(clubId, state),
+    queryKey: clubKeys.managedMembers(clubId, state, searchText),
     fetchPage: (cursor, signal) =>
       listManagedMembers({
         path: {clubId},
-        query: {cursor, state, limit: 100},
+        query: {q: searchText, cursor, state, limit: 100},
         signal,
       }),
     staleTime: 0,
+    placeholderData: keepPreviousData,
   });
 
 /** Stays pending until the screens show the result. */

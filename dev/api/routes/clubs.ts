@@ -1,5 +1,6 @@
 import type {MembershipState} from '../../../src/services/api/generated/types.gen';
 import {isClubMember} from '../../../src/utils/clubMembership';
+import {matchesQuery} from '../../../src/utils/text';
 import {buildClub, buildMembership} from '../fixtures/clubs';
 import {findRecord, toPage} from '../responses';
 import type {RouteContext, Routes} from '../types';
@@ -23,11 +24,14 @@ const setOwnMembership = (
 const listMembers = (
   {records}: RouteContext,
   clubId: string,
-  state: MembershipState = 'active',
+  {state = 'active', q = ''}: {state?: MembershipState; q?: string} = {},
 ) =>
   toPage(
     records.clubMembers.filter(
-      member => member.clubId === clubId && member.state === state,
+      member =>
+        member.clubId === clubId &&
+        member.state === state &&
+        matchesQuery(member.user.displayName, q),
     ),
   );
 
@@ -53,9 +57,10 @@ export const clubsRoutes: Routes = {
   leaveClub: request => {
     setOwnMembership(request, request.path.clubId, 'left');
   },
-  listClubMembers: request => listMembers(request, request.path.clubId),
+  listClubMembers: request =>
+    listMembers(request, request.path.clubId, request.query),
   listManagedMembers: request =>
-    listMembers(request, request.path.clubId, request.query?.state),
+    listMembers(request, request.path.clubId, request.query),
   decideJoinRequests: ({body, records}) => {
     const state = body.decision === 'accept' ? 'active' : 'left';
     records.clubMembers

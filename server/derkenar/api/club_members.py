@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from derkenar.api.authentication import get_actor
 from derkenar.queries import club_members
-from derkenar.schemas.base import Page, PageQuery
+from derkenar.schemas.base import Page
 from derkenar.schemas.clubs import (
     ClubMemberSchema,
     JoinClubRequest,
@@ -12,6 +12,7 @@ from derkenar.schemas.clubs import (
     ManagedMemberSchema,
     MembershipSchema,
     MembershipsQuery,
+    MembersQuery,
     UpdateMemberRequest,
 )
 from derkenar.services.clubs import management, own_membership
@@ -35,9 +36,9 @@ def leave_club(club_id: UUID) -> str:
 
 
 @blueprint.get("/clubs/<uuid:club_id>/members")
-@blueprint.input(PageQuery, location="query", arg_name="query")
+@blueprint.input(MembersQuery, location="query", arg_name="query")
 @blueprint.output(Page[ClubMemberSchema])
-def list_club_members(club_id: UUID, query: PageQuery) -> Page[ClubMemberSchema]:
+def list_club_members(club_id: UUID, query: MembersQuery) -> Page[ClubMemberSchema]:
     return club_members.list_members(get_actor(), club_id, query)
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, select
+from sqlalchemy import bindparam, case, exists, or_, select
 
 from derkenar.access.clubs import (
     get_readable_club,
@@ -12,10 +12,19 @@ from derkenar.models.club import Membership, MembershipState
 from derkenar.models.user import User
 from derkenar.queries.pagination import fetch_page, paginate_statement
 from derkenar.queries.summaries import Fields, label_fields, select_user_summary
-from derkenar.schemas.base import Page, PageQuery
-from derkenar.schemas.clubs import ClubMemberSchema, ManagedMemberSchema, MembershipsQuery
+from derkenar.queries.user_search import HAS_MATCHING_NAME, NAME_TSQUERY, build_name_tsquery
+from derkenar.schemas.base import Page
+from derkenar.schemas.clubs import (
+    ClubMemberSchema,
+    ManagedMemberSchema,
+    MembershipsQuery,
+    MembersQuery,
+)
 
 MEMBER_ORDER = (Membership.role_rank, Membership.changed_at, Membership.user_id)
+HAS_MATCHING_USER = or_(
+    NAME_TSQUERY.is_(None), exists().where(User.id == Membership.user_id, HAS_MATCHING_NAME)
+)
 
 
 def get_membership_fields(membership: type[Membership] = Membership) -> Fields:
@@ -30,7 +39,7 @@ def get_membership_fields(membership: type[Membership] = Membership) -> Fields:
 
 CLUB_MEMBERSHIPS = select(
     *label_fields(get_membership_fields()), select_user_summary(Membership.user_id).label("user")
-).where(Membership.club_id == bindparam("club_id"))
+).where(Membership.club_id == bindparam("club_id"), HAS_MATCHING_USER)
 
 VISIBLE_MEMBERS = paginate_statement(
     CLUB_MEMBERSHIPS.where(
@@ -49,10 +58,15 @@ MANAGED_MEMBERS = paginate_statement(
 )
 
 
-def list_members(viewer: User, club_id: UUID, query: PageQuery) -> Page[ClubMemberSchema]:
+def list_members(viewer: User, club_id: UUID, query: MembersQuery) -> Page[ClubMemberSchema]:
     club = get_readable_club(viewer, club_id)
     return fetch_page(
-        VISIBLE_MEMBERS, ClubMemberSchema, query, viewer_id=viewer.id, club_id=club.id
+        VISIBLE_MEMBERS,
+        ClubMemberSchema,
+        query,
+        viewer_id=viewer.id,
+        club_id=club.id,
+        name_tsquery=build_name_tsquery(query.q),
     )
 
 
@@ -69,4 +83,5 @@ def list_managed_members(
         viewer_id=viewer.id,
         club_id=club.id,
         state=query.state,
+        name_tsquery=build_name_tsquery(query.q),
     )

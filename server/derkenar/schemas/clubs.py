@@ -76,7 +76,11 @@ class JoinDecisionRequest(RequestModel):
     decision: JoinDecision
 
 
-class MembershipsQuery(PageQuery):
+class MembersQuery(PageQuery):
+    q: SearchText = ""
+
+
+class MembershipsQuery(MembersQuery):
     state: MembershipState = MembershipState.ACTIVE
 
 

@@ -1,6 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {buildProfile} from '../../../dev/api/fixtures/users';
 import {
+  CHAT_CLUB,
   CLUB_CHAT_LINK,
   findMessageInput,
   openMessageMenu,
@@ -8,6 +10,7 @@ import {
   sendText,
   storeMessage,
 } from '../../../dev/testing/chat';
+import {storeClubMember} from '../../../dev/testing/clubs';
 import {pressButton} from '../../../dev/testing/pressButton';
 import {api, restartApp} from '../../../dev/testing/renderApp';
 
@@ -94,6 +97,17 @@ it('cannot send more than 2,000 characters', async () => {
   fireEvent.changeText(await findMessageInput(), 'a'.repeat(2001));
 
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+});
+
+it('suggests only club members for a mention', async () => {
+  storeClubMember(CHAT_CLUB, 'Zeynep');
+  api.records.profiles.push(buildProfile({displayName: 'Zeki'}));
+  await renderClubChat();
+
+  fireEvent.changeText(await findMessageInput(), '@ze');
+
+  expect(await screen.findByText('Zeynep')).toBeOnTheScreen();
+  expect(screen.queryByText('Zeki')).toBeNull();
 });
 
 it('sends a reply with its target', async () => {

@@ -4,7 +4,10 @@ import {useShallow} from 'zustand/react/shallow';
 
 import {useChannel} from '../../hooks/useChannel';
 import {hasErrorCode} from '../../services/api/ApiError';
-import type {MessageSummary} from '../../services/api/generated/types.gen';
+import type {
+  Club,
+  MessageSummary,
+} from '../../services/api/generated/types.gen';
 import {updateMessageDraft, useChatStore} from '../../stores/chatStore';
 import Column from '../ui/Column';
 import ForbiddenState from '../ui/ForbiddenState';
@@ -16,14 +19,14 @@ import ChatHistory from './ChatHistory';
 
 type Props = {
   channelName: string;
-  /** The club's id, if the user can start a poll in it. */
-  pollClubId?: string;
+  /** Absent in a conversation. */
+  club?: Club;
   /** Replaces the input. */
   footer?: ReactNode;
 };
 
 /** A club's chat or a conversation, for a `<Screen hasOwnFooter>`. Key it by its channel. */
-const Chat = ({channelName, pollClubId, footer}: Props) => {
+const Chat = ({channelName, club, footer}: Props) => {
   const inputRef = useRef<TextInput>(null);
   // Reading both here moves a message from pending to sent in one render.
   const query = useChannel(channelName);
@@ -58,11 +61,7 @@ const Chat = ({channelName, pollClubId, footer}: Props) => {
       )}
       <ScreenFooter>
         {footer ?? (
-          <ChatComposer
-            channel={channelName}
-            pollClubId={pollClubId}
-            inputRef={inputRef}
-          />
+          <ChatComposer channel={channelName} club={club} inputRef={inputRef} />
         )}
       </ScreenFooter>
     </Column>

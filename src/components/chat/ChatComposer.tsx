@@ -5,6 +5,7 @@ import type {TextInput} from 'react-native';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import {useTypingSignal} from '../../hooks/useTyping';
+import type {Club} from '../../services/api/generated/types.gen';
 import {
   canSendDraft,
   MAX_MESSAGE_LENGTH,
@@ -14,15 +15,16 @@ import {
   updateMessageDraft,
   useMessageDraft,
 } from '../../stores/chatStore';
+import {isClubAdmin} from '../../utils/clubMembership';
 import InputBar from '../posts/InputBar';
 import AppText from '../ui/AppText';
 import AttachmentButton from './AttachmentButton';
 import ComposerNotice from './ComposerNotice';
 import DraftAttachments from './DraftAttachments';
 
-type Props = {channel: string; pollClubId?: string; inputRef: Ref<TextInput>};
+type Props = {channel: string; club?: Club; inputRef: Ref<TextInput>};
 
-const ChatComposer = ({channel, pollClubId, inputRef}: Props) => {
+const ChatComposer = ({channel, club, inputRef}: Props) => {
   const {t} = useTranslation();
   const draft = useMessageDraft(channel);
   const isSuspended = useCurrentUser().status === 'suspended';
@@ -59,9 +61,15 @@ const ChatComposer = ({channel, pollClubId, inputRef}: Props) => {
         label={t('chat.composer.placeholder')}
         placeholder={t('chat.composer.placeholder')}
         characterLimit={MAX_MESSAGE_LENGTH}
+        clubId={club?.id}
         text={draft.text}
         onChangeText={handleChangeText}
-        leading={<AttachmentButton channel={channel} pollClubId={pollClubId} />}
+        leading={
+          <AttachmentButton
+            channel={channel}
+            pollClubId={club && isClubAdmin(club) ? club.id : undefined}
+          />
+        }
         submitButton={{
           icon: 'send-horizontal',
           label: t('common.send'),

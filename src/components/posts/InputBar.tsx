@@ -21,6 +21,8 @@ type Props = {
   text: string;
   onChangeText: (text: string) => void;
   leading?: ReactNode;
+  /** Limits mention suggestions to this club's members. */
+  clubId?: string;
   submitButton: ComponentProps<typeof IconButton>;
 };
 
@@ -29,6 +31,7 @@ const InputBar = ({
   label,
   characterLimit,
   leading,
+  clubId,
   text,
   onChangeText,
   submitButton,
@@ -39,7 +42,7 @@ const InputBar = ({
 
   return (
     <Column gap="xs">
-      <MentionSuggestions mention={mention} />
+      <MentionSuggestions mention={mention} clubId={clubId} />
       <Row gap="sm" align="flex-end">
         {leading}
         <AppTextInput

@@ -1,9 +1,8 @@
 import {ScrollView, StyleSheet} from 'react-native';
 
-import {useCurrentUserId} from '../../hooks/useCurrentUser';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useMentionCandidates} from '../../hooks/useMentionCandidates';
 import type {MentionInput} from '../../hooks/useMentionInput';
-import {useUserSearch} from '../../hooks/useUsers';
 import {radius, spacing} from '../../theme/metrics';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
@@ -11,12 +10,14 @@ import Column from '../ui/Column';
 import {flexStyles} from '../ui/flexStyles';
 import Avatar from '../users/Avatar';
 
-type ListProps = {query: string; onSelect: (handle: string) => void};
+type ListProps = {
+  query: string;
+  clubId?: string;
+  onSelect: (handle: string) => void;
+};
 
-const SuggestionList = ({query, onSelect}: ListProps) => {
-  const ownId = useCurrentUserId();
-  const {data} = useUserSearch(useDebouncedValue(query));
-  const users = data?.pages[0]?.items.filter(user => user.id !== ownId) ?? [];
+const SuggestionList = ({query, clubId, onSelect}: ListProps) => {
+  const users = useMentionCandidates(useDebouncedValue(query), clubId);
 
   return users.length > 0 ? (
     <ScrollView
@@ -46,12 +47,15 @@ const SuggestionList = ({query, onSelect}: ListProps) => {
   ) : null;
 };
 
-type Props = {mention: MentionInput};
+type Props = {mention: MentionInput; clubId?: string};
 
 /** One row of users for the mention being typed, so the text stays visible above the keyboard. */
-const MentionSuggestions = ({mention: {query, insertMention}}: Props) =>
+const MentionSuggestions = ({
+  mention: {query, insertMention},
+  clubId,
+}: Props) =>
   query === null ? null : (
-    <SuggestionList query={query} onSelect={insertMention} />
+    <SuggestionList query={query} clubId={clubId} onSelect={insertMention} />
   );
 
 const styles = StyleSheet.create({

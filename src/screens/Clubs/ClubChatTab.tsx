@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
+import Chat from '../../components/chat/Chat';
 import ChatHeader, {
   CHAT_HEADER_IMAGE_SIZE,
 } from '../../components/chat/ChatHeader';
-import ClubChat from '../../components/chat/ClubChat';
 import ClubChatMenuButton from '../../components/chat/ClubChatMenuButton';
 import ClubBanner from '../../components/clubs/ClubBanner';
 import Screen from '../../components/ui/Screen';
@@ -11,6 +11,7 @@ import ClubCallBanner from '../../components/video/ClubCallBanner';
 import ClubCallButton from '../../components/video/ClubCallButton';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {Club} from '../../services/api/generated/types.gen';
+import {getClubChannel} from '../../services/chat/channels';
 
 type Props = {club: Club};
 
@@ -37,7 +38,7 @@ const ClubBar = ({club}: Props) => {
 const ClubChatTab = ({club}: Props) => (
   <Screen hasOwnFooter header={<ClubBar club={club} />}>
     <ClubCallBanner clubId={club.id} />
-    <ClubChat club={club} />
+    <Chat key={club.id} channelName={getClubChannel(club)} club={club} />
   </Screen>
 );
 

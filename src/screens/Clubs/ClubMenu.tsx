@@ -89,7 +89,7 @@ const ClubMenu = ({club, variant}: Props) => {
         padded={false}
         title={t('clubs.menu.successorTitle')}>
         <SuccessorPicker
-          clubId={clubId}
+          club={club}
           onLeft={() => setOverlay(null)}
           onDelete={() => setOverlay('delete')}
         />

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {storeClub, storeClubMember} from '../../../dev/testing/clubs';
 import {pressButton, pressControl} from '../../../dev/testing/interactions';
@@ -52,6 +52,19 @@ it('declines only the selected request', async () => {
       'left',
     ]),
   );
+});
+
+it('lists only the members that match the search', async () => {
+  const club = storeClub({role: 'admin'});
+  storeClubMember(club, 'Mert');
+  storeClubMember(club, 'Zeynep');
+  await openManager(club);
+  await screen.findByText('Mert');
+
+  fireEvent.changeText(screen.getByPlaceholderText('Search members'), 'zey');
+
+  await waitFor(() => expect(screen.queryByText('Mert')).not.toBeOnTheScreen());
+  expect(screen.getByText('Zeynep')).toBeOnTheScreen();
 });
 
 it('shows the role of a promoted member', async () => {

@@ -5,37 +5,47 @@ import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
 import EmptyState from '../../components/ui/EmptyState';
-import PaginatedList from '../../components/ui/PaginatedList';
 import RadioRow from '../../components/ui/RadioRow';
+import ScrollContent from '../../components/ui/ScrollContent';
 import Avatar from '../../components/users/Avatar';
-import {
-  useManagedMembers,
-  useTransferAndLeaveClub,
-} from '../../hooks/useClubMembers';
+import {useTransferAndLeaveClub} from '../../hooks/useClubMembers';
+import type {Club} from '../../services/api/generated/types.gen';
 import {showSuccessToast} from '../../services/toast';
 import {joinDetails} from '../../utils/text';
+import SearchableMemberList from './SearchableMemberList';
 
-type Props = {clubId: string; onLeft: () => void; onDelete: () => void};
+type Props = {club: Club; onLeft: () => void; onDelete: () => void};
 
 /** Lets an owner who wants to leave choose the next owner. */
-const SuccessorPicker = ({clubId, onLeft, onDelete}: Props) => {
+const SuccessorPicker = ({club, onLeft, onDelete}: Props) => {
   const {t} = useTranslation();
-  const query = useManagedMembers(clubId, 'active');
-  const transferAndLeave = useTransferAndLeaveClub(clubId);
+  const transferAndLeave = useTransferAndLeaveClub(club.id);
   const [successorId, setSuccessorId] = useState('');
-  const members = query.data?.pages.flatMap(page => page.items) ?? [];
 
   const handleLeft = () => {
     showSuccessToast(t('clubs.menu.left'));
     onLeft();
   };
 
+  // After the transfer the count can be 1 too, while the sheet is closing.
+  if (club.memberCount === 1 && !successorId) {
+    return (
+      <ScrollContent padded={false}>
+        <EmptyState
+          icon="users-round"
+          title={t('clubs.menu.noSuccessorTitle')}
+          message={t('clubs.menu.noSuccessorMessage')}
+          secondaryAction={{label: t('clubs.menu.delete'), onPress: onDelete}}
+        />
+      </ScrollContent>
+    );
+  }
+
   return (
     <>
-      <PaginatedList
-        query={query}
-        items={members.filter(member => member.role !== 'owner')}
-        keyExtractor={member => member.userId}
+      <SearchableMemberList
+        hidesOwner
+        clubId={club.id}
         header={
           <Column paddingX="lg" paddingY="sm">
             <AppText color="textSecondary">
@@ -56,14 +66,6 @@ const SuccessorPicker = ({clubId, onLeft, onDelete}: Props) => {
             onPress={() => setSuccessorId(user.id)}
           />
         )}
-        empty={
-          <EmptyState
-            icon="users-round"
-            title={t('clubs.menu.noSuccessorTitle')}
-            message={t('clubs.menu.noSuccessorMessage')}
-            secondaryAction={{label: t('clubs.menu.delete'), onPress: onDelete}}
-          />
-        }
       />
       <Column paddingX="lg" paddingY="sm">
         <Button

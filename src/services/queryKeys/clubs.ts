@@ -18,13 +18,17 @@ export const clubKeys = {
   /** The prefix of every query about one club. */
   club: (clubId: string) => ['clubs', clubId],
   detail: (clubId: string) => ['clubs', clubId, 'detail'],
-  members: (clubId: string) => ['clubs', clubId, 'members'],
-  managedMembers: (clubId: string, state: MembershipState) => [
+  members: (clubId: string, searchText: string | null) => [
     'clubs',
     clubId,
-    'managedMembers',
-    state,
+    'members',
+    searchText,
   ],
+  managedMembers: (
+    clubId: string,
+    state: MembershipState,
+    searchText: string,
+  ) => ['clubs', clubId, 'managedMembers', state, searchText],
   invitation: (clubId: string) => ['clubs', clubId, 'invitation'],
   invitingClub: (code: string) => ['clubs', 'invitations', code],
 };

@@ -110,6 +110,17 @@ def test_approval_club_hides_its_members_from_a_requester(client, user, approval
     assert client.get("/clubs").json["items"][0]["memberPreview"] == []
 
 
+@pytest.mark.parametrize("resource", ["members", "memberships"])
+@pytest.mark.parametrize("search_text", ["irem", "SAH", "@vapur"])
+def test_member_search_matches_name_or_handle(club, owner_client, resource, search_text):
+    member = add_member(club, create_user(display_name="İrem Şahin", handle="vapurda"))
+    create_user(display_name="İrem Şahin", handle="vapurcu")
+
+    user_ids = list_user_ids(owner_client, f"/clubs/{club.id}/{resource}", q=search_text)
+
+    assert user_ids == [str(member.id)]
+
+
 def test_blocked_member_is_hidden(client, user, club, owner):
     create_block(owner, user)
 

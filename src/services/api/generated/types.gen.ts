@@ -7914,6 +7914,10 @@ export type ListClubMembersData = {
          * Limit
          */
         limit?: number;
+        /**
+         * Q
+         */
+        q?: string;
     };
     url: '/clubs/{clubId}/members';
 };
@@ -8060,6 +8064,10 @@ export type ListManagedMembersData = {
          * Limit
          */
         limit?: number;
+        /**
+         * Q
+         */
+        q?: string;
         state?: MembershipState;
     };
     url: '/clubs/{clubId}/memberships';
