@@ -73,6 +73,13 @@ export class StandInApi {
     return release;
   }
 
+  /** Leaves every route but `name` unanswered. */
+  hangOtherRoutes(name: RouteName): void {
+    (Object.keys(defaultRoutes) as RouteName[])
+      .filter(otherName => otherName !== name)
+      .forEach(otherName => this.hangRoute(otherName));
+  }
+
   emit: EmitEvent = (name, payload) => {
     this.server?.io.emit<string>(name, payload);
   };

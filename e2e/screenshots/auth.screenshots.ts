@@ -17,7 +17,11 @@ const fillSignUpForm = async (page: Page, t: TFunction) => {
     .waitFor();
 };
 
-captureScreen('welcome', {user: null, link: '/welcome'});
+captureScreen('welcome', {
+  user: null,
+  link: '/welcome',
+  treatments: ['large-text'],
+});
 
 captureScreen('sign-in', {
   user: null,
@@ -43,6 +47,7 @@ captureScreen('sign-up', {
   user: null,
   link: '/sign-up',
   steps: ({page, t}) => fillSignUpForm(page, t),
+  treatments: ['large-text'],
 });
 
 captureScreen('sign-up-invalid', {
@@ -60,4 +65,5 @@ captureScreen('rules-acceptance', {
     await page.getByRole('button', {name: t('common.continue')}).click();
     await page.getByRole('button', {name: t('auth.rules.accept')}).waitFor();
   },
+  treatments: ['large-text'],
 });

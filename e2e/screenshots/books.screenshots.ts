@@ -15,7 +15,14 @@ const scrollToHeading = (page: Page, name: string) =>
 captureScreen('library', {
   link: '/library',
   request: '/book-collections',
-  treatments: ['loading', 'empty', 'error', 'offline', 'longest-text'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 
 captureScreen('search', {
@@ -24,6 +31,7 @@ captureScreen('search', {
     await page.getByRole('searchbox').fill('dostoyevsky');
     await page.getByText(t('books.editionCount', {count: 4})).waitFor();
   },
+  treatments: ['longest-text', 'large-text'],
 });
 
 captureScreen('search-empty', {
@@ -49,7 +57,14 @@ captureScreen('contributor', {
 captureScreen('detail', {
   link: linkToBook('Kürk Mantolu Madonna'),
   request: '/books/*',
-  treatments: ['loading', 'error', 'not-found', 'offline', 'longest-text'],
+  treatments: [
+    'loading',
+    'error',
+    'not-found',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 
 captureScreen('detail-unshelved', {user: 'new', link: linkToBook('Hamlet')});
@@ -57,6 +72,7 @@ captureScreen('detail-unshelved', {user: 'new', link: linkToBook('Hamlet')});
 captureScreen('detail-note', {
   link: linkToBook('Kürk Mantolu Madonna'),
   steps: ({page, t}) => scrollToHeading(page, t('books.detail.facts')),
+  treatments: ['large-text'],
 });
 
 captureScreen('detail-editions', {
@@ -78,6 +94,7 @@ captureScreen('shelf-sheet', {
     page
       .getByRole('button', {name: t('shelf.names.read'), exact: true})
       .click(),
+  treatments: ['large-text'],
 });
 
 captureScreen('note-sheet', {

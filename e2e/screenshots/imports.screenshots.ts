@@ -43,7 +43,10 @@ const captureState = (name: string, overrides: Partial<ShelfImport>) =>
       ),
   });
 
-captureScreen('start', {link: START_LINK, treatments: ['offline']});
+captureScreen('start', {
+  link: START_LINK,
+  treatments: ['offline', 'large-text'],
+});
 
 captureScreen('uploading', {
   user: 'new',
@@ -83,7 +86,7 @@ captureState('failed', {state: 'failed'});
 captureScreen('preview', {
   link: getSeededImportLink,
   request: '/shelf-imports/*',
-  treatments: ['loading', 'error', 'not-found', 'longest-text'],
+  treatments: ['loading', 'error', 'not-found', 'longest-text', 'large-text'],
 });
 
 for (const status of ['matched', 'new', 'unreadable'] as const) {

@@ -46,7 +46,11 @@ const storeRefusedItems = async ({
 
 captureScreen('outbox-empty', {link: '/outbox'});
 
-captureScreen('outbox-refused', {link: '/outbox', prepare: storeRefusedItems});
+captureScreen('outbox-refused', {
+  link: '/outbox',
+  prepare: storeRefusedItems,
+  treatments: ['large-text'],
+});
 
 captureScreen('outbox-offline', {
   link: '/outbox',

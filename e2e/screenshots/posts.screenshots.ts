@@ -71,7 +71,7 @@ captureScreen('discover', {
   steps: ({page, t}) =>
     page.getByRole('tab', {name: t('posts.feed.discover')}).click(),
   request: '/discover',
-  treatments: ['empty', 'longest-text'],
+  treatments: ['empty', 'longest-text', 'large-text'],
 });
 
 captureScreen('feed-hidden-content', {
@@ -141,7 +141,7 @@ captureScreen('feed-refused-post', {
 captureScreen('detail', {
   link: linkToDiscussedPost,
   request: '/posts/*',
-  treatments: ['loading', 'error', 'not-found', 'longest-text'],
+  treatments: ['loading', 'error', 'not-found', 'longest-text', 'large-text'],
 });
 
 captureScreen('detail-photos', {
@@ -180,7 +180,7 @@ captureScreen('composer-review', {
   link: async ({findId}) =>
     `/composer?kind=review&bookId=${await findId('/books?q=Kürk Mantolu Madonna')}`,
   steps: writeText,
-  treatments: ['longest-text'],
+  treatments: ['longest-text', 'large-text'],
 });
 
 captureScreen('composer-book-required', {

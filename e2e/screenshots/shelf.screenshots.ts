@@ -9,6 +9,7 @@ captureScreen('grid', {
     'offline',
     'loading-next-page',
     'longest-text',
+    'large-text',
   ],
 });
 

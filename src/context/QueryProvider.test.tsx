@@ -1,7 +1,9 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {buildCurrentUser} from '../../dev/api/fixtures/auth';
+import {buildBook} from '../../dev/api/fixtures/books';
 import {buildPost} from '../../dev/api/fixtures/posts';
+import {buildShelfEntry} from '../../dev/api/fixtures/shelf';
 import {signInFromWelcome} from '../../dev/testing/authForms';
 import {api, renderApp, restartApp} from '../../dev/testing/renderApp';
 import {endSession} from '../stores/sessionStore';
@@ -34,6 +36,26 @@ it('shows the cached feed before any response arrives', async () => {
   await restartApp(services);
 
   expect(await screen.findByText('Cached post')).toBeOnTheScreen();
+});
+
+it.each([
+  ['the shelf', () => 'shelf', 'Huzur'],
+  ['the Library', () => 'library', 'Huzur'],
+  ['a viewed book', book => `books/${book.id}`, 'A love story'],
+])('opens %s after an offline cold start', async (_name, getLink, text) => {
+  const book = buildBook({
+    title: 'Huzur',
+    description: 'A love story',
+    shelfEntry: buildShelfEntry(),
+  });
+  api.records.books.push(book);
+  const services = await renderApp({link: getLink(book)});
+  await waitFor(() => expect(readStorage(services)).toContain(text));
+  services.connectivity.setOnline(false);
+
+  await restartApp(services, getLink(book));
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 it('leaves nothing of the cached feed to the next account', async () => {

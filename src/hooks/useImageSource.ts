@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {onlineManager} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
 
 type ImageSourceProps = {source: {uri: string}; onError: () => void};
 
@@ -8,6 +9,15 @@ export const useImageSource = (
 ): ImageSourceProps | null => {
   // The URL, not a flag, because a recycled list row keeps its state.
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
+
+  // A failed image loads again when the connection returns.
+  useEffect(
+    () =>
+      failedUrl === null
+        ? undefined
+        : onlineManager.subscribe(isOnline => isOnline && setFailedUrl(null)),
+    [failedUrl],
+  );
 
   return url && url !== failedUrl
     ? {source: {uri: url}, onError: () => setFailedUrl(url)}

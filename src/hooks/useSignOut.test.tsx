@@ -5,6 +5,8 @@ import {enqueueThought} from '../../dev/testing/outbox';
 import {api, renderApp} from '../../dev/testing/renderApp';
 import {ServicesContext} from '../context/ServicesContext';
 import {createQueryClient} from '../services/query/createQueryClient';
+import {updateMessageDraft} from '../stores/chatStore';
+import {EMPTY_DRAFT, storeDraft} from '../stores/draftStore';
 import {useSignOut} from './useSignOut';
 
 const renderSignOut = async () => {
@@ -44,6 +46,21 @@ it('asks first when an item is unsent', async () => {
     message: 'Signing out now deletes 1 unsent change.',
   });
   expect(result.current.isSigningOut).toBe(false);
+});
+
+it.each([
+  ['post', () => storeDraft('thought', {...EMPTY_DRAFT, text: 'Draft'})],
+  ['message', () => updateMessageDraft('dm:1', {text: 'Draft'})],
+])('asks first when a %s draft is stored', async (_kind, saveDraft) => {
+  const {result} = await renderSignOut();
+  await act(async () => saveDraft());
+
+  act(() => result.current.requestSignOut());
+
+  expect(result.current.dialogProps).toMatchObject({
+    visible: true,
+    message: '1 draft on this phone will be deleted.',
+  });
 });
 
 it('erases unsent items when the session was already revoked', async () => {

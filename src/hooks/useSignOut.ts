@@ -5,18 +5,39 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../context/ServicesContext';
 import {signOut} from '../services/api/generated/sdk.gen';
 import {useChatStore} from '../stores/chatStore';
+import {useDraftStore} from '../stores/draftStore';
 import {useOutboxStore} from '../stores/outboxStore';
 import {endSession} from '../stores/sessionStore';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
-/** Spread `dialogProps` on a ConfirmDialog: it asks before unsent items are lost. */
+/** Describes what signing out would erase, or returns an empty string. */
+const useDataLossWarning = (): string => {
+  const {t} = useTranslation();
+  const unsentCount =
+    useOutboxStore(({items}) => items.length) +
+    useChatStore(({pendingMessages}) => pendingMessages.length);
+  const draftCount =
+    useDraftStore(({drafts}) => Object.values(drafts).filter(Boolean).length) +
+    useChatStore(
+      ({drafts}) =>
+        Object.values(drafts).filter(({text, photo}) => text.trim() || photo)
+          .length,
+    );
+
+  return [
+    unsentCount > 0 && t('auth.signOut.message', {count: unsentCount}),
+    draftCount > 0 && t('auth.signOut.drafts', {count: draftCount}),
+  ]
+    .filter(Boolean)
+    .join(' ');
+};
+
+/** Spread `dialogProps` on a ConfirmDialog: it asks before unsent items or drafts are lost. */
 export const useSignOut = () => {
   const {t} = useTranslation();
   const services = useServices();
-  const itemCount = useOutboxStore(state => state.items.length);
-  const messageCount = useChatStore(state => state.pendingMessages.length);
-  const unsentCount = itemCount + messageCount;
+  const warning = useDataLossWarning();
   const [isConfirming, setIsConfirming] = useState(false);
   // The device signs out even when the server cannot be reached.
   const {mutate, isPending} = useMutation({
@@ -26,12 +47,12 @@ export const useSignOut = () => {
   });
 
   return {
-    requestSignOut: () => (unsentCount > 0 ? setIsConfirming(true) : mutate()),
+    requestSignOut: () => (warning ? setIsConfirming(true) : mutate()),
     isSigningOut: isPending,
     dialogProps: {
       visible: isConfirming,
       title: t('auth.signOut.title'),
-      message: t('auth.signOut.message', {count: unsentCount}),
+      message: warning,
       confirmLabel: t('auth.signOut.confirm'),
       loading: isPending,
       onConfirm: () => mutate(),

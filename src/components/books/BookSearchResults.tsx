@@ -17,6 +17,7 @@ const BookSearchResults = ({searchText, renderItem}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const query = useBookSearch(searchText);
+  const hasResults = Boolean(query.data?.pages[0]?.items.length);
   const listRef = useRef<FlashListRef<PartialBook>>(null);
 
   useEffect(() => {
@@ -30,18 +31,33 @@ const BookSearchResults = ({searchText, renderItem}: Props) => {
         ? {isbn: searchText}
         : {title: searchText},
     );
+  const suggestAction = {
+    label: t('books.suggestion.title'),
+    onPress: handleSuggest,
+  };
 
   return (
     <BookList
       ref={listRef}
       query={query}
       renderItem={renderItem}
+      footer={
+        hasResults &&
+        !query.hasNextPage && (
+          <EmptyState
+            compact
+            icon="book-plus"
+            title={t('books.search.missingTitle')}
+            secondaryAction={suggestAction}
+          />
+        )
+      }
       empty={
         <EmptyState
           icon="search-x"
           title={t('books.search.emptyTitle')}
           message={t('books.search.emptyMessage')}
-          action={{label: t('books.suggestion.title'), onPress: handleSuggest}}
+          action={suggestAction}
         />
       }
     />

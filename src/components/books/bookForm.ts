@@ -4,8 +4,11 @@ import {z} from 'zod';
 import {limits} from '../../services/api/generated/limits.gen';
 import type {Book} from '../../services/api/generated/types.gen';
 import {joinNames} from '../../utils/books';
+import {
+  createOptionalIntegerSchema,
+  createTextSchema,
+} from '../../utils/fieldSchemas';
 import {parseIsbn} from '../../utils/isbn';
-import {countCodePoints} from '../../utils/text';
 
 export const BOOK_LIMITS = limits.SuggestBookRequest;
 
@@ -17,35 +20,13 @@ const splitNames = (text: string): string[] =>
 
 /** Validates the text of each catalog field and converts it to the API's value. */
 export const createBookSchema = (t: TFunction) => {
-  const createText = ({maxLength}: {maxLength: number}) =>
-    z
-      .string()
-      .trim()
-      .refine(
-        text => countCodePoints(text) <= maxLength,
-        t('common.validation.maxLength', {count: maxLength}),
-      );
-
   const createOptionalText = (limit: {maxLength: number}) =>
-    createText(limit).transform(text => text || null);
-
-  const createOptionalInteger = (range: {minimum: number; maximum: number}) =>
-    z
-      .string()
-      .trim()
-      .regex(/^\d*$/, t('common.validation.integer'))
-      .transform(text => (text ? Number(text) : null))
-      .refine(
-        value =>
-          value === null || (value >= range.minimum && value <= range.maximum),
-        t('common.validation.range', {min: range.minimum, max: range.maximum}),
-      );
+    createTextSchema(t, {...limit, minLength: 0}).transform(
+      text => text || null,
+    );
 
   return z.object({
-    title: createText(BOOK_LIMITS.title).min(
-      1,
-      t('common.validation.required'),
-    ),
+    title: createTextSchema(t, {...BOOK_LIMITS.title, minLength: 1}),
     authors: z
       .string()
       .transform(splitNames)
@@ -58,8 +39,8 @@ export const createBookSchema = (t: TFunction) => {
     translators: z.string().transform(splitNames),
     originalTitle: createOptionalText(BOOK_LIMITS.originalTitle),
     publisher: createOptionalText(BOOK_LIMITS.publisher),
-    year: createOptionalInteger(BOOK_LIMITS.year),
-    pages: createOptionalInteger(BOOK_LIMITS.pages),
+    year: createOptionalIntegerSchema(t, BOOK_LIMITS.year),
+    pages: createOptionalIntegerSchema(t, BOOK_LIMITS.pages),
     description: createOptionalText(BOOK_LIMITS.description),
   });
 };

@@ -1,7 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Profiler, type ComponentType} from 'react';
 
+import {buildBook} from '../../../dev/api/fixtures/books';
 import {buildComment, buildPost} from '../../../dev/api/fixtures/posts';
+import {buildShelfEntry} from '../../../dev/api/fixtures/shelf';
 import {findPostInput} from '../../../dev/testing/composer';
 import {pressButton} from '../../../dev/testing/pressButton';
 import {api, renderApp} from '../../../dev/testing/renderApp';
@@ -30,13 +32,24 @@ jest.mock('./PostBody', () =>
 jest.mock('../ui/ItemList', () =>
   mockProfiledModule(jest.requireActual('../ui/ItemList')),
 );
+jest.mock('../books/BookCover', () =>
+  mockProfiledModule(jest.requireActual('../books/BookCover')),
+);
+
+/** A list keeps rendering after its first row appears, while it measures the others. */
+const waitUntilRendersStop = () =>
+  waitFor(() => {
+    const renderCount = renderedIds.size;
+    renderedIds.clear();
+    expect(renderCount).toBe(0);
+  });
 
 it('re-renders one card for a like', async () => {
   const likedPost = buildPost({likeCount: 7});
   api.records.posts.push(buildPost(), likedPost, buildPost());
   await renderApp();
   await screen.findByRole('button', {name: 'Like, 7 likes'});
-  renderedIds.clear();
+  await waitUntilRendersStop();
 
   await pressButton('Like, 7 likes');
   await screen.findByRole('button', {name: 'Unlike, 8 likes'});
@@ -50,7 +63,7 @@ it('re-renders no list for a keystroke in a comment', async () => {
   api.records.comments.push(buildComment(post.id, {text: 'First'}));
   await renderApp({link: `posts/${post.id}`});
   await screen.findByText('First');
-  renderedIds.clear();
+  await waitUntilRendersStop();
 
   fireEvent.changeText(screen.getByLabelText('Your comment'), 'a');
 
@@ -64,7 +77,36 @@ it('re-renders no list for a keystroke in the composer', async () => {
   await screen.findByText('In the feed');
   await pressButton('New post');
   const input = await findPostInput();
-  renderedIds.clear();
+  await waitUntilRendersStop();
+
+  fireEvent.changeText(input, 'a');
+
+  expect(input).toHaveDisplayValue('a');
+  expect(renderedIds).toEqual(new Set());
+});
+
+it('re-renders no list for a keystroke in the Library search', async () => {
+  api.records.books.push(buildBook({title: 'Huzur'}));
+  await renderApp({link: 'library'});
+  await screen.findByText('Huzur');
+  const input = screen.getByLabelText('Title, author, translator, ISBN');
+  await waitUntilRendersStop();
+
+  fireEvent.changeText(input, 'a');
+
+  expect(input).toHaveDisplayValue('a');
+  expect(renderedIds).toEqual(new Set());
+});
+
+it('re-renders no list for a keystroke in the shelf search', async () => {
+  api.records.books.push(
+    buildBook({title: 'Huzur', shelfEntry: buildShelfEntry()}),
+  );
+  await renderApp({link: 'shelf'});
+  await screen.findByText('Huzur');
+  await pressButton('Search');
+  const input = await screen.findByLabelText('Search the shelf');
+  await waitUntilRendersStop();
 
   fireEvent.changeText(input, 'a');
 

@@ -9,6 +9,9 @@ import {
 
 import {durationsMs, opacity} from '../../theme/metrics';
 
+// A touch that turns into a scroll within this time does not dim the row under it.
+const PRESS_DELAY_MS = 60;
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 export type TouchableProps = Omit<
@@ -43,6 +46,7 @@ const Touchable = ({
       role={
         accessible && !pressableProps.accessibilityRole ? 'button' : undefined
       }
+      unstable_pressDelay={PRESS_DELAY_MS}
       {...pressableProps}
       onPressIn={() => animateOpacity(opacity.pressed, durationsMs.fast / 2)}
       onPressOut={() => animateOpacity(1, durationsMs.fast)}

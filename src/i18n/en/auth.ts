@@ -58,6 +58,8 @@ const auth: Translation<typeof tr> = {
     title: 'You have unsent changes',
     message_one: 'Signing out now deletes {{count, number}} unsent change.',
     message_other: 'Signing out now deletes {{count, number}} unsent changes.',
+    drafts_one: '{{count, number}} draft on this phone will be deleted.',
+    drafts_other: '{{count, number}} drafts on this phone will be deleted.',
     confirm: 'Delete and sign out',
   },
   suspension: {

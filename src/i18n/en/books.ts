@@ -26,6 +26,7 @@ const books: Translation<typeof tr> = {
   },
   search: {
     placeholder: 'Title, author, translator, ISBN',
+    missingTitle: 'Not the book you are looking for?',
     emptyTitle: 'No book found — suggest it',
     emptyMessage:
       'Try another word, or suggest the book and put it on your shelf right away.',

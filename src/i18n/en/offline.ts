@@ -20,11 +20,9 @@ const offline: Translation<typeof tr> = {
     discard: 'Discard',
     discardTitle: 'Discard this change?',
     discardMessage: 'It won’t be sent, and you can’t get it back.',
-    postKinds: {thought: 'Thought', review: 'Review'},
     shelfRemoval: 'Remove from shelf',
     shelfUpdate: 'Update shelf entry',
     rating: 'Rated {{rating, number}}',
-    currentPage: 'p. {{page}}',
   },
   errors: {},
 };

@@ -84,6 +84,7 @@ const posts: Translation<typeof tr> = {
     input: 'Your comment',
     placeholder: 'Write a comment',
     send: 'Send comment',
+    reply: 'Reply',
     menuLabel: 'Comment options',
     editTitle: 'Edit comment',
     deleteTitle: 'Delete this comment?',

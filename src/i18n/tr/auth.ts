@@ -56,6 +56,8 @@ const auth = {
       'Şimdi çıkarsan bekleyen {{count, number}} değişiklik silinir.',
     message_other:
       'Şimdi çıkarsan bekleyen {{count, number}} değişiklik silinir.',
+    drafts_one: 'Bu telefondaki {{count, number}} taslağın silinecek.',
+    drafts_other: 'Bu telefondaki {{count, number}} taslağın silinecek.',
     confirm: 'Sil ve çık',
   },
   suspension: {

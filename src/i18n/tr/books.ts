@@ -23,6 +23,7 @@ const books = {
   },
   search: {
     placeholder: 'Kitap, yazar, çevirmen, ISBN',
+    missingTitle: 'Aradığın kitap burada yok mu?',
     emptyTitle: 'Kitap bulunamadı — sen öner',
     emptyMessage:
       'Başka bir sözcükle aramayı dene ya da kitabı öner; onay beklemeden rafına ekleyebilirsin.',
@@ -31,7 +32,7 @@ const books = {
     title: 'Kitap seç',
     fromShelf: 'Rafından',
     emptyTitle: 'Hangi kitap?',
-    emptyMessage: 'Adını, yazarını ya da ISBN’ini yazman yeter.',
+    emptyMessage: 'Adını, yazarını ya da ISBN numarasını yazman yeter.',
   },
   collections: {
     popular: 'Raflarda en çok',
@@ -45,7 +46,7 @@ const books = {
   contributor: {
     author: 'Yazar',
     translator: 'Çevirmen',
-    emptyTitle: 'Katalogda kitabı yok',
+    emptyTitle: 'Kütüphanede kitabı yok',
     emptyMessage: 'Bildiğin bir kitabı varsa sen önerebilirsin.',
   },
   detail: {
@@ -61,7 +62,7 @@ const books = {
     editRecord: 'Kaydı düzenle',
     pendingMessage:
       'Bir moderatör onaylayınca aramada çıkacak. Şimdiden rafına ekleyebilirsin.',
-    rejected: 'Kataloğa alınmadı',
+    rejected: 'Kütüphaneye alınmadı',
   },
   readers: {
     title: 'Takip ettiklerinden okuyanlar',
@@ -79,7 +80,7 @@ const books = {
     switchPending: 'Bekleyen değişikliklerin gönderilince açılır.',
     switched: 'Rafındaki baskı değişti.',
     emptyTitle: 'Başka baskı yok',
-    emptyMessage: 'Katalogda bu kitabın tek baskısı var.',
+    emptyMessage: 'Kütüphanede bu kitabın tek baskısı var.',
   },
   reviews: {
     title: 'İncelemeler',
@@ -121,7 +122,8 @@ const books = {
     permission:
       'Barkodu okuyabilmek için kameraya erişmemiz gerekiyor. Görüntü kaydedilmez.',
     cameraErrorTitle: 'Kamera açılamadı',
-    cameraErrorMessage: 'Yeniden dene ya da ISBN’i arama kutusuna yaz.',
+    cameraErrorMessage:
+      'Yeniden dene ya da ISBN numarasını arama kutusuna yaz.',
   },
   errors: {},
 } as const;

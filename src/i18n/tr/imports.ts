@@ -106,7 +106,8 @@ const imports = {
     missing_author: 'Yeni bir kitap için yazar adı gerekiyor.',
     text_too_long: 'İnceleme ya da not çok uzun. Kısaltıp yeniden dene.',
     invalid_isbn: 'Bu satırdaki numara geçerli bir ISBN değil.',
-    rounded_isbn: 'Tablo programı ISBN’yi yuvarlamış; numarayı kullanamadık.',
+    rounded_isbn:
+      'Tablo programı ISBN numarasını yuvarladığı için kullanamadık.',
     unknown_isbn:
       'Bu ISBN kütüphanede yok. Adını ve yazarını yazarak ekleyebilirsin.',
     duplicate_row: 'Bu kitap listede daha önce de geçiyor.',

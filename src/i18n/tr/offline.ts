@@ -18,11 +18,9 @@ const offline = {
     discard: 'Sil',
     discardTitle: 'Bu değişiklik silinsin mi?',
     discardMessage: 'Gönderilmeyecek ve geri alınamayacak.',
-    postKinds: {thought: 'Düşünce', review: 'İnceleme'},
-    shelfRemoval: 'Raftan kaldırılacak',
+    shelfRemoval: 'Raftan çıkarılacak',
     shelfUpdate: 'Raf kaydı güncellenecek',
     rating: '{{rating, number}} yıldız',
-    currentPage: 's. {{page}}',
   },
   errors: {},
 } as const;

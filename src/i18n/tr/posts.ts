@@ -86,6 +86,7 @@ const posts = {
     input: 'Yorumun',
     placeholder: 'Yorum yaz',
     send: 'Yorumu gönder',
+    reply: 'Yanıtla',
     menuLabel: 'Yorum seçenekleri',
     editTitle: 'Yorumu düzenle',
     deleteTitle: 'Yorum silinsin mi?',

@@ -2,11 +2,10 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 
-import BookCover from '../../components/books/BookCover';
+import BookLabel from '../../components/books/BookLabel';
 import OutboxItemStatus from '../../components/offline/OutboxItemStatus';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
-import Column from '../../components/ui/Column';
 import Row from '../../components/ui/Row';
 import {useServices} from '../../context/ServicesContext';
 import type {
@@ -30,7 +29,7 @@ const describeShelfChanges = (
   const description = joinDetails(
     shelf && t(`shelf.names.${shelf}`),
     rating ? t('offline.outbox.rating', {rating}) : null,
-    currentPage ? t('offline.outbox.currentPage', {page: currentPage}) : null,
+    currentPage ? t('shelf.page', {page: currentPage}) : null,
     finishedAt && formatDate(finishedAt),
   );
   return description || t('offline.outbox.shelfUpdate');
@@ -40,30 +39,24 @@ const ShelfChangeSummary = ({item}: {item: ShelfOutboxItem}) => {
   const {t} = useTranslation();
 
   return (
-    <Row gap="md">
-      <BookCover book={item.book} width={44} />
-      <Column flex>
-        <AppText variant="name" numberOfLines={2}>
-          {item.book.title}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {describeShelfChanges(item.changes, t)}
-        </AppText>
-      </Column>
-    </Row>
+    <BookLabel book={item.book} coverWidth={48} details={[]}>
+      <AppText variant="secondary" color="textSecondary">
+        {describeShelfChanges(item.changes, t)}
+      </AppText>
+    </BookLabel>
   );
 };
 
 const PostSummary = ({item}: {item: PostOutboxItem}) => {
   const {t} = useTranslation();
   const {photos} = useServices();
-  const {kind = 'thought', text} = item.fields;
+  const {kind, text} = item.fields;
 
   return (
     <>
       <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
         {joinDetails(
-          t(`offline.outbox.postKinds.${kind}`),
+          t(`posts.kinds.${kind}`),
           formatShortAge(item.createdAt),
           item.book?.title,
         )}

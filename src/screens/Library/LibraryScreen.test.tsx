@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {buildBook} from '../../../dev/api/fixtures/books';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 
 const searchFor = async (...texts: string[]) => {
@@ -59,4 +60,23 @@ it('opens a book from its row before the details arrive', async () => {
   expect(
     await screen.findByRole('heading', {name: book.title}),
   ).toBeOnTheScreen();
+});
+
+it('offers the suggestion form under results that lack the book', async () => {
+  api.records.books.push(buildBook({title: 'Huzursuzluk'}));
+  await searchFor('Huzur');
+
+  await pressButton('Suggest a book');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Huzur');
+});
+
+it('requests every collection before the first one answers', async () => {
+  api.hangRoute('listCollectionBooks');
+
+  await renderApp({link: 'library'});
+
+  await waitFor(() =>
+    expect(api.getRequests('listCollectionBooks')).toHaveLength(5),
+  );
 });

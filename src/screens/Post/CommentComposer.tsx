@@ -1,36 +1,53 @@
-import type {Ref} from 'react';
+import {useImperativeHandle, useRef, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
 import DiscardChangesPrompt from '../../components/ui/form/DiscardChangesPrompt';
+import ScreenFooter from '../../components/ui/ScreenFooter';
 import {useCreateComment} from '../../hooks/useComments';
-import {
-  useDirtySignal,
-  type DirtySignalProps,
-} from '../../hooks/useDirtySignal';
 import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import {useTextDraft} from '../../hooks/useTextDraft';
 import CommentInput from './CommentInput';
 
-type Props = DirtySignalProps & {
+export type CommentComposerHandle = {
+  focus: () => void;
+  mentionUser: (handle: string) => void;
+};
+
+type Props = {
+  ref: Ref<CommentComposerHandle>;
   postId: string;
-  inputRef: Ref<TextInput>;
+  acceptsComments: boolean;
   onSent: () => void;
 };
 
-const CommentComposer = ({postId, inputRef, onSent, onDirtyChange}: Props) => {
+/** The screen's footer. It holds the typed text, so a keystroke re-renders no list. */
+const CommentComposer = ({ref, postId, acceptsComments, onSent}: Props) => {
   const {t} = useTranslation();
   const confirmText = useConfirmText();
+  const inputRef = useRef<TextInput>(null);
   const {draft, setText, clearDraft} = useTextDraft();
   const creation = useCreateComment(postId, sentDraft => {
     clearDraft(sentDraft);
     onSent();
   });
   const isDirty = draft.text.trim() !== '';
-  useDirtySignal(isDirty, onDirtyChange);
+
+  useImperativeHandle(ref, () => ({
+    focus: () => inputRef.current?.focus(),
+    mentionUser: handle => {
+      setText(`${draft.text.trimEnd()} @${handle} `.trimStart());
+      inputRef.current?.focus();
+    },
+  }));
+
+  // A block or removal hides the post, but a typed comment stays on the screen.
+  if (!acceptsComments && !isDirty) {
+    return <ScreenFooter />;
+  }
 
   return (
-    <>
+    <ScreenFooter>
       <CommentInput
         ref={inputRef}
         text={draft.text}
@@ -43,7 +60,7 @@ const CommentComposer = ({postId, inputRef, onSent, onDirtyChange}: Props) => {
         }}
       />
       <DiscardChangesPrompt hasUnsavedChanges={isDirty} />
-    </>
+    </ScreenFooter>
   );
 };
 

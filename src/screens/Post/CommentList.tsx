@@ -18,13 +18,20 @@ type Props = {
   query: PaginatedQuery<Comment>;
   comments: Comment[];
   header: ReactNode;
+  onReply: (comment: Comment) => void;
 };
 
-const CommentList = ({ref, post, query, comments, header}: Props) => {
+const CommentList = ({ref, post, query, comments, header, onReply}: Props) => {
   const {t} = useTranslation();
   const renderComment = useCallback<ListRenderItem<Comment>>(
-    ({item}) => <CommentRow comment={item} postAuthorId={post.authorId} />,
-    [post.authorId],
+    ({item}) => (
+      <CommentRow
+        comment={item}
+        postAuthorId={post.authorId}
+        onReply={onReply}
+      />
+    ),
+    [post.authorId, onReply],
   );
 
   return (

@@ -11,9 +11,13 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import type {Comment} from '../../services/api/generated/types.gen';
 import CommentEditor from './CommentEditor';
 
-type Props = {comment: Comment; postAuthorId: string};
+export type CommentProps = {
+  comment: Comment;
+  postAuthorId: string;
+  onReply: (comment: Comment) => void;
+};
 
-const CommentMenu = ({comment, postAuthorId}: Props) => {
+const CommentMenu = ({comment, postAuthorId, onReply}: CommentProps) => {
   const {t} = useTranslation();
   const userId = useCurrentUserId();
   const copyText = useCopyText();
@@ -30,6 +34,12 @@ const CommentMenu = ({comment, postAuthorId}: Props) => {
       <MenuButton
         label={t('posts.comments.menuLabel')}
         actions={[
+          !isOwn &&
+            !comment.author.isDeleted && {
+              icon: 'reply',
+              label: t('posts.comments.reply'),
+              onPress: () => onReply(comment),
+            },
           isOwn &&
             isVisible && {
               icon: 'pencil',

@@ -1,10 +1,7 @@
 import CommentLayout from '../../components/posts/CommentLayout';
-import type {Comment} from '../../services/api/generated/types.gen';
-import CommentMenu from './CommentMenu';
+import CommentMenu, {type CommentProps} from './CommentMenu';
 
-type Props = {comment: Comment; postAuthorId: string};
-
-const CommentRow = (props: Props) => (
+const CommentRow = (props: CommentProps) => (
   <CommentLayout
     content={props.comment}
     menu={<CommentMenu key={props.comment.id} {...props} />}

@@ -118,3 +118,15 @@ it('offers other users no deletion of a comment', async () => {
   await screen.findByRole('button', {name: 'Copy text'});
   expect(screen.queryByRole('button', {name: 'Delete'})).toBeNull();
 });
+
+it('mentions the author of a comment in a reply', async () => {
+  await renderDetail({comment: {author: buildPostAuthor({handle: 'denizak'})}});
+  await pressButton('Comment options');
+
+  await pressButton('Reply');
+
+  expect(await screen.findByLabelText('Your comment')).toHaveProp(
+    'value',
+    '@denizak ',
+  );
+});

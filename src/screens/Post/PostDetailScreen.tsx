@@ -1,7 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {useRef, useState} from 'react';
+import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
 
 import PostCard from '../../components/posts/PostCard';
 import PostListSkeleton from '../../components/posts/PostListSkeleton';
@@ -14,7 +13,7 @@ import {useComments} from '../../hooks/useComments';
 import {usePost} from '../../hooks/usePosts';
 import type {ScreenProps} from '../../navigation/routes';
 import type {Comment} from '../../services/api/generated/types.gen';
-import CommentComposer from './CommentComposer';
+import CommentComposer, {type CommentComposerHandle} from './CommentComposer';
 import CommentList from './CommentList';
 
 const PostDetailScreen = ({route}: ScreenProps<'PostDetail'>) => {
@@ -22,25 +21,18 @@ const PostDetailScreen = ({route}: ScreenProps<'PostDetail'>) => {
   const {postId} = route.params;
   const postQuery = usePost(postId);
   const {query, comments} = useComments(postId);
-  const inputRef = useRef<TextInput>(null);
+  const composerRef = useRef<CommentComposerHandle>(null);
   const listRef = useRef<FlashListRef<Comment>>(null);
-  // A block or removal hides the post, but a typed comment stays on the screen.
-  const [hasDraft, setHasDraft] = useState(false);
-  const acceptsComments = getVisibleData(postQuery)?.state === 'visible';
+
+  const handleReply = useCallback(
+    ({author}: Comment) => composerRef.current?.mentionUser(author.handle),
+    [],
+  );
 
   return (
     <Screen
-      header={<ScreenHeader title={t('posts.detail.title')} />}
-      footer={
-        (acceptsComments || hasDraft) && (
-          <CommentComposer
-            postId={postId}
-            inputRef={inputRef}
-            onDirtyChange={setHasDraft}
-            onSent={() => listRef.current?.scrollToEnd()}
-          />
-        )
-      }>
+      hasOwnFooter
+      header={<ScreenHeader title={t('posts.detail.title')} />}>
       <QueryContent
         query={postQuery}
         skeleton={<PostListSkeleton count={1} />}
@@ -51,16 +43,23 @@ const PostDetailScreen = ({route}: ScreenProps<'PostDetail'>) => {
             post={post}
             query={query}
             comments={comments}
+            onReply={handleReply}
             header={
               <PostCard
                 isDetail
                 post={post}
-                onCommentPress={() => inputRef.current?.focus()}
+                onCommentPress={() => composerRef.current?.focus()}
               />
             }
           />
         )}
       </QueryContent>
+      <CommentComposer
+        ref={composerRef}
+        postId={postId}
+        acceptsComments={getVisibleData(postQuery)?.state === 'visible'}
+        onSent={() => listRef.current?.scrollToEnd()}
+      />
     </Screen>
   );
 };
