@@ -13,9 +13,11 @@ import Column from '../ui/Column';
 import ForbiddenState from '../ui/ForbiddenState';
 import NotFoundState from '../ui/NotFoundState';
 import ScreenFooter from '../ui/ScreenFooter';
+import ScrollContent from '../ui/ScrollContent';
 import ChatComposer from './ChatComposer';
 import ChatFallback from './ChatFallback';
 import ChatHistory from './ChatHistory';
+import UnsentMessages from './UnsentMessages';
 
 type Props = {
   channelName: string;
@@ -41,11 +43,16 @@ const Chat = ({channelName, club, footer}: Props) => {
     inputRef.current?.focus();
   };
 
-  if (hasErrorCode(query.error, 'members_only')) {
-    return <ForbiddenState />;
-  }
-  if (hasErrorCode(query.error, 'not_found')) {
-    return <NotFoundState />;
+  const isForbidden = hasErrorCode(query.error, 'members_only');
+  if (isForbidden || hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Column flex>
+        <ScrollContent padded={false}>
+          {isForbidden ? <ForbiddenState /> : <NotFoundState />}
+        </ScrollContent>
+        <UnsentMessages channel={channelName} />
+      </Column>
+    );
   }
 
   return (

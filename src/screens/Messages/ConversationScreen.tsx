@@ -1,8 +1,10 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import Chat from '../../components/chat/Chat';
 import ChatFallback from '../../components/chat/ChatFallback';
 import ComposerNotice from '../../components/chat/ComposerNotice';
+import UnsentMessages from '../../components/chat/UnsentMessages';
 import {getVisibleData} from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
@@ -16,11 +18,17 @@ const ConversationScreen = ({route}: ScreenProps<'Conversation'>) => {
   const {t} = useTranslation();
   const query = useConversation(route.params.conversationId);
   const conversation = getVisibleData(query);
+  // A block withdraws the conversation, but its unsent text stays reachable.
+  const [lastChannel, setLastChannel] = useState<string>();
+  if (conversation && !lastChannel) {
+    setLastChannel(getConversationChannel(conversation));
+  }
 
   if (!conversation) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen hasOwnFooter header={<ScreenHeader />}>
         <ChatFallback query={query} />
+        {lastChannel && <UnsentMessages channel={lastChannel} />}
       </Screen>
     );
   }
