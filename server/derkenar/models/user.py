@@ -1,5 +1,5 @@
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import TSVECTOR
@@ -11,19 +11,19 @@ from derkenar.utils.search_lexemes import build_tsvector, split_document_words
 
 
 class UserRole(StrEnum):
-    READER = "reader"
-    MODERATOR = "moderator"
+    READER = auto()
+    MODERATOR = auto()
 
 
 class UserStatus(StrEnum):
-    ACTIVE = "active"
-    SUSPENDED = "suspended"
-    DELETED = "deleted"
+    ACTIVE = auto()
+    SUSPENDED = auto()
+    DELETED = auto()
 
 
 class Locale(StrEnum):
-    TR = "tr"
-    EN = "en"
+    TR = auto()
+    EN = auto()
 
 
 class User(Base):

@@ -6,7 +6,7 @@ from pydantic import AfterValidator, EmailStr, StringConstraints
 from derkenar.models.city import City
 from derkenar.models.user import Locale, UserRole, UserStatus
 from derkenar.schemas.base import OMITTED, QueryModel, RequestModel, ResponseModel
-from derkenar.schemas.fields import MediaKey
+from derkenar.schemas.fields import NULL_AS_EMPTY_TEXT, MediaKey
 from derkenar.schemas.summaries import UserSummarySchema
 
 
@@ -43,7 +43,7 @@ class SignInRequest(RequestModel):
 
 class UpdateCurrentUserRequest(RequestModel):
     display_name: DisplayName = OMITTED
-    bio: Bio | None = None
+    bio: Annotated[Bio | None, NULL_AS_EMPTY_TEXT] = None
     city: City | None = None
     avatar_key: MediaKey | None = None
     locale: Locale = OMITTED

@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from derkenar.access.lookup import get_row
@@ -87,10 +87,23 @@ def delete_comment(actor: User, comment_id: UUID) -> None:
     if actor.id not in (comment.author_id, post.author_id):
         require_author(actor, get_visible_comment(actor, comment_id))
     lock_row(post)
-    lock_row(comment)
-    if comment.deleted_at:
-        return
+    erase_comments(Comment.id == comment.id)
 
-    update_row(comment, {"text": "", "deleted_at": get_current_time()})
-    if comment.state == ContentState.VISIBLE:
-        update_row(post, {"comment_count": post.comment_count - 1})
+
+def erase_comments(condition: ColumnElement[bool]) -> None:
+    """The caller holds the locks of the posts whose comments meet `condition`."""
+    is_erasable = and_(condition, Comment.deleted_at.is_(None))
+    counts = (
+        select(Comment.post_id, func.count().label("comment_count"))
+        .where(is_erasable, Comment.state == ContentState.VISIBLE)
+        .group_by(Comment.post_id)
+        .subquery()
+    )
+    db.session.execute(
+        update(Post)
+        .where(Post.id == counts.c.post_id)
+        .values(comment_count=Post.comment_count - counts.c.comment_count)
+    )
+    db.session.execute(
+        update(Comment).where(is_erasable).values(text="", deleted_at=get_current_time())
+    )

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from derkenar.access.books import lock_visible_book
@@ -23,9 +23,8 @@ from derkenar.extensions import db
 from derkenar.models.club import ClubVisibility
 from derkenar.models.comment import Comment
 from derkenar.models.notification import NotificationKind
-from derkenar.models.post import Like, Post, PostKind, PostPhoto
+from derkenar.models.post import Like, Post, PostKind
 from derkenar.models.user import User
-from derkenar.queries.posts import list_photo_keys
 from derkenar.schemas.posts import CreatePostRequest, UpdatePostRequest
 from derkenar.schemas.shelf import ChangeTiming
 from derkenar.services.media.purge import delete_detached_media
@@ -33,6 +32,7 @@ from derkenar.services.mentions import find_mentioned_user_ids
 from derkenar.services.moderation.targets.post import check_post_terms
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
+from derkenar.services.post_photos import attach_photos, detach_photos, replace_photos
 from derkenar.services.shelf.entries import rate_book
 from derkenar.utils.clock import get_current_time
 
@@ -121,43 +121,27 @@ def apply_changes(actor: User, post: Post, changes: dict[str, Any]) -> None:
     notify_about_post(actor, post, NotificationKind.MENTIONED, mentioned_ids)
 
 
-def replace_photos(actor: User, post: Post, keys: list[str]) -> None:
-    previous_keys = list_photo_keys(post)
-    if previous_keys == keys:
-        return
-    require_own_media(actor, keys)
-    detach_photos(post)
-    attach_photos(post, keys)
-    delete_detached_media(previous_keys)
-    update_row(post, {"edited_at": get_current_time()})
-
-
-def detach_photos(post: Post) -> Sequence[str]:
-    statement = delete(PostPhoto).filter_by(post_id=post.id).returning(PostPhoto.media_key)
-    return db.session.scalars(statement).all()
-
-
-def attach_photos(post: Post, keys: list[str]) -> None:
-    db.session.add_all(
-        PostPhoto(post_id=post.id, position=index, media_key=key) for index, key in enumerate(keys)
-    )
-    db.session.flush()
-
-
 def delete_post(actor: User, post_id: UUID) -> None:
     """Erase the post with its likes and comments. A review's shelf rating stays."""
     post = get_row(Post, Post.id == post_id)
     if post.author_id != actor.id:
         require_author(actor, get_visible_post(actor, post_id))
     lock_row(post)
-    if post.deleted_at:
-        return
+    erase_posts(Post.id == post.id)
 
+
+def erase_posts(condition: ColumnElement[bool]) -> None:
+    """The caller holds the locks of the posts that meet `condition`."""
+    post_ids = select(Post.id).where(condition)
     erased = {"text": "", "deleted_at": get_current_time()}
-    delete_detached_media(detach_photos(post))
-    db.session.execute(delete(Like).where(Like.post_id == post.id))
-    db.session.execute(update(Comment).where(Comment.post_id == post.id).values(erased))
-    update_row(post, erased | {"rating": None, "like_count": 0, "comment_count": 0})
+    delete_detached_media(detach_photos(condition))
+    db.session.execute(delete(Like).where(Like.post_id.in_(post_ids)))
+    db.session.execute(update(Comment).where(Comment.post_id.in_(post_ids)).values(erased))
+    db.session.execute(
+        update(Post)
+        .where(condition, Post.deleted_at.is_(None))
+        .values(**erased, rating=None, like_count=0, comment_count=0)
+    )
 
 
 def notify_about_post(

@@ -13,8 +13,6 @@ def update_user(actor: User, request: UpdateCurrentUserRequest) -> None:
         require_not_suspended(actor)
     if request.avatar_key:
         require_own_media(actor, [request.avatar_key])
-    if "bio" in changes:
-        changes["bio"] = request.bio or ""
     update_row(actor, changes)
 
 

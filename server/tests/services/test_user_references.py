@@ -2,15 +2,13 @@
 
 import pytest
 
-from derkenar.models.base import Base
+from derkenar.models.base import list_referencing_columns
+from derkenar.models.user import User
 from derkenar.queries.account_export import EXPORT_SECTIONS, OWN_PHOTOS
 from derkenar.services.account import references
 
 USER_REFERENCES = sorted(
-    (table.name, foreign_key.parent.name)
-    for table in Base.metadata.tables.values()
-    for foreign_key in table.foreign_keys
-    if foreign_key.target_fullname == "users.id"
+    (column.table.name, column.name) for column in list_referencing_columns(User)
 )
 
 UNEXPORTED_TABLES = {

@@ -2,7 +2,7 @@ import secrets
 
 from sqlalchemy import delete, select, union, update
 
-from derkenar.database import update_row
+from derkenar.database import lock_rows, update_row
 from derkenar.extensions import db
 from derkenar.models.chat import Message
 from derkenar.models.club import Club
@@ -10,17 +10,18 @@ from derkenar.models.comment import Comment
 from derkenar.models.media import Media
 from derkenar.models.note import Note, NoteReply
 from derkenar.models.post import Like, Post
+from derkenar.models.shelf_import import ShelfImport
 from derkenar.models.user import User, UserRole, UserStatus
 from derkenar.schemas.account import DeleteAccountRequest
 from derkenar.services.account.passwords import require_password
 from derkenar.services.account.references import CLEARED_REFERENCES, DELETED_REFERENCES
 from derkenar.services.chat.messages import erase_messages
 from derkenar.services.clubs.own_membership import leave_all_clubs
-from derkenar.services.comments import delete_comment
+from derkenar.services.comments import erase_comments
 from derkenar.services.follows import end_all_follows
 from derkenar.services.media.purge import delete_unattached_media
 from derkenar.services.moderation.sanctions import erase_removed_profiles
-from derkenar.services.posts import delete_post
+from derkenar.services.posts import erase_posts
 from derkenar.services.readings.notes import erase_notes
 from derkenar.services.readings.replies import erase_replies
 from derkenar.services.shelf.entries import clear_shelf
@@ -46,7 +47,9 @@ def delete_account(actor: User, request: DeleteAccountRequest) -> None:
 
 
 def erase_account(user: User, *, erase_content: bool) -> None:
-    """The steps follow the lock order: clubs, events, books, posts, users."""
+    """The steps follow the lock order: imports, clubs, events, books, posts, users."""
+    # Waits for a running import batch, whose entries `clear_shelf` would not see.
+    lock_rows(ShelfImport, ShelfImport.user_id == user.id)
     leave_all_clubs(user)
     end_user_calls(user.id)
     if erase_content:
@@ -59,7 +62,8 @@ def erase_account(user: User, *, erase_content: bool) -> None:
     lock_related_posts(user)
     delete_likes(user)
     if erase_content:
-        erase_posts_and_comments(user)
+        erase_posts(Post.author_id == user.id)
+        erase_comments(Comment.author_id == user.id)
 
     end_all_follows(user)
     update_row(user, {**ANONYMIZED_VALUES, "handle": f"deleted_{secrets.token_hex(6)}"})
@@ -89,16 +93,6 @@ def delete_likes(user: User) -> None:
     db.session.execute(
         update(Post).where(Post.id == likes.c.post_id).values(like_count=Post.like_count - 1)
     )
-
-
-def erase_posts_and_comments(user: User) -> None:
-    for post_id in db.session.scalars(
-        select(Post.id).filter_by(author_id=user.id, deleted_at=None)
-    ):
-        delete_post(user, post_id)
-    comment_ids = select(Comment.id).filter_by(author_id=user.id, deleted_at=None)
-    for comment_id in db.session.scalars(comment_ids):
-        delete_comment(user, comment_id)
 
 
 def remove_references(user: User) -> None:

@@ -38,8 +38,6 @@ References = list[InstrumentedAttribute[Any]]
 # The rows are deleted, in this order.
 DELETED_REFERENCES: References = [
     AccountCode.user_id,
-    Block.blocked_id,
-    Block.blocker_id,
     BookCorrection.author_id,
     CallParticipant.user_id,
     ChannelUserState.user_id,
@@ -75,6 +73,9 @@ CLEARED_REFERENCES: References = [
 # The rows stay and refer to the anonymized user.
 RETAINED_REFERENCES: References = [
     AuditEntry.moderator_id,
+    # A block keeps hiding the content that outlives the account.
+    Block.blocked_id,
+    Block.blocker_id,
     Club.creator_id,
     Club.owner_id,
     Comment.author_id,
