@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import type {TFunction} from 'i18next';
 
 import {startConversation} from '../../src/services/api/generated/sdk.gen';
 import {interceptSocket} from '../support/chat';
@@ -10,6 +11,7 @@ type ScreenOptions = Parameters<typeof captureScreen>[1];
 type ChatOptions = Partial<ScreenOptions> &
   Parameters<typeof interceptSocket>[1];
 
+const SEND_FRAME_PATTERN = /^42(\d+)\["message:send"/;
 const CLUB_MESSAGE = 'Aynısı. Perşembe ilk bunu konuşalım.';
 
 const getClubChatLink: ScreenOptions['link'] = async ({findId}) =>
@@ -22,6 +24,12 @@ const getConversationLink =
 
 const pressButton = (page: Page, name: string) =>
   page.getByRole('button', {name}).last().click();
+
+const sendFailingMessage = async (page: Page, t: TFunction) => {
+  await page.getByRole('textbox').fill('Tabii, bekleriz!');
+  await page.getByRole('button', {name: t('common.send'), exact: true}).click();
+  await page.getByRole('button', {name: t('common.retry')}).waitFor();
+};
 
 /** Drops the read marker, so that the seed stays unread for the other screenshots. */
 const captureChat = (
@@ -52,6 +60,7 @@ captureScreen('messages', {
     'offline',
     'failed-next-page',
     'longest-text',
+    'large-text',
   ],
 });
 captureScreen('messages-empty', {user: 'new', link: '/messages'});
@@ -90,7 +99,7 @@ captureScreen('conversation-not-found', {
   link: '/conversations/00000000-0000-4000-8000-000000000000',
 });
 
-captureChat('club');
+captureChat('club', {treatments: ['large-text']});
 captureChat('club-announcement', {
   steps: ({page, t}) => pressButton(page, t('chat.pin.title')),
 });
@@ -139,7 +148,7 @@ captureChat('club-blocked-messages', {
 });
 captureChat('club-failed-and-typing', {
   toServer: (frame, app) => {
-    const [, packetId] = /^42(\d+)\["message:send"/.exec(frame) ?? [];
+    const [, packetId] = SEND_FRAME_PATTERN.exec(frame) ?? [];
     if (!packetId) {
       return frame;
     }
@@ -151,14 +160,27 @@ captureChat('club-failed-and-typing', {
     );
     return null;
   },
+  steps: ({page, t}) => sendFailingMessage(page, t),
+});
+captureChat('failed-messages', {
+  link: getConversationLink('q=zeynep'),
+  toServer: (frame, app) => {
+    const [, packetId] = SEND_FRAME_PATTERN.exec(frame) ?? [];
+    if (packetId) {
+      app.send(`43${packetId}[{"error": {"code": "not_found"}}]`);
+    }
+    return packetId ? null : frame;
+  },
   steps: async ({page, t}) => {
-    await page.getByRole('textbox').fill('Tabii, bekleriz!');
+    await sendFailingMessage(page, t);
     await page
-      .getByRole('button', {name: t('common.send'), exact: true})
+      .getByRole('button', {name: t('common.back'), exact: true})
       .click();
-    await page.getByRole('button', {name: t('common.retry')}).waitFor();
+    await page.getByRole('tab', {name: t('common.tabs.messages')}).click();
+    await pressButton(page, t('common.show'));
   },
 });
+
 captureChat('club-offline', {
   steps: async ({page, t}) => {
     await page.context().setOffline(true);

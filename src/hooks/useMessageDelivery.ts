@@ -9,6 +9,7 @@ import {uploadPhoto} from '../services/api/uploadPhoto';
 import {cacheNewMessage, reloadChannel} from '../services/chat/chatCache';
 import {
   buildSendRequest,
+  serializeSendError,
   type PendingMessage,
 } from '../services/chat/messageDraft';
 import type {DeviceServices} from '../services/device/DeviceServices';
@@ -51,14 +52,9 @@ const recordFailure = (
   cause: unknown,
   {services, queryClient}: Dependencies,
 ) => {
-  const error =
-    cause instanceof ApiError
-      ? cause
-      : new ApiError({status: 0, code: 'unknown', message: String(cause)});
-  updatePendingMessage(pending.clientMessageId, {
-    error: {...error, message: error.message},
-  });
-  handleSessionError(services, error);
+  const error = serializeSendError(cause);
+  updatePendingMessage(pending.clientMessageId, {error});
+  handleSessionError(services, new ApiError(error));
   // Shows whether the message arrived after all, or the user has lost access.
   reloadChannel(queryClient, pending.channel);
 };

@@ -1,6 +1,7 @@
 import {useChatEvents} from '../hooks/useChatEvents';
 import {useClubUpdates} from '../hooks/useClubs';
 import {useCurrentUserSync} from '../hooks/useCurrentUser';
+import {useDraftRecovery} from '../hooks/useDraftRecovery';
 import {useFlaggedTerms} from '../hooks/useFlaggedTerms';
 import {useLocaleSync} from '../hooks/useLocaleSync';
 import {useMessageDelivery} from '../hooks/useMessageDelivery';
@@ -19,6 +20,7 @@ const SessionEffects = () => {
   useOutboxReplay();
   useChatEvents();
   useMessageDelivery();
+  useDraftRecovery();
   useSafetyEvents();
   useFlaggedTerms();
   useNotificationUpdates();

@@ -36,8 +36,11 @@ export const updateMessageDraft = (
   }));
 };
 
-/** Moves the channel's draft to the queue in one write. */
-export const enqueueMessageDraft = (channel: string): void => {
+/** Moves the channel's draft to the queue in one write. With `error`, it is not sent. */
+export const enqueueMessageDraft = (
+  channel: string,
+  error: PendingMessage['error'] = null,
+): void => {
   const {drafts, pendingMessages} = useChatStore.getState();
   const {[channel]: draft, ...otherDrafts} = drafts;
   if (!draft) {
@@ -49,7 +52,7 @@ export const enqueueMessageDraft = (channel: string): void => {
     clientMessageId: generateUuid(),
     channel,
     createdAt: new Date().toISOString(),
-    error: null,
+    error,
   };
   useChatStore.setState({
     drafts: otherDrafts,

@@ -38,6 +38,10 @@ export const chatRoutes: Routes = {
     buildChannel({...body, items: records.messages, ...records.channelState}),
   'channel:read': ({body}) =>
     buildChannel({channel: body.channel, lastReadSequence: body.sequence}),
+  'message:history': ({records}) => ({
+    items: records.messages,
+    hasOlder: false,
+  }),
   'message:get': ({body, records}) =>
     findRecord(records.messages, body.messageId),
   'message:send': ({body: {channel, text, clientMessageId}, records}) => {

@@ -22,7 +22,8 @@ export const eventsRoutes: Routes = {
     records.events.push(event);
     return event;
   },
-  updateEvent: request => updateRecord(request, request.body),
+  updateEvent: ({path, body, records}) =>
+    Object.assign(findRecord(records.events, path.eventId), body),
   cancelEvent: request => updateRecord(request, {state: 'cancelled'}),
   setRsvp: request => updateRecord(request, request.body),
   joinWaitlist: request => updateRecord(request, {waitlistPosition: 1}),

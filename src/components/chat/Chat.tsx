@@ -8,6 +8,7 @@ import type {
   Club,
   MessageSummary,
 } from '../../services/api/generated/types.gen';
+import {isChannelAccessError} from '../../services/chat/channels';
 import {updateMessageDraft, useChatStore} from '../../stores/chatStore';
 import Column from '../ui/Column';
 import ForbiddenState from '../ui/ForbiddenState';
@@ -17,7 +18,7 @@ import ScrollContent from '../ui/ScrollContent';
 import ChatComposer from './ChatComposer';
 import ChatFallback from './ChatFallback';
 import ChatHistory from './ChatHistory';
-import UnsentMessages from './UnsentMessages';
+import FailedMessagesBanner from './FailedMessagesBanner';
 
 type Props = {
   channelName: string;
@@ -43,15 +44,13 @@ const Chat = ({channelName, club, footer}: Props) => {
     inputRef.current?.focus();
   };
 
-  const isForbidden = hasErrorCode(query.error, 'members_only');
-  if (isForbidden || hasErrorCode(query.error, 'not_found')) {
+  if (isChannelAccessError(query.error)) {
+    const isForbidden = hasErrorCode(query.error, 'members_only');
     return (
-      <Column flex>
-        <ScrollContent padded={false}>
-          {isForbidden ? <ForbiddenState /> : <NotFoundState />}
-        </ScrollContent>
-        <UnsentMessages channel={channelName} />
-      </Column>
+      <ScrollContent padded={false}>
+        <FailedMessagesBanner channel={channelName} />
+        {isForbidden ? <ForbiddenState /> : <NotFoundState />}
+      </ScrollContent>
     );
   }
 

@@ -17,7 +17,6 @@ import {
 } from '../../stores/chatStore';
 import {isClubAdmin} from '../../utils/clubMembership';
 import InputBar from '../posts/InputBar';
-import AppText from '../ui/AppText';
 import AttachmentButton from './AttachmentButton';
 import ComposerNotice from './ComposerNotice';
 import DraftAttachments from './DraftAttachments';
@@ -43,13 +42,10 @@ const ChatComposer = ({channel, club, inputRef}: Props) => {
 
   if (isSuspended) {
     return (
-      <ComposerNotice message={t('chat.composer.suspended')}>
-        {draft.text !== '' && (
-          <AppText selectable variant="secondary" numberOfLines={3}>
-            {t('chat.conversations.draftPreview', {preview: draft.text})}
-          </AppText>
-        )}
-      </ComposerNotice>
+      <ComposerNotice
+        channel={channel}
+        message={t('chat.composer.suspended')}
+      />
     );
   }
 

@@ -39,6 +39,12 @@ const chat: Translation<typeof tr> = {
     deleteTitle: 'Delete this message?',
     deleteMessage: 'It will be deleted for everyone in the chat.',
   },
+  failedMessages: {
+    title_one: '{{count, number}} unsent message',
+    title_other: '{{count, number}} unsent messages',
+    description:
+      'If the chat is still open to you, try again there. Otherwise, copy or delete what you wrote here.',
+  },
   pin: {
     title: 'Announcement',
     pin: 'Pin as announcement',
@@ -112,7 +118,7 @@ const chat: Translation<typeof tr> = {
     count_one: '{{count, number}} reader wants to message you',
     count_other: '{{count, number}} readers want to message you',
     description:
-      'Messages from readers you do not follow and share no club with wait here, without a notification.',
+      'When you don’t follow a reader or share a club, their messages wait here without notifying you.',
     emptyTitle: 'No requests',
     prompt: '{{name}} wants to message you',
     promptHint: 'You get no notifications until you accept.',

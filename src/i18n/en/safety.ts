@@ -75,7 +75,6 @@ const safety: Translation<typeof tr> = {
     confirm: 'Send anyway',
   },
   snapshot: {noText: 'No text'},
-  unsentMessages: 'You can no longer write in this chat. Not sent:',
   sanctions: {
     title: 'Account status',
     emptyTitle: 'All is well',

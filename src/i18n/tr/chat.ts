@@ -1,7 +1,7 @@
 const chat = {
   unavailable: {
     title: 'Sohbet şu an kullanılamıyor',
-    reconnecting: 'Yeniden bağlanıyor…',
+    reconnecting: 'Yeniden bağlanılıyor…',
     message: 'Bağlantı kurulunca mesajlar kendiliğinden yüklenir.',
   },
   empty: {
@@ -35,6 +35,12 @@ const chat = {
     reply: 'Yanıtla',
     deleteTitle: 'Mesaj silinsin mi?',
     deleteMessage: 'Bu mesaj sohbetteki herkes için silinir.',
+  },
+  failedMessages: {
+    title_one: '{{count, number}} mesaj gönderilemedi',
+    title_other: '{{count, number}} mesaj gönderilemedi',
+    description:
+      'Sohbet hâlâ açıksa oradan yeniden deneyebilirsin. Değilse yazdıklarını buradan kopyala ya da sil.',
   },
   pin: {
     title: 'Duyuru',
@@ -81,7 +87,7 @@ const chat = {
     viewProfile: 'Profili gör',
     delete: 'Sohbeti sil',
     deleteTitle: 'Sohbet silinsin mi?',
-    deleteMessage: 'Mesajlar yalnızca senden silinir; karşı tarafta kalır.',
+    deleteMessage: 'Mesajlar yalnızca senin için silinir; karşı tarafta kalır.',
   },
   blockedMessages: {
     title: 'Engellenen üyelerin mesajları',

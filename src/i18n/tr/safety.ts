@@ -71,7 +71,6 @@ const safety = {
     confirm: 'Yine de gönder',
   },
   snapshot: {noText: 'Metin yok'},
-  unsentMessages: 'Bu sohbete artık yazamazsın. Gönderilmeyenler:',
   sanctions: {
     title: 'Hesap durumu',
     emptyTitle: 'Her şey yolunda',

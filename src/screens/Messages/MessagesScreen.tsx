@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import FailedMessagesBanner from '../../components/chat/FailedMessagesBanner';
 import Column from '../../components/ui/Column';
 import DebouncedSearchField from '../../components/ui/DebouncedSearchField';
 import EmptyState from '../../components/ui/EmptyState';
@@ -29,6 +30,7 @@ const MessagesScreen = ({navigation}: ScreenProps<'Messages'>) => {
           <IconButton variant="primary" icon="square-pen" {...composeAction} />
         </TabHeader>
       }>
+      <FailedMessagesBanner />
       <Column paddingX="lg" paddingY="xs">
         <DebouncedSearchField
           placeholder={t('chat.conversations.search')}

@@ -1,3 +1,5 @@
+import {hasErrorCode} from '../api/ApiError';
+
 type ChannelOwner = {chatChannelId: string};
 
 const CLUB_PREFIX = 'club:';
@@ -10,3 +12,7 @@ export const getConversationChannel = (conversation: ChannelOwner): string =>
 
 export const isClubChannel = (channel: string): boolean =>
   channel.startsWith(CLUB_PREFIX);
+
+/** A block or a deleted club gives `not_found`, and an ended membership `members_only`. */
+export const isChannelAccessError = (error: unknown): boolean =>
+  hasErrorCode(error, 'not_found') || hasErrorCode(error, 'members_only');

@@ -1,5 +1,5 @@
 import {countCodePoints} from '../../utils/text';
-import type {ApiErrorDetails} from '../api/ApiError';
+import {ApiError, type ApiErrorDetails} from '../api/ApiError';
 import {limits} from '../api/generated/limits.gen';
 import type {
   BookSummary,
@@ -37,9 +37,17 @@ export const EMPTY_DRAFT: MessageDraft = {
   spoiler: null,
 };
 
-export const canSendDraft = ({text, photo, book}: MessageDraft): boolean =>
-  Boolean(text.trim() || photo || book) &&
-  countCodePoints(text) <= MAX_MESSAGE_LENGTH;
+export const hasDraftContent = ({text, photo, book}: MessageDraft): boolean =>
+  Boolean(text.trim() || photo || book);
+
+export const canSendDraft = (draft: MessageDraft): boolean =>
+  hasDraftContent(draft) && countCodePoints(draft.text) <= MAX_MESSAGE_LENGTH;
+
+/** A plain object, since JSON omits the `message` of an Error. */
+export const serializeSendError = (cause: unknown): ApiErrorDetails =>
+  cause instanceof ApiError
+    ? {...cause, message: cause.message}
+    : {status: 0, code: 'unknown', message: String(cause)};
 
 export const buildSendRequest = (
   {channel, clientMessageId, text, book, replyTo, spoiler}: PendingMessage,
