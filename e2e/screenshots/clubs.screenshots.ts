@@ -26,7 +26,7 @@ const buildInvitationLink = async ({findId}: LinkContext) => {
 captureScreen('own', {
   link: '/clubs',
   request: '/me/clubs',
-  treatments: ['loading', 'empty', 'error', 'offline'],
+  treatments: ['loading', 'empty', 'error', 'offline', 'large-text'],
 });
 captureScreen('discover', {
   user: 'rojdatan',
@@ -52,7 +52,14 @@ captureScreen('search', {
 captureScreen('detail', {
   link: buildClubLink(OPEN_CLUB),
   request: '/clubs/*',
-  treatments: ['loading', 'error', 'not-found', 'offline', 'longest-text'],
+  treatments: [
+    'loading',
+    'error',
+    'not-found',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('detail-requests', {link: buildClubLink(CLUB_WITH_REQUESTS)});
 captureScreen('detail-posts', {
@@ -119,6 +126,20 @@ captureScreen('manager-members', {
   link: buildClubLink(OPEN_CLUB, '/members'),
   treatments: ['longest-text'],
 });
+captureScreen('manager-no-match', {
+  link: buildClubLink(OPEN_CLUB, '/members'),
+  steps: async ({page, t}) => {
+    await page.getByRole('searchbox').fill('raif');
+    await page.getByText(t('clubs.manager.noMatchTitle')).waitFor();
+  },
+});
+
+captureScreen('manager-removed', {
+  link: buildClubLink(OPEN_CLUB, '/members'),
+  steps: ({page, t}) =>
+    page.getByRole('tab', {name: t('clubs.manager.tabs.removed')}).click(),
+});
+
 captureScreen('manager-forbidden', {
   link: buildClubLink(APPROVAL_CLUB, '/members'),
 });

@@ -28,7 +28,14 @@ const buildEditorLink = async ({findId}: LinkContext) =>
 captureScreen('detail', {
   link: buildEventLink('online'),
   request: '/events/*',
-  treatments: ['loading', 'error', 'not-found', 'offline', 'longest-text'],
+  treatments: [
+    'loading',
+    'error',
+    'not-found',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('detail-joinable', {
   link: async ({findId}) => `/events/${await findId('/me/events')}`,
@@ -75,7 +82,10 @@ captureScreen('attendees-forbidden', {
   link: buildEventLink('online', '/attendees'),
 });
 
-captureScreen('editor-new', {link: buildEditorLink});
+captureScreen('editor-new', {
+  link: buildEditorLink,
+  treatments: ['large-text'],
+});
 captureScreen('editor-invalid', {
   link: buildEditorLink,
   steps: ({page, t}) =>

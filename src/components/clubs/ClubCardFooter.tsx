@@ -21,7 +21,7 @@ const ClubActivity = ({club}: Props) => {
   const {t} = useTranslation();
 
   return (
-    <Column flex style={styles.activity}>
+    <Column style={styles.activity}>
       {club.requestCount > 0 && (
         <AppText variant="secondaryStrong" color="accent">
           {t('clubs.requestCount', {count: club.requestCount})}
@@ -66,17 +66,13 @@ const ClubCardFooter = ({club}: Props) => {
   }
 
   return (
-    <Row
-      wrap
-      gap="sm"
-      justify="flex-end"
-      paddingX="md"
-      paddingY="sm"
-      style={styles.footer}>
-      {club.memberPreview.length > 0 && (
-        <AvatarStack users={club.memberPreview} />
-      )}
-      <ClubActivity club={club} />
+    <Row gap="sm" paddingX="md" paddingY="sm" style={styles.footer}>
+      <Row flex wrap style={styles.summary}>
+        {club.memberPreview.length > 0 && (
+          <AvatarStack users={club.memberPreview} />
+        )}
+        <ClubActivity club={club} />
+      </Row>
       {isClubMember(club) && <ClubUnreadBadge club={club} />}
       {isClubMember(club) && <ChatButton club={club} />}
       <JoinClubButton club={club} size="small" />
@@ -85,8 +81,8 @@ const ClubCardFooter = ({club}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  // On a narrow screen the button wraps before a word of the text breaks.
-  activity: {minWidth: 64},
+  summary: {columnGap: spacing.sm, rowGap: 2},
+  activity: {maxWidth: '100%'},
   footer: {paddingTop: spacing.xs},
 });
 

@@ -80,6 +80,7 @@ const clubs: Translation<typeof tr> = {
     successorTitle: 'Hand over the club first',
     successorMessage:
       'You own this club. Choose who takes it over before you leave.',
+    successor: 'New owner: {{name}}',
     transferAndLeave: 'Transfer and leave',
     noSuccessorTitle: 'There is no other member',
     noSuccessorMessage: 'Invite someone to take it over, or delete the club.',

@@ -79,6 +79,7 @@ const clubs = {
     successorTitle: 'Önce kulübü devret',
     successorMessage:
       'Kulübün sahibi sensin. Ayrılmadan önce onu kime emanet edeceğini seç.',
+    successor: 'Yeni sahibi: {{name}}',
     transferAndLeave: 'Devret ve ayrıl',
     noSuccessorTitle: 'Kulüpte başka üye yok',
     noSuccessorMessage:

@@ -1,12 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import Chip from '../../components/ui/Chip';
 import CityPickerSheet from '../../components/ui/CityPickerSheet';
 import ScrollRow from '../../components/ui/ScrollRow';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {ClubFilters} from '../../services/queryKeys/clubs';
-import {spacing} from '../../theme/metrics';
 
 const FORMATS = ['in_person', 'online'] as const;
 
@@ -17,7 +15,7 @@ const ClubFilterBar = ({filters, onChange}: Props) => {
   const citySheet = useDisclosure();
 
   return (
-    <View style={styles.bar}>
+    <>
       <ScrollRow gap="sm">
         <Chip
           icon="map-pin"
@@ -48,12 +46,8 @@ const ClubFilterBar = ({filters, onChange}: Props) => {
         noneLabel={t('common.city.all')}
         onChange={city => onChange({...filters, city: city ?? undefined})}
       />
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  bar: {paddingTop: spacing.sm},
-});
 
 export default ClubFilterBar;

@@ -21,6 +21,7 @@ import ClubAbout from './ClubAbout';
 import InviteButton from './InviteButton';
 
 const BANNER_HEIGHT_BELOW_HEADER = 48;
+const MAX_SHORT_NAME_LENGTH = 24;
 
 type Props = {club: Club};
 
@@ -65,9 +66,15 @@ const ClubHeader = ({club}: Props) => {
       <ClubBanner club={club} height={bannerHeight} />
       {isClubMember(club) && <ClubCallBanner clubId={club.id} />}
       <Column gap="md" paddingX="lg" style={styles.content}>
-        <Row gap="xs">
+        <Row gap="xs" align="flex-start">
           <Column flex>
-            <AppText role="heading" variant="titleLarge">
+            <AppText
+              role="heading"
+              variant={
+                club.name.length > MAX_SHORT_NAME_LENGTH
+                  ? 'title'
+                  : 'titleLarge'
+              }>
               {club.name}
             </AppText>
             <ClubDetails club={club} />

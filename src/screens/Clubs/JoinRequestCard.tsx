@@ -2,19 +2,13 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import AuthorLink from '../../components/posts/AuthorLink';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
 import Checkbox from '../../components/ui/Checkbox';
-import Column from '../../components/ui/Column';
-import {flexStyles} from '../../components/ui/flexStyles';
 import Row from '../../components/ui/Row';
-import Touchable from '../../components/ui/Touchable';
-import Avatar from '../../components/users/Avatar';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {ManagedMember} from '../../services/api/generated/types.gen';
 import {spacing} from '../../theme/metrics';
-import {formatShortAge} from '../../utils/dates';
-import {joinDetails} from '../../utils/text';
 
 type Props = PropsWithChildren<{
   request: ManagedMember;
@@ -29,7 +23,6 @@ const JoinRequestCard = ({
   children,
 }: Props) => {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
 
   return (
     <Card gap="md">
@@ -40,19 +33,7 @@ const JoinRequestCard = ({
           checked={isSelected}
           onChange={onSelect}
         />
-        <Touchable
-          style={flexStyles.fill}
-          onPress={() => navigation.navigate('Profile', {userId: user.id})}>
-          <Row gap="md">
-            <Avatar user={user} />
-            <Column flex>
-              <AppText variant="name">{user.displayName}</AppText>
-              <AppText variant="handle" color="textSecondary">
-                {joinDetails(`@${user.handle}`, formatShortAge(changedAt))}
-              </AppText>
-            </Column>
-          </Row>
-        </Touchable>
+        <AuthorLink content={{author: user, createdAt: changedAt}} />
       </Row>
       {note ? <AppText>{note}</AppText> : null}
       {children}

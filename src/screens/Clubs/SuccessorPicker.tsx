@@ -9,7 +9,7 @@ import RadioRow from '../../components/ui/RadioRow';
 import ScrollContent from '../../components/ui/ScrollContent';
 import Avatar from '../../components/users/Avatar';
 import {useTransferAndLeaveClub} from '../../hooks/useClubMembers';
-import type {Club} from '../../services/api/generated/types.gen';
+import type {Club, UserSummary} from '../../services/api/generated/types.gen';
 import {showSuccessToast} from '../../services/toast';
 import {joinDetails} from '../../utils/text';
 import SearchableMemberList from './SearchableMemberList';
@@ -20,7 +20,7 @@ type Props = {club: Club; onLeft: () => void; onDelete: () => void};
 const SuccessorPicker = ({club, onLeft, onDelete}: Props) => {
   const {t} = useTranslation();
   const transferAndLeave = useTransferAndLeaveClub(club.id);
-  const [successorId, setSuccessorId] = useState('');
+  const [successor, setSuccessor] = useState<UserSummary | null>(null);
 
   const handleLeft = () => {
     showSuccessToast(t('clubs.menu.left'));
@@ -28,7 +28,7 @@ const SuccessorPicker = ({club, onLeft, onDelete}: Props) => {
   };
 
   // After the transfer the count can be 1 too, while the sheet is closing.
-  if (club.memberCount === 1 && !successorId) {
+  if (club.memberCount === 1 && !successor) {
     return (
       <ScrollContent padded={false}>
         <EmptyState
@@ -62,19 +62,30 @@ const SuccessorPicker = ({club, onLeft, onDelete}: Props) => {
               role === 'admin' ? t('clubs.roles.admin') : null,
             )}
             leading={<Avatar user={user} />}
-            selected={user.id === successorId}
-            onPress={() => setSuccessorId(user.id)}
+            selected={user.id === successor?.id}
+            onPress={() => setSuccessor(user)}
           />
         )}
       />
-      <Column paddingX="lg" paddingY="sm">
+      <Column gap="sm" paddingX="lg" paddingY="sm">
+        {/* A search can hide the selected row. */}
+        {successor && (
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            align="center"
+            numberOfLines={1}>
+            {t('clubs.menu.successor', {name: successor.displayName})}
+          </AppText>
+        )}
         <Button
           variant="destructive"
           label={t('clubs.menu.transferAndLeave')}
-          disabled={!successorId}
+          disabled={!successor}
           loading={transferAndLeave.isPending}
           onPress={() =>
-            transferAndLeave.mutate(successorId, {onSuccess: handleLeft})
+            successor &&
+            transferAndLeave.mutate(successor.id, {onSuccess: handleLeft})
           }
         />
       </Column>

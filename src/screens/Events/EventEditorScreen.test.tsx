@@ -36,6 +36,12 @@ const submitNewEvent = async () => {
   return api.getRequests('createEvent')[0]?.body;
 };
 
+it('is closed to an ordinary member', async () => {
+  await renderApp({link: `clubs/${storeClub({}).id}/event-editor`});
+
+  expect(await screen.findByText(/^Only the club’s/)).toBeOnTheScreen();
+});
+
 it('starts at the time that the link gives', async () => {
   await openNewOnlineEvent();
 

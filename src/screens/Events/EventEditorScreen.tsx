@@ -10,7 +10,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import type {ClubEvent} from '../../services/api/generated/types.gen';
 import {setFieldErrors} from '../../services/api/setFieldErrors';
 import {pickChangedFields} from '../../utils/changedFields';
-import {isAdminRole} from '../../utils/clubMembership';
+import {isAdminRole, isClubAdmin} from '../../utils/clubMembership';
 import EventEditorForm from './EventEditorForm';
 import {
   buildEventRequest,
@@ -92,9 +92,29 @@ const EventLoader = ({eventId, isDuplicate}: LoaderProps) => {
   );
 };
 
+type ClubLoaderProps = {clubId: string; startsAt?: string};
+
+const ClubLoader = ({clubId, startsAt}: ClubLoaderProps) => {
+  const {t} = useTranslation();
+  const query = useClub(clubId);
+  const club = getVisibleData(query);
+
+  if (!club || !isClubAdmin(club)) {
+    return (
+      <AdminEditorFallback title={t('events.editor.newTitle')} query={query} />
+    );
+  }
+  const book = club.currentReading?.book ?? null;
+  return (
+    <NewEventEditor
+      clubId={clubId}
+      defaultValues={{...getNewEventValues(startsAt), book}}
+    />
+  );
+};
+
 const EventEditorScreen = ({route}: ScreenProps<'EventEditor'>) => {
   const {clubId, eventId, sourceEventId, startsAt} = route.params;
-  const currentBook = useClub(clubId).data?.currentReading?.book ?? null;
 
   if (eventId) {
     return <EventLoader eventId={eventId} />;
@@ -102,12 +122,7 @@ const EventEditorScreen = ({route}: ScreenProps<'EventEditor'>) => {
   if (sourceEventId) {
     return <EventLoader isDuplicate eventId={sourceEventId} />;
   }
-  return (
-    <NewEventEditor
-      clubId={clubId}
-      defaultValues={{...getNewEventValues(startsAt), book: currentBook}}
-    />
-  );
+  return <ClubLoader clubId={clubId} startsAt={startsAt} />;
 };
 
 export default EventEditorScreen;

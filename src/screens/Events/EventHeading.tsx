@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
+import BookCard from '../../components/books/BookCard';
 import BookCover from '../../components/books/BookCover';
 import AppText from '../../components/ui/AppText';
 import Banner from '../../components/ui/Banner';
@@ -13,6 +14,9 @@ import type {ClubEvent} from '../../services/api/generated/types.gen';
 import {layout, spacing} from '../../theme/metrics';
 import {hasEventEnded} from '../../utils/events';
 import {EVENT_KIND_ICONS} from './eventKinds';
+
+/** In characters at the default text size. A longer title takes the whole width. */
+const MAX_SHORT_TITLE_LENGTH = 36;
 
 type Props = {event: ClubEvent};
 
@@ -45,6 +49,8 @@ const EventHeading = ({event}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {club, book, kind} = event;
+  const {fontScale} = useWindowDimensions();
+  const isTitleLong = event.title.length * fontScale > MAX_SHORT_TITLE_LENGTH;
 
   return (
     <>
@@ -56,7 +62,9 @@ const EventHeading = ({event}: Props) => {
             icon={EVENT_KIND_ICONS[kind]}
             label={t(`events.kinds.${kind}`)}
           />
-          <AppText role="heading" variant="titleLarge">
+          <AppText
+            role="heading"
+            variant={isTitleLong ? 'title' : 'titleLarge'}>
             {event.title}
           </AppText>
           {club && (
@@ -76,7 +84,7 @@ const EventHeading = ({event}: Props) => {
             </Touchable>
           )}
         </Column>
-        {book && (
+        {book && !isTitleLong && (
           <Touchable
             aria-label={book.title}
             onPress={() =>
@@ -86,6 +94,7 @@ const EventHeading = ({event}: Props) => {
           </Touchable>
         )}
       </Row>
+      {book && isTitleLong && <BookCard book={book} />}
     </>
   );
 };
@@ -94,6 +103,7 @@ const styles = StyleSheet.create({
   clubLink: {
     minHeight: layout.touchTarget,
     marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
     justifyContent: 'center',
   },
 });

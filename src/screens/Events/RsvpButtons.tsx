@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import Button, {type ButtonVariant} from '../../components/ui/Button';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
@@ -30,11 +31,10 @@ const RsvpButtons = ({event}: Props) => {
   const joinWaitlist = useJoinWaitlist(event.id);
 
   return (
-    <Row gap="sm">
+    <Row wrap gap="sm">
       {ANSWERS.map(answer => (
         <Button
           key={answer}
-          flex
           label={t(`events.rsvp.${answer}`)}
           accessibilityLabel={
             answer === event.answer
@@ -46,6 +46,7 @@ const RsvpButtons = ({event}: Props) => {
           loading={setRsvp.isPending && setRsvp.variables === answer}
           disabled={setRsvp.isPending && setRsvp.variables !== answer}
           onPress={() => setRsvp.mutate(answer)}
+          style={styles.button}
         />
       ))}
       <ConfirmDialog
@@ -63,5 +64,10 @@ const RsvpButtons = ({event}: Props) => {
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  // With large text the buttons stack, so that no word breaks.
+  button: {flexGrow: 1, minWidth: '42%'},
+});
 
 export default RsvpButtons;
