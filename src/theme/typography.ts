@@ -29,6 +29,7 @@ export const typography = {
   bodyLarge: {fontFamily: fonts.sans, fontSize: 17, lineHeight: 25},
   body: {fontFamily: fonts.sans, fontSize: 15, lineHeight: 21},
   bodyStrong: {fontFamily: fonts.sansSemiBold, fontSize: 15, lineHeight: 21},
+  label: {fontFamily: fonts.sansSemiBold, fontSize: 14, lineHeight: 21},
   secondary: {fontFamily: fonts.sans, fontSize: 13, lineHeight: 18},
   secondaryStrong: {
     fontFamily: fonts.sansSemiBold,
@@ -44,3 +45,9 @@ export type TextVariant = keyof typeof typography;
 
 /** Text in bars and badges stops scaling here, so that their controls still fit. */
 export const BAR_MAX_FONT_SCALE = 1.3;
+
+export const MAX_FONT_SIZE_INCREASE = typography.body.fontSize;
+
+/** Body text doubles; titles grow less, as in both platforms' own apps, so their words still fit. */
+export const getMaxFontScale = (variant: TextVariant): number =>
+  1 + MAX_FONT_SIZE_INCREASE / typography[variant].fontSize;

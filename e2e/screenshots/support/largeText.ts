@@ -1,9 +1,14 @@
 import type {Page} from '@playwright/test';
 
-import {BAR_MAX_FONT_SCALE, typography} from '../../../src/theme/typography';
+import {
+  BAR_MAX_FONT_SCALE,
+  MAX_FONT_SIZE_INCREASE,
+  typography,
+} from '../../../src/theme/typography';
 
 const SCALING = {
   fontScale: 2,
+  maxIncrease: MAX_FONT_SIZE_INCREASE,
   barFontScale: BAR_MAX_FONT_SCALE,
   minScaledFontSize: typography.caption.fontSize,
 };
@@ -11,25 +16,25 @@ const SCALING = {
 /** Runs in the page, so it can use nothing from the module's scope. */
 const observeTextStyles = (scaling: typeof SCALING): void => {
   const getFontScale = (element: HTMLElement): number => {
-    const isFixedSize =
-      element.closest('[aria-hidden="true"]') !== null ||
-      parseFloat(element.style.fontSize) < scaling.minScaledFontSize;
-    if (isFixedSize) {
+    const fontSize = parseFloat(element.style.fontSize);
+    if (
+      fontSize < scaling.minScaledFontSize ||
+      element.closest('[aria-hidden="true"]')
+    ) {
       return 1;
     }
-    const isBarTitle =
-      element.role === 'heading' &&
-      getComputedStyle(element).whiteSpace === 'nowrap';
-    return isBarTitle ? scaling.barFontScale : scaling.fontScale;
+    return element.closest('[role="toolbar"]')
+      ? scaling.barFontScale
+      : Math.min(scaling.fontScale, 1 + scaling.maxIncrease / fontSize);
   };
 
   const scaleText = (element: HTMLElement): void => {
-    for (const property of ['lineHeight', 'fontSize'] as const) {
-      const value = element.style[property];
-      // A scaled value ends with ")", so no value is scaled twice.
-      if (value.endsWith('px')) {
-        element.style[property] = `calc(${value} * ${getFontScale(element)})`;
-      }
+    // A scaled size ends with ")", so no text is scaled twice.
+    if (element.style.fontSize.endsWith('px')) {
+      const fontScale = getFontScale(element);
+      const {fontSize, lineHeight} = element.style;
+      element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
+      element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
     }
   };
 
@@ -47,11 +52,11 @@ const observeTextStyles = (scaling: typeof SCALING): void => {
 /**
  * Doubles font sizes and line heights, as a phone's 200% text setting does.
  *
- * React Native Web drops `allowFontScaling` and `maxFontSizeMultiplier`, so
- * they are inferred: covers, avatars, badges and tab labels keep their size,
- * and a single-line heading stops at `BAR_MAX_FONT_SCALE`. Any other limit is
- * ignored. Also not simulated: `fontScale` (it stays 1), Android's nonlinear
- * scaling, `adjustsFontSizeToFit`, and text inside a web view.
+ * React Native Web drops `allowFontScaling` and `maxFontSizeMultiplier`, so the
+ * theme's limits are applied here: for titles and toolbars, while covers,
+ * avatars, badges and tab labels keep their size. Not simulated: a limit on a
+ * single text, a font size set in a StyleSheet, `fontScale` (it stays 1),
+ * Android's nonlinear scaling and text in a web view.
  */
 export const enlargeText = ({page}: {page: Page}) =>
   page.addInitScript(observeTextStyles, SCALING);

@@ -1,4 +1,6 @@
+import {MaxFontScaleContext} from '../../context/MaxFontScaleContext';
 import {selectIsOnboarded, useSessionStore} from '../../stores/sessionStore';
+import {BAR_MAX_FONT_SCALE} from '../../theme/typography';
 import OfflineBanner from './OfflineBanner';
 import SuspensionBanner from './SuspensionBanner';
 
@@ -6,10 +8,10 @@ const StatusBanners = () => {
   const isOnboarded = useSessionStore(selectIsOnboarded);
 
   return (
-    <>
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
       <OfflineBanner />
       {isOnboarded && <SuspensionBanner />}
-    </>
+    </MaxFontScaleContext>
   );
 };
 

@@ -1,8 +1,14 @@
+import {useContext} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 
+import {MaxFontScaleContext} from '../../context/MaxFontScaleContext';
 import {useAppTheme} from '../../context/ThemeContext';
 import type {ColorToken} from '../../theme/colors';
-import {typography, type TextVariant} from '../../theme/typography';
+import {
+  getMaxFontScale,
+  typography,
+  type TextVariant,
+} from '../../theme/typography';
 import {flexStyles} from './flexStyles';
 
 export type AppTextProps = TextProps & {
@@ -22,9 +28,12 @@ const AppText = ({
   ...textProps
 }: AppTextProps) => {
   const {colors} = useAppTheme();
+  const maxFontScale =
+    useContext(MaxFontScaleContext) ?? getMaxFontScale(variant);
 
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         typography[variant],

@@ -2,7 +2,11 @@ import type {Ref} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 
 import {useAppTheme} from '../../context/ThemeContext';
-import {typography, type TextVariant} from '../../theme/typography';
+import {
+  getMaxFontScale,
+  typography,
+  type TextVariant,
+} from '../../theme/typography';
 
 export type AppTextInputProps = TextInputProps & {
   ref?: Ref<TextInput>;
@@ -25,6 +29,7 @@ const AppTextInput = ({
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...inputProps}
       style={[
         styles.input,

@@ -4,7 +4,6 @@ import {useAppTheme} from '../../context/ThemeContext';
 import type {ColorToken} from '../../theme/colors';
 import {layout, radius, spacing} from '../../theme/metrics';
 import AppText from './AppText';
-import {flexStyles} from './flexStyles';
 import Icon from './Icon';
 import type {IconName} from './icons';
 import Spinner from './Spinner';
@@ -61,7 +60,7 @@ type Props = {
   trailingIcon?: IconName;
   loading?: boolean;
   disabled?: boolean;
-  /** Shares the width of a row equally with its siblings. */
+  /** Has the same width and height as the other buttons of its row. */
   flex?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -95,12 +94,13 @@ const Button = ({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      style={[styles.target, flex && flexStyles.fill, style]}>
+      style={[styles.target, flex && styles.flexTarget, style]}>
       <View
         style={[
           styles.surface,
           styles[size],
           flex && styles.narrow,
+          flex && size !== 'small' && styles.fullHeight,
           !tokens.background && styles.unpadded,
           colorStyle,
         ]}>
@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
   },
+  flexTarget: {flex: 1, alignSelf: 'stretch'},
   surface: {
     justifyContent: 'center',
     borderWidth: 1,
@@ -144,6 +145,7 @@ const styles = StyleSheet.create({
   medium: {minHeight: layout.touchTarget},
   large: {minHeight: 52},
   narrow: {paddingHorizontal: spacing.xs},
+  fullHeight: {flexGrow: 1},
   unpadded: {paddingHorizontal: 0},
   content: {
     flexDirection: 'row',

@@ -2,10 +2,10 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {layout} from '../../theme/metrics';
-import {BAR_MAX_FONT_SCALE} from '../../theme/typography';
 import AppText from './AppText';
 import Column from './Column';
 import Row from './Row';
+import Toolbar from './Toolbar';
 
 type Props = {title?: string; leading: ReactNode; trailing?: ReactNode};
 
@@ -17,7 +17,7 @@ const HeaderBar = ({title, leading, trailing}: Props) => {
   );
 
   return (
-    <Row paddingX="xs" style={styles.bar}>
+    <Toolbar paddingX="xs" style={styles.bar}>
       <Row
         style={styles.side}
         onLayout={event => setLeadingWidth(event.nativeEvent.layout.width)}>
@@ -31,11 +31,7 @@ const HeaderBar = ({title, leading, trailing}: Props) => {
           ]}
         />
         {title ? (
-          <AppText
-            role="heading"
-            variant="headerTitle"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          <AppText role="heading" variant="headerTitle" numberOfLines={1}>
             {title}
           </AppText>
         ) : null}
@@ -52,7 +48,7 @@ const HeaderBar = ({title, leading, trailing}: Props) => {
         onLayout={event => setTrailingWidth(event.nativeEvent.layout.width)}>
         {trailing}
       </Row>
-    </Row>
+    </Toolbar>
   );
 };
 

@@ -1,4 +1,10 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import {useAppTheme} from '../../context/ThemeContext';
 import {layout, spacing} from '../../theme/metrics';
@@ -23,9 +29,10 @@ type TabButtonProps = {
   tab: Tab<string>;
   selected: boolean;
   onPress: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
 };
 
-const TabButton = ({tab, selected, onPress}: TabButtonProps) => {
+const TabButton = ({tab, selected, ...handlers}: TabButtonProps) => {
   const {colors} = useAppTheme();
   const color = selected ? 'text' : 'textSecondary';
 
@@ -33,11 +40,11 @@ const TabButton = ({tab, selected, onPress}: TabButtonProps) => {
     <Touchable
       role="tab"
       aria-selected={selected}
-      onPress={onPress}
+      {...handlers}
       style={styles.tab}>
       <View style={styles.tabContent}>
         {tab.icon && <Icon name={tab.icon} size={14} color={color} />}
-        <AppText variant="bodyStrong" color={color} style={styles.label}>
+        <AppText variant="label" color={color}>
           {tab.count === undefined
             ? tab.label
             : `${tab.label} ${formatNumber(tab.count)}`}
@@ -60,10 +67,21 @@ type Props<Value> = {
 /** Underlined tabs that fill the width, and scroll when their labels do not fit. */
 const Tabs = <Value extends string>({tabs, value, onChange}: Props<Value>) => {
   const {colors} = useAppTheme();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = tabOffsets[value] ?? 0;
+
+  // Reveals the selected tab, with the end of the previous one as a hint.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(selectedOffset - layout.touchTarget, 0),
+    });
+  }, [selectedOffset]);
 
   return (
     <View style={[styles.bar, {borderColor: colors.border}]}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -76,6 +94,12 @@ const Tabs = <Value extends string>({tabs, value, onChange}: Props<Value>) => {
             tab={tab}
             selected={tab.value === value}
             onPress={() => onChange(tab.value)}
+            onLayout={({nativeEvent}) =>
+              setTabOffsets(offsets => ({
+                ...offsets,
+                [tab.value]: nativeEvent.layout.x,
+              }))
+            }
           />
         ))}
       </ScrollView>
@@ -94,7 +118,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 2,
   },
-  label: {fontSize: 14},
   underline: {
     position: 'absolute',
     left: 0,

@@ -40,11 +40,7 @@ const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>) => {
         <WelcomeCovers />
         <Column paddingX="xl" gap="xxl">
           <Column gap="sm">
-            <AppText
-              role="heading"
-              variant="display"
-              align="center"
-              maxFontSizeMultiplier={1.2}>
+            <AppText role="heading" variant="display" align="center">
               {t('common.appName')}
             </AppText>
             <AppText variant="tagline" align="center">

@@ -1,3 +1,5 @@
+import {useWindowDimensions} from 'react-native';
+
 import ListSkeleton from '../../components/ui/ListSkeleton';
 import PaginatedList from '../../components/ui/PaginatedList';
 import {useColumnWidth} from '../../hooks/useContentWidth';
@@ -9,13 +11,12 @@ import ShelfEntryRow from './ShelfEntryRow';
 import ShelfEntryTile from './ShelfEntryTile';
 import ShelfToolbar from './ShelfToolbar';
 
-const GRID_COLUMN_COUNT = 3;
+const LARGE_FONT_SCALE = 1.5;
 
 const LAYOUT_PROPS = {
   grid: {
     padded: true,
     gap: 'md',
-    numColumns: GRID_COLUMN_COUNT,
     skeleton: <ListSkeleton variant="coverGrid" count={3} />,
   },
   list: {skeleton: <ListSkeleton variant="book" />},
@@ -39,13 +40,16 @@ const ShelfEntryList = ({
   const {layout, sort} = useShelfViewStore();
   const query = useShelfEntries(userId, {shelf, sort, q: searchText});
   const countsQuery = useShelfCounts(userId, searchText);
-  const tileWidth = useColumnWidth(GRID_COLUMN_COUNT);
+  const gridColumnCount =
+    useWindowDimensions().fontScale < LARGE_FONT_SCALE ? 3 : 2;
+  const tileWidth = useColumnWidth(gridColumnCount);
 
   return (
     <PaginatedList
       // Another list starts at its top.
       key={[layout, shelf, searchText].join()}
       {...LAYOUT_PROPS[layout]}
+      numColumns={layout === 'grid' ? gridColumnCount : 1}
       query={query}
       keyExtractor={entry => entry.bookId}
       onRefresh={() => Promise.all([query.refetch(), countsQuery.refetch()])}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import AppTextInput from '../../../components/ui/AppTextInput';
 import Banner from '../../../components/ui/Banner';
@@ -15,6 +15,9 @@ import AudiencePicker from './AudiencePicker';
 import ComposerBook from './ComposerBook';
 import ComposerPhotos from './ComposerPhotos';
 import type {DraftProps} from './types';
+
+// Below this width the avatar would wrap the chips and push the text under the keyboard.
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 type Props = DraftProps & {
   isAudienceFixed: boolean;
@@ -33,12 +36,14 @@ const ComposerFields = ({
 }: Props) => {
   const {t} = useTranslation();
   const user = useCurrentUser();
+  const {width, fontScale} = useWindowDimensions();
+  const isAvatarVisible = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
 
   return (
     <Column gap="md" style={styles.fields}>
       <Row wrap justify="space-between" style={styles.options}>
         <Row gap="sm" style={styles.kinds}>
-          <Avatar user={user} size={40} />
+          {isAvatarVisible && <Avatar user={user} size={40} />}
           <ChoiceChips
             accessibilityLabel={t('posts.composer.kind')}
             options={[

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import CharacterCounter from '../../../components/ui/form/CharacterCounter';
 import IconButton from '../../../components/ui/IconButton';
 import Row from '../../../components/ui/Row';
+import Toolbar from '../../../components/ui/Toolbar';
 import type {PhotoPicker} from '../../../hooks/usePhotoPicker';
 import {showErrorToast} from '../../../services/toast';
 import {spacing} from '../../../theme/metrics';
@@ -24,7 +25,7 @@ const ComposerToolbar = ({draft, onChange, picker, onPickBook}: Props) => {
         );
 
   return (
-    <Row justify="space-between" style={styles.toolbar}>
+    <Toolbar justify="space-between" style={styles.toolbar}>
       <Row>
         <IconButton
           icon="image"
@@ -65,7 +66,7 @@ const ComposerToolbar = ({draft, onChange, picker, onPickBook}: Props) => {
         text={draft.text}
         limit={MAX_POST_LENGTH}
       />
-    </Row>
+    </Toolbar>
   );
 };
 
