@@ -1,6 +1,6 @@
 from collections.abc import Collection
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from derkenar.errors.common import NotFoundError
 from derkenar.errors.media import MediaNotFoundError
@@ -12,15 +12,16 @@ from derkenar.utils.media_urls import is_signature_valid
 
 def require_own_media(actor: User, keys: Collection[str]) -> None:
     """Check that `actor` may attach each key, and keep the purge off them until commit."""
-    if not keys:
-        return
-    own_keys = db.session.scalars(
-        select(Media.key)
-        .where(Media.key.in_(keys), Media.owner_id == actor.id, ~Media.is_restricted)
-        .with_for_update(read=True, key_share=True)
-    )
-    if set(own_keys) != set(keys):
+    if lock_media_keys(keys, Media.owner_id == actor.id, ~Media.is_restricted) != set(keys):
         raise MediaNotFoundError
+
+
+def lock_media_keys(keys: Collection[str], *conditions: ColumnElement[bool]) -> set[str]:
+    """Return the `keys` that meet `conditions`, and prevent their deletion until commit."""
+    if not keys:
+        return set()
+    statement = select(Media.key).where(Media.key.in_(keys), *conditions)
+    return set(db.session.scalars(statement.with_for_update(read=True, key_share=True)))
 
 
 def require_signed_url(key: str, expires: int, signature: str) -> None:

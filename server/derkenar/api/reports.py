@@ -6,12 +6,12 @@ from apiflask import APIBlueprint
 
 from derkenar.api.authentication import get_actor
 from derkenar.queries.moderation import sanctions, terms
+from derkenar.schemas.auth import HandleQuery
 from derkenar.schemas.base import Page, PageQuery
 from derkenar.schemas.moderation import AppealRequest, SanctionSchema
 from derkenar.schemas.reports import (
     CreateReportRequest,
     FlaggedTermListSchema,
-    ReportableUserQuery,
     ReportableUserSchema,
     ReportSchema,
 )
@@ -28,9 +28,9 @@ def create_report(body: CreateReportRequest) -> ReportSchema:
 
 
 @blueprint.get("/reports/user-lookup")
-@blueprint.input(ReportableUserQuery, location="query", arg_name="query")
+@blueprint.input(HandleQuery, location="query", arg_name="query")
 @blueprint.output(ReportableUserSchema)
-def get_reportable_user(query: ReportableUserQuery) -> ReportableUserSchema:
+def get_reportable_user(query: HandleQuery) -> ReportableUserSchema:
     return ReportableUserSchema.model_validate(reports.get_reportable_user(query.handle))
 
 

@@ -58,7 +58,7 @@ class ReportGroup(Base):
     target_type: Mapped[TargetType]
     target_id: Mapped[UUID]
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
-    # The gravest reason among the reports, and its priority. The queue starts at priority 0.
+    # The most severe reason among the reports, and its priority. The queue starts at priority 0.
     reason: Mapped[ReportReason]
     priority: Mapped[int]
     state: Mapped[ReportState] = mapped_column(default=ReportState.OPEN)

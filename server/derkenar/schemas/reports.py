@@ -7,8 +7,7 @@ from uuid import UUID
 from pydantic import StringConstraints
 
 from derkenar.models.report import ReportReason, ReportState, TargetType
-from derkenar.schemas.auth import Handle
-from derkenar.schemas.base import QueryModel, RequestModel, ResponseModel
+from derkenar.schemas.base import RequestModel, ResponseModel
 
 
 class CreateReportRequest(RequestModel):
@@ -28,10 +27,6 @@ class ReportSchema(ResponseModel):
     created_at: datetime
     # True when the request was ignored and the fields describe the earlier report.
     already_reported: bool
-
-
-class ReportableUserQuery(QueryModel):
-    handle: Handle
 
 
 class ReportableUserSchema(ResponseModel):

@@ -7,6 +7,7 @@ from tests.factories.clubs import add_member, create_club
 from tests.factories.events import add_attendee, create_event
 from tests.factories.posts import create_post, create_review
 from tests.factories.users import create_user
+from tests.support.account import delete_account
 from tests.support.clients import connect_socket, create_client, get_error
 from tests.support.database import count_rows
 
@@ -29,12 +30,26 @@ def list_blocked_ids(user):
     return [item["id"] for item in create_client(user).get_all_items("/me/blocks")]
 
 
-def test_repeated_block_is_listed_once_and_only_for_the_blocker(viewer, other_user):
+def test_repeated_block_is_listed_once(viewer, other_user):
     block_user(viewer, other_user)
+
     block_user(viewer, other_user)
 
     assert list_blocked_ids(viewer) == [str(other_user.id)]
+
+
+def test_block_is_not_listed_for_the_blocked_user(viewer, other_user):
+    block_user(viewer, other_user)
+
     assert list_blocked_ids(other_user) == []
+
+
+def test_deleted_user_leaves_the_list(viewer, other_user):
+    block_user(viewer, other_user)
+
+    delete_account(other_user)
+
+    assert list_blocked_ids(viewer) == []
 
 
 def test_block_ends_following_in_both_directions(viewer, other_user):

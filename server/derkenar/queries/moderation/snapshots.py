@@ -46,7 +46,7 @@ def select_target_snapshot(report_id: IdColumn) -> ScalarSelect[Any]:
 
 
 def get_group_summary_fields(group: type[ReportGroup] = ReportGroup) -> Fields:
-    """The snapshot is that of the first report with the group's gravest reason."""
+    """The snapshot is that of the first report with the group's most severe reason."""
     first_report_id = (
         select(Report.id)
         .where(Report.group_id == group.id, Report.reason == group.reason)

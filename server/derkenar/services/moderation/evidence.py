@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import case, func
 from sqlalchemy.dialects.postgresql import insert
 
+from derkenar.access.media import lock_media_keys
 from derkenar.database import insert_row
 from derkenar.extensions import db
 from derkenar.models.book import Book
@@ -82,7 +83,7 @@ def store_report(
 
 def upsert_open_group(evidence: Evidence, reason: ReportReason) -> UUID:
     priority = PRIORITIES[reason]
-    gravest_values = {
+    highest_priority_values = {
         "reason": case((ReportGroup.priority > priority, reason.value), else_=ReportGroup.reason),
         "priority": func.least(ReportGroup.priority, priority),
     }
@@ -96,7 +97,7 @@ def upsert_open_group(evidence: Evidence, reason: ReportReason) -> UUID:
             priority=priority,
         )
         .on_conflict_do_update(
-            index_elements=["target_id"], index_where=IS_OPEN_SQL, set_=gravest_values
+            index_elements=["target_id"], index_where=IS_OPEN_SQL, set_=highest_priority_values
         )
     )
     return db.session.scalars(statement.returning(ReportGroup.id)).one()
@@ -116,5 +117,7 @@ def store_snapshot(report: Report, position: int, content: ContentCopy) -> None:
             published_at=content.published_at,
         )
     )
-    for index, key in enumerate(filter(None, content.photo_keys)):
+    # A concurrent deletion of the content also deletes its photos.
+    stored_keys = lock_media_keys([key for key in content.photo_keys if key])
+    for index, key in enumerate(key for key in content.photo_keys if key in stored_keys):
         insert_row(SnapshotPhoto(snapshot_id=snapshot.id, position=index, media_key=key))

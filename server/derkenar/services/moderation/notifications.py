@@ -9,13 +9,13 @@ from derkenar.services.realtime import UserIds, emit_to_users
 
 
 def notify_reporters(reporter_ids: UserIds, kind: NotificationKind) -> None:
-    announce_decision(reporter_ids, NotificationContent(kind, "notifications"))
+    notify_about_decision(reporter_ids, NotificationContent(kind, "notifications"))
 
 
 def notify_sanctioned_user(sanction: Sanction, kind: NotificationKind) -> None:
-    announce_decision([sanction.user_id], NotificationContent(kind, "settings/sanctions"))
+    notify_about_decision([sanction.user_id], NotificationContent(kind, "settings/sanctions"))
 
 
-def announce_decision(user_ids: UserIds, content: NotificationContent) -> None:
+def notify_about_decision(user_ids: UserIds, content: NotificationContent) -> None:
     notify_users(user_ids, content)
     emit_to_users(user_ids, "moderation:changed", ModerationChangedSchema())

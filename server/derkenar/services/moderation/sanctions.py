@@ -16,6 +16,7 @@ from derkenar.models.report import ReportGroup
 from derkenar.models.user import User, UserStatus
 from derkenar.services.moderation.audit import record_sanction_action
 from derkenar.services.moderation.notifications import notify_sanctioned_user
+from derkenar.services.moderation.photos import list_reported_photo_keys, set_photo_state
 from derkenar.services.moderation.targets.registry import TARGET_MODULES
 from derkenar.services.video.calls import end_user_calls
 from derkenar.utils.clock import get_current_time
@@ -27,7 +28,7 @@ def remove_target(actor: User, group: ReportGroup) -> None:
     removal = insert_row(
         Sanction(group_id=group.id, user_id=group.author_id, kind=SanctionKind.REMOVAL)
     )
-    TARGET_MODULES[group.target_type].set_state(group.target_id, ContentState.REMOVED, removal)
+    set_target_state(group, ContentState.REMOVED, removal)
     record_sanction_action(actor, AuditAction.CONTENT_REMOVED, removal)
     notify_sanctioned_user(removal, NotificationKind.CONTENT_REMOVED)
 
@@ -62,9 +63,15 @@ def reverse_sanction(actor: User, sanction_id: UUID) -> None:
 
 def restore_target(actor: User, removal: Sanction) -> None:
     group = db.session.get_one(ReportGroup, removal.group_id)
-    TARGET_MODULES[group.target_type].set_state(group.target_id, ContentState.VISIBLE, removal)
+    set_target_state(group, ContentState.VISIBLE, removal)
     record_sanction_action(actor, AuditAction.CONTENT_RESTORED, removal)
     notify_sanctioned_user(removal, NotificationKind.CONTENT_RESTORED)
+
+
+def set_target_state(group: ReportGroup, state: ContentState, removal: Sanction) -> None:
+    TARGET_MODULES[group.target_type].set_state(group.target_id, state, removal)
+    # The author may have detached these photos from the target since the report.
+    set_photo_state(list_reported_photo_keys(group), state)
 
 
 def lift_suspension(actor: User, suspension: Sanction) -> None:
@@ -97,7 +104,7 @@ def update_suspension_status(user: User) -> None:
 
 
 def clear_expired_suspensions() -> None:
-    """Tidies the rows of absent users. Access checks compare the end time themselves."""
+    """Updates the rows of inactive users. Access checks compare the end time themselves."""
     db.session.execute(
         update(User)
         .where(User.status == UserStatus.SUSPENDED, User.suspended_until <= get_current_time())

@@ -21,10 +21,15 @@ def test_removed_post_is_hidden_from_others(reporter, post):
     assert create_client(reporter).get_all_items("/discover") == []
 
 
-def test_author_sees_and_is_told_of_the_removal(author, post):
+def test_author_sees_the_removed_state(author, post):
     create_sanction(post)
 
     assert create_client(author).get(f"/posts/{post.id}").json["state"] == "removed"
+
+
+def test_author_is_notified_of_the_removal(author, post):
+    create_sanction(post)
+
     assert list_notification_kinds(author) == ["content_removed"]
 
 
@@ -70,13 +75,20 @@ def test_removed_message_leaves_an_open_chat(reporter, author):
     assert chat.list_history_texts() == []
 
 
-def test_removed_club_is_hidden_and_its_events_are_cancelled(reporter):
+def test_removed_club_is_hidden(reporter):
+    club = create_club()
+
+    create_sanction(club)
+
+    assert create_client(reporter).get(f"/clubs/{club.id}").status_code == 404
+
+
+def test_club_removal_cancels_its_events():
     club = create_club()
     event = create_event(club)
 
     create_sanction(club)
 
-    assert create_client(reporter).get(f"/clubs/{club.id}").status_code == 404
     assert reload_row(event).state == "cancelled"
 
 

@@ -143,7 +143,7 @@ def test_lookup_of_a_blocker_returns_only_id_and_handle(reporter, author):
 @pytest.mark.parametrize(
     ("decision", "expected_kind"), [("dismiss", "report_dismissed"), ("remove", "report_actioned")]
 )
-def test_reporter_hears_the_outcome(moderator, reporter, post, decision, expected_kind):
+def test_reporter_is_notified_of_the_outcome(moderator, reporter, post, decision, expected_kind):
     moderator.decide_group(create_report_group(post, reporter).id, decision)
 
     assert list_notification_kinds(reporter) == [expected_kind]

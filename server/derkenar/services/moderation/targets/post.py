@@ -1,7 +1,4 @@
-from collections.abc import Sequence
 from uuid import UUID
-
-from sqlalchemy import select
 
 from derkenar.access.lookup import get_row
 from derkenar.access.reports import was_post_visible_since
@@ -9,9 +6,10 @@ from derkenar.database import lock_row, update_row
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.moderation import Sanction
-from derkenar.models.post import Post, PostPhoto
+from derkenar.models.post import Post
 from derkenar.models.report import TargetType
 from derkenar.models.user import User
+from derkenar.queries.posts import list_photo_keys
 from derkenar.services.moderation.evidence import (
     ContentCopy,
     Evidence,
@@ -44,9 +42,3 @@ def build_evidence(post: Post) -> Evidence:
 def copy_post(post: Post) -> ContentCopy:
     title = find_book_title(post.book_id)
     return ContentCopy(post.author_id, post.text, post.created_at, title, list_photo_keys(post))
-
-
-def list_photo_keys(post: Post) -> Sequence[str]:
-    return db.session.scalars(
-        select(PostPhoto.media_key).filter_by(post_id=post.id).order_by(PostPhoto.position)
-    ).all()
