@@ -53,7 +53,7 @@ def create_sample_checkpoint(owner: User, reading: Reading, record: Record) -> N
 def set_member_pages(book: Book, record: Record) -> None:
     other_editions = select(Book).where(Book.work_id == book.work_id, Book.id != book.id)
     for handle, page in record.get("pages", {}).items():
-        has_other_edition = handle in record["otherEditionUsers"]
+        has_other_edition = handle in record.get("otherEditionUsers", [])
         edition = db.session.scalars(other_editions).one() if has_other_edition else book
         shelve_book(
             get_user(handle),

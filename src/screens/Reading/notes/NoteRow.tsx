@@ -67,7 +67,7 @@ const NoteRow = ({note}: Props) => {
 
 const styles = StyleSheet.create({
   page: {
-    minWidth: 54,
+    minWidth: 58,
     flexShrink: 0,
     paddingTop: spacing.lg,
     paddingRight: spacing.xs,
