@@ -68,3 +68,13 @@ def run_concurrently(calls):
 
 def get_error(response):
     return response.status_code, response.json["code"]
+
+
+def list_get_paths(**ids):
+    """Return the path of every GET route whose parameters are among `ids`."""
+    urls = app_ctx.app.url_map.bind("localhost")
+    return [
+        urls.build(rule.endpoint, {name: ids[name] for name in rule.arguments})
+        for rule in app_ctx.app.url_map.iter_rules()
+        if "GET" in rule.methods and rule.arguments <= ids.keys()
+    ]
