@@ -22,12 +22,12 @@ def is_public_view(view: Callable[..., object]) -> bool:
     return getattr(view, "is_public", False)
 
 
-def authenticate_request() -> None:
+def authenticate_request(*, is_write: bool) -> None:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise UnauthorizedError
     g.session_id = parse_session_id(authorization.token)
-    g.actor = authenticate_session(g.session_id)
+    g.actor = authenticate_session(g.session_id, is_write=is_write)
 
 
 def get_actor() -> User:

@@ -38,9 +38,10 @@ def prepare_request() -> None:
 
 
 def authorize_request(is_public: bool) -> None:
+    is_write = request.method in WRITE_METHODS
     if not is_public:
-        authenticate_request()
-    if request.method in WRITE_METHODS:
+        authenticate_request(is_write=is_write)
+    if is_write:
         client = get_client_address() if is_public else get_actor().id
         enforce_rate_limit(WRITE_LIMIT, f"write:{client}")
 

@@ -6,6 +6,7 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import bindparam, delete, select, update
 
+from derkenar.access.account_lock import TRY_SHARED_ACCOUNT_LOCK, lock_account_shared
 from derkenar.access.sessions import is_session_active
 from derkenar.access.users import is_suspended
 from derkenar.database import insert_row, lock_row, update_row
@@ -23,6 +24,7 @@ SESSION_USER = (
     .join(UserSession, UserSession.user_id == User.id)
     .where(UserSession.id == bindparam("session_id"), is_session_active())
 )
+LOCKED_SESSION_USER = SESSION_USER.add_columns(TRY_SHARED_ACCOUNT_LOCK.label("has_lock"))
 
 
 def create_session(user: User) -> str:
@@ -39,14 +41,19 @@ def parse_session_id(token: str) -> UUID:
         raise UnauthorizedError from error
 
 
-def authenticate_session(session_id: UUID) -> User:
-    row = db.session.execute(SESSION_USER, {"session_id": session_id}).first()
+def authenticate_session(session_id: UUID, *, is_write: bool = False) -> User:
+    statement = LOCKED_SESSION_USER if is_write else SESSION_USER
+    row = db.session.execute(statement, {"session_id": session_id}).first()
     if row is None:
         raise UnauthorizedError
-    user, last_used_at = row
+    user: User = row.User
+    if is_write and not row.has_lock:
+        # The account is being deleted: wait for the outcome.
+        lock_account_shared(user.id)
+        return authenticate_session(session_id)
 
     now = get_current_time()
-    if now - last_used_at > LAST_USED_RESOLUTION:
+    if now - row.last_used_at > LAST_USED_RESOLUTION:
         db.session.execute(
             update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
         )

@@ -35,7 +35,7 @@ def register_event(
     """Call `handler(actor, payload)` for `event`, checking the session each time."""
 
     def call_handler(payload: object) -> ResponseModel | None:
-        actor = authenticate_session(get_socket_session_id())
+        actor = authenticate_session(get_socket_session_id(), is_write=True)
         enforce_rate_limit(EVENT_LIMIT, f"socket:{actor.id}")
         return handler(actor, parse_payload(payload_model, payload))
 

@@ -2,7 +2,8 @@ import secrets
 
 from sqlalchemy import delete, select, union, update
 
-from derkenar.database import lock_rows, update_row
+from derkenar.access.account_lock import lock_account_exclusively
+from derkenar.database import commit_transaction, lock_rows, update_row
 from derkenar.extensions import db
 from derkenar.models.chat import Message
 from derkenar.models.club import Club
@@ -50,6 +51,10 @@ def erase_account(user: User, *, erase_content: bool) -> None:
     """The steps follow the lock order: imports, clubs, events, books, posts, users."""
     # Waits for a running import batch, whose entries `clear_shelf` would not see.
     lock_rows(ShelfImport, ShelfImport.user_id == user.id)
+    exclude_own_writes(user)
+    if user.status == UserStatus.DELETED:
+        return
+
     leave_all_clubs(user)
     end_user_calls(user.id)
     if erase_content:
@@ -70,6 +75,13 @@ def erase_account(user: User, *, erase_content: bool) -> None:
     erase_removed_profiles(user)
     remove_references(user)
     delete_unattached_media(Media.owner_id == user.id)
+
+
+def exclude_own_writes(user: User) -> None:
+    # Releases this request's shared lock, with which two deletions would wait for each other.
+    commit_transaction()
+    lock_account_exclusively(user.id)
+    db.session.refresh(user)
 
 
 def erase_club_covers(user: User) -> None:
