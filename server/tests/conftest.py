@@ -6,30 +6,24 @@ import pytest
 from redis import Redis
 
 from derkenar.app import create_app
-from derkenar.config import Settings
 from derkenar.extensions import db
 from tests.factories.books import create_book
 from tests.factories.users import create_user
 from tests.support.clients import create_client
 from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.mail import MailServer
+from tests.support.settings import build_settings
 
 
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
     name = f"derkenar_test_{uuid4().hex[:12]}"
     with create_temporary_database(name) as database_url:
-        yield Settings(
-            secret_key="test-secret-key-of-at-least-32-characters",
-            public_url="http://localhost",
-            cors_origins=[],
+        yield build_settings(
             database_url=database_url,
             redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379/0"),
             redis_key_prefix=name,
             media_storage_url=str(tmp_path_factory.mktemp("media")),
-            mail_default_sender="Derkenar <noreply@derkenar.example>",
-            operator_name="Derkenar Test",
-            operator_email="contact@derkenar.example",
         )
 
 
