@@ -14,7 +14,7 @@ import {createNativeServices} from './src/native/createNativeServices';
 
 /**
  * @param {{apiUrl: string}} initialProps `apiUrl` is the native build's
- * DERKENAR_API_URL, passed by MainActivity.kt and AppDelegate.swift.
+ * DERKENAR_API_URL, passed by MainActivity.kt and SceneDelegate.swift.
  */
 const Root = ({apiUrl}) => {
   const services = useMemo(() => createNativeServices(apiUrl), [apiUrl]);
