@@ -22,7 +22,7 @@
 </ul>
 
 <h2>On your phone</h2>
-<p>The app keeps your session, preferences, drafts, unsent changes and a cache for offline use. It uses the camera and microphone only for photos, barcodes and calls. On Android, Google’s ML Kit reads barcodes on the device; it may send Google technical diagnostics. A map or web link opens in another app, under that app’s terms.</p>
+<p>The app keeps your session, preferences, drafts, unsent changes and a cache for offline use. It uses the camera and microphone only for photos, barcodes and calls. On Android, Google’s ML Kit reads barcodes on the device, and the camera image stays there. For diagnostics and usage analytics, ML Kit sends Google details of the device and the app, an installation identifier, and performance and usage metrics. A map or web link opens in another app, under that app’s terms.</p>
 
 <h2>How long</h2>
 <p>Your data stays until you delete it or your account. A photo that is attached to nothing is deleted after a day, an import’s rows after 30 days, and an unused session after 90 days. Reports and moderation decisions are kept after an account is deleted.</p>

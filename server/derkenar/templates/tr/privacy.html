@@ -22,7 +22,7 @@
 </ul>
 
 <h2>Telefonunda</h2>
-<p>Uygulama oturumunu, tercihlerini, taslaklarını, gönderilmemiş değişikliklerini ve çevrim dışı kullanım için bir önbellek tutar. Kamerayı ve mikrofonu yalnızca fotoğraf, barkod ve görüşmeler için kullanır. Android’de barkodları Google ML Kit cihazın üzerinde okur; bu bileşen Google’a teknik tanılama verileri gönderebilir. Harita ve web bağlantıları başka bir uygulamada, o uygulamanın koşullarıyla açılır.</p>
+<p>Uygulama oturumunu, tercihlerini, taslaklarını, gönderilmemiş değişikliklerini ve çevrim dışı kullanım için bir önbellek tutar. Kamerayı ve mikrofonu yalnızca fotoğraf, barkod ve görüşmeler için kullanır. Android’de barkodları Google ML Kit cihazında okur; kamera görüntüsü cihazından çıkmaz. ML Kit, tanılama ve kullanım analizi için Google’a cihaz ve uygulama bilgilerini, kuruluma özgü bir tanımlayıcıyı, performans ve kullanım ölçümlerini gönderir. Harita ve web bağlantıları başka bir uygulamada, o uygulamanın koşullarıyla açılır.</p>
 
 <h2>Ne kadar süreyle?</h2>
 <p>Verilerin, sen onları ya da hesabını silene kadar durur. Hiçbir yere eklenmemiş fotoğraf bir gün, içe aktarma satırları 30 gün, kullanılmayan oturum 90 gün sonra silinir. Şikâyetler ve moderasyon kararları hesap silindikten sonra da saklanır.</p>
