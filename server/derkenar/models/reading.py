@@ -60,10 +60,9 @@ class Checkpoint(Base):
 
 
 class CountThreshold(Base):
-    """A position at which a club has counted its members. It outlives checkpoints and readings."""
+    """A position at which a club has counted its members. It outlives its checkpoint."""
 
     __tablename__ = "count_thresholds"
 
-    club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"), primary_key=True)
-    work_id: Mapped[UUID] = mapped_column(primary_key=True)
+    reading_id: Mapped[UUID] = mapped_column(ForeignKey("readings.id"), primary_key=True)
     position: Mapped[float] = mapped_column(primary_key=True)

@@ -957,16 +957,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_contributions_book_id"), "contributions", ["book_id"], unique=False)
     op.create_table(
-        "count_thresholds",
-        sa.Column("club_id", sa.Uuid(), nullable=False),
-        sa.Column("work_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Double(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["club_id"], ["clubs.id"], name=op.f("fk_count_thresholds_club_id")
-        ),
-        sa.PrimaryKeyConstraint("club_id", "work_id", "position", name=op.f("pk_count_thresholds")),
-    )
-    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -1500,6 +1490,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "count_thresholds",
+        sa.Column("reading_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reading_id"], ["readings.id"], name=op.f("fk_count_thresholds_reading_id")
+        ),
+        sa.PrimaryKeyConstraint("reading_id", "position", name=op.f("pk_count_thresholds")),
+    )
+    op.create_table(
         "likes",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1984,6 +1983,7 @@ def downgrade() -> None:
     op.drop_table("notes")
     op.drop_table("messages")
     op.drop_table("likes")
+    op.drop_table("count_thresholds")
     op.drop_table("comments")
     op.drop_table("checkpoints")
     op.drop_table("calls")
@@ -1997,7 +1997,6 @@ def downgrade() -> None:
     op.drop_table("polls")
     op.drop_table("memberships")
     op.drop_table("events")
-    op.drop_table("count_thresholds")
     op.drop_table("contributions")
     op.drop_table("book_corrections")
     op.drop_table("audit_entries")

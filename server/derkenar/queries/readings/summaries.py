@@ -7,14 +7,14 @@ from sqlalchemy import ColumnElement, ScalarSelect, select
 from sqlalchemy.orm import aliased
 
 from derkenar.access.readings import IS_CURRENT
-from derkenar.access.viewer import IdColumn
+from derkenar.access.viewer import IdColumn, IdValue
 from derkenar.models.book import Book
 from derkenar.models.reading import Reading
 from derkenar.queries.rows import build_json_object
 from derkenar.queries.summaries import select_book_summary
 
 
-def is_reading_of_work(book_id: IdColumn) -> ColumnElement[bool]:
+def is_reading_of_work(book_id: IdValue) -> ColumnElement[bool]:
     """True for a reading of any edition of the work that `book_id` belongs to."""
     book, edition = aliased(Book), aliased(Book)
     return Reading.book_id.in_(

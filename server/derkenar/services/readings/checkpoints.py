@@ -7,8 +7,9 @@ from derkenar.access.readings import ReadingAccess, lock_managed_reading
 from derkenar.database import insert_row, update_row
 from derkenar.errors.readings import ReadingFinishedError, ScheduleFullError
 from derkenar.extensions import db
-from derkenar.models.reading import Checkpoint, CountThreshold
+from derkenar.models.reading import Checkpoint, CountThreshold, Reading
 from derkenar.models.user import User
+from derkenar.queries.readings.summaries import is_reading_of_work
 from derkenar.schemas.readings import CreateCheckpointRequest, UpdateCheckpointRequest
 from derkenar.services.readings.changes import (
     build_changes,
@@ -83,13 +84,15 @@ def reserve_threshold(access: ReadingAccess, position: float) -> float:
     A nearby earlier threshold is reused. An admin could otherwise find a member's exact page
     by moving a checkpoint and watching its count.
     """
-    scope = {"club_id": access.reading.club_id, "work_id": access.work_id}
+    reading = access.reading
     distance = func.abs(CountThreshold.position - position)
     threshold = db.session.scalar(
         select(CountThreshold)
-        .filter_by(**scope)
+        .join(Reading)
+        .where(Reading.club_id == reading.club_id, is_reading_of_work(reading.book_id))
         .where(distance < MIN_THRESHOLD_DISTANCE)
         .order_by(distance)
         .limit(1)
     )
-    return (threshold or insert_row(CountThreshold(position=position, **scope))).position
+    threshold = threshold or insert_row(CountThreshold(reading_id=reading.id, position=position))
+    return threshold.position
