@@ -21,7 +21,6 @@ def seed_events() -> None:
         seed_upcoming_events()
     with rewind_clock(days=2):
         seed_full_event()
-    with rewind_clock(hours=20):
         seed_joinable_event()
 
 
@@ -98,7 +97,7 @@ def seed_joinable_event() -> None:
         ["barisoz", "emrecelik", "elifokur"],
         title="Açık okuma odası",
         kind="online",
-        starts_at=get_local_time(0, time(0)),
+        starts_at=get_local_time(-1, time(20)),
         # A long event keeps a room open for days after the database was seeded.
         ends_at=get_local_time(7, time(23)),
         description="Oda bütün hafta açık. Kitabını al, istediğin saatte uğra.",

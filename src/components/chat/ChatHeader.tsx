@@ -3,17 +3,11 @@ import {StyleSheet} from 'react-native';
 
 import {useAppTheme} from '../../context/ThemeContext';
 import {layout} from '../../theme/metrics';
-import {BAR_MAX_FONT_SCALE} from '../../theme/typography';
 import AppText from '../ui/AppText';
 import BackButton from '../ui/BackButton';
 import Column from '../ui/Column';
-import Row from '../ui/Row';
+import Toolbar from '../ui/Toolbar';
 import Touchable, {type TouchableProps} from '../ui/Touchable';
-
-const LINE_PROPS = {
-  numberOfLines: 1,
-  maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
-};
 
 export const CHAT_HEADER_IMAGE_SIZE = 38;
 
@@ -30,23 +24,23 @@ const ChatHeader = ({image, title, subtitle, link, children}: Props) => {
   const {colors} = useAppTheme();
 
   return (
-    <Row paddingX="xs" style={[styles.bar, {borderColor: colors.border}]}>
+    <Toolbar paddingX="xs" style={[styles.bar, {borderColor: colors.border}]}>
       <BackButton />
       <Touchable {...link} style={styles.link}>
         {image}
         <Column flex>
-          <AppText {...LINE_PROPS} variant="name">
+          <AppText numberOfLines={1} variant="name">
             {title}
           </AppText>
           {subtitle ? (
-            <AppText {...LINE_PROPS} variant="caption" color="textSecondary">
+            <AppText numberOfLines={1} variant="caption" color="textSecondary">
               {subtitle}
             </AppText>
           ) : null}
         </Column>
       </Touchable>
       {children}
-    </Row>
+    </Toolbar>
   );
 };
 

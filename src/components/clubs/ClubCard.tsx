@@ -32,10 +32,10 @@ const ClubCard = ({club}: Props) => {
         }
         onPress={openClub}>
         <ClubBanner club={club} height={CARD_BANNER_HEIGHT} />
-        <Column
-          paddingX="md"
-          style={[styles.heading, book && styles.besideCover]}>
-          <AppText variant="sectionTitle">{club.name}</AppText>
+        <Column paddingX="md" style={styles.heading}>
+          <AppText variant="sectionTitle" style={book && styles.besideCover}>
+            {club.name}
+          </AppText>
           <ClubDetails club={club} />
         </Column>
         {book && (

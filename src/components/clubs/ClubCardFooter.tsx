@@ -81,7 +81,11 @@ const ClubCardFooter = ({club}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  summary: {columnGap: spacing.sm, rowGap: 2},
+  summary: {
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   activity: {maxWidth: '100%'},
   footer: {paddingTop: spacing.xs},
 });

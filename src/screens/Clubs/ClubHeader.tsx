@@ -58,6 +58,30 @@ const ClubNotices = ({club}: Props) => {
   );
 };
 
+/** A long name takes a line of its own, above the details and the buttons. */
+const ClubTitle = ({club}: Props) => {
+  const isNameLong = club.name.length > MAX_SHORT_NAME_LENGTH;
+  const name = (
+    <AppText role="heading" variant={isNameLong ? 'title' : 'titleLarge'}>
+      {club.name}
+    </AppText>
+  );
+
+  return (
+    <Column>
+      {isNameLong && name}
+      <Row gap="xs">
+        <Column flex>
+          {!isNameLong && name}
+          <ClubDetails club={club} />
+        </Column>
+        {isClubMember(club) && <ClubCallButton club={club} />}
+        {isClubAdmin(club) && <InviteButton club={club} variant="round" />}
+      </Row>
+    </Column>
+  );
+};
+
 const ClubHeader = ({club}: Props) => {
   const bannerHeight = useOverlayHeaderHeight() + BANNER_HEIGHT_BELOW_HEADER;
 
@@ -66,22 +90,7 @@ const ClubHeader = ({club}: Props) => {
       <ClubBanner club={club} height={bannerHeight} />
       {isClubMember(club) && <ClubCallBanner clubId={club.id} />}
       <Column gap="md" paddingX="lg" style={styles.content}>
-        <Row gap="xs" align="flex-start">
-          <Column flex>
-            <AppText
-              role="heading"
-              variant={
-                club.name.length > MAX_SHORT_NAME_LENGTH
-                  ? 'title'
-                  : 'titleLarge'
-              }>
-              {club.name}
-            </AppText>
-            <ClubDetails club={club} />
-          </Column>
-          {isClubMember(club) && <ClubCallButton club={club} />}
-          {isClubAdmin(club) && <InviteButton club={club} variant="round" />}
-        </Row>
+        <ClubTitle club={club} />
         <CurrentReadingCard club={club} />
         <ClubAbout club={club} />
         <ClubNotices club={club} />

@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {storeClub, storeClubMember} from '../../../dev/testing/clubs';
 import {pressButton, pressControl} from '../../../dev/testing/interactions';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {api, renderApp, waitForSocket} from '../../../dev/testing/renderApp';
 import type {
   Club,
   MembershipRole,
@@ -65,6 +65,20 @@ it('lists only the members that match the search', async () => {
 
   await waitFor(() => expect(screen.queryByText('Mert')).not.toBeOnTheScreen());
   expect(screen.getByText('Zeynep')).toBeOnTheScreen();
+});
+
+it('stays on the touched member list when a request arrives', async () => {
+  const club = storeClub({role: 'admin'}, {visibility: 'approval'});
+  storeClubMember(club, 'Mert');
+  await openManager(club);
+  fireEvent(await screen.findByText('Mert'), 'touchStart');
+  await waitForSocket();
+
+  club.requestCount = 7;
+  api.emit('club:changed', {clubId: club.id});
+
+  await screen.findByText('7');
+  expect(screen.getByText('Mert')).toBeOnTheScreen();
 });
 
 it('shows the role of a promoted member', async () => {

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import AdminsOnlyState from '../../components/clubs/AdminsOnlyState';
+import Column from '../../components/ui/Column';
 import ListSkeleton from '../../components/ui/ListSkeleton';
 import QueryContent from '../../components/ui/QueryContent';
 import Screen from '../../components/ui/Screen';
@@ -38,7 +39,8 @@ const MemberManager = ({club}: {club: Club}) => {
   ];
 
   return (
-    <>
+    // After the first touch, a new request no longer changes the tab.
+    <Column flex onTouchStart={() => setSelectedTab(tab)}>
       <Tabs
         tabs={tabs.filter(
           ({value}) => value !== 'requested' || club.visibility === 'approval',
@@ -49,7 +51,7 @@ const MemberManager = ({club}: {club: Club}) => {
       {tab === 'requested' && <JoinRequestList clubId={club.id} />}
       {tab === 'active' && <ActiveMemberList club={club} />}
       {tab === 'removed' && <RemovedMemberList clubId={club.id} />}
-    </>
+    </Column>
   );
 };
 

@@ -60,7 +60,7 @@ button:focus-visible {
   bottom: 0;
   display: flex;
   justify-content: center;
-  gap: min(3vw, 12px);
+  gap: clamp(6px, 8vw - 20px, 12px);
   padding: 12px 8px 16px;
   background: var(--mediaBackground);
 }

@@ -79,6 +79,13 @@
   font-size: clamp(17px, 3.3vh, 28px);
 }
 
+/* In a short tile the name would cover a centered avatar. */
+@media (max-height: 660px) {
+  .two-columns .avatar {
+    margin-bottom: 24px;
+  }
+}
+
 .name-pill {
   position: absolute;
   bottom: 8px;
