@@ -1,3 +1,6 @@
+import os
+import signal
+
 import pytest
 
 from derkenar.models.book import Book
@@ -9,6 +12,7 @@ from tests.factories.users import create_user
 from tests.faults.support.celery import run_celery_worker
 from tests.faults.support.mail import queue_mails
 from tests.faults.support.waiting import wait_until
+from tests.faults.support.write_load import run_write_load
 from tests.support.clients import create_client
 from tests.support.database import count_rows
 from tests.support.shelf_imports import build_csv, build_row, preview_rows, upload_file
@@ -16,17 +20,22 @@ from tests.support.shelf_imports import build_csv, build_row, preview_rows, uplo
 pytestmark = pytest.mark.usefixtures("celery_scheduler")
 
 
-def test_mail_in_flight_survives_a_killed_worker(settings, mail_server):
+def test_mail_in_flight_survives_a_killed_worker(settings, api_server, mail_server):
     mail_server.is_hanging = True
     queue_mails("A", "B", "C")
-    with run_celery_worker(settings):
+    with run_celery_worker(settings) as worker:
         wait_until(lambda: mail_server.unanswered_count > 0)
+        with run_write_load(api_server) as load:
+            os.killpg(worker.pid, signal.SIGKILL)
+            worker.wait()
 
     mail_server.is_hanging = False
     with run_celery_worker(settings):
         wait_until(lambda: count_rows(OutgoingMail) == 0)
 
     assert mail_server.list_subjects() == ["A", "B", "C"]
+    assert load.failures == []
+    load.assert_each_write_stored_once()
 
 
 def test_import_resumes_after_a_killed_worker(settings):
