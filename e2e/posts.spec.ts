@@ -166,3 +166,21 @@ test('a double tap zooms a photo in the viewer', async ({user, openApp}) => {
     .poll(async () => (await photo.locator('img').first().boundingBox())?.width)
     .toBeGreaterThan(2 * page.viewportSize()!.width);
 });
+
+test('pressing the active tab scrolls the feed to the top', async ({
+  user,
+  openApp,
+}) => {
+  for (const text of ['First', 'Second', 'Third', 'Fourth', 'Fifth', 'Last']) {
+    await publishThought(user, `${text} thought${'\nand more'.repeat(5)}`);
+  }
+  const page = await openApp(user, '/feed');
+  const newestPost = page.getByText('Last thought');
+  await newestPost.hover();
+  await page.mouse.wheel(0, 500);
+  await expect(newestPost).not.toBeInViewport();
+
+  await page.getByRole('tab', {name: 'Feed'}).click();
+
+  await expect(newestPost).toBeInViewport();
+});

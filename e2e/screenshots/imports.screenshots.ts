@@ -3,6 +3,7 @@ import type {Page} from '@playwright/test';
 import {buildShelfImport} from '../../dev/api/fixtures/imports';
 import type {ShelfImport} from '../../src/services/api/generated/types.gen';
 import {captureScreen} from './support/captureScreen';
+import {suspendUploads} from './support/uploads';
 
 const START_LINK = '/shelf-import';
 
@@ -22,16 +23,6 @@ const pickFile = async (page: Page, buttonName: string) => {
     mimeType: 'text/csv',
     buffer: Buffer.from('Ad,Fiyat\nKar,10'),
   });
-};
-
-/** Runs in the page. An intercepted upload would keep the capture waiting for it. */
-const suspendUploads = () => {
-  const {send} = XMLHttpRequest.prototype;
-  XMLHttpRequest.prototype.send = function (body) {
-    if (!(body instanceof FormData)) {
-      send.call(this, body);
-    }
-  };
 };
 
 const captureState = (name: string, overrides: Partial<ShelfImport>) =>

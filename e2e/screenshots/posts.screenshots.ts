@@ -3,6 +3,7 @@ import type {Post} from '../../src/services/api/generated/types.gen';
 import {pickPhotos} from '../support/photos';
 import {API_URL} from '../support/stack';
 import {captureScreen} from './support/captureScreen';
+import {suspendUploads} from './support/uploads';
 
 type Step = NonNullable<Parameters<typeof captureScreen>[1]['steps']>;
 type ApiContext = Pick<Parameters<Step>[0], 'client'>;
@@ -123,6 +124,19 @@ captureScreen('feed-pending-post', {
   },
 });
 
+captureScreen('feed-uploading', {
+  user: 'new',
+  link: '/composer',
+  prepare: ({page}) => page.addInitScript(suspendUploads),
+  steps: async context => {
+    await writePhotoDraft(context);
+    await pressPublish(context);
+    await context.page
+      .getByText(context.t('offline.outbox.uploading'))
+      .scrollIntoViewIfNeeded();
+  },
+});
+
 captureScreen('feed-refused-post', {
   link: '/composer',
   prepare: ({page}) =>
@@ -200,6 +214,20 @@ captureScreen('composer-photos', {
       .click();
     await context.page.getByLabel(context.t('photos.takePhoto')).click();
   },
+});
+
+captureScreen('composer-book-picker', {
+  link: '/composer',
+  steps: ({page, t}) => page.getByLabel(t('posts.composer.addBook')).click(),
+  request: '/users/*/shelf',
+  treatments: ['empty'],
+});
+
+captureScreen('composer-edit', {
+  link: async context =>
+    `/composer?postId=${(await findSeededPost(context, post => post.author.handle === 'elifokur')).id}`,
+  request: '/posts/*',
+  treatments: ['not-found'],
 });
 
 captureScreen('composer-audience', {

@@ -4,11 +4,12 @@ import {
   useQueryClient,
   type InfiniteData,
 } from '@tanstack/react-query';
+import {useEffect} from 'react';
 
 import {getDiscoverFeed, getFeed} from '../services/api/generated/sdk.gen';
 import type {PostPage} from '../services/api/generated/types.gen';
 import {getErrorMessage} from '../services/api/getErrorMessage';
-import {PERSISTED_QUERY} from '../services/query/persistence';
+import {PERSISTED_QUERY, truncatePages} from '../services/query/persistence';
 import {postKeys, type FeedName} from '../services/queryKeys/posts';
 import {showErrorToast} from '../services/toast';
 import {usePaginatedQuery} from './usePaginatedQuery';
@@ -45,6 +46,23 @@ export const useFeed = (name: FeedName, isScrolled: boolean) => {
     refetchOnReconnect: !isScrolled,
     ...PERSISTED_QUERY,
   });
+
+  // On a return to the top, the distant pages are dropped, which bounds the next refetch.
+  useEffect(() => {
+    if (!isScrolled) {
+      return undefined;
+    }
+    return () => {
+      queryClient.setQueryData<InfiniteData<unknown>>(
+        postKeys.feed(name),
+        data => data && truncatePages(data),
+        {
+          updatedAt: queryClient.getQueryState(postKeys.feed(name))
+            ?.dataUpdatedAt,
+        },
+      );
+    };
+  }, [isScrolled, name, queryClient]);
 
   // A refetch would request every loaded page again, one after another.
   const refreshFeed = async (): Promise<void> => {

@@ -72,6 +72,13 @@ export const bannerPalettes: CoverPalette[] = [
   coverPalettes.orange,
 ];
 
+/** Their background is too light to tint a header. */
+export const paleCoverPalettes: CoverPalette[] = [
+  coverPalettes.cream,
+  coverPalettes.paleBlue,
+  coverPalettes.pink,
+];
+
 export const avatarColors = [
   '#8A5A1F',
   '#1E7A72',

@@ -1,4 +1,8 @@
-import {coverPalettes, type CoverPalette} from '../../theme/palettes';
+import {
+  coverPalettes,
+  paleCoverPalettes,
+  type CoverPalette,
+} from '../../theme/palettes';
 import {selectByHash} from '../../utils/hash';
 import {coverPatterns, type CoverPattern} from './coverPatterns';
 
@@ -9,3 +13,10 @@ export const getCoverPalette = (bookId: string): CoverPalette =>
 
 export const getCoverPattern = (bookId: string): CoverPattern =>
   selectByHash(Object.values(coverPatterns), bookId);
+
+export const getCoverTint = (bookId: string): string => {
+  const palette = getCoverPalette(bookId);
+  return paleCoverPalettes.includes(palette)
+    ? palette.patternColor
+    : palette.backgroundColor;
+};

@@ -46,7 +46,7 @@ const getButtonColors = (
     return VARIANT_COLORS[variant];
   }
   return VARIANT_COLORS[variant].background
-    ? {...VARIANT_COLORS.secondary, label: 'textSecondary'}
+    ? {label: 'textSecondary', background: 'skeleton'}
     : VARIANT_COLORS.mutedText;
 };
 

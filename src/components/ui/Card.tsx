@@ -35,7 +35,7 @@ const Card = ({
     {
       gap: gap && spacing[gap],
       backgroundColor: colors[BACKGROUND_COLORS[variant]],
-      borderColor: colors.border,
+      borderColor: variant === 'dashed' ? colors.textSecondary : colors.border,
     },
     style,
   ];

@@ -73,8 +73,16 @@ const EmptyState = ({
     </Column>
     {(action || secondaryAction) && (
       <Row wrap gap="sm" justify="center" style={styles.text}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+        {action && (
+          <Button {...action} style={secondaryAction && styles.fill} />
+        )}
+        {secondaryAction && (
+          <Button
+            variant="secondary"
+            {...secondaryAction}
+            style={action && styles.fill}
+          />
+        )}
       </Row>
     )}
   </Column>

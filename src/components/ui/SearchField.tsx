@@ -58,15 +58,14 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 14,
-    paddingRight: 2,
+    paddingLeft: spacing.md,
     borderWidth: 1,
     borderRadius: radius.round,
   },
   input: {
     flex: 1,
     minHeight: layout.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.sm,
   },
 });
 

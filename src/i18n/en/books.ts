@@ -53,7 +53,7 @@ const books: Translation<typeof tr> = {
     emptyMessage: 'If you know one of their books, you can suggest it.',
   },
   detail: {
-    writeReview: 'Write a review',
+    writeReview: 'Write review',
     noRatings: 'No ratings yet',
     firstRating: 'Be the first to rate it.',
     ratingCount_one: '{{count, number}} rating',

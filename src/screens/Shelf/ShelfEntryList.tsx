@@ -40,6 +40,7 @@ const ShelfEntryList = ({
   const {layout, sort} = useShelfViewStore();
   const query = useShelfEntries(userId, {shelf, sort, q: searchText});
   const countsQuery = useShelfCounts(userId, searchText);
+  const isEmpty = query.data?.pages[0]?.items.length === 0;
   const gridColumnCount =
     useWindowDimensions().fontScale < LARGE_FONT_SCALE ? 3 : 2;
   const tileWidth = useColumnWidth(gridColumnCount);
@@ -53,7 +54,7 @@ const ShelfEntryList = ({
       query={query}
       keyExtractor={entry => entry.bookId}
       onRefresh={() => Promise.all([query.refetch(), countsQuery.refetch()])}
-      header={<ShelfToolbar />}
+      header={!isEmpty && <ShelfToolbar />}
       renderItem={({item}) =>
         layout === 'grid' ? (
           <ShelfEntryTile

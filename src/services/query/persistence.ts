@@ -21,14 +21,19 @@ type DehydratedQuery = DehydratedState['queries'][number];
 const isInfiniteData = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pageParams' in data;
 
+export const truncatePages = ({
+  pages,
+  pageParams,
+}: InfiniteData<unknown>): InfiniteData<unknown> => ({
+  pages: pages.slice(0, MAX_PERSISTED_PAGES),
+  pageParams: pageParams.slice(0, MAX_PERSISTED_PAGES),
+});
+
 const limitPages = (query: DehydratedQuery): DehydratedQuery => {
   if (!isInfiniteData(query.state.data)) {
     return query;
   }
-  const data = {
-    pages: query.state.data.pages.slice(0, MAX_PERSISTED_PAGES),
-    pageParams: query.state.data.pageParams.slice(0, MAX_PERSISTED_PAGES),
-  };
+  const data = truncatePages(query.state.data);
   return {...query, state: {...query.state, data}};
 };
 

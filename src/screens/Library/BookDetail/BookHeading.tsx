@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import BookCover from '../../../components/books/BookCover';
-import {getCoverPalette} from '../../../components/books/coverDesign';
+import {getCoverTint} from '../../../components/books/coverDesign';
 import AppText from '../../../components/ui/AppText';
 import Column from '../../../components/ui/Column';
 import Row from '../../../components/ui/Row';
@@ -38,7 +38,7 @@ const BookHeading = ({book}: Props) => {
   return (
     <Column align="center" paddingX="lg" style={{paddingTop}}>
       <VerticalGradient
-        color={getCoverPalette(book.id).backgroundColor}
+        color={getCoverTint(book.id)}
         topOpacity={isDark ? 0.75 : 0.5}
       />
       <BookCover book={book} width={COVER_WIDTH} />
