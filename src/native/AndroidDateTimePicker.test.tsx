@@ -42,11 +42,11 @@ it('passes the selected date to the latest onConfirm', () => {
   expect(onConfirm).toHaveBeenCalledWith(SELECTED_DATE);
 });
 
-it('cancels when the dialog is dismissed', () => {
+it.each(['onDismiss', 'onError'])('cancels on %s', callbackName => {
   const onCancel = jest.fn();
   render(buildPicker({onCancel}));
 
-  getDialogOptions().onDismiss();
+  getDialogOptions()[callbackName]();
 
   expect(onCancel).toHaveBeenCalledTimes(1);
 });

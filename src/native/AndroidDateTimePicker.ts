@@ -26,6 +26,8 @@ const AndroidDateTimePicker = ({
       negativeButton: {label: t('common.cancel')},
       onValueChange: (_event, date) => handleConfirm(date),
       onDismiss: () => handleCancel(),
+      // The library reports a dialog that fails to open through this callback only.
+      onError: () => handleCancel(),
     }),
   );
 

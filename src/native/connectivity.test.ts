@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import {setAppState} from '../../dev/testing/systemEvents';
 import {createConnectivity} from './connectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 const API_URL = 'https://api.example';
@@ -16,6 +18,14 @@ it("checks reachability against the server's health route", () => {
     reachabilityUrl: 'https://api.example/health',
     useNativeReachability: false,
   });
+});
+
+it('reads the network state again on returning to the foreground', async () => {
+  createConnectivity(API_URL).subscribe(jest.fn());
+
+  await setAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
+import {AppState, Platform, type AppStateStatus} from 'react-native';
 
 import type {ConnectivityService} from '../services/device/connectivity';
 
@@ -6,16 +7,33 @@ import type {ConnectivityService} from '../services/device/connectivity';
 const isOnline = (state: NetInfoState) =>
   state.isConnected !== false && state.isInternetReachable !== false;
 
+// iOS sends no event for a network change that happens in the background.
+const refreshOnForeground = (appState: AppStateStatus) => {
+  if (Platform.OS === 'ios' && appState === 'active') {
+    NetInfo.refresh();
+  }
+};
+
 export const createConnectivity = (apiUrl: string): ConnectivityService => {
-  // NetInfo's default URL is Google's, and Android's own check fails on a LAN
-  // that reaches the server but not the internet.
+  // NetInfo's default URL is Google's, and Android's own check ignores our server.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     useNativeReachability: false,
   });
 
   return {
-    subscribe: listener =>
-      NetInfo.addEventListener(state => listener(isOnline(state))),
+    subscribe(listener) {
+      const unsubscribe = NetInfo.addEventListener(state =>
+        listener(isOnline(state)),
+      );
+      const appStateSubscription = AppState.addEventListener(
+        'change',
+        refreshOnForeground,
+      );
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
+    },
   };
 };

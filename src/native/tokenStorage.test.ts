@@ -36,6 +36,14 @@ it('returns the stored token', async () => {
   expect(await tokenStorage.getToken()).toBe('session-token');
 });
 
+it('returns null when the keystore cannot decrypt the token', async () => {
+  await tokenStorage.setToken('session-token');
+  Keychain.getGenericPassword.mockRejectedValue(new Error('Decryption failed'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+  expect(await tokenStorage.getToken()).toBeNull();
+});
+
 it('returns null after deleteToken', async () => {
   await tokenStorage.setToken('session-token');
 

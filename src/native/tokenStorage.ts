@@ -14,8 +14,18 @@ export const tokenStorage: TokenStorage = {
     if ((await keyValueStorage.getItem(TOKEN_MARKER_KEY)) === null) {
       return null;
     }
-    const credentials = await Keychain.getGenericPassword(KEYCHAIN_ENTRY);
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await Keychain.getGenericPassword(KEYCHAIN_ENTRY);
+      return credentials ? credentials.password : null;
+    } catch (error) {
+      // Android rejects the read after its keystore loses the key. A new sign-in
+      // replaces the entry, so the app starts signed out.
+      console.warn(
+        `Keychain read failed for service ${KEYCHAIN_ENTRY.service}`,
+        error,
+      );
+      return null;
+    }
   },
 
   async setToken(token) {
