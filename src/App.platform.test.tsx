@@ -1,8 +1,9 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Platform, StatusBar} from 'react-native';
+import {PanGestureHandler, State} from 'react-native-gesture-handler';
 
 import {enqueueThought} from '../dev/testing/outbox';
-import {api, renderApp} from '../dev/testing/renderApp';
+import {api, renderApp, waitForSocket} from '../dev/testing/renderApp';
 import {pressAndroidBack, setAppState} from '../dev/testing/systemEvents';
 import {setThemePreference} from './stores/preferencesStore';
 
@@ -43,6 +44,30 @@ it('pops to the root when the active tab is pressed', async () => {
   fireEvent.press(screen.getByRole('tab', {name: 'Feed'}));
 
   await waitFor(() => expect(heading).not.toBeOnTheScreen());
+});
+
+describe('the back swipe', () => {
+  const getTopCardGesture = () =>
+    screen.UNSAFE_getAllByType(PanGestureHandler).at(-1);
+
+  it('is enabled on iOS only', async () => {
+    await renderApp({link: 'settings/password'});
+
+    expect(getTopCardGesture().props.enabled).toBe(Platform.OS === 'ios');
+  });
+
+  if (Platform.OS === 'ios') {
+    it('returns to the previous screen', async () => {
+      await renderApp({link: 'settings/password'});
+      await waitForSocket();
+
+      fireEvent(getTopCardGesture(), 'handlerStateChange', {
+        nativeEvent: {state: State.END, translationX: 600, velocityX: 1000},
+      });
+
+      expect(await screen.findByRole('tab', {name: 'Feed'})).toBeSelected();
+    });
+  }
 });
 
 if (Platform.OS === 'android') {
