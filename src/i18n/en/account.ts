@@ -15,6 +15,7 @@ const account: Translation<typeof tr> = {
     send: 'Send code',
     resend: 'Send a new code',
     resendIn: 'Send a new code ({{seconds}} s)',
+    changeEmail: 'Use another address',
     resent: 'A new code is on its way.',
   },
   passwordReset: {
@@ -25,7 +26,6 @@ const account: Translation<typeof tr> = {
     codeDescription:
       'If {{email}} has an account, we sent it a code that is valid for 10 minutes.',
     submit: 'Save and sign in',
-    changeEmail: 'Use another address',
   },
   passwordChange: {
     title: 'Change password',

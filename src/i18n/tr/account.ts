@@ -12,6 +12,7 @@ const account = {
     send: 'Kod gönder',
     resend: 'Yeni kod gönder',
     resendIn: 'Yeni kod gönder ({{seconds}} sn)',
+    changeEmail: 'Başka bir adres yaz',
     resent: 'Yeni kod yolda.',
   },
   passwordReset: {
@@ -22,7 +23,6 @@ const account = {
     codeDescription:
       '{{email}} adresiyle açılmış bir hesap varsa 10 dakika geçerli bir kod gönderdik.',
     submit: 'Kaydet ve giriş yap',
-    changeEmail: 'Başka bir adres yaz',
   },
   passwordChange: {
     title: 'Şifreyi değiştir',

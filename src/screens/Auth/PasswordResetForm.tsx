@@ -5,20 +5,18 @@ import {z} from 'zod';
 
 import CodeField from '../../components/account/CodeField';
 import NewPasswordField from '../../components/account/NewPasswordField';
-import ResendCodeButton, {
-  type ResendCodeProps,
-} from '../../components/account/ResendCodeButton';
-import Button from '../../components/ui/Button';
-import Column from '../../components/ui/Column';
+import CodeActions, {
+  type CodeActionsProps,
+} from '../../components/account/CodeActions';
 import FormScreen from '../../components/ui/form/FormScreen';
 import {useResetPassword} from '../../hooks/useAccount';
 import {setFieldErrors} from '../../services/api/setFieldErrors';
 import {createAccountSchemas} from '../../utils/accountSchemas';
 import AuthHeading from './AuthHeading';
 
-type Props = ResendCodeProps & {email: string; onChangeEmail: () => void};
+type Props = CodeActionsProps & {email: string};
 
-const PasswordResetForm = ({email, onChangeEmail, ...resendProps}: Props) => {
+const PasswordResetForm = ({email, ...actionProps}: Props) => {
   const {t} = useTranslation();
   const passwordReset = useResetPassword();
   const {code, newPassword} = createAccountSchemas(t);
@@ -55,14 +53,7 @@ const PasswordResetForm = ({email, onChangeEmail, ...resendProps}: Props) => {
         name="newPassword"
         onSubmitEditing={handleSubmit}
       />
-      <Column>
-        <ResendCodeButton {...resendProps} />
-        <Button
-          variant="text"
-          label={t('account.passwordReset.changeEmail')}
-          onPress={onChangeEmail}
-        />
-      </Column>
+      <CodeActions {...actionProps} />
     </FormScreen>
   );
 };

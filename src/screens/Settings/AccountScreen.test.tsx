@@ -81,3 +81,17 @@ it('refuses a change to the current address', async () => {
     await screen.findByText('You already use this address.'),
   ).toBeOnTheScreen();
 });
+
+it('returns from the code step to a mistyped address', async () => {
+  await openAccountRow('Change e-mail');
+  await submitForm(
+    {'New e-mail': 'eilf@example.com', 'Current password': 'old-password'},
+    'Send code',
+  );
+
+  fireEvent.press(await screen.findByText('Use another address'));
+
+  expect(screen.getByLabelText('New e-mail')).toHaveDisplayValue(
+    'eilf@example.com',
+  );
+});

@@ -47,6 +47,7 @@ const EmailChangeScreen = () => {
         email={sentRequest.email}
         isResending={isPending}
         onResend={callbacks => sendCode(sentRequest, callbacks)}
+        onChangeEmail={() => setSentRequest(undefined)}
       />
     );
   }

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import CodeField from '../../components/account/CodeField';
-import ResendCodeButton, {
-  type ResendCodeProps,
-} from '../../components/account/ResendCodeButton';
+import CodeActions, {
+  type CodeActionsProps,
+} from '../../components/account/CodeActions';
 import FormScreen from '../../components/ui/form/FormScreen';
 import {
   type EmailCodePurpose,
@@ -18,9 +18,9 @@ import {showSuccessToast} from '../../services/toast';
 import {createAccountSchemas} from '../../utils/accountSchemas';
 import AuthHeading from '../Auth/AuthHeading';
 
-type Props = ResendCodeProps & {purpose: EmailCodePurpose; email: string};
+type Props = CodeActionsProps & {purpose: EmailCodePurpose; email: string};
 
-const EmailCodeForm = ({purpose, email, ...resendProps}: Props) => {
+const EmailCodeForm = ({purpose, email, ...actionProps}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const confirmation = useConfirmEmailCode(purpose, () => {
@@ -54,7 +54,7 @@ const EmailCodeForm = ({purpose, email, ...resendProps}: Props) => {
         returnKeyType="done"
         onSubmitEditing={handleSubmit}
       />
-      <ResendCodeButton {...resendProps} />
+      <CodeActions {...actionProps} />
     </FormScreen>
   );
 };

@@ -18,6 +18,7 @@ const EmailVerificationScreen = ({
   const {mutate: sendCode, isPending} = useSendEmailVerificationCode(() =>
     setIsCodeSent(true),
   );
+  const handleChangeEmail = () => navigation.replace('EmailChange');
 
   if (isCodeSent) {
     return (
@@ -26,6 +27,7 @@ const EmailVerificationScreen = ({
         email={email}
         isResending={isPending}
         onResend={callbacks => sendCode(undefined, callbacks)}
+        onChangeEmail={handleChangeEmail}
       />
     );
   }
@@ -54,7 +56,7 @@ const EmailVerificationScreen = ({
           }}
           secondaryAction={{
             label: t('account.emailChange.title'),
-            onPress: () => navigation.replace('EmailChange'),
+            onPress: handleChangeEmail,
           }}
         />
       )}
