@@ -4,7 +4,10 @@ import {test} from '../support/fixtures';
 import {API_URL} from '../support/stack';
 import {captureScreen, getScreenshotPath} from './support/captureScreen';
 
-captureScreen('account', {link: '/settings/account'});
+captureScreen('account', {
+  link: '/settings/account',
+  treatments: ['longest-text'],
+});
 captureScreen('password-change', {link: '/settings/password'});
 captureScreen('email-change', {link: '/settings/email'});
 captureScreen('email-verification', {
@@ -20,7 +23,10 @@ captureScreen('email-code-refused', {
     await page.getByRole('button', {name: t('common.confirm')}).click();
   },
 });
-captureScreen('deletion', {link: '/settings/account-deletion'});
+captureScreen('deletion', {
+  link: '/settings/account-deletion',
+  treatments: ['large-text'],
+});
 captureScreen('password-reset', {user: null, link: '/password-reset'});
 captureScreen('password-reset-code', {
   user: null,

@@ -17,7 +17,7 @@ for (const tab of ['suggestions', 'corrections'] as const) {
     steps: ({page, t}) =>
       page.getByRole('tab', {name: t(`catalog.tabs.${tab}`)}).click(),
     request: `/moderation/books/${tab}`,
-    treatments: ['empty', 'longest-text'],
+    treatments: ['empty', 'longest-text', 'large-text'],
   });
 }
 

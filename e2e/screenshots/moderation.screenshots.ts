@@ -13,6 +13,7 @@ captureScreen('queue', {
     'offline',
     'failed-next-page',
     'longest-text',
+    'large-text',
   ],
 });
 
@@ -39,7 +40,7 @@ captureScreen('group', {
   ...QUEUE,
   link: async ({findId}) => `/moderation/reports/${await findId(GROUPS_PATH)}`,
   request: `${GROUPS_PATH}/*`,
-  treatments: ['loading', 'not-found'],
+  treatments: ['loading', 'not-found', 'longest-text', 'large-text'],
 });
 
 captureScreen('author-sanctions', {

@@ -8,7 +8,14 @@ import {captureScreen} from './support/captureScreen';
 captureScreen('inbox', {
   link: '/notifications',
   request: '/notifications',
-  treatments: ['loading', 'empty', 'error', 'offline', 'longest-text'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('push-banner', {
   user: 'new',

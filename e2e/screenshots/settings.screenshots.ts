@@ -1,6 +1,6 @@
 import {captureScreen} from './support/captureScreen';
 
-captureScreen('settings', {link: '/settings'});
+captureScreen('settings', {link: '/settings', treatments: ['large-text']});
 captureScreen('settings-moderator', {user: 'nurarslan', link: '/settings'});
 captureScreen('theme-sheet', {
   link: '/settings',
@@ -11,5 +11,5 @@ captureScreen('notification-settings', {
   user: 'new',
   link: '/settings/notifications',
   request: '/me/notification-settings',
-  treatments: ['loading', 'error'],
+  treatments: ['loading', 'error', 'large-text'],
 });

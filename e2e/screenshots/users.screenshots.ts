@@ -3,25 +3,27 @@ import {captureScreen} from './support/captureScreen';
 captureScreen('own-profile', {
   link: '/profile',
   request: '/users/*',
-  treatments: ['loading', 'error', 'offline'],
+  treatments: ['loading', 'error', 'offline', 'large-text'],
 });
 captureScreen('own-profile-new', {user: 'new', link: '/profile'});
 captureScreen('profile', {
   link: async ({findId}) => `/users/${await findId('/users?q=mertk')}`,
   request: '/users/*',
-  treatments: ['not-found', 'longest-text'],
+  treatments: ['not-found', 'longest-text', 'large-text'],
 });
 captureScreen('profile-menu', {
   link: '/users?handle=mertk',
   steps: ({page, t}) =>
-    page.getByRole('button', {name: t('users.profile.options')}).click(),
+    page
+      .getByRole('button', {name: t('users.profile.options'), exact: true})
+      .click(),
 });
 captureScreen('profile-editor', {link: '/profile-editor'});
 captureScreen('followers', {
   link: async ({findId}) =>
     `/users/${await findId('/users?q=elifokur')}/followers`,
   request: '/users/*/followers',
-  treatments: ['empty', 'failed-next-page', 'longest-text'],
+  treatments: ['empty', 'failed-next-page', 'longest-text', 'large-text'],
 });
 captureScreen('suggestions', {
   user: 'new',

@@ -20,12 +20,15 @@ const SnapshotCard = ({snapshot, showTime}: Props) => {
     <Card key={snapshot.id} variant="inner" gap="sm">
       <Row gap="sm">
         <Avatar user={author} size={24} />
-        <AppText flex variant="nameSmall" numberOfLines={1}>
-          {author.displayName}{' '}
+        {/* The handle identifies the author, so a long name must not truncate it. */}
+        <Row flex wrap gap="xs">
+          <AppText variant="nameSmall" numberOfLines={1}>
+            {author.displayName}
+          </AppText>
           <AppText variant="handle" color="textSecondary">
             @{author.handle}
           </AppText>
-        </AppText>
+        </Row>
         {showTime && (
           <AppText variant="caption" color="textSecondary">
             {formatShortTimestamp(snapshot.publishedAt)}

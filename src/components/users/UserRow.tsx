@@ -4,6 +4,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {UserSummary} from '../../services/api/generated/types.gen';
 import {joinDetails} from '../../utils/text';
 import ListRow from '../ui/ListRow';
+import Toolbar from '../ui/Toolbar';
 import Avatar from './Avatar';
 
 type Props = {
@@ -25,7 +26,7 @@ const UserRow = ({user, detail, action, onPress}: Props) => {
       titleVariant="name"
       description={joinDetails(`@${user.handle}`, detail)}
       leading={<Avatar user={user} />}
-      action={action}
+      action={action && <Toolbar>{action}</Toolbar>}
       onPress={onPress ?? openProfile}
     />
   );

@@ -3,8 +3,6 @@ import type {Translation} from '../types';
 
 const catalog: Translation<typeof tr> = {
   title: 'Catalogue',
-  moderatorsOnly:
-    'Moderators edit the catalogue. If you spot a mistake, send a correction from the book’s page.',
   noIsbn: 'No ISBN',
   approve: 'Approve',
   reject: 'Reject',

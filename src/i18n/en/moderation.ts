@@ -6,7 +6,7 @@ const moderation: Translation<typeof tr> = {
   tabs: {
     reports: 'Open',
     appeals: 'Appeals',
-    suggestions: 'Suggestions',
+    suggestions: 'Books',
     history: 'History',
   },
   moderatorsOnly: 'Only moderators can see this page.',

@@ -48,8 +48,7 @@ const users: Translation<typeof tr> = {
   search: {
     title: 'Find readers',
     placeholder: 'Name or handle',
-    nearby: 'Readers near you',
-    newest: 'New to Derkenar',
+    suggestions: 'Readers to meet',
     emptyTitle: 'No reader found',
     emptyMessage: 'Check the spelling, or search by handle.',
     noSuggestionsTitle: 'No suggestions for now',

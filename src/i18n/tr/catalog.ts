@@ -1,7 +1,5 @@
 const catalog = {
   title: 'Katalog',
-  moderatorsOnly:
-    'Kataloğu moderatörler düzenler. Bir hata gördüysen kitabın sayfasından düzeltme gönderebilirsin.',
   noIsbn: 'ISBN yok',
   approve: 'Onayla',
   reject: 'Reddet',

@@ -3,7 +3,7 @@ const moderation = {
   tabs: {
     reports: 'Açık',
     appeals: 'İtirazlar',
-    suggestions: 'Kitap önerileri',
+    suggestions: 'Kitaplar',
     history: 'Geçmiş',
   },
   moderatorsOnly: 'Bu sayfayı yalnızca moderatörler görebilir.',

@@ -45,8 +45,7 @@ const users = {
   search: {
     title: 'Okur bul',
     placeholder: 'Ad ya da kullanıcı adı',
-    nearby: 'Yakınındaki okurlar',
-    newest: 'Aramıza yeni katılanlar',
+    suggestions: 'Tanışabileceğin okurlar',
     emptyTitle: 'Böyle bir okur bulamadık',
     emptyMessage: 'Yazımı kontrol et ya da kullanıcı adıyla ara.',
     noSuggestionsTitle: 'Şimdilik önerimiz yok',

@@ -4,7 +4,7 @@ import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {ScreenProps} from '../../navigation/routes';
 import BookEditorForm from './catalog/BookEditorForm';
 import BookFormLoader from './catalog/BookFormLoader';
-import ModeratorsOnlyScreen from './catalog/ModeratorsOnlyScreen';
+import NoAccessScreen from './NoAccessScreen';
 
 const BookEditorScreen = ({route}: ScreenProps<'BookEditor'>) => {
   const {t} = useTranslation();
@@ -12,7 +12,7 @@ const BookEditorScreen = ({route}: ScreenProps<'BookEditor'>) => {
   const bookId = route.params?.bookId;
 
   if (role !== 'moderator') {
-    return <ModeratorsOnlyScreen />;
+    return <NoAccessScreen title={t('catalog.title')} />;
   }
   if (!bookId) {
     return <BookEditorForm />;

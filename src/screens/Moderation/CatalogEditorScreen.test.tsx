@@ -17,7 +17,7 @@ it('is closed to a user who is not a moderator', async () => {
   await renderApp({link: 'moderation/catalog'});
 
   expect(
-    await screen.findByText(/Moderators edit the catalogue/),
+    await screen.findByText('Only moderators can see this page.'),
   ).toBeOnTheScreen();
 });
 

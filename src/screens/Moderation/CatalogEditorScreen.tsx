@@ -10,8 +10,8 @@ import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {ScreenProps} from '../../navigation/routes';
 import CatalogSearch from './catalog/CatalogSearch';
 import CorrectionList from './catalog/CorrectionList';
-import ModeratorsOnlyScreen from './catalog/ModeratorsOnlyScreen';
 import SuggestionList from './catalog/SuggestionList';
+import NoAccessScreen from './NoAccessScreen';
 
 type CatalogTab = 'books' | 'suggestions' | 'corrections';
 
@@ -22,11 +22,12 @@ const CatalogEditorScreen = ({navigation}: ScreenProps<'CatalogEditor'>) => {
   const {data: counts} = useCatalogQueueCounts();
 
   if (role !== 'moderator') {
-    return <ModeratorsOnlyScreen />;
+    return <NoAccessScreen title={t('catalog.title')} />;
   }
 
   return (
     <Screen
+      hasOwnFooter={tab === 'suggestions'}
       header={
         <ScreenHeader title={t('catalog.title')}>
           <IconButton

@@ -10,7 +10,7 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useEditFlaggedTerm, useFlaggedTerms} from '../../hooks/useFlaggedTerms';
 import {showToast} from '../../services/toast';
-import NoAccessScreen from './reports/NoAccessScreen';
+import NoAccessScreen from './NoAccessScreen';
 import TermForm from './reports/TermForm';
 
 const FlaggedTermsScreen = () => {

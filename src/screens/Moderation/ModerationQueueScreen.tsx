@@ -9,7 +9,7 @@ import type {ReportReason} from '../../services/api/generated/types.gen';
 import SuggestionList from './catalog/SuggestionList';
 import AppealList from './reports/AppealList';
 import AuditList from './reports/AuditList';
-import NoAccessScreen from './reports/NoAccessScreen';
+import NoAccessScreen from './NoAccessScreen';
 import QueueMenu from './reports/QueueMenu';
 import QueueTabs, {parseQueueTab} from './reports/QueueTabs';
 import ReasonFilterButton from './reports/ReasonFilterButton';
@@ -30,6 +30,7 @@ const ModerationQueueScreen = ({
 
   return (
     <Screen
+      hasOwnFooter={tab === 'suggestions'}
       header={
         <ScreenHeader title={t('moderation.title')}>
           {tab === 'reports' && (

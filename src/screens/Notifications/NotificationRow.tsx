@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
@@ -46,17 +46,20 @@ const NotificationRow = ({notification, isNew}: Props) => {
               label={formatDate(occursAt, 'dateTime')}
             />
           ) : null}
-        </Column>
-        <Column gap="sm" paddingY="xs" align="flex-end">
           <AppText variant="caption" color={isNew ? 'accent' : 'textSecondary'}>
             {formatShortAge(createdAt)}
           </AppText>
-          {isNew && (
-            <View accessible role="img" aria-label={t('notifications.new')}>
-              <Icon filled name="circle" size={10} color="accent" />
-            </View>
-          )}
         </Column>
+
+        {isNew && (
+          <Column
+            accessible
+            role="img"
+            aria-label={t('notifications.new')}
+            paddingY="xs">
+            <Icon filled name="circle" size={10} color="accent" />
+          </Column>
+        )}
       </Row>
     </Card>
   );

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import Button from '../../components/ui/Button';
-import Row from '../../components/ui/Row';
+import Toolbar from '../../components/ui/Toolbar';
 import FollowButton from '../../components/users/FollowButton';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useStartConversation} from '../../hooks/useConversations';
@@ -27,7 +27,7 @@ const ProfileActions = ({profile}: Props) => {
   }
 
   return (
-    <Row gap="sm">
+    <Toolbar gap="sm">
       <FollowButton flex size="medium" user={profile} />
       <Button
         flex
@@ -37,7 +37,7 @@ const ProfileActions = ({profile}: Props) => {
         loading={startConversation.isPending}
         onPress={() => startConversation.mutate(profile.id)}
       />
-    </Row>
+    </Toolbar>
   );
 };
 

@@ -24,7 +24,7 @@ const ProfileEditorScreen = ({navigation}: ScreenProps<'ProfileEditor'>) => {
       onSubmit={handleSubmit}
       isSubmitting={isSubmitting}
       isSubmitDisabled={upload.isUploading}
-      hasUnsavedChanges={form.formState.isDirty}>
+      hasUnsavedChanges={form.formState.isDirty || upload.isUploading}>
       <AvatarField
         user={{...user, avatarUrl}}
         upload={upload}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
 import {flexStyles} from '../../components/ui/flexStyles';
-import Row from '../../components/ui/Row';
+import Toolbar from '../../components/ui/Toolbar';
 import Touchable from '../../components/ui/Touchable';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useShelfCounts} from '../../hooks/useShelf';
@@ -22,7 +22,7 @@ const ShelfSummaryCard = ({userId}: Props) => {
 
   return (
     <Card gap="sm">
-      <Row align="flex-start">
+      <Toolbar align="flex-start">
         {SHELVES.map(shelf => (
           <Touchable
             key={shelf}
@@ -36,7 +36,7 @@ const ShelfSummaryCard = ({userId}: Props) => {
             </AppText>
           </Touchable>
         ))}
-      </Row>
+      </Toolbar>
       {!isEmpty && <RecentCovers userId={userId} />}
     </Card>
   );

@@ -19,10 +19,7 @@ const SuggestedUsers = () => {
       query={query}
       header={
         hasItems && (
-          <SectionHeader
-            padded
-            title={t(user.city ? 'users.search.nearby' : 'users.search.newest')}
-          />
+          <SectionHeader padded title={t('users.search.suggestions')} />
         )
       }
       empty={

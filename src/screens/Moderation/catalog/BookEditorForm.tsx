@@ -38,7 +38,8 @@ const BookEditorForm = ({book}: Props) => {
     defaultValues: toBookFormValues(book),
   });
   const {isDirty, dirtyFields} = form.formState;
-  const hasUnsavedChanges = isDirty || coverChange !== undefined;
+  const hasUnsavedChanges =
+    isDirty || upload.isUploading || coverChange !== undefined;
   const title = t(
     book ? 'catalog.editor.editTitle' : 'catalog.editor.createTitle',
   );

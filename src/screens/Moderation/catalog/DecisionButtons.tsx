@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import Button from '../../../components/ui/Button';
 import IconButton from '../../../components/ui/IconButton';
-import Row from '../../../components/ui/Row';
+import Toolbar from '../../../components/ui/Toolbar';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 
 type Decision = {label: string; loading?: boolean; onPress: () => void};
@@ -14,7 +14,7 @@ const DecisionButtons = ({bookId, accept, decline}: Props) => {
   const navigation = useAppNavigation();
 
   return (
-    <Row gap="sm">
+    <Toolbar gap="sm">
       <Button flex {...accept} />
       <Button flex variant="destructiveSecondary" {...decline} />
       <IconButton
@@ -23,7 +23,7 @@ const DecisionButtons = ({bookId, accept, decline}: Props) => {
         label={t('catalog.editor.editTitle')}
         onPress={() => navigation.navigate('BookEditor', {bookId})}
       />
-    </Row>
+    </Toolbar>
   );
 };
 

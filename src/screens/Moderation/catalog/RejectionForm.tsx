@@ -13,7 +13,7 @@ import {
 } from '../../../hooks/useDirtySignal';
 import {useDecideBookSuggestions} from '../../../hooks/useCatalog';
 import {limits} from '../../../services/api/generated/limits.gen';
-import {countCodePoints} from '../../../utils/text';
+import {createTextSchema} from '../../../utils/fieldSchemas';
 
 const COMMON_REASONS = ['notFound', 'incomplete', 'notABook'] as const;
 const {maxLength} = limits.SuggestionDecisionRequest.reason;
@@ -23,14 +23,7 @@ type Props = DirtySignalProps & {bookIds: string[]; onRejected: () => void};
 const RejectionForm = ({bookIds, onRejected, onDirtyChange}: Props) => {
   const {t} = useTranslation();
   const decideSuggestions = useDecideBookSuggestions();
-  const reason = z
-    .string()
-    .trim()
-    .min(1, t('common.validation.required'))
-    .refine(
-      value => countCodePoints(value) <= maxLength,
-      t('common.validation.maxLength', {count: maxLength}),
-    );
+  const reason = createTextSchema(t, {minLength: 1, maxLength});
   const form = useForm({
     resolver: zodResolver(z.object({reason})),
     defaultValues: {reason: ''},

@@ -6,6 +6,7 @@ import Column from '../../../components/ui/Column';
 import EmptyState from '../../../components/ui/EmptyState';
 import ListSkeleton from '../../../components/ui/ListSkeleton';
 import PaginatedList from '../../../components/ui/PaginatedList';
+import ScreenFooter from '../../../components/ui/ScreenFooter';
 import {
   useBookSuggestions,
   useDecideBookSuggestions,
@@ -13,7 +14,7 @@ import {
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {limits} from '../../../services/api/generated/limits.gen';
 import RejectionForm from './RejectionForm';
-import SelectionBar from './SelectionBar';
+import SelectionActions from './SelectionActions';
 import SuggestionCard from './SuggestionCard';
 
 const {maxItems} = limits.SuggestionDecisionRequest.bookIds;
@@ -76,16 +77,18 @@ const SuggestionList = () => {
           />
         )}
       />
-      {selectedIds.length > 0 && (
-        <SelectionBar
-          selectedCount={selectedIds.length}
-          isApproving={decideSuggestions.isPending}
-          onSelectAll={() => setCheckedIds(loadedIds)}
-          onClear={() => setCheckedIds([])}
-          onApprove={() => handleApprove(selectedIds)}
-          onReject={() => handleReject(selectedIds)}
-        />
-      )}
+      <ScreenFooter>
+        {selectedIds.length > 0 && (
+          <SelectionActions
+            selectedCount={selectedIds.length}
+            isApproving={decideSuggestions.isPending}
+            onSelectAll={() => setCheckedIds(loadedIds)}
+            onClear={() => setCheckedIds([])}
+            onApprove={() => handleApprove(selectedIds)}
+            onReject={() => handleReject(selectedIds)}
+          />
+        )}
+      </ScreenFooter>
       <FormSheet
         visible={rejectionSheet.isOpen}
         onClose={rejectionSheet.close}

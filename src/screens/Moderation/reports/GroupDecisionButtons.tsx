@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import Button from '../../../components/ui/Button';
 import ConfirmDialog from '../../../components/ui/ConfirmDialog';
-import Row from '../../../components/ui/Row';
+import Toolbar from '../../../components/ui/Toolbar';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useDecideReportGroup} from '../../../hooks/useModerationActions';
 import type {
@@ -29,7 +29,7 @@ const GroupDecisionButtons = ({group, onDecided}: Props) => {
   const handleRemove = () => handleDecide({decision: 'remove'});
 
   return (
-    <Row gap="sm">
+    <Toolbar gap="sm">
       <Button
         flex
         variant="secondary"
@@ -65,7 +65,7 @@ const GroupDecisionButtons = ({group, onDecided}: Props) => {
         onConfirm={handleRemove}
         onClose={clubDialog.close}
       />
-    </Row>
+    </Toolbar>
   );
 };
 

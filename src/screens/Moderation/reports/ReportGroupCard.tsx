@@ -1,13 +1,16 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import SnapshotCard from '../../../components/safety/SnapshotCard';
 import AppText from '../../../components/ui/AppText';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import Column from '../../../components/ui/Column';
+import {flexStyles} from '../../../components/ui/flexStyles';
 import Row from '../../../components/ui/Row';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import type {ReportGroup} from '../../../services/api/generated/types.gen';
+import {spacing} from '../../../theme/metrics';
 import {formatShortAge} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import {describeAuthorRecord} from './describeAuthorRecord';
@@ -27,7 +30,7 @@ const ReportGroupCard = ({group}: Props) => {
       aria-label={joinDetails(typeName, group.snapshot.author.displayName)}>
       <Column gap="sm">
         <Row wrap gap="xs" justify="space-between">
-          <Row wrap gap="sm">
+          <Row wrap gap="sm" style={flexStyles.shrink}>
             <ReasonTag reason={group.reason} />
             <AppText variant="secondary" color="textSecondary">
               {typeName}
@@ -42,8 +45,8 @@ const ReportGroupCard = ({group}: Props) => {
         </Row>
         <SnapshotCard snapshot={group.snapshot} />
       </Column>
-      <Row gap="md">
-        <Column flex paddingY="sm">
+      <Row wrap justify="space-between" style={styles.authorRecord}>
+        <Column paddingY="sm" style={flexStyles.shrink}>
           <AppText variant="secondary" color="textSecondary">
             {joinDetails(
               group.versionCount > 1 && t('moderation.queue.edited'),
@@ -65,5 +68,9 @@ const ReportGroupCard = ({group}: Props) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  authorRecord: {columnGap: spacing.md},
+});
 
 export default ReportGroupCard;

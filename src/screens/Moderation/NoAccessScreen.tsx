@@ -1,13 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
-import EmptyState from '../../../components/ui/EmptyState';
-import Screen from '../../../components/ui/Screen';
-import ScreenHeader from '../../../components/ui/ScreenHeader';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
 
 type Props = {title: string};
 
 const NoAccessScreen = ({title}: Props) => {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
 
   return (
     <Screen scrollable header={<ScreenHeader title={title} />}>
@@ -15,6 +17,7 @@ const NoAccessScreen = ({title}: Props) => {
         icon="lock"
         title={t('common.states.noAccessTitle')}
         message={t('moderation.moderatorsOnly')}
+        action={{label: t('common.states.goBack'), onPress: navigation.goBack}}
       />
     </Screen>
   );
