@@ -19,20 +19,27 @@ export const api = new StandInApi();
 
 // Untyped, because React Native's global timer types shadow those of Node.
 const nodeTimers = jest.requireActual('node:timers');
-// The query cache's garbage collection timers must not keep Jest running.
+let testController = new AbortController();
+// A query's retry and garbage collection timers must not outlive their test.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   ...nodeTimers,
-  setTimeout: (callback, delayMs) =>
-    nodeTimers.setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => {
+    const {signal} = testController;
+    return nodeTimers
+      .setTimeout(() => signal.aborted || callback(), delayMs)
+      .unref();
+  },
 });
 
 beforeEach(() => {
+  testController = new AbortController();
   // Responses and animation frames arrive outside act(); tests wait for the result.
   Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   return api.start();
 });
 afterEach(async () => {
   await cleanupAsync();
+  testController.abort();
   await api.stop();
 });
 

@@ -16,6 +16,8 @@ export type ListRowProps = AccessibilityProps & {
   title: string;
   titleVariant?: TextVariant;
   description?: string;
+  /** Applies to both the title and the description. */
+  numberOfLines?: number;
   icon?: IconName;
   /** An avatar, cover or tile before the text. */
   leading?: ReactNode;
@@ -35,6 +37,7 @@ const ListRow = ({
   title,
   titleVariant = 'body',
   description,
+  numberOfLines,
   icon,
   leading,
   value,
@@ -59,11 +62,17 @@ const ListRow = ({
         <Icon name={icon} color={destructive ? 'error' : 'textSecondary'} />
       )}
       <Column flex>
-        <AppText variant={titleVariant} color={destructive ? 'error' : 'text'}>
+        <AppText
+          variant={titleVariant}
+          numberOfLines={numberOfLines}
+          color={destructive ? 'error' : 'text'}>
           {title}
         </AppText>
         {description ? (
-          <AppText variant="secondary" color="textSecondary">
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={numberOfLines}>
             {description}
           </AppText>
         ) : null}

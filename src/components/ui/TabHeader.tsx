@@ -10,7 +10,12 @@ type Props = PropsWithChildren<{title: string}>;
 /** The header of a tab's first screen. Its children are the buttons at the right. */
 const TabHeader = ({title, children}: Props) => (
   <Toolbar gap="xs" style={styles.header}>
-    <AppText flex role="heading" variant="tabTitle" numberOfLines={1}>
+    <AppText
+      flex
+      adjustsFontSizeToFit
+      role="heading"
+      variant="tabTitle"
+      numberOfLines={1}>
       {title}
     </AppText>
     {children}

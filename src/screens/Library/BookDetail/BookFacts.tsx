@@ -20,11 +20,11 @@ const TEXT_FIELDS = [
 ] as const;
 
 const FactRow = ({label, children}: PropsWithChildren<{label: string}>) => (
-  <Row gap="lg" paddingX="lg">
+  <Row wrap justify="space-between" paddingX="lg" style={styles.row}>
     <AppText color="textSecondary" style={styles.label}>
       {label}
     </AppText>
-    <Column flex align="flex-end">
+    <Column align="flex-start" style={styles.values}>
       {children}
     </Column>
   </Row>
@@ -54,7 +54,7 @@ const BookFacts = ({book}: Props) => {
         )}
         {TEXT_FIELDS.filter(field => book[field]).map(field => (
           <FactRow key={field} label={t(`books.fields.${field}`)}>
-            <AppText selectable align="right" style={styles.value}>
+            <AppText selectable style={styles.value}>
               {book[field]}
             </AppText>
           </FactRow>
@@ -65,7 +65,14 @@ const BookFacts = ({book}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  label: {maxWidth: '45%'},
+  // A value that does not fit beside its label moves under it.
+  row: {columnGap: spacing.lg},
+  label: {
+    alignSelf: 'flex-start',
+    marginTop: spacing.md,
+    marginBottom: -spacing.sm,
+  },
+  values: {maxWidth: '100%'},
   value: {maxWidth: '100%', paddingVertical: spacing.md},
 });
 

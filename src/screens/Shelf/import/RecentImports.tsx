@@ -32,6 +32,7 @@ const RecentImports = ({onOpenImport}: Props) => {
         <ListRow
           key={shelfImport.id}
           showChevron
+          numberOfLines={1}
           leading={<IconTile {...STATE_TILES[shelfImport.state]} />}
           title={shelfImport.fileName ?? t('imports.isbns.label')}
           description={joinDetails(
