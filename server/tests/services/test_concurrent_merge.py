@@ -7,12 +7,11 @@ import pytest
 from derkenar.models.post import Post
 from derkenar.models.shelf import ShelfEntry
 from derkenar.services.catalog.merging import merge_books
-from derkenar.services.imports.shelf_job import process_shelf_imports
 from tests.factories.books import create_book, create_shelf_entry
 from tests.factories.posts import create_post, publish_post
 from tests.factories.users import create_moderator
 from tests.support.database import commit_while_blocking, count_rows, reload_row
-from tests.support.shelf_imports import ISBN, build_row, preview_rows
+from tests.support.shelf_imports import ISBN, build_row, preview_rows, run_import_worker
 
 
 @pytest.fixture
@@ -55,12 +54,8 @@ def test_edition_switch_reaches_the_target(user, client, duplicate):
 
 
 def test_imported_entry_reaches_the_target(app, user, client, duplicate):
-    def run_worker():
-        with app.app_context():
-            process_shelf_imports()
-
     client.put(f"{preview_rows(user, build_row(isbn13=ISBN))}/confirmation")
 
-    target = merge_during_call(duplicate, run_worker)
+    target = merge_during_call(duplicate, partial(run_import_worker, app))
 
     assert count_rows(ShelfEntry, ShelfEntry.book_id == target.id) == 1

@@ -33,6 +33,12 @@ def run_import_job():
     process_shelf_imports()
 
 
+def run_import_worker(app):
+    """Like `run_import_job`, in a database session of its own."""
+    with app.app_context():
+        process_shelf_imports()
+
+
 def preview_file(user, content):
     """Upload and match a file, and return the path of its import."""
     import_id = upload_file(user, content).json["id"]

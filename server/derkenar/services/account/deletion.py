@@ -49,12 +49,12 @@ def delete_account(actor: User, request: DeleteAccountRequest) -> None:
 
 def erase_account(user: User, *, erase_content: bool) -> None:
     """The steps follow the lock order: imports, clubs, events, books, posts, users."""
-    # Waits for a running import batch, whose entries `clear_shelf` would not see.
-    lock_rows(ShelfImport, ShelfImport.user_id == user.id)
     exclude_own_writes(user)
     if user.status == UserStatus.DELETED:
         return
 
+    # Keeps the import job from adding entries after `clear_shelf`.
+    lock_rows(ShelfImport, ShelfImport.user_id == user.id)
     leave_all_clubs(user)
     end_user_calls(user.id)
     if erase_content:
