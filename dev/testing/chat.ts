@@ -5,7 +5,7 @@ import {getClubChannel} from '../../src/services/chat/channels';
 import {buildMessage} from '../api/fixtures/chat';
 import {buildClub, buildMembership} from '../api/fixtures/clubs';
 import type {FakeServices} from './createFakeServices';
-import {pressButton} from './pressButton';
+import {pressButton} from './interactions';
 import {api, renderApp, waitForSocket} from './renderApp';
 
 export const CHAT_CLUB = buildClub({membership: buildMembership()});

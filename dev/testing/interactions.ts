@@ -2,11 +2,12 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
-/** Waits for the control to appear, then presses it. */
+/** Waits for the control to appear and be enabled, then presses it. */
 export const pressControl = async (
   role: 'button' | 'checkbox' | 'radio' | 'tab',
   name: Name,
-): Promise<void> => fireEvent.press(await screen.findByRole(role, {name}));
+): Promise<void> =>
+  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
 
 export const pressButton = (name: Name): Promise<void> =>
   pressControl('button', name);

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fillField, pressButton} from './interactions';
 
 /** Types `values` into the fields with those labels and presses the button. */
 export const submitForm = async (
@@ -6,7 +6,7 @@ export const submitForm = async (
   buttonName: string,
 ): Promise<void> => {
   for (const [label, value] of Object.entries(values)) {
-    fireEvent.changeText(await screen.findByLabelText(label), value);
+    await fillField(label, value);
   }
-  fireEvent.press(screen.getByRole('button', {name: buttonName}));
+  await pressButton(buttonName);
 };

@@ -1,5 +1,3 @@
-const turkishCollator = new Intl.Collator('tr', {numeric: true});
-
 /** Removes case and diacritics, so that "calikusu" equals "Çalıkuşu". */
 export const foldText = (text: string): string =>
   text
@@ -22,9 +20,6 @@ export const toTurkishUpperCase = (text: string): string =>
 
 export const toTurkishLowerCase = (text: string): string =>
   text.toLocaleLowerCase('tr');
-
-export const compareTurkish = (first: string, second: string): number =>
-  turkishCollator.compare(first, second);
 
 /** The length as the server counts it; `text.length` counts an emoji twice. */
 export const countCodePoints = (text: string): number =>

@@ -12,7 +12,7 @@ import {
   renderClubChat,
   storeMessage,
 } from '../../../dev/testing/chat';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api} from '../../../dev/testing/renderApp';
 
 const TEXT = 'Perşembeye kadar s. 190';

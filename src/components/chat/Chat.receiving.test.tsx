@@ -7,7 +7,7 @@ import {
   renderClubChat,
   storeMessage,
 } from '../../../dev/testing/chat';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api} from '../../../dev/testing/renderApp';
 import {setAppState} from '../../../dev/testing/systemEvents';
 

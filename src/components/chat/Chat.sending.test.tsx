@@ -11,7 +11,7 @@ import {
   storeMessage,
 } from '../../../dev/testing/chat';
 import {storeClubMember} from '../../../dev/testing/clubs';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, restartApp} from '../../../dev/testing/renderApp';
 
 const listSentBodies = () =>

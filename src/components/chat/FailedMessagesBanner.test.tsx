@@ -7,7 +7,7 @@ import {
   renderClubChat,
   sendText,
 } from '../../../dev/testing/chat';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {
   api,
   renderApp,

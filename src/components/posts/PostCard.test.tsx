@@ -3,7 +3,7 @@ import {Image} from 'react-native';
 
 import {buildPhoto} from '../../../dev/api/fixtures/photos';
 import {buildPost, buildPostAuthor} from '../../../dev/api/fixtures/posts';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 import type {Post} from '../../services/api/generated/types.gen';
 

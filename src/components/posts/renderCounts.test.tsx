@@ -5,7 +5,7 @@ import {buildBook} from '../../../dev/api/fixtures/books';
 import {buildComment, buildPost} from '../../../dev/api/fixtures/posts';
 import {buildShelfEntry} from '../../../dev/api/fixtures/shelf';
 import {findPostInput} from '../../../dev/testing/composer';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 
 const renderedIds = new Set<string>();

@@ -1,7 +1,6 @@
 // One import per icon: the package's root import adds every icon to the bundle.
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import AtSign from 'lucide-react-native/icons/at-sign';
@@ -15,7 +14,6 @@ import BookCopy from 'lucide-react-native/icons/book-copy';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BookPlus from 'lucide-react-native/icons/book-plus';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -28,9 +26,7 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -38,7 +34,6 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Compass from 'lucide-react-native/icons/compass';
 import Copy from 'lucide-react-native/icons/copy';
@@ -54,8 +49,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Globe from 'lucide-react-native/icons/globe';
 import Hand from 'lucide-react-native/icons/hand';
-import Hash from 'lucide-react-native/icons/hash';
-import Headphones from 'lucide-react-native/icons/headphones';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import History from 'lucide-react-native/icons/history';
@@ -83,10 +76,8 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Merge from 'lucide-react-native/icons/merge';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
-import Moon from 'lucide-react-native/icons/moon';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Palette from 'lucide-react-native/icons/palette';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -95,11 +86,9 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Plus from 'lucide-react-native/icons/plus';
-import Quote from 'lucide-react-native/icons/quote';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Reply from 'lucide-react-native/icons/reply';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
@@ -118,7 +107,6 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Upload from 'lucide-react-native/icons/upload';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
@@ -134,7 +122,6 @@ import X from 'lucide-react-native/icons/x';
 export const icons = {
   'arrow-down': ArrowDown,
   'arrow-left': ArrowLeft,
-  'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
   'arrow-up-down': ArrowUpDown,
   'at-sign': AtSign,
@@ -148,7 +135,6 @@ export const icons = {
   'book-open': BookOpen,
   'book-plus': BookPlus,
   bookmark: Bookmark,
-  'bookmark-check': BookmarkCheck,
   'bookmark-plus': BookmarkPlus,
   calendar: Calendar,
   'calendar-check': CalendarCheck,
@@ -161,9 +147,7 @@ export const icons = {
   check: Check,
   'check-check': CheckCheck,
   'chevron-down': ChevronDown,
-  'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
-  'chevron-up': ChevronUp,
   circle: Circle,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
@@ -171,7 +155,6 @@ export const icons = {
   'circle-x': CircleX,
   'clipboard-paste': ClipboardPaste,
   clock: Clock,
-  'cloud-off': CloudOff,
   'cloud-upload': CloudUpload,
   compass: Compass,
   copy: Copy,
@@ -187,8 +170,6 @@ export const icons = {
   gavel: Gavel,
   globe: Globe,
   hand: Hand,
-  hash: Hash,
-  headphones: Headphones,
   heart: Heart,
   'heart-handshake': HeartHandshake,
   history: History,
@@ -216,10 +197,8 @@ export const icons = {
   merge: Merge,
   'message-circle': MessageCircle,
   'messages-square': MessagesSquare,
-  mic: Mic,
   'mic-off': MicOff,
   minus: Minus,
-  moon: Moon,
   'notebook-pen': NotebookPen,
   palette: Palette,
   'pen-line': PenLine,
@@ -228,11 +207,9 @@ export const icons = {
   pin: Pin,
   'pin-off': PinOff,
   plus: Plus,
-  quote: Quote,
   'refresh-cw': RefreshCw,
   reply: Reply,
   'scan-barcode': ScanBarcode,
-  'scroll-text': ScrollText,
   search: Search,
   'search-x': SearchX,
   'send-horizontal': SendHorizontal,
@@ -251,7 +228,6 @@ export const icons = {
   trash: Trash,
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
-  upload: Upload,
   'user-round': UserRound,
   'user-round-check': UserRoundCheck,
   'user-round-minus': UserRoundMinus,

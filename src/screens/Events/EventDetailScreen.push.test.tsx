@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {storeEvent} from '../../../dev/testing/clubs';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp, waitForSocket} from '../../../dev/testing/renderApp';
 
 it('announces an "event cancelled" push and opens its event', async () => {

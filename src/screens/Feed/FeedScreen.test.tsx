@@ -3,7 +3,7 @@ import {RefreshControl} from 'react-native';
 
 import {buildPost} from '../../../dev/api/fixtures/posts';
 import {toPage} from '../../../dev/api/responses';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 import {setAppState} from '../../../dev/testing/systemEvents';
 import PostList from '../../components/posts/PostList';

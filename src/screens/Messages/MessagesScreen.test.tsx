@@ -12,7 +12,7 @@ import {
 } from '../../../dev/api/fixtures/chat';
 import {buildProfile} from '../../../dev/api/fixtures/users';
 import {findMessageInput} from '../../../dev/testing/chat';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp, waitForSocket} from '../../../dev/testing/renderApp';
 import type {Conversation} from '../../services/api/generated/types.gen';
 import {getConversationChannel} from '../../services/chat/channels';

@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {buildBook} from '../../../dev/api/fixtures/books';
 import {findPostInput, typePostText} from '../../../dev/testing/composer';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp, restartApp} from '../../../dev/testing/renderApp';
 
 const renderDraftWithPhoto = async () => {

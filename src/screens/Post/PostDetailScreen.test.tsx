@@ -5,7 +5,7 @@ import {
   buildPost,
   buildPostAuthor,
 } from '../../../dev/api/fixtures/posts';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 import type {Comment, Post} from '../../services/api/generated/types.gen';
 

@@ -3,7 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {buildPhoto} from '../../../../dev/api/fixtures/photos';
 import {buildPost, buildPostAuthor} from '../../../../dev/api/fixtures/posts';
 import {typePostText} from '../../../../dev/testing/composer';
-import {pressButton} from '../../../../dev/testing/pressButton';
+import {pressButton} from '../../../../dev/testing/interactions';
 import {api, renderApp, restartApp} from '../../../../dev/testing/renderApp';
 
 describe('a published post', () => {
