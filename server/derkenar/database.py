@@ -53,7 +53,7 @@ def lock_rows(model: type[ModelT], *conditions: ColumnElement[bool]) -> list[Mod
 
 
 def claim_row(
-    model: type[ModelT], *conditions: ColumnElement[bool], order_by: SQLColumnExpression[Any]
+    model: type[ModelT], *conditions: SQLColumnExpression[bool], order_by: SQLColumnExpression[Any]
 ) -> ModelT | None:
     """Lock the first matching row that no other transaction has locked."""
     statement = select(model).where(*conditions).order_by(order_by).limit(1)

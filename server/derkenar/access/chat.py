@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, func, or_, select, union_all
 
+from derkenar.access.clubs import is_club_active, is_own_membership
 from derkenar.access.lookup import get_row
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID, IdValue
@@ -19,7 +20,6 @@ CLUB_CHANNEL_PREFIX = "club:"
 CONVERSATION_CHANNEL_PREFIX = "dm:"
 
 CHANNEL_ID = bindparam("channel_id", type_=Uuid())
-IS_CLUB_ACTIVE = and_(Club.state == ContentState.VISIBLE, Club.deleted_at.is_(None))
 
 
 @dataclass(frozen=True)
@@ -77,7 +77,7 @@ def select_recipient_ids(channel_id: IdValue, sender_id: IdValue) -> Select[UUID
     """The channel's current members who have no block with the sender, the sender included."""
     members = union_all(
         select(Membership.user_id)
-        .join(Club, and_(Club.id == Membership.club_id, IS_CLUB_ACTIVE))
+        .join(Club, and_(Club.id == Membership.club_id, is_club_active()))
         .where(Club.chat_channel_id == channel_id, Membership.state == MembershipState.ACTIVE),
         select(ConversationParticipant.user_id)
         .join(Conversation)
@@ -96,15 +96,8 @@ CHANNEL_ACCESS = (
         ConversationParticipant.peer_id,
         func.coalesce(ConversationParticipant.cleared_sequence, 0),
     )
-    .outerjoin(Club, and_(Club.chat_channel_id == ChatChannel.id, IS_CLUB_ACTIVE))
-    .outerjoin(
-        Membership,
-        and_(
-            Membership.club_id == Club.id,
-            Membership.user_id == VIEWER_ID,
-            Membership.state == MembershipState.ACTIVE,
-        ),
-    )
+    .outerjoin(Club, and_(Club.chat_channel_id == ChatChannel.id, is_club_active()))
+    .outerjoin(Membership, is_own_membership())
     .outerjoin(Conversation, Conversation.chat_channel_id == ChatChannel.id)
     .outerjoin(ConversationParticipant, is_conversation_visible())
     .where(ChatChannel.id == CHANNEL_ID)

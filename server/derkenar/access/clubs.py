@@ -35,6 +35,15 @@ def select_member_club_ids(viewer_id: IdValue = VIEWER_ID) -> Select[UUID]:
     )
 
 
+def is_own_membership() -> ColumnElement[bool]:
+    """Joins a Club to the viewer's active Membership."""
+    return and_(
+        Membership.club_id == Club.id,
+        Membership.user_id == VIEWER_ID,
+        Membership.state == MembershipState.ACTIVE,
+    )
+
+
 def select_member_ids(club_id: IdValue) -> Select[UUID]:
     return select(Membership.user_id).where(
         Membership.club_id == club_id, Membership.state == MembershipState.ACTIVE

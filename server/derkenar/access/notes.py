@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import Boolean, ColumnElement, Double, and_, bindparam, or_
+from sqlalchemy import Boolean, Double, bindparam, or_
 
+from derkenar.access.content import (
+    is_content_visible,
+)
 from derkenar.access.lookup import get_row
-from derkenar.access.users import is_not_blocked
-from derkenar.access.viewer import VIEWER_ID, IdValue
-from derkenar.models.base import ContentState
+from derkenar.access.viewer import VIEWER_ID
 from derkenar.models.note import Note, NoteReply
 from derkenar.models.user import User
 
@@ -17,21 +18,10 @@ IS_NOTE_READABLE = or_(
 )
 
 
-def is_visible_to_member(
-    model: type[Note] | type[NoteReply], viewer_id: IdValue = VIEWER_ID
-) -> ColumnElement[bool]:
-    """Applies within a reading of the viewer's club. A visible note can still be redacted."""
-    return and_(
-        model.deleted_at.is_(None),
-        is_not_blocked(model.author_id, viewer_id),
-        or_(model.state == ContentState.VISIBLE, model.author_id == viewer_id),
-    )
-
-
 def get_visible_note(viewer: User, note_id: UUID) -> Note:
     """The caller checks the membership with `get_reading_access`."""
-    return get_row(Note, Note.id == note_id, is_visible_to_member(Note, viewer.id))
+    return get_row(Note, Note.id == note_id, is_content_visible(Note, viewer.id))
 
 
 def get_visible_reply(viewer: User, reply_id: UUID) -> NoteReply:
-    return get_row(NoteReply, NoteReply.id == reply_id, is_visible_to_member(NoteReply, viewer.id))
+    return get_row(NoteReply, NoteReply.id == reply_id, is_content_visible(NoteReply, viewer.id))

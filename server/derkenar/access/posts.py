@@ -3,21 +3,19 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 
 from derkenar.access.clubs import is_club_member, require_club_member
+from derkenar.access.content import (
+    is_content_visible,
+)
 from derkenar.access.lookup import get_row, get_selected_row
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID, IdValue
 from derkenar.database import add_row_lock
-from derkenar.errors.common import ForbiddenError
-from derkenar.errors.posts import ContentRemovedError
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.club import Club
 from derkenar.models.comment import Comment
-from derkenar.models.note import Note, NoteReply
 from derkenar.models.post import Post
 from derkenar.models.user import User
-
-AuthoredContent = Post | Comment | Note | NoteReply
 
 
 def is_in_post_audience(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
@@ -32,15 +30,6 @@ def is_post_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
         is_in_post_audience(viewer_id),
     )
     return and_(Post.deleted_at.is_(None), or_(Post.author_id == viewer_id, is_visible_to_others))
-
-
-def is_comment_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
-    """Applies to the comments of a post that is visible itself."""
-    return and_(
-        Comment.deleted_at.is_(None),
-        is_not_blocked(Comment.author_id, viewer_id),
-        or_(Comment.state == ContentState.VISIBLE, Comment.author_id == viewer_id),
-    )
 
 
 VISIBLE_POST = select(Post).where(Post.id == bindparam("post_id"), is_post_visible())
@@ -60,7 +49,7 @@ def get_visible_comment(viewer: User, comment_id: UUID) -> Comment:
     return get_row(
         Comment,
         Comment.id == comment_id,
-        is_comment_visible(viewer.id),
+        is_content_visible(Comment, viewer.id),
         Post.id == Comment.post_id,
         is_post_visible(viewer.id),
     )
@@ -70,13 +59,3 @@ def require_post_audience(actor: User, visible_post: Post) -> None:
     """After leaving the club, an author can only read and delete their members-only post."""
     if visible_post.is_members_only and visible_post.author_id == actor.id:
         require_club_member(actor, db.session.get_one(Club, visible_post.club_id))
-
-
-def require_author(actor: User, content: AuthoredContent) -> None:
-    if content.author_id != actor.id:
-        raise ForbiddenError("Only the author can change this content")
-
-
-def require_not_removed(content: AuthoredContent) -> None:
-    if content.state == ContentState.REMOVED:
-        raise ContentRemovedError

@@ -6,14 +6,15 @@ from sqlalchemy import Double, Select, Uuid, and_, bindparam, case, func, select
 from sqlalchemy.orm import aliased
 
 from derkenar.access.books import resolve_book_id
-from derkenar.access.chat import IS_CLUB_ACTIVE
+from derkenar.access.clubs import is_club_active, is_own_membership
 from derkenar.access.users import require_social_write_access
 from derkenar.access.viewer import VIEWER_ID
+from derkenar.database import add_row_lock
 from derkenar.errors.clubs import MembersOnlyError
 from derkenar.errors.common import ForbiddenError, NotFoundError
 from derkenar.extensions import db
 from derkenar.models.book import Book
-from derkenar.models.club import Club, Membership, MembershipRole, MembershipState
+from derkenar.models.club import Club, Membership, MembershipRole
 from derkenar.models.reading import Reading
 from derkenar.models.shelf import Shelf, ShelfEntry
 from derkenar.models.user import User
@@ -82,19 +83,12 @@ READING_ACCESS = (
     select_progress()
     .add_columns(Reading, Book.work_id, Membership.role)
     .join(Reading, Reading.book_id == Book.id)
-    .join(Club, and_(Club.id == Reading.club_id, IS_CLUB_ACTIVE))
-    .outerjoin(
-        Membership,
-        and_(
-            Membership.club_id == Club.id,
-            Membership.user_id == VIEWER_ID,
-            Membership.state == MembershipState.ACTIVE,
-        ),
-    )
+    .join(Club, and_(Club.id == Reading.club_id, is_club_active()))
+    .outerjoin(Membership, is_own_membership())
     .where(Reading.id == READING_ID, Reading.deleted_at.is_(None))
     .execution_options(populate_existing=True)
 )
-LOCKED_READING_ACCESS = READING_ACCESS.with_for_update(key_share=True, of=Reading)
+LOCKED_READING_ACCESS = add_row_lock(READING_ACCESS, Reading)
 
 
 def get_progress(viewer: User, book_id: UUID) -> Progress:

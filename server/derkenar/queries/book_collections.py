@@ -3,7 +3,7 @@
 from sqlalchemy import func, select, true
 
 from derkenar.access.books import is_book_listed
-from derkenar.access.chat import IS_CLUB_ACTIVE
+from derkenar.access.clubs import is_club_active
 from derkenar.access.readings import IS_CURRENT
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID
@@ -62,7 +62,7 @@ def paginate_books_read_by_clubs() -> PaginatedStatement:
     books = (
         select(Reading.book_id, club_count)
         .join(Club)
-        .where(IS_CURRENT, IS_CLUB_ACTIVE)
+        .where(IS_CURRENT, is_club_active())
         .group_by(Reading.book_id)
         .order_by(club_count.desc(), Reading.book_id.desc())
         .subquery()

@@ -2,7 +2,10 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from derkenar.access.posts import get_visible_post, is_comment_visible, require_post_audience
+from derkenar.access.content import (
+    is_content_visible,
+)
+from derkenar.access.posts import get_visible_post, require_post_audience
 from derkenar.access.viewer import VIEWER_ID
 from derkenar.models.comment import Comment
 from derkenar.models.user import User
@@ -21,7 +24,7 @@ VISIBLE_COMMENTS = select(
     Comment.state,
     Comment.created_at,
     Comment.edited_at,
-).where(is_comment_visible())
+).where(is_content_visible(Comment))
 
 OWN_COMMENT = VISIBLE_COMMENTS.where(
     Comment.id == bindparam("comment_id"), Comment.author_id == VIEWER_ID

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from derkenar.schemas.base import OMITTED, QueryModel, RequestModel, ResponseModel
+from derkenar.schemas.fields import NULL_AS_EMPTY_TEXT
 from derkenar.schemas.shelf import MAX_PAGE_COUNT
 from derkenar.schemas.summaries import BookSummarySchema, ClubSummarySchema
 
@@ -27,7 +28,7 @@ class CreateCheckpointRequest(RequestModel):
 
 class UpdateCheckpointRequest(RequestModel):
     page: PageNumber = OMITTED
-    label: CheckpointLabel = OMITTED
+    label: Annotated[CheckpointLabel | None, NULL_AS_EMPTY_TEXT] = None
     due_on: CheckpointDate = OMITTED
 
 

@@ -5,17 +5,15 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, and_, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from derkenar.access.lookup import get_row
-from derkenar.access.posts import (
-    get_visible_comment,
-    lock_visible_post,
+from derkenar.access.content import (
+    lock_editable_content,
     require_author,
     require_not_removed,
-    require_post_audience,
 )
+from derkenar.access.lookup import get_row
+from derkenar.access.posts import get_visible_comment, lock_visible_post, require_post_audience
 from derkenar.access.users import require_social_write_access
 from derkenar.database import lock_row, update_row
-from derkenar.errors.common import NotFoundError
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.comment import Comment
@@ -64,13 +62,9 @@ def notify_about_comment(actor: User, post: Post, comment: Comment) -> None:
 def update_comment(actor: User, comment_id: UUID, text: str) -> None:
     require_social_write_access(actor)
     comment = get_visible_comment(actor, comment_id)
-    require_author(actor, comment)
     post = lock_visible_post(actor, comment.post_id)
     require_post_audience(actor, post)
-    lock_row(comment)
-    if comment.deleted_at:
-        raise NotFoundError
-    require_not_removed(comment)
+    lock_editable_content(actor, comment)
     if text == comment.text:
         return
 

@@ -7,15 +7,13 @@ from sqlalchemy.dialects.postgresql import insert
 
 from derkenar.access.books import lock_visible_book
 from derkenar.access.clubs import lock_visible_club, require_club_member
-from derkenar.access.lookup import get_row
-from derkenar.access.media import require_own_media
-from derkenar.access.posts import (
-    get_visible_post,
-    lock_visible_post,
+from derkenar.access.content import (
     require_author,
     require_not_removed,
-    require_post_audience,
 )
+from derkenar.access.lookup import get_row
+from derkenar.access.media import require_own_media
+from derkenar.access.posts import get_visible_post, lock_visible_post, require_post_audience
 from derkenar.access.users import require_social_write_access
 from derkenar.database import lock_row, update_row
 from derkenar.errors.common import InvalidInputError

@@ -5,7 +5,7 @@ from derkenar.models.chat import Message
 from derkenar.queries.chat.channels import get_channel_name
 from derkenar.schemas.chat_requests import SendMessageRequest
 from derkenar.services.chat.conversations import start_conversation
-from derkenar.services.chat.delivery import announce_message_change
+from derkenar.services.chat.delivery import emit_message_change
 from derkenar.services.chat.sending import send_message
 
 
@@ -25,5 +25,5 @@ def create_message(sender, club_or_conversation, text="Merhaba", **fields):
 def mark_message_removed(message_id):
     message = db.session.get_one(Message, message_id)
     message.state = ContentState.REMOVED
-    announce_message_change(message)
+    emit_message_change(message)
     commit_transaction()

@@ -4,7 +4,10 @@ from sqlalchemy import bindparam, case, func, select
 
 from derkenar.access.books import resolve_book_id
 from derkenar.access.clubs import is_club_member
-from derkenar.access.notes import IS_NOTE_READABLE, get_visible_note, is_visible_to_member
+from derkenar.access.content import (
+    is_content_visible,
+)
+from derkenar.access.notes import IS_NOTE_READABLE, get_visible_note
 from derkenar.access.readings import READING_ID, get_reading_access
 from derkenar.access.viewer import VIEWER_ID
 from derkenar.errors.common import NotFoundError
@@ -31,7 +34,7 @@ from derkenar.schemas.notes import (
 )
 
 REPLY_COUNT = select(func.count()).where(
-    NoteReply.note_id == Note.id, is_visible_to_member(NoteReply)
+    NoteReply.note_id == Note.id, is_content_visible(NoteReply)
 )
 VISIBLE_NOTES = select(
     Note.id,
@@ -46,7 +49,7 @@ VISIBLE_NOTES = select(
     Note.state,
     Note.created_at,
     Note.edited_at,
-).where(Note.reading_id == READING_ID, is_visible_to_member(Note))
+).where(Note.reading_id == READING_ID, is_content_visible(Note))
 NOTE_BY_ID = VISIBLE_NOTES.where(Note.id == bindparam("note_id"))
 READABLE_NOTES = paginate_statement(
     VISIBLE_NOTES.where(IS_NOTE_READABLE),
@@ -63,7 +66,7 @@ VISIBLE_REPLIES = select(
     NoteReply.state,
     NoteReply.created_at,
     NoteReply.edited_at,
-).where(is_visible_to_member(NoteReply))
+).where(is_content_visible(NoteReply))
 OWN_REPLY = VISIBLE_REPLIES.where(
     NoteReply.id == bindparam("reply_id"), NoteReply.author_id == VIEWER_ID
 )
@@ -81,7 +84,7 @@ PASSED_NOTE_COUNTS = (
     .where(
         is_club_member(Reading.club_id),
         is_reading_of_work(resolve_book_id()),
-        is_visible_to_member(Note),
+        is_content_visible(Note),
         Note.author_id != VIEWER_ID,
         Note.position > bindparam("start_position"),
         Note.position <= bindparam("end_position"),

@@ -5,7 +5,10 @@ from sqlalchemy import JSON, ScalarSelect, Uuid, bindparam, func, select, true
 
 from derkenar.access.books import resolve_book_id
 from derkenar.access.clubs import get_visible_club, require_club_member
-from derkenar.access.notes import IS_NOTE_READABLE, is_visible_to_member
+from derkenar.access.content import (
+    is_content_visible,
+)
+from derkenar.access.notes import IS_NOTE_READABLE
 from derkenar.access.readings import IS_CURRENT, READING_ID, Edition, get_reading_access
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
@@ -31,7 +34,7 @@ DISTRIBUTION_BIN_COUNT = 20
 
 NOTE_COUNT = (
     select(func.count().label("note_count"))
-    .where(Note.reading_id == Reading.id, is_visible_to_member(Note))
+    .where(Note.reading_id == Reading.id, is_content_visible(Note))
     .correlate(Reading)
 )
 READINGS = select(

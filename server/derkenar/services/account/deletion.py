@@ -23,8 +23,7 @@ from derkenar.services.follows import end_all_follows
 from derkenar.services.media.purge import delete_unattached_media
 from derkenar.services.moderation.sanctions import erase_removed_profiles
 from derkenar.services.posts import erase_posts
-from derkenar.services.readings.notes import erase_notes
-from derkenar.services.readings.replies import erase_replies
+from derkenar.services.readings.notes import erase_notes, erase_replies
 from derkenar.services.shelf.entries import clear_shelf
 from derkenar.services.video.calls import end_user_calls
 

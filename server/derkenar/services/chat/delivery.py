@@ -41,7 +41,7 @@ def deliver_message(channel_id: UUID, message: MessageSchema) -> None:
     emit_to_sessions(without_quote, "message:new", message.model_copy(update={"reply_to": None}))
 
 
-def announce_message_change(message: Message, *, affects_unread_count: bool = True) -> None:
+def emit_message_change(message: Message, *, affects_unread_count: bool = True) -> None:
     """Make open chats reload `message`. Deleting, removing and restoring affect unread counts."""
     session_ids = db.session.scalars(
         SESSIONS, {"channel_id": message.channel_id, "sender_id": message.sender_id}

@@ -17,7 +17,7 @@ from derkenar.models.chat import Message, MessageKind, MessageReaction
 from derkenar.models.poll import Poll
 from derkenar.models.user import User
 from derkenar.schemas.chat_requests import MessageRequest, PinMessageRequest, ReactToMessageRequest
-from derkenar.services.chat.delivery import announce_message_change
+from derkenar.services.chat.delivery import emit_message_change
 from derkenar.services.chat.notifications import notify_about_pin
 from derkenar.services.media.purge import delete_detached_media
 from derkenar.utils.clock import get_current_time
@@ -53,7 +53,7 @@ def delete_message(actor: User, request: MessageRequest) -> None:
         photo_keys = [message.photo_key] if message.photo_key else []
         erase_messages(Message.id == message.id)
         delete_detached_media(photo_keys)
-        announce_message_change(message)
+        emit_message_change(message)
 
 
 def erase_messages(condition: ColumnElement[bool]) -> None:
@@ -82,7 +82,7 @@ def set_reaction(actor: User, request: ReactToMessageRequest) -> None:
             .values(**identity, kind=request.kind)
             .on_conflict_do_update(index_elements=list(identity), set_={"kind": request.kind})
         )
-    announce_message_change(message, affects_unread_count=False)
+    emit_message_change(message, affects_unread_count=False)
 
 
 def set_pinned(actor: User, request: PinMessageRequest) -> None:
@@ -99,8 +99,8 @@ def set_pinned(actor: User, request: PinMessageRequest) -> None:
     )
     if pinned_message:
         update_row(pinned_message, {"is_pinned": False})
-        announce_message_change(pinned_message, affects_unread_count=False)
+        emit_message_change(pinned_message, affects_unread_count=False)
     if request.is_pinned:
         update_row(message, {"is_pinned": True})
-        announce_message_change(message, affects_unread_count=False)
+        emit_message_change(message, affects_unread_count=False)
         notify_about_pin(access, message)

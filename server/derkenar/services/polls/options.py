@@ -15,7 +15,7 @@ from derkenar.extensions import db
 from derkenar.models.poll import Poll, PollKind, PollOption, PollVote
 from derkenar.models.user import User
 from derkenar.schemas.polls import MAX_OPTION_COUNT, PollOptionRequest
-from derkenar.services.chat.delivery import announce_message_change
+from derkenar.services.chat.delivery import emit_message_change
 from derkenar.utils.clock import get_current_time
 
 MAX_NOMINATIONS_PER_MEMBER = 3
@@ -64,7 +64,7 @@ def nominate_option(actor: User, poll_id: UUID, request: PollOptionRequest) -> N
 
     option.nominator_id = actor.id
     insert_option(option, options)
-    announce_message_change(access.message, affects_unread_count=False)
+    emit_message_change(access.message, affects_unread_count=False)
 
 
 def withdraw_nomination(actor: User, poll_id: UUID, option_id: UUID) -> None:
@@ -77,4 +77,4 @@ def withdraw_nomination(actor: User, poll_id: UUID, option_id: UUID) -> None:
     if db.session.scalar(select(exists().where(PollVote.option_id == option.id))):
         raise NominationHasVotesError
     db.session.delete(option)
-    announce_message_change(access.message, affects_unread_count=False)
+    emit_message_change(access.message, affects_unread_count=False)

@@ -2,12 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from derkenar.access.chat import require_channel_moderator
 from derkenar.access.lookup import get_row
 from derkenar.access.polls import lock_visible_poll
-from derkenar.database import commit_transaction, update_row
+from derkenar.database import claim_row, commit_transaction, update_row
 from derkenar.errors.polls import PollNotTiedError
 from derkenar.extensions import db
 from derkenar.models.chat import Message
@@ -15,7 +13,7 @@ from derkenar.models.notification import NotificationKind
 from derkenar.models.poll import Poll, PollOption
 from derkenar.models.user import User
 from derkenar.queries.polls import get_poll
-from derkenar.services.chat.delivery import announce_message_change
+from derkenar.services.chat.delivery import emit_message_change
 from derkenar.services.polls.notifications import notify_about_poll
 from derkenar.utils.clock import get_current_time
 
@@ -47,13 +45,8 @@ def publish_due_results() -> None:
 
 
 def claim_due_poll() -> Poll | None:
-    return db.session.scalar(
-        select(Poll)
-        .where(Poll.is_result_pending, Poll.closes_at <= get_current_time())
-        .limit(1)
-        .with_for_update(key_share=True, skip_locked=True)
-        .execution_options(populate_existing=True)
-    )
+    is_due = Poll.closes_at <= get_current_time()
+    return claim_row(Poll, Poll.is_result_pending, is_due, order_by=Poll.closes_at)
 
 
 def publish_result(poll: Poll, message: Message, actor: User | None) -> None:
@@ -64,7 +57,7 @@ def publish_result(poll: Poll, message: Message, actor: User | None) -> None:
         notify_about_poll(poll, message, NotificationKind.POLL_CLOSED, actor)
     elif result.list_tied_ids():
         notify_about_poll(poll, message, NotificationKind.POLL_TIED, actor)
-    announce_message_change(message, affects_unread_count=False)
+    emit_message_change(message, affects_unread_count=False)
 
 
 def store_winner(option_id: UUID) -> None:

@@ -7,7 +7,7 @@ from derkenar.errors.common import InvalidInputError
 from derkenar.extensions import db
 from derkenar.models.poll import PollKind, PollVote
 from derkenar.models.user import User
-from derkenar.services.chat.delivery import announce_message_change
+from derkenar.services.chat.delivery import emit_message_change
 from derkenar.services.polls.options import list_options
 
 
@@ -29,4 +29,4 @@ def set_votes(actor: User, poll_id: UUID, option_ids: list[UUID]) -> None:
     db.session.add_all(
         PollVote(option_id=option_id, user_id=actor.id) for option_id in selected_ids
     )
-    announce_message_change(access.message, affects_unread_count=False)
+    emit_message_change(access.message, affects_unread_count=False)

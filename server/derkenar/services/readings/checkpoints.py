@@ -60,6 +60,8 @@ def update_checkpoint(
     if "page" in changes:
         position = changes["page"] / changes["page_count"]
         changes["counted_position"] = reserve_threshold(access, position)
+    if request.due_on and request.due_on != checkpoint.due_on:
+        changes["is_reminder_pending"] = True
     update_row(checkpoint, changes)
     emit_reading_change(reading_id)
     return checkpoint

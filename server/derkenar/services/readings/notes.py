@@ -2,13 +2,14 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
+from derkenar.access.content import (
+    lock_editable_content,
+)
 from derkenar.access.lookup import get_row
 from derkenar.access.notes import get_visible_note
-from derkenar.access.posts import require_author, require_not_removed
 from derkenar.access.readings import get_reading_access, lock_managed_reading
 from derkenar.access.users import require_social_write_access
-from derkenar.database import insert_row, lock_row, update_row
-from derkenar.errors.common import NotFoundError
+from derkenar.database import insert_row, update_row
 from derkenar.extensions import db
 from derkenar.models.note import Note, NoteReply
 from derkenar.models.user import User
@@ -63,6 +64,7 @@ def delete_note(actor: User, note_id: UUID) -> None:
 
 
 def erase_notes(condition: ColumnElement[bool]) -> None:
+    erase_replies(NoteReply.note_id.in_(select(Note.id).where(condition)))
     db.session.execute(
         update(Note)
         .where(condition, Note.deleted_at.is_(None))
@@ -70,9 +72,9 @@ def erase_notes(condition: ColumnElement[bool]) -> None:
     )
 
 
-def lock_editable_content(actor: User, content: Note | NoteReply) -> None:
-    require_author(actor, content)
-    lock_row(content)
-    if content.deleted_at:
-        raise NotFoundError
-    require_not_removed(content)
+def erase_replies(condition: ColumnElement[bool]) -> None:
+    db.session.execute(
+        update(NoteReply)
+        .where(condition, NoteReply.deleted_at.is_(None))
+        .values(text="", deleted_at=get_current_time())
+    )

@@ -4,9 +4,8 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from derkenar.access.chat import IS_CLUB_ACTIVE
-from derkenar.access.clubs import select_member_ids
-from derkenar.database import commit_transaction, update_row
+from derkenar.access.clubs import is_club_active, select_member_ids
+from derkenar.database import claim_row, commit_transaction, update_row
 from derkenar.extensions import db
 from derkenar.models.book import Book
 from derkenar.models.club import Club, Membership
@@ -29,14 +28,8 @@ def send_due_reminders() -> None:
 
 
 def claim_due_checkpoint() -> Checkpoint | None:
-    latest_date = (get_turkey_time() + LEAD_TIME).date()
-    return db.session.scalar(
-        select(Checkpoint)
-        .where(Checkpoint.is_reminder_pending, Checkpoint.due_on <= latest_date)
-        .limit(1)
-        .with_for_update(key_share=True, skip_locked=True)
-        .execution_options(populate_existing=True)
-    )
+    is_due = Checkpoint.due_on <= (get_turkey_time() + LEAD_TIME).date()
+    return claim_row(Checkpoint, Checkpoint.is_reminder_pending, is_due, order_by=Checkpoint.due_on)
 
 
 def send_reminder(checkpoint: Checkpoint) -> None:
@@ -50,7 +43,7 @@ def send_reminder(checkpoint: Checkpoint) -> None:
     recipient_ids = (
         select_member_ids(reading.club_id)
         .join(Club, Club.id == Membership.club_id)
-        .where(IS_CLUB_ACTIVE, Membership.user_id.not_in(reached_ids))
+        .where(is_club_active(), Membership.user_id.not_in(reached_ids))
     )
     content = NotificationContent(
         NotificationKind.CHECKPOINT_REMINDER,

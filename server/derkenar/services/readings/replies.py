@@ -1,12 +1,15 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import select
 
 from derkenar.access.clubs import select_member_ids
+from derkenar.access.content import (
+    lock_editable_content,
+    require_not_removed,
+)
 from derkenar.access.lookup import get_row
 from derkenar.access.notes import get_visible_note, get_visible_reply
-from derkenar.access.posts import require_not_removed
 from derkenar.access.readings import ReadingAccess, get_reading_access, lock_managed_reading
 from derkenar.access.users import is_not_blocked, require_social_write_access
 from derkenar.database import insert_row, update_row
@@ -20,7 +23,7 @@ from derkenar.services.moderation.targets.note_reply import check_reply_terms
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
 from derkenar.services.readings.changes import emit_reading_change
-from derkenar.services.readings.notes import lock_editable_content
+from derkenar.services.readings.notes import erase_replies
 from derkenar.utils.clock import get_current_time
 
 
@@ -70,14 +73,6 @@ def delete_reply(actor: User, reply_id: UUID) -> None:
         lock_managed_reading(actor, reading_id)
     erase_replies(NoteReply.id == reply.id)
     emit_reading_change(reading_id)
-
-
-def erase_replies(condition: ColumnElement[bool]) -> None:
-    db.session.execute(
-        update(NoteReply)
-        .where(condition, NoteReply.deleted_at.is_(None))
-        .values(text="", deleted_at=get_current_time())
-    )
 
 
 def notify_about_note(

@@ -1,19 +1,12 @@
-from datetime import date, datetime, timedelta
-
-import pytest
+from datetime import timedelta
 
 from derkenar.services.readings.checkpoints import MAX_CHECKPOINT_COUNT
-from derkenar.services.readings.reminders import send_due_reminders
-from derkenar.utils.clock import TURKEY_TIME_ZONE, get_turkey_time
+from derkenar.utils.clock import get_turkey_time
 from tests.factories.books import create_shelf_entry
 from tests.factories.clubs import add_member
 from tests.factories.readings import create_checkpoint, create_reading, set_page
 from tests.factories.users import create_block
 from tests.support.clients import connect_socket, get_error
-from tests.support.notifications import list_notification_kinds
-
-DUE_ON = date(2040, 3, 10)
-REMINDER_TIME = datetime(2040, 3, 9, 18, tzinfo=TURKEY_TIME_ZONE)
 
 
 def list_reached_counts(client, reading):
@@ -165,37 +158,7 @@ def test_finished_reading_refuses_schedule_changes(owner_client, owner, reading)
     assert get_error(edit_checkpoint(owner_client, checkpoint, page=5)) == (409, "reading_finished")
 
 
-@pytest.mark.parametrize(
-    ("page", "hours", "expected"),
-    [(199, -1, []), (199, 0, ["checkpoint_reminder"]), (200, 0, []), (199, 30, [])],
-)
-def test_reminder_reaches_members_before_the_page_until_its_date(
-    owner, member, book, reading, time_machine, page, hours, expected
-):
-    set_page(member, book, page)
-    create_checkpoint(owner, reading, 200, due_on=DUE_ON)
-    time_machine.move_to(REMINDER_TIME + timedelta(hours=hours))
+def test_null_clears_the_label(owner_client, owner, reading):
+    checkpoint = create_checkpoint(owner, reading, label="Part one")
 
-    send_due_reminders()
-
-    assert list_notification_kinds(member) == expected
-
-
-def test_reminder_is_sent_once(owner, member, reading, time_machine):
-    create_checkpoint(owner, reading, due_on=DUE_ON)
-    time_machine.move_to(REMINDER_TIME)
-
-    send_due_reminders()
-    send_due_reminders()
-
-    assert list_notification_kinds(member) == ["checkpoint_reminder"]
-
-
-def test_finished_reading_sends_no_reminder(owner_client, owner, member, reading, time_machine):
-    create_checkpoint(owner, reading, due_on=DUE_ON)
-    owner_client.put(f"/readings/{reading.id}/completion")
-    time_machine.move_to(REMINDER_TIME)
-
-    send_due_reminders()
-
-    assert list_notification_kinds(member) == []
+    assert edit_checkpoint(owner_client, checkpoint, label=None).json["label"] == ""

@@ -1,7 +1,6 @@
 """The member is at page 100, and the note is at page 200."""
 
 import pytest
-from flask import current_app
 
 from derkenar.database import commit_transaction
 from derkenar.utils.clock import get_current_time
@@ -9,6 +8,7 @@ from tests.factories.books import create_book, create_shelf_entry
 from tests.factories.events import create_event
 from tests.factories.moderation import create_sanction, send_report
 from tests.factories.readings import create_note, create_reply, set_page
+from tests.support.clients import list_get_paths
 from tests.support.notifications import connect_push_device, list_notifications
 
 SECRET = "the-butler-did-it"
@@ -50,12 +50,7 @@ def test_no_get_route_returns_text_of_a_later_note(client, owner, club, book, no
         "reading_id": note.reading_id,
         "user_id": owner.id,
     }
-    urls = current_app.url_map.bind("localhost")
-    paths = [
-        urls.build(rule.endpoint, {name: ids[name] for name in rule.arguments})
-        for rule in current_app.url_map.iter_rules()
-        if "GET" in rule.methods and rule.arguments <= ids.keys()
-    ]
+    paths = list_get_paths(**ids)
 
     leaking_paths = [path for path in paths if SECRET in client.get(path).text]
 

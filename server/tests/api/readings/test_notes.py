@@ -147,3 +147,11 @@ def test_note_list_runs_three_statements(owner_client, club, reading, note):
         owner_client.get(path)
 
     assert len(statements) == 3
+
+
+def test_deleting_a_note_erases_its_replies(client, owner, note):
+    reply = create_reply(owner, note)
+
+    client.delete(f"/notes/{note.id}")
+
+    assert reload_row(reply).text == ""

@@ -4213,7 +4213,7 @@ export type UpdateCheckpointRequest = {
     /**
      * Label
      */
-    label?: string;
+    label?: string | null;
     /**
      * Dueon
      */

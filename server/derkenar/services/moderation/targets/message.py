@@ -12,7 +12,7 @@ from derkenar.models.club import Club, Membership, MembershipRole
 from derkenar.models.moderation import Sanction
 from derkenar.models.report import TargetType
 from derkenar.models.user import User
-from derkenar.services.chat.delivery import announce_message_change
+from derkenar.services.chat.delivery import emit_message_change
 from derkenar.services.moderation.evidence import (
     ContentCopy,
     Evidence,
@@ -50,7 +50,7 @@ def set_state(message_id: UUID, state: ContentState, _removal: Sanction) -> None
     lock_row(message)
     update_row(message, {"state": state, "is_pinned": False})
     set_photo_state([message.photo_key], state)
-    announce_message_change(message)
+    emit_message_change(message)
 
 
 def check_message_terms(message: Message) -> None:
