@@ -5,6 +5,7 @@ import {startConversation} from '../../src/services/api/generated/sdk.gen';
 import {interceptSocket} from '../support/chat';
 import {createUser} from '../support/users';
 import {captureScreen} from './support/captureScreen';
+import {buildClubLink} from './support/clubLinks';
 import {lengthenText} from './support/longestText';
 
 type ScreenOptions = Parameters<typeof captureScreen>[1];
@@ -12,10 +13,8 @@ type ChatOptions = Partial<ScreenOptions> &
   Parameters<typeof interceptSocket>[1];
 
 const SEND_FRAME_PATTERN = /^42(\d+)\["message:send"/;
+const CLUB_CHAT_LINK = buildClubLink('Kadıköy Okurları', '?tab=chat');
 const CLUB_MESSAGE = 'Aynısı. Perşembe ilk bunu konuşalım.';
-
-const getClubChatLink: ScreenOptions['link'] = async ({findId}) =>
-  `/clubs/${await findId('/clubs?q=Kadıköy Okurları')}?tab=chat`;
 
 const getConversationLink =
   (query: string): ScreenOptions['link'] =>
@@ -37,7 +36,7 @@ const captureChat = (
   {steps, toServer = frame => frame, toApp, ...options}: ChatOptions = {},
 ) =>
   captureScreen(name, {
-    link: getClubChatLink,
+    link: CLUB_CHAT_LINK,
     prepare: ({page}) =>
       interceptSocket(page, {
         toApp,
@@ -194,14 +193,14 @@ captureChat('club-longest-names', {
     ),
 });
 captureScreen('club-loading', {
-  link: getClubChatLink,
+  link: CLUB_CHAT_LINK,
   prepare: ({page}) =>
     interceptSocket(page, {
       toServer: frame => (frame.includes('"channel:join"') ? null : frame),
     }),
 });
 captureScreen('club-unavailable', {
-  link: getClubChatLink,
+  link: CLUB_CHAT_LINK,
   prepare: ({page}) => interceptSocket(page, {toApp: () => null}),
   steps: ({page, t}) => page.getByText(t('chat.unavailable.title')).waitFor(),
 });

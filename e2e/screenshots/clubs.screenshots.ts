@@ -1,18 +1,12 @@
 import {createClubInvitation} from '../../src/services/api/generated/sdk.gen';
 import {API_URL} from '../support/stack';
 import {captureScreen} from './support/captureScreen';
+import {buildClubLink, type LinkContext} from './support/clubLinks';
 import {getScreenshotUser} from './support/seedData';
 
 const OPEN_CLUB = 'Kadıköy Okurları';
 const APPROVAL_CLUB = 'Rus Klasikleri';
 const CLUB_WITH_REQUESTS = 'Şiir Saati';
-
-type LinkContext = {findId: (listUrl: string) => Promise<string>};
-
-const buildClubLink =
-  (name: string, suffix = '') =>
-  async ({findId}: LinkContext) =>
-    `/clubs/${await findId(`/clubs?q=${name}`)}${suffix}`;
 
 const buildInvitationLink = async ({findId}: LinkContext) => {
   const owner = await getScreenshotUser('elifokur', 'tr');

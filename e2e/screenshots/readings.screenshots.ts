@@ -1,35 +1,30 @@
 import {captureScreen} from './support/captureScreen';
+import {buildClubLink, type LinkContext} from './support/clubLinks';
 
 const READING_CLUB = 'Kadıköy Okurları';
 const CLUB_WITHOUT_NOTES = 'Uzak Gezegenler';
 const CLUB_WITHOUT_READING = 'Şiir Saati';
 
-type LinkContext = {findId: (listUrl: string) => Promise<string>};
-
-const buildClubLink =
-  (suffix: string, name = READING_CLUB) =>
-  async ({findId}: LinkContext) =>
-    `/clubs/${await findId(`/clubs?q=${name}`)}${suffix}`;
-
 const buildReadingLink =
-  (suffix: string, clubName?: string) => async (context: LinkContext) => {
-    const historyUrl = await buildClubLink('/readings', clubName)(context);
+  (suffix: string, clubName = READING_CLUB) =>
+  async (context: LinkContext) => {
+    const historyUrl = await buildClubLink(clubName, '/readings')(context);
     return `/readings/${await context.findId(historyUrl)}${suffix}`;
   };
 
 const buildNoteLink = async (context: LinkContext) =>
   `/notes/${await context.findId(await buildReadingLink('/notes')(context))}`;
 
-captureScreen('club', {link: buildClubLink('')});
-captureScreen('club-visitor', {link: buildClubLink('', 'Rus Klasikleri')});
+captureScreen('club', {link: buildClubLink(READING_CLUB)});
+captureScreen('club-visitor', {link: buildClubLink('Rus Klasikleri')});
 captureScreen('club-without-reading', {
-  link: buildClubLink('', CLUB_WITHOUT_READING),
+  link: buildClubLink(CLUB_WITHOUT_READING),
 });
 
 captureScreen('notes', {
   link: buildReadingLink('/notes'),
   request: '/readings/*',
-  treatments: ['loading', 'error', 'offline', 'longest-text'],
+  treatments: ['loading', 'error', 'offline', 'longest-text', 'large-text'],
 });
 captureScreen('notes-empty', {
   link: buildReadingLink('/notes', CLUB_WITHOUT_NOTES),
@@ -46,7 +41,7 @@ captureScreen('notes-early-page', {
 captureScreen('note', {
   link: buildNoteLink,
   request: '/notes/*',
-  treatments: ['loading', 'not-found'],
+  treatments: ['loading', 'not-found', 'longest-text', 'large-text'],
 });
 captureScreen('note-redacted', {
   user: 'emrecelik',
@@ -81,30 +76,30 @@ captureScreen('page-sheet-last-page', {
 captureScreen('schedule', {
   link: buildReadingLink('/schedule'),
   request: '/readings/*/checkpoints',
-  treatments: ['empty', 'error', 'longest-text'],
+  treatments: ['empty', 'error', 'longest-text', 'large-text'],
 });
 captureScreen('checkpoint-editor', {
   link: buildReadingLink('/schedule'),
   steps: ({page}) => page.getByText('Küçük Hakikatler').click(),
 });
 captureScreen('history', {
-  link: buildClubLink('/readings'),
+  link: buildClubLink(READING_CLUB, '/readings'),
   request: '/clubs/*/readings',
   treatments: ['loading', 'empty', 'longest-text'],
 });
 captureScreen('history-members-only', {
-  link: buildClubLink('/readings', 'Rus Klasikleri'),
+  link: buildClubLink('Rus Klasikleri', '/readings'),
 });
 
-captureScreen('poll', {link: buildClubLink('?tab=chat')});
+captureScreen('poll', {link: buildClubLink(READING_CLUB, '?tab=chat')});
 captureScreen('poll-dates', {
-  link: buildClubLink('?tab=chat', CLUB_WITHOUT_NOTES),
+  link: buildClubLink(CLUB_WITHOUT_NOTES, '?tab=chat'),
 });
 captureScreen('poll-tied', {
-  link: buildClubLink('?tab=chat', CLUB_WITHOUT_READING),
+  link: buildClubLink(CLUB_WITHOUT_READING, '?tab=chat'),
 });
 captureScreen('poll-editor', {
-  link: buildClubLink('/poll-editor'),
+  link: buildClubLink(READING_CLUB, '/poll-editor'),
   steps: async ({page, t}) => {
     for (const name of [/^Tutunamayanlar/, /^Kürk Mantolu Madonna/]) {
       await page.getByRole('button', {name: t('polls.book.add')}).click();

@@ -4,6 +4,7 @@ import {LAUNCH_OPTIONS} from '../support/chromium';
 import {test} from '../support/fixtures';
 import {FAKE_DEVICE_ARGS} from '../video/namespace';
 import {captureScreen} from './support/captureScreen';
+import {buildClubLink} from './support/clubLinks';
 import {scriptVideoRoom, type RoomScript} from './support/videoRoom';
 
 type RoomOptions = RoomScript & {
@@ -109,8 +110,7 @@ captureScreen('offline', {
 });
 
 captureScreen('club-call-banner', {
-  link: async ({findId}) =>
-    `/clubs/${await findId('/clubs?q=Kadıköy Okurları')}`,
+  link: buildClubLink('Kadıköy Okurları'),
   prepare: ({page}) =>
     page.route('**/clubs/*/call', route =>
       route.fulfill({json: {isActive: true, participantCount: 6}}),
@@ -118,8 +118,7 @@ captureScreen('club-call-banner', {
 });
 
 captureScreen('club-call-dialog', {
-  link: async ({findId}) =>
-    `/clubs/${await findId('/clubs?q=Kadıköy Okurları')}`,
+  link: buildClubLink('Kadıköy Okurları'),
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('video.clubCall.start')}).click(),
 });
