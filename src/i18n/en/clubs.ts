@@ -20,7 +20,7 @@ const clubs: Translation<typeof tr> = {
   },
   roles: {
     owner: 'Owner',
-    admin: 'Admin',
+    admin: 'Organiser',
   },
   list: {
     mine: 'My clubs',
@@ -126,12 +126,12 @@ const clubs: Translation<typeof tr> = {
     noRemovedMessage: 'Anyone you remove stays here until you let them rejoin.',
     selectUser: 'Select {{name}}',
     manageUser: 'Manage {{name}}',
-    promote: 'Make admin',
-    demote: 'Remove as admin',
+    promote: 'Make organiser',
+    demote: 'Remove as organiser',
     transfer: 'Transfer ownership',
     transferTitle: 'Transfer ownership?',
     transferMessage:
-      '{{name}} will own the club. You will stay on as an admin.',
+      '{{name}} will own the club. You will stay on as an organiser.',
     remove: 'Remove from club',
     removeTitle: 'Remove from the club?',
     removeMessage:

@@ -84,9 +84,9 @@ it('stays on the touched member list when a request arrives', async () => {
 it('shows the role of a promoted member', async () => {
   await openMemberMenu('owner');
 
-  await pressButton('Make admin');
+  await pressButton('Make organiser');
 
-  expect(await screen.findByText(/Admin$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Organiser$/)).toBeOnTheScreen();
 });
 
 it('offers an admin no transfer of ownership', async () => {
