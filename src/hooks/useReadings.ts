@@ -17,11 +17,12 @@ import {useRefreshClub} from './useClubs';
 import {usePaginatedQuery} from './usePaginatedQuery';
 import {useSocketEvent} from './useSocketEvents';
 
-export const useReading = (readingId: string) =>
+export const useReading = (readingId = '') =>
   useQuery({
     queryKey: readingKeys.detail(readingId),
     queryFn: async ({signal}) =>
       (await getReading({path: {readingId}, signal})).data,
+    enabled: readingId !== '',
     ...PERSISTED_QUERY,
   });
 

@@ -8,6 +8,7 @@ import type {
   ReadingDetail,
   ReadingSummary,
 } from '../../services/api/generated/types.gen';
+import {spacing} from '../../theme/metrics';
 import {joinNames} from '../../utils/books';
 import {formatDate} from '../../utils/dates';
 import {
@@ -84,7 +85,7 @@ const MemberReadingCard = ({summary: {id: readingId, book}}: Props) => {
         </Column>
       </Row>
       <Divider />
-      <Row wrap justify="space-evenly">
+      <Row wrap justify="space-evenly" paddingX="md" style={styles.links}>
         <Button
           size="small"
           variant="text"
@@ -108,6 +109,7 @@ const MemberReadingCard = ({summary: {id: readingId, book}}: Props) => {
 };
 
 const styles = StyleSheet.create({
+  links: {columnGap: spacing.lg},
   progressText: {maxWidth: '100%'},
 });
 

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {Club} from '../../services/api/generated/types.gen';
+import {spacing} from '../../theme/metrics';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -24,9 +26,9 @@ const NextBookCard = ({club}: Props) => {
   };
 
   return (
-    <Card variant="dashed" gap="xs">
+    <Card gap="xs">
       <AppText variant="name">{t('readings.start.title')}</AppText>
-      <Row wrap gap="sm">
+      <Row wrap style={styles.actions}>
         <Button
           size="small"
           variant="tonal"
@@ -50,5 +52,9 @@ const NextBookCard = ({club}: Props) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: {columnGap: spacing.sm},
+});
 
 export default NextBookCard;

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {buildNoteReply} from '../../../dev/api/fixtures/readings';
 import {fillField, pressButton} from '../../../dev/testing/interactions';
 import {storeNote, storeReading} from '../../../dev/testing/readings';
-import {api, renderApp} from '../../../dev/testing/renderApp';
+import {api, renderApp, waitForSocket} from '../../../dev/testing/renderApp';
 
 const renderNote = (note: {id: string}) =>
   renderApp({link: `notes/${note.id}`});
@@ -25,6 +25,19 @@ it('keeps the text of a reply that fails', async () => {
   await pressButton('Send');
 
   await screen.findByRole('button', {name: /Retry|Try again/});
+  expect(screen.getByDisplayValue('I agree')).toBeOnTheScreen();
+});
+
+it('keeps a typed reply when the note is deleted', async () => {
+  const reading = storeReading();
+  await renderNote(storeNote(reading));
+  await fillField('Write a reply', 'I agree');
+  await waitForSocket();
+
+  api.records.notes = [];
+  api.emit('reading:changed', {readingId: reading.id});
+
+  await screen.findByText('This note is gone');
   expect(screen.getByDisplayValue('I agree')).toBeOnTheScreen();
 });
 

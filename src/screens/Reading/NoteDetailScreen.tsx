@@ -21,27 +21,22 @@ const NoteDetailScreen = ({route}: ScreenProps<'NoteDetail'>) => {
   const noteQuery = useNote(noteId);
   const repliesQuery = useNoteReplies(noteId);
   const listRef = useRef<FlashListRef<NoteReply>>(null);
-  const loadedNote = getVisibleData(noteQuery);
-  const acceptsReplies =
-    loadedNote?.state === 'visible' && loadedNote.text !== null;
 
   return (
     <Screen
-      header={<ScreenHeader title={t('readings.note.title')} />}
-      footer={
-        acceptsReplies && (
-          <ReplyComposer
-            noteId={noteId}
-            onSent={() => listRef.current?.scrollToEnd()}
-          />
-        )
-      }>
+      hasOwnFooter
+      header={<ScreenHeader title={t('readings.note.title')} />}>
       <QueryContent
         query={noteQuery}
         skeleton={<PostListSkeleton count={1} />}
         notFound={<NotFoundState title={t('readings.note.notFoundTitle')} />}>
         {note => <NoteThread ref={listRef} note={note} query={repliesQuery} />}
       </QueryContent>
+      <ReplyComposer
+        noteId={noteId}
+        note={getVisibleData(noteQuery)}
+        onSent={() => listRef.current?.scrollToEnd()}
+      />
     </Screen>
   );
 };

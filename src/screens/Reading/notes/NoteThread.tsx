@@ -32,9 +32,7 @@ const NoteThread = ({ref, note, query}: Props) => {
       gap="sm"
       query={query}
       onRefresh={refreshReadings}
-      renderItem={({item}) => (
-        <ReplyRow reply={item} canManage={reading?.canManage} />
-      )}
+      renderItem={({item}) => <ReplyRow reply={item} reading={reading} />}
       header={
         <Column gap="sm" paddingX="lg">
           <NoteCard note={note} reading={reading} />

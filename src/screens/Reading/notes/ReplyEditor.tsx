@@ -8,9 +8,13 @@ import {useUpdateReply} from '../../../hooks/useNoteReplies';
 import type {NoteReply} from '../../../services/api/generated/types.gen';
 import ReplyInput from './ReplyInput';
 
-type Props = DirtySignalProps & {reply: NoteReply; onSaved: () => void};
+type Props = DirtySignalProps & {
+  reply: NoteReply;
+  clubId?: string;
+  onSaved: () => void;
+};
 
-const ReplyEditor = ({reply, onSaved, onDirtyChange}: Props) => {
+const ReplyEditor = ({reply, clubId, onSaved, onDirtyChange}: Props) => {
   const [text, setText] = useState(reply.text);
   const update = useUpdateReply(reply.id);
   useDirtySignal(text !== reply.text, onDirtyChange);
@@ -18,6 +22,7 @@ const ReplyEditor = ({reply, onSaved, onDirtyChange}: Props) => {
   return (
     <ReplyInput
       isEditing
+      clubId={clubId}
       text={text}
       isSubmitting={update.isPending}
       onChangeText={setText}

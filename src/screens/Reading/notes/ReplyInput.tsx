@@ -5,6 +5,7 @@ import {useConfirmText} from '../../../hooks/useFlaggedTerms';
 import {limits} from '../../../services/api/generated/limits.gen';
 
 type Props = {
+  clubId?: string;
   text: string;
   isEditing?: boolean;
   isSubmitting: boolean;
@@ -13,6 +14,7 @@ type Props = {
 };
 
 const ReplyInput = ({
+  clubId,
   text,
   isEditing,
   isSubmitting,
@@ -28,6 +30,7 @@ const ReplyInput = ({
       label={t('readings.replies.input')}
       placeholder={t('readings.replies.input')}
       characterLimit={limits.NoteReplyRequest.text.maxLength}
+      clubId={clubId}
       text={text}
       onChangeText={onChangeText}
       submitButton={{

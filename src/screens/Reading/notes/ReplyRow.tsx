@@ -4,13 +4,16 @@ import CommentLayout from '../../../components/posts/CommentLayout';
 import FormSheet from '../../../components/ui/form/FormSheet';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useDeleteReply} from '../../../hooks/useNoteReplies';
-import type {NoteReply} from '../../../services/api/generated/types.gen';
+import type {
+  NoteReply,
+  ReadingDetail,
+} from '../../../services/api/generated/types.gen';
 import ContentMenu from './ContentMenu';
 import ReplyEditor from './ReplyEditor';
 
-type Props = {reply: NoteReply; canManage?: boolean};
+type Props = {reply: NoteReply; reading?: ReadingDetail};
 
-const ReplyMenu = ({reply, canManage}: Props) => {
+const ReplyMenu = ({reply, reading}: Props) => {
   const {t} = useTranslation();
   const editSheet = useDisclosure();
   const deletion = useDeleteReply(reply.id);
@@ -20,7 +23,7 @@ const ReplyMenu = ({reply, canManage}: Props) => {
       <ContentMenu
         targetType="note_reply"
         content={reply}
-        canManage={canManage}
+        canManage={reading?.canManage}
         deletion={deletion}
         onEdit={editSheet.open}
       />
@@ -32,6 +35,7 @@ const ReplyMenu = ({reply, canManage}: Props) => {
           <ReplyEditor
             {...sheetProps}
             reply={reply}
+            clubId={reading?.clubId}
             onSaved={editSheet.close}
           />
         )}
