@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, func, or_, select, union_all
 
 from derkenar.access.clubs import is_club_active, is_own_membership
-from derkenar.access.lookup import get_row
+from derkenar.access.lookup import get_row, get_selected_row
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID, IdValue
 from derkenar.database import add_row_lock
@@ -104,6 +104,12 @@ CHANNEL_ACCESS = (
     .execution_options(populate_existing=True)
 )
 LOCKED_CHANNEL_ACCESS = add_row_lock(CHANNEL_ACCESS, ChatChannel)
+VISIBLE_MESSAGE = select(Message).where(
+    Message.id == bindparam("message_id"),
+    Message.channel_id == CHANNEL_ID,
+    Message.sequence > bindparam("cleared_sequence"),
+    is_message_visible(),
+)
 
 
 def get_channel_access(actor: User, channel_id: UUID, *, lock: bool = False) -> ChannelAccess:
@@ -126,12 +132,12 @@ def get_access_by_name(actor: User, channel_name: str, *, lock: bool = False) ->
 
 
 def get_visible_message(access: ChannelAccess, message_id: UUID) -> Message:
-    return get_row(
-        Message,
-        Message.id == message_id,
-        Message.channel_id == access.channel.id,
-        Message.sequence > access.cleared_sequence,
-        is_message_visible(viewer_id=access.actor.id),
+    return get_selected_row(
+        VISIBLE_MESSAGE,
+        message_id=message_id,
+        channel_id=access.channel.id,
+        cleared_sequence=access.cleared_sequence,
+        viewer_id=access.actor.id,
     )
 
 

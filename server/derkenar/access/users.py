@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, union_all
+from sqlalchemy import ColumnElement, and_, bindparam, select, union_all
 
-from derkenar.access.lookup import get_row
+from derkenar.access.lookup import get_selected_row
 from derkenar.access.viewer import VIEWER_ID, IdColumn, IdValue
 from derkenar.errors.auth import AccountSuspendedError, RulesNotAcceptedError
 from derkenar.errors.common import ForbiddenError
@@ -25,8 +25,11 @@ def is_user_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
     return and_(User.status != UserStatus.DELETED, is_not_blocked(User.id, viewer_id))
 
 
+VISIBLE_USER = select(User).where(User.id == bindparam("user_id"), is_user_visible())
+
+
 def get_visible_user(viewer: User, user_id: UUID) -> User:
-    return get_row(User, User.id == user_id, is_user_visible(viewer.id))
+    return get_selected_row(VISIBLE_USER, user_id=user_id, viewer_id=viewer.id)
 
 
 def is_suspended(user: User) -> bool:

@@ -1,11 +1,18 @@
 from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
 
 from derkenar.integrations.realtime import emit_to_sessions
-from derkenar.models.device_token import DeviceToken
 from derkenar.schemas.notifications import PushMessageSchema
 
 
-def send_push(devices: Sequence[DeviceToken], message: PushMessageSchema) -> None:
+class PushDevice(NamedTuple):
+    token: str
+    platform: str
+    session_id: UUID
+
+
+def send_push(devices: Sequence[PushDevice], message: PushMessageSchema) -> None:
     """Deliver over each device's socket, so only an open app receives it.
 
     A push vendor would be called here, with each device's `token` and `platform`.

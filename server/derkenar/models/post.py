@@ -7,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from derkenar.models.base import Base, ContentState, CreationTime, PrimaryKey
 
+SORT_KEY = ["created_at", "id"]
+VISIBILITY_COLUMNS = ["state", "is_members_only", "deleted_at"]
+
 
 class PostKind(StrEnum):
     THOUGHT = auto()
@@ -18,9 +21,21 @@ class Post(Base):
     __table_args__ = (
         UniqueConstraint("author_id", "idempotency_key"),
         CheckConstraint("kind <> 'review' OR book_id IS NOT NULL", name="review_has_book"),
-        Index(None, "created_at", "id"),
-        Index(None, "author_id", "created_at", "id"),
-        Index(None, "club_id", "created_at", "id"),
+        # With the included columns, a feed chooses its posts without reading the table.
+        Index("ix_posts_by_time", *SORT_KEY, postgresql_include=["author_id", "club_id"]),
+        Index(
+            "ix_posts_by_author",
+            "author_id",
+            *SORT_KEY,
+            postgresql_include=["club_id", *VISIBILITY_COLUMNS],
+        ),
+        Index(
+            "ix_posts_by_club",
+            "club_id",
+            *SORT_KEY,
+            postgresql_include=["author_id", *VISIBILITY_COLUMNS],
+            postgresql_where="club_id IS NOT NULL",
+        ),
         Index(None, "book_id", "created_at", "id"),
     )
 

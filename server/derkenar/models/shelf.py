@@ -26,6 +26,7 @@ class ShelfEntry(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "book_id"),
         CheckConstraint("rating BETWEEN 0.5 AND 5", name="rating_range"),
+        Index(None, "book_id", "user_id", postgresql_include=["shelf", "rating"]),
         Index(None, "user_id", "shelf", "is_book_rejected"),
         build_sort_index("update_time", "updated_at"),
         build_sort_index("finish_date", "finish_sort_key", "updated_at"),
@@ -36,7 +37,7 @@ class ShelfEntry(Base):
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    book_id: Mapped[UUID] = mapped_column(ForeignKey("books.id"), index=True)
+    book_id: Mapped[UUID] = mapped_column(ForeignKey("books.id"))
     shelf: Mapped[Shelf]
     rating: Mapped[float | None]
     finished_at: Mapped[date | None]

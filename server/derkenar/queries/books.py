@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, select, true
+from sqlalchemy import any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
@@ -24,7 +24,7 @@ from derkenar.queries.pagination import (
     fetch_page,
     paginate_statement,
 )
-from derkenar.queries.rows import fetch_one
+from derkenar.queries.rows import fetch_one, is_in_hashed_set
 from derkenar.queries.summaries import (
     get_book_summary_fields,
     get_user_summary_fields,
@@ -74,21 +74,20 @@ def select_book() -> AnySelect:
 
 def paginate_followed_readers() -> PaginatedStatement:
     edition_ids = select(Book.id).where(Book.work_id == WORK_ID, Book.shelf_count > 0)
-    # Starting from the viewer's follows bounds the cost however many users read the book.
-    entry = (
-        select(ShelfEntry.rating)
+    followee_ids = select(Follow.followee_id).where(Follow.follower_id == VIEWER_ID)
+    entries = (
+        select(ShelfEntry.user_id, func.max(ShelfEntry.rating).label("rating"))
         .where(
-            ShelfEntry.user_id == Follow.followee_id,
             ShelfEntry.book_id == any_(func.array(edition_ids.scalar_subquery())),
             ShelfEntry.shelf == Shelf.READ,
+            is_in_hashed_set(ShelfEntry.user_id, followee_ids),
         )
-        .limit(1)
-        .lateral()
+        .group_by(ShelfEntry.user_id)
+        .subquery()
     )
     readers = (
-        select(*label_fields(get_user_summary_fields()), entry.c.rating)
-        .select_from(Follow)
-        .join(entry, true())
+        select(*label_fields(get_user_summary_fields()), entries.c.rating)
+        .join_from(entries, Follow, Follow.followee_id == entries.c.user_id)
         .join(User, User.id == Follow.followee_id)
         .where(Follow.follower_id == VIEWER_ID, is_user_visible())
     )

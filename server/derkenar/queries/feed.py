@@ -4,11 +4,11 @@ The merge reads each followed author's posts by index, so its cost grows with th
 The scan filters the newest posts of all users, so its cost shrinks with the follows.
 """
 
-from sqlalchemy import Subquery, func, or_, select, true, union, union_all
+from sqlalchemy import Subquery, case, or_, select, true, union, union_all
 
 from derkenar.access.clubs import is_club_member, select_member_club_ids
+from derkenar.access.posts import is_post_visible
 from derkenar.access.viewer import VIEWER_ID
-from derkenar.extensions import db
 from derkenar.models.follow import Follow
 from derkenar.models.post import Post
 from derkenar.models.user import User
@@ -25,7 +25,6 @@ from derkenar.schemas.posts import PostSchema
 SCAN_MIN_FOLLOW_COUNT = 200
 SCAN_MAX_POST_COUNT = 15_000
 
-FOLLOW_COUNT = select(func.count()).where(Follow.follower_id == VIEWER_ID)
 AUTHOR_IDS = union_all(
     select(Follow.followee_id.label("id")).where(Follow.follower_id == VIEWER_ID), select(VIEWER_ID)
 )
@@ -54,10 +53,18 @@ def select_merged_keys(is_after_cursor: Condition) -> Subquery:
 
 
 def select_scanned_keys(is_after_cursor: Condition) -> Subquery:
-    visible_posts = select_newest_keys(is_after_cursor).add_columns(Post.author_id, Post.club_id)
-    recent = visible_posts.limit(SCAN_MAX_POST_COUNT).subquery()
+    """Reads only the index, and checks the visibility of the few posts that are in the feed."""
+    recent = (
+        select(Post.created_at, Post.id, Post.author_id, Post.club_id)
+        .where(is_after_cursor)
+        .order_by(Post.created_at.desc(), Post.id.desc())
+        .limit(SCAN_MAX_POST_COUNT)
+        .subquery()
+    )
     is_in_feed = or_(recent.c.author_id.in_(AUTHOR_IDS), is_club_member(recent.c.club_id))
-    return select(recent.c.created_at, recent.c.id).where(is_in_feed).subquery()
+    is_visible = select(is_post_visible()).where(Post.id == recent.c.id).scalar_subquery()
+    # CASE fixes the order in which PostgreSQL evaluates the two conditions.
+    return select(recent.c.created_at, recent.c.id).where(case((is_in_feed, is_visible))).subquery()
 
 
 MERGED_FEED = paginate_merged_posts(select_merged_keys)
@@ -65,7 +72,7 @@ SCANNED_FEED = paginate_merged_posts(select_scanned_keys)
 
 
 def list_feed_posts(viewer: User, query: PageQuery) -> Page[PostSchema]:
-    if db.session.scalars(FOLLOW_COUNT, {"viewer_id": viewer.id}).one() >= SCAN_MIN_FOLLOW_COUNT:
+    if viewer.following_count >= SCAN_MIN_FOLLOW_COUNT:
         page = fetch_page(SCANNED_FEED, PostSchema, query, viewer_id=viewer.id)
         # A last page may only mean that the scan reached SCAN_MAX_POST_COUNT.
         if page.next_cursor:

@@ -30,10 +30,15 @@ def build_json_array(statement: Select[Any]) -> ColumnElement[Any]:
     return func.to_json(func.array(statement.scalar_subquery()), type_=JSON)
 
 
+def is_in_hashed_set(column: SQLColumnExpression[Any], values: Select[Any]) -> ColumnElement[bool]:
+    """Like IN, but PostgreSQL reads `values` once into a hash table and never plans a join."""
+    return column.in_(values.correlate(None)).is_(True)
+
+
 def fetch_rows(statement: Executable, parameters: Mapping[str, object]) -> list[dict[str, Any]]:
     result = db.session.execute(statement, parameters)
     labels = list(result.keys())
-    return [dict(zip(labels, row, strict=True)) for row in result]
+    return [dict(zip(labels, row, strict=True)) for row in result.all()]
 
 
 def fetch_all(statement: Executable, schema: type[ItemT], **parameters: object) -> list[ItemT]:

@@ -105,15 +105,18 @@ def select_city_tiers() -> Subquery:
     )
 
 
-def paginate_tiers(tiers: Subquery) -> PaginatedStatement:
+def paginate_tiers(tiers: Subquery, *, prepare: bool = True) -> PaginatedStatement:
     keys = (
         select(tiers).order_by(*(column.desc() for column in tiers.c)).limit(ROW_LIMIT).subquery()
     )
-    users = LISTED_USERS.join_from(keys, User, User.id == keys.c.id)
+    users = LISTED_USERS.join_from(keys, User, User.id == keys.c.id).execution_options(
+        prepare=prepare
+    )
     return paginate_statement(users, order_by=list(keys.c), descending=True)
 
 
-MATCHING_USERS = paginate_tiers(select_search_tiers())
+# A common prefix is best read in creation order, and a rare name from the GIN index.
+MATCHING_USERS = paginate_tiers(select_search_tiers(), prepare=False)
 NEAREST_USERS = paginate_tiers(select_city_tiers())
 NEWEST_USERS = paginate_tiers(select_tier(literal(0), IS_SUGGESTED).subquery())
 

@@ -18,6 +18,7 @@ from derkenar.access.users import require_social_write_access
 from derkenar.database import lock_row, update_row
 from derkenar.errors.common import InvalidInputError
 from derkenar.extensions import db
+from derkenar.models.book import Book
 from derkenar.models.club import ClubVisibility
 from derkenar.models.comment import Comment
 from derkenar.models.notification import NotificationKind
@@ -31,7 +32,7 @@ from derkenar.services.moderation.targets.post import check_post_terms
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
 from derkenar.services.post_photos import attach_photos, detach_photos, replace_photos
-from derkenar.services.shelf.entries import rate_book
+from derkenar.services.shelf.entries import rate_book, rate_locked_book
 from derkenar.utils.clock import get_current_time
 
 POST_BY_IDEMPOTENCY_KEY = select(Post).where(
@@ -46,21 +47,24 @@ def create_post(actor: User, request: CreatePostRequest, idempotency_key: str) -
     if existing_post := db.session.scalar(POST_BY_IDEMPOTENCY_KEY, identity):
         return existing_post
 
-    post = db.session.scalar(INSERT_POST, identity | validate_new_post(actor, request))
+    values, book = validate_new_post(actor, request)
+    post = db.session.scalar(INSERT_POST, identity | values)
     if post is None:
         # A concurrent request with the same key committed first.
         return db.session.scalars(POST_BY_IDEMPOTENCY_KEY, identity).one()
 
     attach_photos(post, request.photo_keys)
-    if post.book_id and post.rating:
-        rate_book(actor, post.book_id, post.rating, request)
+    if book and post.rating:
+        rate_locked_book(actor, book, post.rating, request)
     notify_about_post(actor, post, NotificationKind.MENTIONED, find_mentioned_user_ids(post.text))
     check_post_terms(post)
     return post
 
 
-def validate_new_post(actor: User, request: CreatePostRequest) -> dict[str, Any]:
-    """Return the column values of the post."""
+def validate_new_post(
+    actor: User, request: CreatePostRequest
+) -> tuple[dict[str, Any], Book | None]:
+    """Return the column values of the post and its locked book."""
     require_social_write_access(actor)
     validate_review_fields(request.kind, request.book_id, request.rating)
     values = request.model_dump(exclude={"photo_keys", *ChangeTiming.model_fields})
@@ -69,11 +73,10 @@ def validate_new_post(actor: User, request: CreatePostRequest) -> dict[str, Any]
         club = lock_visible_club(actor, request.club_id)
         require_club_member(actor, club)
         values["is_members_only"] = club.visibility == ClubVisibility.APPROVAL
-    if request.book_id:
-        # Without the lock, a concurrent merge would leave the post on the duplicate.
-        values["book_id"] = lock_visible_book(actor, request.book_id).id
+    # Without the lock, a concurrent merge would leave the post on the duplicate.
+    book = lock_visible_book(actor, request.book_id) if request.book_id else None
     require_own_media(actor, request.photo_keys)
-    return values
+    return values | {"book_id": book and book.id}, book
 
 
 def validate_review_fields(kind: PostKind, book_id: UUID | None, rating: float | None) -> None:

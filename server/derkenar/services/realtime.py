@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 
 from derkenar.access.sessions import is_session_active
 from derkenar.extensions import db
@@ -11,13 +11,18 @@ from derkenar.schemas.base import ResponseModel
 
 UserIds = Collection[UUID] | Select[UUID]
 
+USER_IDS = bindparam("user_ids", type_=ARRAY(Uuid))
+SESSION_IDS = select(UserSession.id).where(is_session_active())
+LISTED_SESSION_IDS = SESSION_IDS.where(UserSession.user_id == any_(USER_IDS))
+
 
 def emit_to_users(user_ids: UserIds, event: str, payload: ResponseModel) -> None:
     """Send `event` to each signed-in device of the users, once the transaction commits.
 
     PostgreSQL names the sessions, so a revoked one receives nothing on any server process.
     """
-    session_ids = db.session.scalars(
-        select(UserSession.id).where(UserSession.user_id.in_(user_ids), is_session_active())
-    )
+    if isinstance(user_ids, Select):
+        session_ids = db.session.scalars(SESSION_IDS.where(UserSession.user_id.in_(user_ids)))
+    else:
+        session_ids = db.session.scalars(LISTED_SESSION_IDS, {"user_ids": list(user_ids)})
     emit_to_sessions(session_ids.all(), event, payload)

@@ -36,7 +36,8 @@ def select_stored_works() -> Executable:
     return select(keys.c.key, works.c.author, works.c.work_id).select_from(keys.join(works, true()))
 
 
-STORED_WORKS = select_stored_works()
+# An import can outgrow a plan that was made for an empty catalog.
+STORED_WORKS = select_stored_works().execution_options(prepare=False)
 
 
 def assign_works(books: Sequence[Book]) -> None:

@@ -1,6 +1,6 @@
-from sqlalchemy import exists
+from sqlalchemy import ARRAY, Uuid, all_, bindparam, exists
 
-from derkenar.access.chat import ChannelAccess, select_recipient_ids
+from derkenar.access.chat import CHANNEL_ID, ChannelAccess, select_recipient_ids
 from derkenar.models.chat import (
     ChannelUserState,
     ConversationParticipant,
@@ -10,36 +10,52 @@ from derkenar.models.chat import (
 from derkenar.models.notification import NotificationKind
 from derkenar.services.mentions import find_mentioned_user_ids
 from derkenar.services.notifications.content import NotificationContent
-from derkenar.services.notifications.delivery import notify_users
+from derkenar.services.notifications.delivery import (
+    ACTOR_ID,
+    notify_users,
+    push_notification,
+    select_recipient_devices,
+)
+
+RECIPIENT_IDS = select_recipient_ids(CHANNEL_ID, ACTOR_ID)
+RECIPIENT_ID = RECIPIENT_IDS.selected_columns.user_id
+IS_MUTED = exists().where(
+    ChannelUserState.channel_id == CHANNEL_ID,
+    ChannelUserState.user_id == RECIPIENT_ID,
+    ChannelUserState.is_muted,
+)
+HAS_ACCEPTED = exists().where(
+    ConversationParticipant.conversation_id == bindparam("conversation_id"),
+    ConversationParticipant.user_id == RECIPIENT_ID,
+    ConversationParticipant.state == ConversationState.ACCEPTED,
+)
+PEER_DEVICES = select_recipient_devices(RECIPIENT_IDS.where(~IS_MUTED, HAS_ACCEPTED))
+UNMENTIONED_MEMBER_DEVICES = select_recipient_devices(
+    RECIPIENT_IDS.where(
+        ~IS_MUTED, all_(bindparam("mentioned_ids", type_=ARRAY(Uuid))) != RECIPIENT_ID
+    )
+)
 
 
 def notify_about_message(access: ChannelAccess, message: Message) -> None:
     """A muted chat and a message request give no push; a mention in a club always notifies."""
-    recipient_ids = select_recipient_ids(message.channel_id, message.sender_id)
-    user_id = recipient_ids.selected_columns.user_id
-    unmuted_ids = recipient_ids.where(
-        ~exists().where(
-            ChannelUserState.channel_id == message.channel_id,
-            ChannelUserState.user_id == user_id,
-            ChannelUserState.is_muted,
-        )
-    )
-
+    channel_id = message.channel_id
     if access.conversation_id:
-        has_accepted = exists().where(
-            ConversationParticipant.conversation_id == access.conversation_id,
-            ConversationParticipant.user_id == user_id,
-            ConversationParticipant.state == ConversationState.ACCEPTED,
-        )
         content = build_content(NotificationKind.DIRECT_MESSAGE, access, message)
-        notify_users(unmuted_ids.where(has_accepted), content)
+        push_notification(
+            PEER_DEVICES, content, channel_id=channel_id, conversation_id=access.conversation_id
+        )
         return
 
     if mentioned_ids := find_mentioned_user_ids(message.text):
+        recipient_ids = select_recipient_ids(channel_id, message.sender_id)
+        is_mentioned = recipient_ids.selected_columns.user_id.in_(mentioned_ids)
         content = build_content(NotificationKind.MENTIONED, access, message)
-        notify_users(recipient_ids.where(user_id.in_(mentioned_ids)), content)
-        unmuted_ids = unmuted_ids.where(user_id.not_in(mentioned_ids))
-    notify_users(unmuted_ids, build_content(NotificationKind.CLUB_MESSAGE, access, message))
+        notify_users(recipient_ids.where(is_mentioned), content)
+    content = build_content(NotificationKind.CLUB_MESSAGE, access, message)
+    push_notification(
+        UNMENTIONED_MEMBER_DEVICES, content, channel_id=channel_id, mentioned_ids=mentioned_ids
+    )
 
 
 def notify_about_pin(access: ChannelAccess, message: Message) -> None:

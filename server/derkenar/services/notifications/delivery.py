@@ -1,20 +1,22 @@
 """`notify_users` is the one way to notify: it reaches the inbox, push and mail."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, Uuid, and_, bindparam, exists, or_, select
+from sqlalchemy import Select, Uuid, and_, any_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from derkenar.access.posts import is_in_post_audience, is_post_visible
 from derkenar.access.users import is_not_blocked
 from derkenar.extensions import db
-from derkenar.integrations.push import send_push
+from derkenar.integrations.push import PushDevice, send_push
 from derkenar.models.device_token import DeviceToken
 from derkenar.models.notification import Notification, NotificationSetting
 from derkenar.models.post import Post
-from derkenar.models.user import Locale, User, UserStatus
+from derkenar.models.user import User, UserStatus
 from derkenar.queries.notifications import PREVIEW_LENGTH
+from derkenar.queries.pagination import AnySelect
 from derkenar.schemas.notifications import NotificationsChangedSchema, PushMessageSchema
 from derkenar.services.mail import queue_mail
 from derkenar.services.notifications.content import (
@@ -24,13 +26,13 @@ from derkenar.services.notifications.content import (
     format_title,
 )
 from derkenar.services.notifications.policies import POLICIES
-from derkenar.services.realtime import UserIds, emit_to_users
+from derkenar.services.realtime import USER_IDS, UserIds, emit_to_users
 
 ACTOR_ID = bindparam("actor_id", type_=Uuid())
 POST_ID = bindparam("post_id", type_=Uuid())
-IS_LISTED_USER = User.id.in_(bindparam("user_ids"))
+IS_LISTED_USER = User.id == any_(USER_IDS)
 
-RECIPIENT_IDS = select(User.id).where(
+IS_RECIPIENT = and_(
     User.status != UserStatus.DELETED,
     ~exists().where(
         NotificationSetting.user_id == User.id,
@@ -43,15 +45,15 @@ RECIPIENT_IDS = select(User.id).where(
         exists().where(Post.id == POST_ID, is_post_visible(User.id), is_in_post_audience(User.id)),
     ),
 )
+RECIPIENT_IDS = select(User.id).where(IS_RECIPIENT)
 LISTED_RECIPIENT_IDS = RECIPIENT_IDS.where(IS_LISTED_USER)
 INSERT_NOTIFICATION = (
     insert(Notification).on_conflict_do_nothing().returning(Notification.recipient_id)
 )
-USER_DEVICES = (
-    select(DeviceToken, User.locale)
-    .join(User, User.id == DeviceToken.user_id)
-    .where(IS_LISTED_USER)
+DEVICES = select(DeviceToken.token, DeviceToken.platform, DeviceToken.session_id, User.locale).join(
+    User, User.id == DeviceToken.user_id
 )
+LISTED_DEVICES = DEVICES.where(IS_LISTED_USER)
 
 
 def notify_users(user_ids: UserIds, content: NotificationContent) -> None:
@@ -62,17 +64,26 @@ def notify_users(user_ids: UserIds, content: NotificationContent) -> None:
         recipient_ids = store_notifications(recipient_ids, content)
     if not recipient_ids:
         return
-    push_notification(recipient_ids, content)
+    push_notification(LISTED_DEVICES, content, user_ids=recipient_ids)
     if policy.is_mailed or content.is_mailed:
         mail_notification(recipient_ids, content)
 
 
-def find_recipient_ids(user_ids: UserIds, content: NotificationContent) -> Sequence[UUID]:
-    parameters = {
+def select_recipient_devices(user_ids: Select[UUID]) -> AnySelect:
+    """With `push_notification`, delivers a kind that is neither stored nor mailed in one query."""
+    return DEVICES.where(User.id.in_(user_ids), IS_RECIPIENT)
+
+
+def build_recipient_parameters(content: NotificationContent) -> dict[str, object]:
+    return {
         "category": POLICIES[content.kind].category,
         "actor_id": content.actor and content.actor.id,
         "post_id": content.post and content.post.id,
     }
+
+
+def find_recipient_ids(user_ids: UserIds, content: NotificationContent) -> Sequence[UUID]:
+    parameters = build_recipient_parameters(content)
     if isinstance(user_ids, Select):
         return db.session.scalars(RECIPIENT_IDS.where(User.id.in_(user_ids)), parameters).all()
     return db.session.scalars(
@@ -108,16 +119,21 @@ def store_notifications(
     return notified_ids
 
 
-def push_notification(recipient_ids: Sequence[UUID], content: NotificationContent) -> None:
-    rows = db.session.execute(USER_DEVICES, {"user_ids": recipient_ids}).all()
-    for locale in Locale:
+def push_notification(
+    devices: AnySelect, content: NotificationContent, **parameters: object
+) -> None:
+    rows = db.session.execute(devices, build_recipient_parameters(content) | parameters)
+    devices_by_locale = defaultdict(list)
+    for token, platform, session_id, locale in rows.all():
+        devices_by_locale[locale].append(PushDevice(token, platform, session_id))
+    for locale, locale_devices in devices_by_locale.items():
         message = PushMessageSchema(
             kind=content.kind,
             title=format_title(content, locale),
             body=format_body(content, locale)[:PREVIEW_LENGTH],
             link=content.link,
         )
-        send_push([device for device, user_locale in rows if user_locale == locale], message)
+        send_push(locale_devices, message)
 
 
 def mail_notification(recipient_ids: Sequence[UUID], content: NotificationContent) -> None:

@@ -50,7 +50,10 @@ def set_shelf_entry(actor: User, book_id: UUID, request: SetShelfEntryRequest) -
 
 def rate_book(actor: User, book_id: UUID, rating: float, timing: ChangeTiming) -> None:
     """Set the rating of a review, unless the user changed or removed it after `timing`."""
-    book = lock_visible_book(actor, book_id)
+    rate_locked_book(actor, lock_visible_book(actor, book_id), rating, timing)
+
+
+def rate_locked_book(actor: User, book: Book, rating: float, timing: ChangeTiming) -> None:
     entry, version = load_entry(actor, book)
     request = SetShelfEntryRequest(
         rating=rating, changed_at=timing.changed_at, sent_at=timing.sent_at
