@@ -47,6 +47,8 @@ def init_database(app: Flask, settings: Settings, use_request_timeouts: bool) ->
         "pool_use_lifo": True,
         "pool_timeout": POOL_TIMEOUT_SECONDS if use_request_timeouts else None,
         "pool_events": [(reject_closed_connection, "checkout")],
+        # Above the number of distinct statements, so none is compiled and prepared twice.
+        "query_cache_size": 2000,
         "hide_parameters": True,
         "json_deserializer": from_json,
         "connect_args": {"options": options},

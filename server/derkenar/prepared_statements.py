@@ -10,7 +10,7 @@ from functools import lru_cache
 from hashlib import sha256
 from typing import Any, NamedTuple
 
-from sqlalchemy import BindParameter, Boolean, Enum
+from sqlalchemy import BindParameter, Boolean, Dialect, Enum, String
 from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.engine.interfaces import CacheStats, DBAPICursor
 from sqlalchemy.sql.compiler import SQLCompiler
@@ -47,10 +47,10 @@ def execute_prepared(
 
 
 def is_preparable(compiled: SQLCompiler, sql: str, context: DefaultExecutionContext) -> bool:
-    """A statement object that runs a second time has the same literals on every execution."""
+    """Only the object that SQLAlchemy compiled and cached qualifies, so its literals are fixed."""
     statement: Any = context.invoked_statement
     return bool(
-        context.cache_hit is CacheStats.CACHE_HIT
+        context.cache_hit in (CacheStats.CACHE_HIT, CacheStats.CACHE_MISS)
         and statement is compiled.statement
         and statement.is_select
         # They differ when IN expands a list into one placeholder per item.
@@ -89,8 +89,7 @@ def build_prepared_statement(compiled: SQLCompiler, inlined: InlinedValues) -> P
     for name, parameter in get_named_parameters(compiled).items():
         if name not in dict(inlined):
             placeholders.append(f"%({name})s")
-            is_untyped = isinstance(parameter.type, NullType)
-            type_names.append("unknown" if is_untyped else parameter.type.compile(compiled.dialect))
+            type_names.append(get_type_name(parameter, compiled.dialect))
             sql = sql.replace(placeholders[-1], f"${len(placeholders)}")
 
     literals = [parameter.value for parameter in compiled.bind_names if parameter.unique]
@@ -100,6 +99,13 @@ def build_prepared_statement(compiled: SQLCompiler, inlined: InlinedValues) -> P
         prepare_sql=f"PREPARE {name}{format_arguments(type_names)} AS {sql}",
         execute_sql=f"EXECUTE {name}{format_arguments(placeholders)}",
     )
+
+
+def get_type_name(parameter: BindParameter[Any], dialect: Dialect) -> str:
+    if isinstance(parameter.type, NullType):
+        return "unknown"
+    # A parameter cannot declare a collation.
+    return "text" if isinstance(parameter.type, String) else parameter.type.compile(dialect)
 
 
 def format_arguments(arguments: list[str]) -> str:

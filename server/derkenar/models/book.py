@@ -31,6 +31,7 @@ class Book(Base):
         Index(None, "shelf_count", "id"),
         Index(None, "weighted_rating", "id", postgresql_where=text("rating_count > 0")),
         Index(None, "created_at", "id"),
+        Index(None, "work_id", "id", postgresql_include=["status", "merged_into_id"]),
         Index(None, "shelf_count", "created_at", "id", postgresql_where=IS_PENDING),
         Index(None, "original_work_key", postgresql_where=text("original_work_key IS NOT NULL")),
         Index(None, "merged_into_id", postgresql_where=text("merged_into_id IS NOT NULL")),
@@ -69,7 +70,7 @@ class Book(Base):
     )
 
     # The editions of one work share a work_id. See utils/book_keys.py for the keys.
-    work_id: Mapped[UUID] = mapped_column(default=uuid4, index=True)
+    work_id: Mapped[UUID] = mapped_column(default=uuid4)
     title_key: Mapped[KeyText] = mapped_column(default="", index=True)
     work_key: Mapped[KeyText | None] = mapped_column(index=True)
     original_work_key: Mapped[KeyText | None]

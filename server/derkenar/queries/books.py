@@ -73,7 +73,7 @@ def select_book() -> AnySelect:
 
 
 def paginate_followed_readers() -> PaginatedStatement:
-    edition_ids = select(Book.id).where(Book.work_id == WORK_ID, Book.shelf_count > 0)
+    edition_ids = select(Book.id).where(Book.work_id == WORK_ID)
     followee_ids = select(Follow.followee_id).where(Follow.follower_id == VIEWER_ID)
     entries = (
         select(ShelfEntry.user_id, func.max(ShelfEntry.rating).label("rating"))

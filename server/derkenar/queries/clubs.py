@@ -11,6 +11,7 @@ from sqlalchemy import (
     and_,
     bindparam,
     case,
+    desc,
     func,
     or_,
     select,
@@ -35,7 +36,12 @@ from derkenar.models.event import Event
 from derkenar.models.user import User
 from derkenar.queries.city_distances import sort_cities_by_distance
 from derkenar.queries.club_members import MEMBER_ORDER, get_membership_fields
-from derkenar.queries.pagination import AnySelect, fetch_page, paginate_statement
+from derkenar.queries.pagination import (
+    AnySelect,
+    PaginatedStatement,
+    fetch_page,
+    paginate_statement,
+)
 from derkenar.queries.readings.summaries import select_current_reading
 from derkenar.queries.rows import build_json_array, build_json_object, fetch_one
 from derkenar.queries.summaries import select_user_summary
@@ -131,6 +137,23 @@ def select_next_event() -> ScalarSelect[Any]:
     )
 
 
+def paginate_matching_clubs() -> PaginatedStatement:
+    """Sorts only the keys of all matches, and joins the other columns to one page of them."""
+    keys = (
+        select(CITY_PRIORITY.label("priority"), Club.member_count, Club.id)
+        .where(
+            Club.state == ContentState.VISIBLE,
+            Club.search_name.like(all_(bindparam("name_patterns", type_=ARRAY(Text)))),
+            or_(CITY.is_(None), Club.city == CITY),
+            or_(FORMAT.is_(None), Club.format == FORMAT, Club.format == ClubFormat.BOTH),
+        )
+        .order_by(desc("priority"), Club.member_count.desc(), Club.id.desc())
+        .subquery()
+    )
+    clubs = select_clubs().join(keys, keys.c.id == Club.id)
+    return paginate_statement(clubs, order_by=list(keys.c), descending=True)
+
+
 CLUB_BY_ID = select_clubs().where(Club.id == bindparam("club_id"))
 OWN_CLUBS = paginate_statement(
     select_clubs().where(
@@ -140,20 +163,7 @@ OWN_CLUBS = paginate_statement(
     order_by=[OwnMembership.changed_at, Club.id],
     descending=False,
 )
-MATCHING_CLUBS = paginate_statement(
-    select_clubs().where(
-        Club.state == ContentState.VISIBLE,
-        Club.search_name.like(all_(bindparam("name_patterns", type_=ARRAY(Text)))),
-        or_(CITY.is_(None), Club.city == CITY),
-        or_(FORMAT.is_(None), Club.format == FORMAT, Club.format == ClubFormat.BOTH),
-    ),
-    order_by=[
-        CITY_PRIORITY,
-        Club.member_count,
-        Club.id,
-    ],
-    descending=True,
-)
+MATCHING_CLUBS = paginate_matching_clubs()
 
 
 def get_club(viewer: User, club_id: UUID) -> ClubSchema:

@@ -25,6 +25,11 @@ def is_reading_of_work(book_id: IdValue) -> ColumnElement[bool]:
     )
 
 
+def select_work_id(book_id: IdColumn) -> ScalarSelect[UUID]:
+    book = aliased(Book)
+    return select(book.work_id).where(book.id == book_id).correlate_except(book).scalar_subquery()
+
+
 def select_current_reading(club_id: IdColumn) -> ScalarSelect[Any]:
     return (
         select(build_json_object(id=Reading.id, book=select_book_summary(Reading.book_id)))
@@ -35,11 +40,11 @@ def select_current_reading(club_id: IdColumn) -> ScalarSelect[Any]:
 
 
 def select_latest_reading_id(club_id: IdColumn, book_id: IdColumn) -> ScalarSelect[UUID]:
+    # A club has fewer readings than a popular work has, so this starts from the club.
+    is_same_work = select_work_id(Reading.book_id) == select_work_id(book_id)
     return (
         select(Reading.id)
-        .where(
-            Reading.club_id == club_id, Reading.deleted_at.is_(None), is_reading_of_work(book_id)
-        )
+        .where(Reading.club_id == club_id, Reading.deleted_at.is_(None), is_same_work)
         .order_by(Reading.started_at.desc())
         .limit(1)
         .correlate_except(Reading)
