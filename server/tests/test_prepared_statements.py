@@ -81,6 +81,6 @@ def test_statement_is_prepared_again_on_a_replaced_connection():
     statement = select(bindparam("value", type_=Text))
     execute_twice(statement, value="first")
 
-    db.session.invalidate()
+    db.session().invalidate()
 
     assert execute_twice(statement, value="second") == ["second"]
