@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 from typing import NamedTuple
-from uuid import UUID
 
 from derkenar.integrations.realtime import emit_to_sessions
 from derkenar.schemas.notifications import PushMessageSchema
@@ -9,7 +8,7 @@ from derkenar.schemas.notifications import PushMessageSchema
 class PushDevice(NamedTuple):
     token: str
     platform: str
-    session_id: UUID
+    session_id: str
 
 
 def send_push(devices: Sequence[PushDevice], message: PushMessageSchema) -> None:

@@ -8,11 +8,13 @@ from derkenar.extensions import socketio
 from derkenar.schemas.base import ResponseModel
 
 
-def get_session_room(session_id: UUID) -> str:
+def get_session_room(session_id: UUID | str) -> str:
     return f"session:{session_id}"
 
 
-def emit_to_sessions(session_ids: Collection[UUID], event: str, payload: ResponseModel) -> None:
+def emit_to_sessions(
+    session_ids: Collection[UUID | str], event: str, payload: ResponseModel
+) -> None:
     emit_to_rooms([get_session_room(session_id) for session_id in session_ids], event, payload)
 
 

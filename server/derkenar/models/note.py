@@ -15,7 +15,14 @@ class Note(Base):
     __table_args__ = (
         UniqueConstraint("author_id", "reading_id", "idempotency_key"),
         CheckConstraint("page BETWEEN 1 AND page_count", name="page_within_edition"),
-        Index(None, "reading_id", "position", "created_at", "id"),
+        Index(
+            "ix_notes_by_position",
+            "reading_id",
+            "position",
+            "created_at",
+            "id",
+            postgresql_include=["author_id", "state", "deleted_at", "page", "page_count"],
+        ),
     )
 
     id: Mapped[PrimaryKey]

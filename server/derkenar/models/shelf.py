@@ -26,7 +26,12 @@ class ShelfEntry(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "book_id"),
         CheckConstraint("rating BETWEEN 0.5 AND 5", name="rating_range"),
-        Index(None, "book_id", "user_id", postgresql_include=["shelf", "rating"]),
+        # Covers the queries that find followees and club members among the readers of a book.
+        Index(
+            "ix_shelf_entries_by_book",
+            "book_id",
+            postgresql_include=["user_id", "shelf", "rating", "current_page", "page_count"],
+        ),
         Index(None, "user_id", "shelf", "is_book_rejected"),
         build_sort_index("update_time", "updated_at"),
         build_sort_index("finish_date", "finish_sort_key", "updated_at"),

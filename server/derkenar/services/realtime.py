@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Select, Text, Uuid, any_, bindparam, select
 
 from derkenar.access.sessions import is_session_active
 from derkenar.extensions import db
@@ -12,7 +12,8 @@ from derkenar.schemas.base import ResponseModel
 UserIds = Collection[UUID] | Select[UUID]
 
 USER_IDS = bindparam("user_ids", type_=ARRAY(Uuid))
-SESSION_IDS = select(UserSession.id).where(is_session_active())
+# The ids only name rooms, and parsing those of a large club takes longer than the query.
+SESSION_IDS = select(UserSession.id.cast(Text)).where(is_session_active())
 LISTED_SESSION_IDS = SESSION_IDS.where(UserSession.user_id == any_(USER_IDS))
 
 

@@ -547,7 +547,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("rating_count > 0"),
     )
-    op.create_index(op.f("ix_books_work_id"), "books", ["work_id"], unique=False)
+    op.create_index(
+        op.f("ix_books_work_id_id"),
+        "books",
+        ["work_id", "id"],
+        unique=False,
+        postgresql_include=["status", "merged_into_id"],
+    )
     op.create_index(op.f("ix_books_work_key"), "books", ["work_key"], unique=False)
     op.create_table(
         "clubs",
@@ -1106,24 +1112,33 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_posts_author_id_created_at_id"),
-        "posts",
-        ["author_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_posts_book_id_created_at_id"),
         "posts",
         ["book_id", "created_at", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_posts_club_id_created_at_id"),
+        "ix_posts_by_author",
+        "posts",
+        ["author_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["club_id", "state", "is_members_only", "deleted_at"],
+    )
+    op.create_index(
+        "ix_posts_by_club",
         "posts",
         ["club_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["author_id", "state", "is_members_only", "deleted_at"],
+        postgresql_where="club_id IS NOT NULL",
     )
-    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_posts_by_time",
+        "posts",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_include=["author_id", "club_id"],
+    )
     op.create_table(
         "readings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1239,7 +1254,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shelf_entries")),
         sa.UniqueConstraint("user_id", "book_id", name=op.f("uq_shelf_entries_user_id_book_id")),
     )
-    op.create_index(op.f("ix_shelf_entries_book_id"), "shelf_entries", ["book_id"], unique=False)
+    op.create_index(
+        op.f("ix_shelf_entries_book_id_user_id"),
+        "shelf_entries",
+        ["book_id", "user_id"],
+        unique=False,
+        postgresql_include=["shelf", "rating"],
+    )
     op.create_index(
         "ix_shelf_entries_by_author",
         "shelf_entries",

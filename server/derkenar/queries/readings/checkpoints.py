@@ -11,6 +11,7 @@ from derkenar.models.shelf import ShelfEntry
 from derkenar.models.user import User
 from derkenar.queries.pagination import paginate_statement
 from derkenar.queries.readings.pages import add_viewer_page, fetch_with_viewer_pages
+from derkenar.queries.rows import is_in_hashed_set
 from derkenar.queries.summaries import Fields, label_fields
 from derkenar.schemas.base import Page, PageQuery
 from derkenar.schemas.readings import CheckpointSchema, CheckpointSummarySchema
@@ -32,7 +33,10 @@ def select_member_positions(club_id: IdValue, work_id: IdValue) -> Select[UUID, 
     return (
         select(ShelfEntry.user_id, func.max(ENTRY_POSITION).label("position"))
         .join_from(ShelfEntry, Edition, Edition.id == ShelfEntry.book_id)
-        .where(Edition.work_id == work_id, ShelfEntry.user_id.in_(select_member_ids(club_id)))
+        .where(
+            Edition.work_id == work_id,
+            is_in_hashed_set(ShelfEntry.user_id, select_member_ids(club_id)),
+        )
         .group_by(ShelfEntry.user_id)
     )
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import JSON, ScalarSelect, Uuid, bindparam, func, select, true
 
 from derkenar.access.books import resolve_book_id
-from derkenar.access.clubs import get_visible_club, require_club_member
+from derkenar.access.clubs import get_visible_club, require_club_member, select_member_ids
 from derkenar.access.content import (
     is_content_visible,
 )
@@ -13,7 +13,7 @@ from derkenar.access.readings import IS_CURRENT, READING_ID, Edition, get_readin
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.book import Book
-from derkenar.models.club import Club, Membership, MembershipState
+from derkenar.models.club import Club
 from derkenar.models.note import Note
 from derkenar.models.reading import Checkpoint, Reading
 from derkenar.models.shelf import ShelfEntry
@@ -23,7 +23,7 @@ from derkenar.queries.pagination import AnySelect, fetch_page, paginate_statemen
 from derkenar.queries.readings.checkpoints import CHECKPOINT_FIELDS
 from derkenar.queries.readings.pages import add_viewer_page, build_parameters
 from derkenar.queries.readings.summaries import is_reading_of_work
-from derkenar.queries.rows import build_json_object, fetch_rows
+from derkenar.queries.rows import build_json_object, fetch_rows, is_in_hashed_set
 from derkenar.queries.summaries import select_book_summary, select_club_summary
 from derkenar.schemas.base import Page, PageQuery
 from derkenar.schemas.clubs import ClubSchema
@@ -71,12 +71,10 @@ def select_rated_readings() -> AnySelect:
         select(func.avg(ShelfEntry.rating).label("rating"))
         .join_from(Book, Edition, Edition.work_id == Book.work_id)
         .join(ShelfEntry, ShelfEntry.book_id == Edition.id)
-        .join(Membership, Membership.user_id == ShelfEntry.user_id)
         .where(
             ~IS_CURRENT,
             Book.id == Reading.book_id,
-            Membership.club_id == Reading.club_id,
-            Membership.state == MembershipState.ACTIVE,
+            is_in_hashed_set(ShelfEntry.user_id, select_member_ids(bindparam("club_id"))),
             ShelfEntry.rating.is_not(None),
         )
         .group_by(ShelfEntry.user_id)

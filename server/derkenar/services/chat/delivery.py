@@ -2,10 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, select
+from sqlalchemy import Uuid, bindparam
 
 from derkenar.access.chat import CHANNEL_ID, ChannelAccess, select_recipient_ids
-from derkenar.access.sessions import is_session_active
 from derkenar.access.users import is_not_blocked, require_social_write_access
 from derkenar.extensions import db
 from derkenar.integrations.realtime import emit_to_sessions
@@ -14,13 +13,12 @@ from derkenar.models.session import UserSession
 from derkenar.queries.chat.channels import get_channel_name
 from derkenar.schemas.chat import MessageChangedSchema, MessageSchema, TypingSchema
 from derkenar.schemas.summaries import UserSummarySchema
+from derkenar.services.realtime import SESSION_IDS
 
 SENDER_ID = bindparam("sender_id", type_=Uuid())
 QUOTED_SENDER_ID = bindparam("quoted_sender_id", type_=Uuid())
 
-SESSIONS = select(UserSession.id).where(
-    UserSession.user_id.in_(select_recipient_ids(CHANNEL_ID, SENDER_ID)), is_session_active()
-)
+SESSIONS = SESSION_IDS.where(UserSession.user_id.in_(select_recipient_ids(CHANNEL_ID, SENDER_ID)))
 OTHER_USERS_SESSIONS = SESSIONS.where(UserSession.user_id != SENDER_ID)
 SESSIONS_WITH_QUOTE_VISIBILITY = SESSIONS.add_columns(
     is_not_blocked(UserSession.user_id, QUOTED_SENDER_ID)

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, Uuid, and_, any_, bindparam, exists, or_, select
+from sqlalchemy import Select, Text, Uuid, and_, any_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from derkenar.access.posts import is_in_post_audience, is_post_visible
@@ -50,9 +50,9 @@ LISTED_RECIPIENT_IDS = RECIPIENT_IDS.where(IS_LISTED_USER)
 INSERT_NOTIFICATION = (
     insert(Notification).on_conflict_do_nothing().returning(Notification.recipient_id)
 )
-DEVICES = select(DeviceToken.token, DeviceToken.platform, DeviceToken.session_id, User.locale).join(
-    User, User.id == DeviceToken.user_id
-)
+DEVICES = select(
+    DeviceToken.token, DeviceToken.platform, DeviceToken.session_id.cast(Text), User.locale
+).join(User, User.id == DeviceToken.user_id)
 LISTED_DEVICES = DEVICES.where(IS_LISTED_USER)
 
 
