@@ -10,7 +10,7 @@ from functools import lru_cache
 from hashlib import sha256
 from typing import Any, NamedTuple
 
-from sqlalchemy import BindParameter, Boolean, Dialect, Enum, String
+from sqlalchemy import BindParameter, Boolean, Dialect, Enum, SelectBase, String
 from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.engine.interfaces import CacheStats, DBAPICursor
 from sqlalchemy.sql.compiler import SQLCompiler
@@ -48,11 +48,10 @@ def execute_prepared(
 
 def is_preparable(compiled: SQLCompiler, sql: str, context: DefaultExecutionContext) -> bool:
     """Only the object that SQLAlchemy compiled and cached qualifies, so its literals are fixed."""
-    statement: Any = context.invoked_statement
     return bool(
         context.cache_hit in (CacheStats.CACHE_HIT, CacheStats.CACHE_MISS)
-        and statement is compiled.statement
-        and statement.is_select
+        and context.invoked_statement is compiled.statement
+        and isinstance(compiled.statement, SelectBase)
         # They differ when IN expands a list into one placeholder per item.
         and sql == compiled.string
         and context.execution_options.get("prepare", True)

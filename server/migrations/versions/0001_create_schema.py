@@ -461,7 +461,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
-    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_index(
+        "ix_user_sessions_by_user",
+        "user_sessions",
+        ["user_id"],
+        unique=False,
+        postgresql_include=["id", "last_used_at"],
+    )
     op.create_table(
         "books",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1255,17 +1261,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "book_id", name=op.f("uq_shelf_entries_user_id_book_id")),
     )
     op.create_index(
-        op.f("ix_shelf_entries_book_id_user_id"),
-        "shelf_entries",
-        ["book_id", "user_id"],
-        unique=False,
-        postgresql_include=["shelf", "rating"],
-    )
-    op.create_index(
         "ix_shelf_entries_by_author",
         "shelf_entries",
         ["user_id", "shelf", "author_sort_key", "title_sort_key", "book_id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_shelf_entries_by_book",
+        "shelf_entries",
+        ["book_id"],
+        unique=False,
+        postgresql_include=["user_id", "shelf", "rating", "current_page", "page_count"],
     )
     op.create_index(
         "ix_shelf_entries_by_finish_date",
@@ -1650,10 +1656,11 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_notes_reading_id_position_created_at_id"),
+        "ix_notes_by_position",
         "notes",
         ["reading_id", "position", "created_at", "id"],
         unique=False,
+        postgresql_include=["author_id", "state", "deleted_at", "page", "page_count"],
     )
     op.create_table(
         "poll_options",
