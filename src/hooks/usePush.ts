@@ -26,7 +26,8 @@ export const usePush = (onMessage: PushMessageHandler): void => {
       const token = await pushService.register();
       await registerDevice({body: {token, platform: Platform.OS}});
     },
-    retry: (retryCount, error) => retryCount < 3 && isRetryableError(error),
+    retry: (retryCount, error) =>
+      socket.connected && retryCount < 3 && isRetryableError(error),
     meta: {handledErrorCodes: 'all'},
   });
 
