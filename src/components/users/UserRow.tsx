@@ -24,6 +24,7 @@ const UserRow = ({user, detail, action, onPress}: Props) => {
     <ListRow
       title={user.displayName}
       titleVariant="name"
+      numberOfLines={1}
       description={joinDetails(`@${user.handle}`, detail)}
       leading={<Avatar user={user} />}
       action={action && <Toolbar>{action}</Toolbar>}

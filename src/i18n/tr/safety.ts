@@ -49,7 +49,7 @@ const safety = {
     done: '@{{handle}} engellendi',
   },
   blockedUsers: {
-    title: 'Engellenenler',
+    title: 'Engellenen okurlar',
     explanation:
       'Engellediğin okurlarla birbirinizin profilini, gönderilerini ve mesajlarını görmezsiniz.',
     emptyTitle: 'Kimseyi engellemedin',
