@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
 import {buildPost} from '../../../dev/api/fixtures/posts';
