@@ -15,9 +15,8 @@ const ProgressRow = ({book}: Props) => {
   const label = hasBookmark ? t('readings.progress.bookmark') : t('common.you');
 
   return (
-    <Row gap="sm">
+    <Row wrap justify="space-between">
       <AppText
-        flex
         variant="secondary"
         color="textSecondary">{`${label}: ${formatProgress(progress)}`}</AppText>
       <PageUpdateButton book={book} />

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import ClubBanner from '../../components/clubs/ClubBanner';
 import ClubDetails from '../../components/clubs/ClubDetails';
@@ -60,7 +60,8 @@ const ClubNotices = ({club}: Props) => {
 
 /** A long name takes a line of its own, above the details and the buttons. */
 const ClubTitle = ({club}: Props) => {
-  const isNameLong = club.name.length > MAX_SHORT_NAME_LENGTH;
+  const {fontScale} = useWindowDimensions();
+  const isNameLong = club.name.length * fontScale > MAX_SHORT_NAME_LENGTH;
   const name = (
     <AppText role="heading" variant={isNameLong ? 'title' : 'titleLarge'}>
       {club.name}
