@@ -18,7 +18,10 @@ import type {
   CreateClubRequest,
   UpdateClubRequest,
 } from '../services/api/generated/types.gen';
-import {refreshClubQueries} from '../services/query/clubCache';
+import {
+  refreshAllClubQueries,
+  refreshClubQueries,
+} from '../services/query/clubCache';
 import {
   findCachedEntity,
   removeCachedItems,
@@ -27,7 +30,7 @@ import {PERSISTED_QUERY} from '../services/query/persistence';
 import {clubKeys, type ClubFilters} from '../services/queryKeys/clubs';
 import {useIdempotencyHeaders} from './useIdempotencyHeaders';
 import {usePaginatedQuery} from './usePaginatedQuery';
-import {useSocketEvent} from './useSocketEvents';
+import {useSocketEvent, useSocketReconnect} from './useSocketEvents';
 
 export const useClub = (clubId: string) => {
   const queryClient = useQueryClient();
@@ -99,6 +102,7 @@ export const useDeleteClub = (clubId: string) => {
 /** Applies changes that other users make, such as an accepted request or a cancelled event. */
 export const useClubUpdates = (): void => {
   const queryClient = useQueryClient();
+  useSocketReconnect(() => refreshAllClubQueries(queryClient));
   useSocketEvent('club:changed', ({clubId}) =>
     refreshClubQueries(queryClient, clubId),
   );

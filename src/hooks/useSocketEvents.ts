@@ -33,3 +33,20 @@ export const useIsSocketConnected = (): boolean => {
 
   return useSyncExternalStore(subscribe, () => socket.connected);
 };
+
+/** Calls the latest `handler` on each connection that follows a lost one. */
+export const useSocketReconnect = (handler: () => void): void => {
+  const socket = useSocket();
+  const handlerRef = useLatestRef(handler);
+
+  useEffect(() => {
+    const handleReconnect = () => handlerRef.current();
+    const handleDisconnect = () => socket.once('connect', handleReconnect);
+    socket.on('disconnect', handleDisconnect);
+    return () => {
+      socket
+        .off('disconnect', handleDisconnect)
+        .off('connect', handleReconnect);
+    };
+  }, [socket, handlerRef]);
+};

@@ -25,6 +25,7 @@ const renderPoll = async (
   api.records.polls.push(poll);
   storeMessage({channel: getClubChannel(club), kind: 'poll', poll});
   await renderApp({link: `clubs/${club.id}?tab=chat`});
+  return poll;
 };
 
 it('shows a vote before the server answers', async () => {
@@ -68,6 +69,16 @@ it('adds a date to the user’s earlier votes', async () => {
       options.map(option => option.id),
     ),
   );
+});
+
+it('shows votes that the socket missed', async () => {
+  const poll = await renderPoll({options: [BOOK_OPTION]});
+  await screen.findByRole('radio');
+  poll.voterCount = 7;
+
+  api.disconnectSockets();
+
+  expect(await screen.findByText(/^7 voters/)).toBeOnTheScreen();
 });
 
 it('lets an admin break a tie', async () => {

@@ -4,6 +4,7 @@ import {clubKeys} from '../queryKeys/clubs';
 import {eventKeys} from '../queryKeys/events';
 import {postKeys} from '../queryKeys/posts';
 import {readingKeys} from '../queryKeys/readings';
+import {videoKeys} from '../queryKeys/video';
 
 /** Refetches what depends on a club, its events, its readings or the user's membership in it. */
 export const refreshClubQueries = async (
@@ -23,3 +24,9 @@ export const refreshClubQueries = async (
     ),
   );
 };
+
+/** Refetches every query that a missed club, call or reading event would have changed. */
+export const refreshAllClubQueries = (queryClient: QueryClient): void =>
+  [clubKeys.all, eventKeys.all, readingKeys.all, videoKeys.clubCalls].forEach(
+    queryKey => queryClient.invalidateQueries({queryKey}),
+  );

@@ -6,6 +6,7 @@ export type ClubFilters = Pick<
 >;
 
 export const clubKeys = {
+  all: ['clubs'],
   lists: ['clubs', 'list'],
   own: (includeRequested: boolean) => [
     'clubs',

@@ -1,4 +1,5 @@
 export const videoKeys = {
+  clubCalls: ['video', 'clubCall'] as const,
   clubCall: (clubId: string) => ['video', 'clubCall', clubId] as const,
   pageUrl: (requestId: string) => ['video', 'pageUrl', requestId] as const,
 };
