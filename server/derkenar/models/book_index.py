@@ -13,9 +13,6 @@ from derkenar.models.base import Base
 # Keys are computed in Python and compared by code point, whatever the database locale.
 KeyText = Annotated[str, mapped_column(Text(collation="C"))]
 
-# Every search scans a GIN index's pending list, which holds up to 4 MB by default.
-GIN_PENDING_LIST_KILOBYTES = 512
-
 
 class PopularityTier(IntEnum):
     TOP = 0
@@ -38,7 +35,6 @@ class SearchDocument(Base):
                 "lexemes",
                 postgresql_using="gin",
                 postgresql_where=text(f"tier = {tier}"),
-                postgresql_with={"gin_pending_list_limit": GIN_PENDING_LIST_KILOBYTES},
             )
             for tier in PopularityTier
         ),

@@ -1196,7 +1196,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_where=sa.text("tier = 2"),
-        postgresql_with={"gin_pending_list_limit": 512},
     )
     op.create_index(
         "ix_search_documents_lexemes_popular",
@@ -1205,7 +1204,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_where=sa.text("tier = 1"),
-        postgresql_with={"gin_pending_list_limit": 512},
     )
     op.create_index(
         "ix_search_documents_lexemes_top",
@@ -1214,7 +1212,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_where=sa.text("tier = 0"),
-        postgresql_with={"gin_pending_list_limit": 512},
     )
     op.create_index(
         op.f("ix_search_documents_title_key_popularity"),

@@ -8,6 +8,7 @@ from typing import IO
 from derkenar.access.books import lock_resolved_books
 from derkenar.models.book import Book
 from derkenar.services.books.indexing import save_books
+from derkenar.services.books.pending_list import enlarge_pending_list, flush_pending_list
 from derkenar.services.imports.book_lookup import resolve_book_ids
 from derkenar.services.imports.book_rows import CATALOG_SCHEMA, BookValues, map_catalog_record
 from derkenar.utils.tables.errors import RowError, RowErrorCode
@@ -54,9 +55,11 @@ def import_catalog(records: Iterator[TableRecord], *, overwrite: bool) -> Iterat
                 )
             except RowError as error:
                 result.rejected_rows.append(RejectedRow(record.line_number, str(error)))
+        enlarge_pending_list()
         write_books(values_by_line_number, result, overwrite=overwrite)
         result.rejected_rows.sort()
         yield result
+    flush_pending_list()
 
 
 def map_unique_record(
