@@ -85,6 +85,7 @@ const posts: Translation<typeof tr> = {
     placeholder: 'Write a comment',
     send: 'Send comment',
     reply: 'Reply',
+    membersOnly: 'Join the club again to read and write comments.',
     menuLabel: 'Comment options',
     editTitle: 'Edit comment',
     deleteTitle: 'Delete this comment?',

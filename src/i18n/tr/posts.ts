@@ -87,6 +87,7 @@ const posts = {
     placeholder: 'Yorum yaz',
     send: 'Yorumu gönder',
     reply: 'Yanıtla',
+    membersOnly: 'Yorumları okumak ve yazmak için kulübe yeniden katıl.',
     menuLabel: 'Yorum seçenekleri',
     editTitle: 'Yorumu düzenle',
     deleteTitle: 'Yorum silinsin mi?',

@@ -4,10 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import Column from '../../components/ui/Column';
 import EmptyState from '../../components/ui/EmptyState';
+import ForbiddenState from '../../components/ui/ForbiddenState';
 import ListSkeleton from '../../components/ui/ListSkeleton';
 import PaginatedList, {
   type PaginatedQuery,
 } from '../../components/ui/PaginatedList';
+import {isAccessError} from '../../components/ui/QueryFallback';
 import SectionHeader from '../../components/ui/SectionHeader';
 import type {Comment, Post} from '../../services/api/generated/types.gen';
 import CommentRow from './CommentRow';
@@ -44,12 +46,15 @@ const CommentList = ({ref, post, query, comments, header, onReply}: Props) => {
       header={
         <Column gap="sm">
           {header}
-          {comments.length > 0 && (
+          {comments.length > 0 && !isAccessError(query.error) && (
             <SectionHeader padded title={t('posts.comments.title')} />
           )}
         </Column>
       }
       skeleton={<ListSkeleton variant="user" count={3} />}
+      forbidden={
+        <ForbiddenState compact message={t('posts.comments.membersOnly')} />
+      }
       empty={
         post.state === 'visible' && (
           <EmptyState

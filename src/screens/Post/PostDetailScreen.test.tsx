@@ -130,3 +130,15 @@ it('mentions the author of a comment in a reply', async () => {
     '@denizak ',
   );
 });
+
+it('closes the comments to a former member of the club', async () => {
+  const post = buildPost({text: 'Own club post'});
+  api.records.posts.push(post);
+  api.failRoute('listComments', {status: 403, code: 'members_only'});
+
+  await renderApp({link: `posts/${post.id}`});
+
+  await screen.findByText('Join the club again to read and write comments.');
+  expect(screen.getByText('Own club post')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Your comment')).toBeNull();
+});

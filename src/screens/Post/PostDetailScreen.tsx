@@ -6,7 +6,7 @@ import PostCard from '../../components/posts/PostCard';
 import PostListSkeleton from '../../components/posts/PostListSkeleton';
 import NotFoundState from '../../components/ui/NotFoundState';
 import QueryContent from '../../components/ui/QueryContent';
-import {getVisibleData} from '../../components/ui/QueryFallback';
+import {getVisibleData, isAccessError} from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import {useComments} from '../../hooks/useComments';
@@ -23,6 +23,9 @@ const PostDetailScreen = ({route}: ScreenProps<'PostDetail'>) => {
   const {query, comments} = useComments(postId);
   const composerRef = useRef<CommentComposerHandle>(null);
   const listRef = useRef<FlashListRef<Comment>>(null);
+  const acceptsComments =
+    getVisibleData(postQuery)?.state === 'visible' &&
+    !isAccessError(query.error);
 
   const handleReply = useCallback(
     ({author}: Comment) => composerRef.current?.mentionUser(author.handle),
@@ -57,7 +60,7 @@ const PostDetailScreen = ({route}: ScreenProps<'PostDetail'>) => {
       <CommentComposer
         ref={composerRef}
         postId={postId}
-        acceptsComments={getVisibleData(postQuery)?.state === 'visible'}
+        acceptsComments={acceptsComments}
         onSent={() => listRef.current?.scrollToEnd()}
       />
     </Screen>
