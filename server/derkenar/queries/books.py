@@ -102,7 +102,10 @@ def paginate_contributor_works() -> PaginatedStatement:
         select(Contribution.title_sort_key, Book.work_id, Book.id)
         .join(Book, Book.id == Contribution.book_id)
         .where(
-            Contribution.name_key == bindparam("name_key"), Contribution.role == bindparam("role")
+            Contribution.name_key == bindparam("name_key"),
+            Contribution.role == bindparam("role"),
+            # The whole cursor spans two tables, so it cannot position the index scan.
+            Contribution.title_sort_key >= bindparam("cursor_0", ""),
         )
         .ext(distinct_on(Contribution.title_sort_key, Book.work_id))
         .order_by(

@@ -37,9 +37,15 @@ def get_membership_fields(membership: type[Membership] = Membership) -> Fields:
     }
 
 
-CLUB_MEMBERSHIPS = select(
-    *label_fields(get_membership_fields()), select_user_summary(Membership.user_id).label("user")
-).where(Membership.club_id == bindparam("club_id"), HAS_MATCHING_USER)
+# Not prepared: a common prefix is best read in member order, and a rare name from the GIN index.
+CLUB_MEMBERSHIPS = (
+    select(
+        *label_fields(get_membership_fields()),
+        select_user_summary(Membership.user_id).label("user"),
+    )
+    .execution_options(prepare=False)
+    .where(Membership.club_id == bindparam("club_id"), HAS_MATCHING_USER)
+)
 
 VISIBLE_MEMBERS = paginate_statement(
     CLUB_MEMBERSHIPS.where(

@@ -16,7 +16,7 @@ from sqlalchemy import (
     or_,
     select,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import aliased
 
 from derkenar.access.clubs import is_club_visible
@@ -55,10 +55,7 @@ CITY = bindparam("city", type_=Club.city.type)
 FORMAT = bindparam("format", type_=Club.format.type)
 
 CITY_PRIORITY = func.coalesce(
-    func.array_position(
-        bindparam("cities", type_=ARRAY(Text)), Club.city.cast(Text), type_=Integer
-    ),
-    0,
+    bindparam("city_priorities", type_=JSONB).op("->>")(Club.city.cast(Text)).cast(Integer), 0
 )
 
 OwnMembership = aliased(Membership, name="own_membership")
@@ -178,12 +175,13 @@ def list_own_clubs(viewer: User, query: OwnClubsQuery) -> Page[ClubSchema]:
 
 def list_clubs(viewer: User, query: ClubsQuery) -> Page[ClubSchema]:
     """List the clubs of the nearest city first, and within a city the largest first."""
+    cities = sort_cities_by_distance(viewer.city) if viewer.city else []
     return fetch_page(
         MATCHING_CLUBS,
         ClubSchema,
         query,
         viewer_id=viewer.id,
-        cities=list(reversed(sort_cities_by_distance(viewer.city))) if viewer.city else [],
+        city_priorities={city: len(cities) - index for index, city in enumerate(cities)},
         # Query words are alphanumeric, so they hold no LIKE wildcard.
         name_patterns=[f"%{word}%" for word in split_query_words(query.q)],
         city=query.city,

@@ -1,4 +1,4 @@
-from sqlalchemy import ARRAY, Uuid, all_, bindparam, exists
+from sqlalchemy import ARRAY, Uuid, all_, bindparam, exists, select
 
 from derkenar.access.chat import CHANNEL_ID, ChannelAccess, select_recipient_ids
 from derkenar.models.chat import (
@@ -8,6 +8,7 @@ from derkenar.models.chat import (
     Message,
 )
 from derkenar.models.notification import NotificationKind
+from derkenar.queries.rows import is_in_hashed_set
 from derkenar.services.mentions import find_mentioned_user_ids
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import (
@@ -19,10 +20,11 @@ from derkenar.services.notifications.delivery import (
 
 RECIPIENT_IDS = select_recipient_ids(CHANNEL_ID, ACTOR_ID)
 RECIPIENT_ID = RECIPIENT_IDS.selected_columns.user_id
-IS_MUTED = exists().where(
-    ChannelUserState.channel_id == CHANNEL_ID,
-    ChannelUserState.user_id == RECIPIENT_ID,
-    ChannelUserState.is_muted,
+IS_MUTED = is_in_hashed_set(
+    RECIPIENT_ID,
+    select(ChannelUserState.user_id).where(
+        ChannelUserState.channel_id == CHANNEL_ID, ChannelUserState.is_muted
+    ),
 )
 HAS_ACCEPTED = exists().where(
     ConversationParticipant.conversation_id == bindparam("conversation_id"),
