@@ -5,7 +5,7 @@ const account = {
   currentPassword: 'Şu anki şifren',
   newPassword: 'Yeni şifre',
   code: {
-    heading: 'Posta kutuna bak',
+    heading: 'Gelen kutuna bak',
     description: '{{email}} adresine 10 dakika geçerli bir kod gönderdik.',
     label: 'Kod',
     format: 'E-postadaki 6 haneli kodu yaz.',
@@ -64,7 +64,7 @@ const account = {
   },
   deletion: {
     title: 'Hesabı sil',
-    warning: 'Bu işlem geri alınamaz. İstersen önce verilerini dışa aktar.',
+    warning: 'Bunu geri alamazsın. İstersen önce verilerini dışa aktar.',
     profile: {
       title: 'Profilin ve rafın silinir',
       description:

@@ -28,7 +28,7 @@ const auth = {
   rules: {
     title: 'Topluluk kuralları',
     description:
-      'Burada herkes rahatça okuyup konuşabilsin diye birkaç sözümüz var.',
+      'Burada herkes rahatça okuyup konuşabilsin diye birkaç kuralımız var.',
     respect: {
       title: 'Kitabı tartış, okuru değil',
       text: 'Tacize, zorbalığa ve tehdide yer yok.',
@@ -56,13 +56,13 @@ const auth = {
       'Şimdi çıkarsan bekleyen {{count, number}} değişiklik silinir.',
     message_other:
       'Şimdi çıkarsan bekleyen {{count, number}} değişiklik silinir.',
-    drafts_one: 'Bu telefondaki {{count, number}} taslağın silinecek.',
-    drafts_other: 'Bu telefondaki {{count, number}} taslağın silinecek.',
+    drafts_one: 'Bu telefondaki {{count, number}} taslağın silinir.',
+    drafts_other: 'Bu telefondaki {{count, number}} taslağın silinir.',
     confirm: 'Sil ve çık',
   },
   suspension: {
     until: 'Hesabın askıya alındı. Bitiş: {{date}}',
-    permanent: 'Hesabın kalıcı olarak askıya alındı.',
+    permanent: 'Hesabın süresiz askıya alındı.',
     details: 'Ayrıntılar',
   },
   errors: {

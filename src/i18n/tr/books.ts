@@ -24,7 +24,7 @@ const books = {
   search: {
     placeholder: 'Kitap, yazar, çevirmen, ISBN',
     missingTitle: 'Aradığın kitap burada yok mu?',
-    emptyTitle: 'Kitap bulunamadı — sen öner',
+    emptyTitle: 'Kitap bulunamadı, sen öner',
     emptyMessage:
       'Başka bir sözcükle aramayı dene ya da kitabı öner; onay beklemeden rafına ekleyebilirsin.',
   },
@@ -108,7 +108,7 @@ const books = {
   suggestion: {
     title: 'Kitap öner',
     intro:
-      'Önerini bir moderatör gözden geçirir. Sen beklemeden rafına ekleyebilirsin.',
+      'Önerini bir moderatör gözden geçirir. Kitabı şimdiden rafına ekleyebilirsin.',
     submit: 'Öneriyi gönder',
     created: 'Önerin alındı, teşekkürler.',
     existing: 'Bu kitap zaten kayıtlı.',
@@ -118,7 +118,7 @@ const books = {
     hint: 'Arka kapaktaki barkodu çerçeveye getir.',
     searching: 'Kitap aranıyor…',
     notIsbn: 'Bu bir kitap barkodu değil. 978 ya da 979 ile başlayanı dene.',
-    torch: 'Işık',
+    torch: 'Fener',
     permission:
       'Barkodu okuyabilmek için kameraya erişmemiz gerekiyor. Görüntü kaydedilmez.',
     cameraErrorTitle: 'Kamera açılamadı',

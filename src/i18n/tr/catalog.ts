@@ -57,10 +57,10 @@ const catalog = {
     changeLabel:
       '{{field}}. Şimdiki: {{currentText}}. Önerilen: {{proposedText}}',
     applied: 'Düzeltme işlendi',
-    dismissed: 'Düzeltme kapatıldı',
+    dismissed: 'Düzeltme yok sayıldı',
   },
   correctionForm: {
-    title: 'Düzeltme gönder',
+    title: 'Düzeltme öner',
     introduction:
       'Yanlış ya da eksik bilgiyi değiştir. Bir moderatör onaylayınca kitaba işlenir.',
     note: 'Moderatöre not',

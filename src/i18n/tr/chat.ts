@@ -64,7 +64,7 @@ const chat = {
     pageLabel: 'Spoiler · s. {{page}}',
     aboutPage: 's. {{page}} hakkında',
     description:
-      'Mesajın, dokunulana ya da okur o sayfaya gelene kadar kapalı görünür. Kulüpte kitap seçmezsen birlikte okuduğunuz kitap sayılır.',
+      'Okur dokunana ya da o sayfaya gelene kadar mesajın gizli kalır. Kulüpte kitap seçmezsen birlikte okuduğunuz kitap sayılır.',
     page: 'Sayfa',
     pageHint: 'Kendi baskındaki sayfayı yaz.',
     book: 'Kitap',
@@ -82,7 +82,7 @@ const chat = {
     label: 'Sohbet seçenekleri',
     mute: 'Sessize al',
     muteHint: 'Yeni mesajlar için bildirim gelmez.',
-    unmute: 'Sesi aç',
+    unmute: 'Sessizden çıkar',
     muted: 'Sessizde',
     viewProfile: 'Profili gör',
     delete: 'Sohbeti sil',
@@ -115,7 +115,7 @@ const chat = {
     count_one: '{{count, number}} okur sana yazmak istiyor',
     count_other: '{{count, number}} okur sana yazmak istiyor',
     description:
-      'Takip etmediğin ve ortak kulübün olmayan okurların mesajları, bildirim gelmeden burada bekler.',
+      'Takip etmediğin ve aynı kulüpte olmadığın okurların mesajları burada bekler; bildirim almazsın.',
     emptyTitle: 'Bekleyen istek yok',
     prompt: '{{name}} sana yazmak istiyor',
     promptHint: 'Kabul edene kadar bildirim almazsın.',

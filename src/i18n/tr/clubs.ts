@@ -8,7 +8,7 @@ const clubs = {
   openChat: 'Sohbeti aç: {{name}}',
   visibility: {
     open: 'Herkese açık',
-    approval: 'Onayla katılım',
+    approval: 'Onaylı katılım',
   },
   format: {
     in_person: 'Yüz yüze',
@@ -160,7 +160,7 @@ const clubs = {
     haveCode: 'Davet kodum var',
     codeTitle: 'Bir kulüp seni bekliyor',
     codeMessage: 'Kulübün yöneticisinden aldığın sekiz karakterli kodu yaz.',
-    invalidCode: 'Kod, sekiz harf ve rakamdan oluşur.',
+    invalidCode: 'Kod sekiz harf ya da rakamdan oluşur.',
     invited: 'Bu kulübe davetlisin',
     accept: 'Kulübe katıl',
     alreadyMember: 'Bu kulübün üyesisin',
@@ -174,7 +174,7 @@ const clubs = {
       'Bu kulüpten çıkarıldın. Bir yönetici izin verirse yeniden katılabilirsin.',
     owner_cannot_leave: 'Önce kulübü başka bir üyeye devretmelisin.',
     membership_changed:
-      'Bu üyelik az önce değişti. Listeyi yenileyip yeniden dene.',
+      'Bu üyelik az önce değişti. Listeyi yenileyip bir daha dene.',
     invitation_not_found:
       'Kod yanlış yazılmış ya da iptal edilmiş olabilir. Yöneticiden yenisini isteyebilirsin.',
   },

@@ -65,9 +65,9 @@ const common = {
     shortDays: '{{value}} g',
   },
   states: {
-    errorTitle: 'Bir şeyler ters gitti',
+    errorTitle: 'Bir aksilik oldu',
     offlineTitle: 'Çevrim dışısın',
-    offlineMessage: 'Bağlantın geri gelince burası kendiliğinden yüklenir.',
+    offlineMessage: 'Bağlantı gelince burası kendiliğinden yüklenir.',
     notFoundTitle: 'Bu sayfa kayıp',
     notFoundMessage: 'Aradığın şey silinmiş ya da artık sana açık değil.',
     forbiddenTitle: 'Yalnızca üyelere açık',

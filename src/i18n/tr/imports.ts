@@ -42,7 +42,7 @@ const imports = {
     matching: 'Kitaplarını arıyoruz',
     applying: 'Rafına diziyoruz',
     count: '{{processedCount, number}} / {{rowCount, number}}',
-    message: 'Beklemen gerekmiyor. Döndüğünde son aktarımlarında bulursun.',
+    message: 'Beklemene gerek yok. Sonucu son aktarımlarında bulursun.',
   },
   failure: {
     title: 'Aktarım yarıda kaldı',
@@ -84,11 +84,11 @@ const imports = {
   },
   result: {
     title: 'Aktarım tamamlandı',
-    added_one: '{{count, number}} kitap rafına eklendi',
-    added_other: '{{count, number}} kitap rafına eklendi',
+    added_one: 'Rafına {{count, number}} kitap eklendi',
+    added_other: 'Rafına {{count, number}} kitap eklendi',
     nothingAdded: 'Eklenecek yeni kitap çıkmadı',
     message:
-      'Akışta hiçbir şey paylaşılmadı. Varsa incelemelerin özel notlarında duruyor.',
+      'Akışta hiçbir şey paylaşılmadı. İncelemelerin varsa özel not olarak saklandı.',
     openShelf: 'Rafıma git',
   },
   row: {
@@ -117,7 +117,7 @@ const imports = {
       'Bitirme tarihi okunamadı ya da ileri bir tarih. 25.03.2024 gibi yaz.',
     ambiguous_date: 'Tarihte gün ile ay ayırt edilemiyor. 25.03.2024 gibi yaz.',
     partial_date: 'Tarihte gün yazmadığı için bitirme tarihi boş kalıyor.',
-    rejected_book: 'Bu kitap kütüphaneye kabul edilmemiş.',
+    rejected_book: 'Bu kitap kütüphaneye alınmamış.',
     note_kept: 'Burada yazdığın not korundu; dosyadaki inceleme eklenmedi.',
     unmapped_shelf: 'Bu kitap için bir raf seçilmedi.',
   },

@@ -11,10 +11,10 @@ const moderation = {
     filterTitle: 'Şikâyet nedeni',
     emptyTitle: 'Bekleyen şikâyet yok',
     emptyMessage:
-      'Yeni şikâyetler en ağırı ve en eskisi önde olmak üzere burada sıralanır.',
+      'Yeni şikâyetler buraya gelir; en ağırı ve en eskisi üstte durur.',
     reportCount_one: '{{count, number}} şikâyet',
     reportCount_other: '{{count, number}} şikâyet',
-    edited: 'Metin şikâyetler arasında değişmiş',
+    edited: 'Metin, şikâyetler arasında değişmiş',
     openContext: 'Bağlamı gör',
     refresh: 'Yenile',
   },
@@ -40,7 +40,7 @@ const moderation = {
     suspendPermanently: 'Süresiz',
     suspensionHint: 'Okumaya devam eder ama yazamaz, beğenemez, katılamaz.',
     alsoRemove: 'İçeriği de kaldır',
-    alsoClearProfile: 'Fotoğrafını ve tanıtım yazısını da kaldır',
+    alsoClearProfile: 'Fotoğrafını ve “Hakkında” yazısını da kaldır',
     removeClubTitle: 'Kulüp kaldırılsın mı?',
     removeClubMessage:
       'Üyeler kulübü göremez ve yaklaşan etkinlikler iptal edilir. Karar geri alınsa da etkinlikler geri gelmez.',
@@ -70,8 +70,8 @@ const moderation = {
     reverse: 'Kararı geri al',
     reverseTitle: 'Karar geri alınsın mı?',
     reverseMessages: {
-      removal: 'İçerik yeniden görünür ve yazarına haber verilir.',
-      suspension: 'Bu askıya alma sona erer ve okura haber verilir.',
+      removal: 'İçerik yeniden görünür ve sahibine haber verilir.',
+      suspension: 'Bu askıya alma kararı kalkar ve okura haber verilir.',
     },
     actions: {
       reports_dismissed: 'Şikâyet yok sayıldı',
@@ -87,7 +87,7 @@ const moderation = {
       book_approved: 'Kitap önerisi onaylandı',
       book_rejected: 'Kitap önerisi reddedildi',
       books_merged: 'Kayıtlar birleştirildi',
-      editions_joined: 'Baskılar bir araya getirildi',
+      editions_joined: 'Baskılar gruplandı',
       edition_split: 'Baskı ayrıldı',
       correction_applied: 'Düzeltme işlendi',
       correction_dismissed: 'Düzeltme yok sayıldı',
@@ -96,7 +96,7 @@ const moderation = {
   terms: {
     title: 'Sakıncalı sözler',
     explanation:
-      'Bu sözleri yazan okura bir daha düşünmesini öneririz. Yine de gönderirse içerik yayımlanır ve incelemeye düşer.',
+      'Bu sözleri yazan okura bir daha düşünmesini öneririz. Yine de gönderirse içerik yayımlanır ve moderatörlere iletilir.',
     label: 'Yeni söz',
     hint: 'Yalnızca tam sözcük eşleşir; ekli hâllerini ayrıca ekle.',
     duplicate: 'Bu söz zaten listede.',

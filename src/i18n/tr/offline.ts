@@ -17,7 +17,7 @@ const offline = {
     refused: 'Gönderilemedi',
     discard: 'Sil',
     discardTitle: 'Bu değişiklik silinsin mi?',
-    discardMessage: 'Gönderilmeyecek ve geri alınamayacak.',
+    discardMessage: 'Silersen gönderilmez. Bunu geri alamazsın.',
     shelfRemoval: 'Raftan çıkarılacak',
     shelfUpdate: 'Raf kaydı güncellenecek',
     rating: '{{rating, number}} yıldız',

@@ -14,12 +14,12 @@ const photos = {
   },
   pickFailed: {
     camera: 'Fotoğraf çekilemedi. Galeriden seçmeyi dene.',
-    photos: 'Bu fotoğraf açılamadı. Başka birini dene.',
+    photos: 'Bu fotoğraf açılamadı. Başka bir fotoğraf dene.',
   },
   errors: {
     media_not_found: 'Fotoğraf sunucuda bulunamadı. Yeniden ekler misin?',
     media_storage_full:
-      'Sunucuda fotoğraflar için yer kalmadı. Biraz sonra yeniden dene.',
+      'Sunucuda fotoğraflar için yer kalmadı. Birazdan yeniden dene.',
     photo_corrupt: 'Fotoğraf dosyası bozuk ya da eksik.',
     photo_format_unsupported: 'Yalnızca JPEG ve PNG fotoğraflar eklenebilir.',
     photo_resolution_too_high: 'Fotoğraf en fazla 50 megapiksel olabilir.',

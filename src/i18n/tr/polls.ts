@@ -40,7 +40,7 @@ const polls = {
     options: 'Seçenekler',
     meetingTime: 'Buluşma',
     nominations: 'Üyeler aday ekleyebilsin',
-    nominationsHint: 'Her üye en çok üç seçenek ekler.',
+    nominationsHint: 'Her üye en fazla üç aday ekleyebilir.',
     closesAt: 'Bitiş',
     closesAtHint: 'O zamana kadar herkes oyunu değiştirebilir.',
     timeInPast: 'İleri bir zaman seç.',
@@ -50,8 +50,8 @@ const polls = {
   errors: {
     poll_closed: 'Bu oylama bitti.',
     poll_full: 'Bu oylamaya daha fazla seçenek sığmıyor.',
-    poll_not_tied: 'Bu oylamada bozulacak bir eşitlik yok.',
-    nomination_limit_reached: 'Bu oylamada aday hakkını doldurdun.',
+    poll_not_tied: 'Bu oylamada eşitlik yok.',
+    nomination_limit_reached: 'Bu oylamada aday ekleme hakkın doldu.',
     nomination_has_votes: 'Oy almış bir aday geri çekilemez.',
   },
 } as const;

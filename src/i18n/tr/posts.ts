@@ -18,8 +18,7 @@ const posts = {
     label: 'Gönderi seçenekleri',
     copyText: 'Metni kopyala',
     deleteTitle: 'Gönderi silinsin mi?',
-    deleteMessage:
-      'Yorumları ve beğenileri de silinir. Bu işlem geri alınamaz.',
+    deleteMessage: 'Yorumları ve beğenileri de silinir. Bunu geri alamazsın.',
     deleteRatedMessage:
       'Yorumları ve beğenileri de silinir. Kitaba verdiğin puan rafında kalır.',
     deleted: 'Gönderi silindi',
@@ -55,7 +54,7 @@ const posts = {
     },
     addBook: 'Kitap ekle',
     changeBook: 'Kitabı değiştir',
-    removeBook: 'Kitabı çıkar',
+    removeBook: 'Kitabı kaldır',
     chooseBook: 'İnceleyeceğin kitabı seç',
     chooseBookHint: 'Kitap adı, yazar ya da ISBN ile ara.',
     bookRequired: 'İnceleme için bir kitap seçmelisin.',
@@ -73,8 +72,8 @@ const posts = {
     approvalClubHint: 'Yalnızca kulüp üyeleri görür.',
     noClubs: 'Bir kulübe katıldığında orada da paylaşabilirsin.',
     draftTitle: 'Taslağı ne yapalım?',
-    draftMessage: 'Saklarsan sonra kaldığın yerden devam edersin.',
-    saveDraft: 'Taslağı sakla',
+    draftMessage: 'Kaydedersen sonra kaldığın yerden devam edersin.',
+    saveDraft: 'Taslağı kaydet',
     deleteDraft: 'Taslağı sil',
     queued: 'Gönderin kaydedildi. Bağlantı gelince paylaşılacak.',
   },
@@ -82,7 +81,7 @@ const posts = {
   comments: {
     title: 'Yorumlar',
     emptyTitle: 'Henüz yorum yok',
-    emptyMessage: 'Sohbeti sen başlat.',
+    emptyMessage: 'İlk yorumu sen yaz.',
     input: 'Yorumun',
     placeholder: 'Yorum yaz',
     send: 'Yorumu gönder',
@@ -91,7 +90,7 @@ const posts = {
     menuLabel: 'Yorum seçenekleri',
     editTitle: 'Yorumu düzenle',
     deleteTitle: 'Yorum silinsin mi?',
-    deleteMessage: 'Bu işlem geri alınamaz.',
+    deleteMessage: 'Bunu geri alamazsın.',
   },
   errors: {content_removed: 'Kaldırılan içerik değiştirilemez.'},
 } as const;

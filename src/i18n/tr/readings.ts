@@ -21,7 +21,7 @@ const readings = {
     action: 'Okumayı bitir',
     title: 'Okuma bitirilsin mi?',
     message:
-      'Kitap, üyelerin puanı ve notlarıyla kulübün geçmişine taşınır. Geride kalanların notları okudukça açılmaya devam eder.',
+      'Kitap, üyelerin puanı ve notlarıyla kulübün geçmişine taşınır. Henüz bitirmeyenler okudukça notlar açılmaya devam eder.',
   },
   delete: {
     action: 'Okumayı sil',
@@ -42,7 +42,7 @@ const readings = {
     pastLastPage: 'Kitap bu kadar uzun değil.',
     pageCount: 'Kitabın kaç sayfa?',
     pageCountHint:
-      'Bu baskının sayfa sayısı katalogda yok. Notları doğru sayfada açabilmek için gerekiyor.',
+      'Bu baskının sayfa sayısını bilmiyoruz. Yazarsan notları doğru sayfada açarız.',
     enterPageCount: 'Sayfa sayısını yaz',
     otherEdition: 'Başka bir baskı okuyorum',
     notesOpened_one: '{{count, number}} kenar notu açıldı',
@@ -50,7 +50,7 @@ const readings = {
     readNotes: 'Oku',
     finishTitle: 'Son sayfaya geldin',
     finishMessage: 'Nasıldı? İstersen puanını da ver.',
-    markRead: 'Okudum olarak işaretle',
+    markRead: '“Okudum” olarak işaretle',
     notNow: 'Şimdi değil',
   },
   notes: {
@@ -85,12 +85,12 @@ const readings = {
     note: {
       label: 'Not seçenekleri',
       deleteTitle: 'Not silinsin mi?',
-      deleteMessage: 'Yanıtlarıyla birlikte kaybolur. Bu işlem geri alınamaz.',
+      deleteMessage: 'Yanıtları da silinir. Bunu geri alamazsın.',
     },
     note_reply: {
       label: 'Yanıt seçenekleri',
       deleteTitle: 'Yanıt silinsin mi?',
-      deleteMessage: 'Bu işlem geri alınamaz.',
+      deleteMessage: 'Bunu geri alamazsın.',
     },
   },
   replies: {
@@ -130,7 +130,7 @@ const readings = {
     reachedCount_one: '{{count, number}} üye buraya vardı',
     reachedCount_other: '{{count, number}} üye buraya vardı',
     privacy:
-      'Sayfan sende kalır. Kulüp yalnızca bir durağa kaç kişinin vardığını görür; üç kişiden küçük kulüplerde onu da görmez.',
+      'Sayfan sende kalır. Kulüp yalnızca bir durağa kaç kişinin vardığını görür; üçten az üyesi varsa onu da görmez.',
     emptyTitle: 'Bu okumanın takvimi yok',
     emptyMessage: 'Herkes kendi hızında okuyor.',
     emptyAdminMessage:

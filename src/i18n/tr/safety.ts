@@ -56,7 +56,7 @@ const safety = {
     emptyMessage:
       'Seni rahatsız eden birini gönderisinin, mesajının ya da profilinin menüsünden engelleyebilirsin.',
     unblock: 'Engeli kaldır',
-    unblocked: '@{{handle}} artık engelli değil',
+    unblocked: 'Engel kaldırıldı: @{{handle}}',
   },
   handleReport: {
     title: 'Kullanıcı adıyla şikâyet et',
@@ -67,7 +67,7 @@ const safety = {
   termPrompt: {
     title: 'Bir daha bakmak ister misin?',
     message:
-      'Yazdığın birini incitebilir: {{terms}}. Böyle gönderirsen bir moderatör de okuyacak.',
+      'Şu sözler birini incitebilir: {{terms}}. Böyle gönderirsen bir moderatör de okuyacak.',
     confirm: 'Yine de gönder',
   },
   snapshot: {noText: 'Metin yok'},

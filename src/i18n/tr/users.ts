@@ -14,14 +14,14 @@ const users = {
     posts: {
       title: 'Gönderiler',
       emptyTitle: 'Henüz gönderi yok',
-      emptyMessage: 'Bir şey paylaştığında burada görürsün.',
+      emptyMessage: 'Bu okurun paylaştıkları burada görünür.',
       ownEmptyMessage: 'Elindeki kitaptan bir cümleyle başlayabilirsin.',
       compose: 'Gönderi yaz',
     },
     reviews: {
       title: 'İncelemeler',
       emptyTitle: 'Henüz inceleme yok',
-      emptyMessage: 'Bir kitabı incelediğinde burada görürsün.',
+      emptyMessage: 'Bu okurun incelemeleri burada görünür.',
       ownEmptyMessage: 'Son bitirdiğin kitap sende ne bıraktı?',
       compose: 'İnceleme yaz',
     },

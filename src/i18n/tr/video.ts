@@ -6,10 +6,10 @@ const video = {
   leave: 'Ayrıl',
   leaveTitle: 'Görüşmeden ayrılıyor musun?',
   offlineTitle: 'Çevrim dışıyken görüşme yapılamaz',
-  offlineMessage: 'Bağlantın gelince oda kendiliğinden açılacak.',
-  offlineRejoin: 'Bağlantın gelince görüşmeye kendiliğinden döneceksin.',
+  offlineMessage: 'Bağlantı gelince oda kendiliğinden açılacak.',
+  offlineRejoin: 'Bağlantı gelince görüşmeye kendiliğinden döneceksin.',
   status: {
-    upcoming: 'Açılış saati {{time}}',
+    upcoming: 'Açılış saati: {{time}}',
     open: 'Şu an açık',
     offline: 'Çevrim dışıyken kullanılamaz',
     closed: 'Kapandı',
@@ -39,8 +39,8 @@ const video = {
     call_ended:
       'Söyleyeceklerin bitmediyse kulüp sohbetinde devam edebilirsin.',
     call_full:
-      'Bir görüşmeye en çok 40 kişi katılabilir. Birazdan yeniden dene.',
-    call_joined_elsewhere: 'Görüşme öbür cihazında sürüyor.',
+      'Bir görüşmeye en fazla 40 kişi katılabilir. Birazdan yeniden dene.',
+    call_joined_elsewhere: 'Görüşme diğer cihazında sürüyor.',
     call_not_joined: 'Görüşmeyle bağlantın koptu.',
     removed_from_call:
       'Bir yönetici seni çıkardı; bu görüşmeye yeniden katılamazsın.',

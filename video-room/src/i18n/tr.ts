@@ -49,7 +49,7 @@ const tr = {
   actionFailed: 'Bu işlem yapılamadı. Yeniden dene.',
   unavailableTitle: 'Görüntülü görüşme şu an kullanılamıyor',
   unavailableMessage:
-    'Biraz sonra yeniden dene. Bu arada kulüp sohbetinde buluşabilirsiniz.',
+    'Birazdan yeniden dene. Bu arada kulüp sohbetinde buluşabilirsiniz.',
   unreachableTitle: 'Görüşmeye bağlanamadık',
   unreachableMessage:
     'Bağlantını kontrol et. Bazı ağlar görüntülü görüşmeyi engeller; başka bir ağ da deneyebilirsin.',

@@ -1,4 +1,4 @@
-<p>Burada herkes rahatça okuyup konuşabilsin diye birkaç sözümüz var. Bunlar profillerde, gönderilerde, yorumlarda, kenar notlarında, kulüplerde, sohbetlerde ve görüşmelerde geçerli.</p>
+<p>Burada herkes rahatça okuyup konuşabilsin diye birkaç kuralımız var. Bunlar profillerde, gönderilerde, yorumlarda, kenar notlarında, kulüplerde, sohbetlerde ve görüşmelerde geçerli.</p>
 
 <h2>Kitabı tartış, okuru değil</h2>
 <p>Bir kitabı dilediğin kadar sert eleştirebilirsin. Tacize, zorbalığa ve tehdide yer yok.</p>
@@ -13,4 +13,4 @@
 <p>Bir içeriği, okuru ya da kulübü menüsünden şikâyet edebilirsin. Kimin şikâyet ettiğini karşı tarafa söylemeyiz. Birini engellediğinde birbirinizin içeriklerini görmez, birbirinize mesaj gönderemezsiniz.</p>
 
 <h2>Bir kural çiğnenirse</h2>
-<p>Her şikâyeti bir moderatör inceler. Kuralları çiğneyen içerik kaldırılır; hesap yedi günlüğüne ya da kalıcı olarak askıya alınabilir. Her karara Ayarlar’dan bir kez itiraz edebilirsin.</p>
+<p>Her şikâyeti bir moderatör inceler. Kuralları çiğneyen içerik kaldırılır; hesap yedi günlüğüne ya da süresiz askıya alınabilir. Her karara Ayarlar’dan bir kez itiraz edebilirsin.</p>
