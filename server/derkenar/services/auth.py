@@ -7,6 +7,7 @@ from derkenar.extensions import db
 from derkenar.integrations.rate_limits import enforce_rate_limit, reset_rate_limit
 from derkenar.models.user import User
 from derkenar.schemas.auth import SignInRequest, SignUpRequest
+from derkenar.services.moderation.targets.user import check_profile_terms
 from derkenar.services.sessions import clear_expired_suspension
 from derkenar.utils.passwords import hash_password, verify_password
 
@@ -19,7 +20,9 @@ UNIQUE_USER_ERRORS = {"uq_users_email": EmailTakenError, "uq_users_handle": Hand
 
 def sign_up(request: SignUpRequest, client_address: str) -> User:
     enforce_rate_limit(SIGN_UP_LIMIT, f"sign-up:{client_address}")
-    return create_user(request)
+    user = create_user(request)
+    check_profile_terms(user, user.display_name)
+    return user
 
 
 def create_user(request: SignUpRequest) -> User:

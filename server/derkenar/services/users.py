@@ -4,7 +4,11 @@ from derkenar.access.users import require_not_suspended
 from derkenar.database import update_row
 from derkenar.models.user import User, UserRole, UserStatus
 from derkenar.schemas.auth import UpdateCurrentUserRequest
+from derkenar.services.moderation.evidence import join_changed_texts
+from derkenar.services.moderation.targets.user import check_profile_terms
 from derkenar.utils.clock import get_current_time
+
+TEXT_FIELDS = ["display_name", "bio"]
 
 
 def update_user(actor: User, request: UpdateCurrentUserRequest) -> None:
@@ -13,7 +17,9 @@ def update_user(actor: User, request: UpdateCurrentUserRequest) -> None:
         require_not_suspended(actor)
     if request.avatar_key:
         require_own_media(actor, [request.avatar_key])
+    changed_text = join_changed_texts(actor, changes, TEXT_FIELDS)
     update_row(actor, changes)
+    check_profile_terms(actor, changed_text)
 
 
 def accept_rules(actor: User) -> None:

@@ -6,8 +6,10 @@ import {useTranslation} from 'react-i18next';
 import FormCityField from '../../components/ui/form/FormCityField';
 import FormScreen from '../../components/ui/form/FormScreen';
 import FormTextField from '../../components/ui/form/FormTextField';
+import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import type {Club, Photo} from '../../services/api/generated/types.gen';
+import {pickChangedFields} from '../../utils/changedFields';
 import ClubCoverField from './ClubCoverField';
 import {
   CLUB_LIMITS,
@@ -28,6 +30,7 @@ type Props = {
 
 const ClubEditorForm = ({club, onSubmit, ...screenProps}: Props) => {
   const {t} = useTranslation();
+  const confirmText = useConfirmText();
   const [initialValues] = useState(() => getClubFormValues(club));
   const [coverUrl, setCoverUrl] = useState(club.coverUrl ?? null);
   const {control, formState, handleSubmit, setFocus, setValue} = useForm({
@@ -41,13 +44,20 @@ const ClubEditorForm = ({club, onSubmit, ...screenProps}: Props) => {
   };
   const upload = usePhotoUpload(setCover);
 
+  const submitValues = (values: ClubFormValues) => {
+    const {name, description, rules} = pickChangedFields(initialValues, values);
+    confirmText([name, description, rules].join('\n'), () =>
+      onSubmit(values, initialValues),
+    );
+  };
+
   return (
     <FormScreen
       {...screenProps}
       isModal
       isSubmitDisabled={upload.isUploading}
       hasUnsavedChanges={formState.isDirty}
-      onSubmit={handleSubmit(values => onSubmit(values, initialValues))}>
+      onSubmit={handleSubmit(submitValues)}>
       <ClubCoverField
         coverUrl={coverUrl}
         upload={upload}

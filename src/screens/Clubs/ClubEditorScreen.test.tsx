@@ -82,3 +82,21 @@ it('warns that opening the club accepts its requests', async () => {
     await screen.findByText('Saving will accept 2 pending requests.'),
   ).toBeOnTheScreen();
 });
+
+it.each(['Club name', 'Description', 'Club rules'])(
+  'asks before saving a flagged term in %s',
+  async label => {
+    api.records.flaggedTerms.push('aptal');
+    await renderApp({
+      link: `club-editor?clubId=${storeClub({role: 'admin'}).id}`,
+    });
+    await fillField(label, 'Aptal');
+
+    await pressButton('Save');
+    await screen.findByText('Want to take another look?');
+    expect(api.getRequests('updateClub')).toHaveLength(0);
+    await pressButton('Send anyway');
+
+    await waitFor(() => expect(api.getRequests('updateClub')).toHaveLength(1));
+  },
+);

@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 import {submitForm} from '../../../dev/testing/submitForm';
 
@@ -50,3 +51,20 @@ it('asks before discarding changes', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+it.each(['Display name', 'Bio'])(
+  'asks before saving a flagged term in %s',
+  async label => {
+    api.records.flaggedTerms.push('aptal');
+    await openEditor();
+
+    await submitForm({[label]: 'Aptal'}, 'Save');
+    await screen.findByText('Want to take another look?');
+    expect(api.getRequests('updateCurrentUser')).toHaveLength(0);
+    await pressButton('Send anyway');
+
+    await waitFor(() =>
+      expect(api.getRequests('updateCurrentUser')).toHaveLength(1),
+    );
+  },
+);

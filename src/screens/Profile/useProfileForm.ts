@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import type {City} from '../../config/cities';
+import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import {useUpdateProfile} from '../../hooks/useUsers';
 import {limits} from '../../services/api/generated/limits.gen';
 import type {CurrentUser, Photo} from '../../services/api/generated/types.gen';
@@ -17,6 +18,7 @@ export const PROFILE_LIMITS = limits.UpdateCurrentUserRequest;
 
 export const useProfileForm = (user: CurrentUser, onSaved: () => void) => {
   const {t} = useTranslation();
+  const confirmText = useConfirmText();
   const updateProfile = useUpdateProfile(onSaved);
   const {displayName, bio, city, avatarKey} = user;
   const [initialValues] = useState({displayName, bio, city, avatarKey});
@@ -37,11 +39,14 @@ export const useProfileForm = (user: CurrentUser, onSaved: () => void) => {
     setAvatarUrl(photo?.feedUrl ?? null);
   };
 
-  const handleSubmit = form.handleSubmit(values =>
-    updateProfile.mutate(pickChangedFields(initialValues, values), {
-      onError: error => setFieldErrors(form, error),
-    }),
-  );
+  const handleSubmit = form.handleSubmit(values => {
+    const changes = pickChangedFields(initialValues, values);
+    confirmText([changes.displayName, changes.bio].join('\n'), () =>
+      updateProfile.mutate(changes, {
+        onError: error => setFieldErrors(form, error),
+      }),
+    );
+  });
 
   return {
     form,

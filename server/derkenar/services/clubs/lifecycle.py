@@ -1,29 +1,30 @@
-"""Creates, edits, closes and deletes clubs."""
+"""Creates, edits and deletes clubs."""
 
 from uuid import UUID
 
 from sqlalchemy import select, update
 
 from derkenar.access.clubs import get_visible_club, lock_administered_club, select_member_ids
-from derkenar.access.events import IS_UPCOMING
 from derkenar.access.lookup import get_row
 from derkenar.access.media import require_own_media
 from derkenar.access.users import require_social_write_access
-from derkenar.database import insert_row, lock_row, lock_rows, update_row
+from derkenar.database import insert_row, lock_row, update_row
 from derkenar.errors.common import ForbiddenError
 from derkenar.extensions import db
 from derkenar.models.chat import ChatChannel
 from derkenar.models.club import Club, ClubVisibility, Membership, MembershipRole, MembershipState
-from derkenar.models.event import Event
 from derkenar.models.post import Post
 from derkenar.models.user import User
 from derkenar.schemas.clubs import CreateClubRequest, UpdateClubRequest
 from derkenar.services.clubs.changes import emit_club_change
+from derkenar.services.clubs.closing import close_club
 from derkenar.services.clubs.join_requests import accept_requests, list_requests
 from derkenar.services.clubs.memberships import activate_memberships
-from derkenar.services.events.lifecycle import apply_cancellation
-from derkenar.services.video.calls import end_club_calls
+from derkenar.services.moderation.evidence import join_changed_texts
+from derkenar.services.moderation.targets.club import check_club_terms
 from derkenar.utils.clock import get_current_time
+
+TEXT_FIELDS = ["name", "description", "rules"]
 
 
 def create_club(
@@ -45,6 +46,7 @@ def create_club(
     )
     ownership = Membership(club_id=club.id, user_id=actor.id, role=MembershipRole.OWNER)
     activate_memberships(club, [ownership])
+    check_club_terms(club, "\n".join(getattr(club, name) for name in TEXT_FIELDS))
     return club
 
 
@@ -54,7 +56,10 @@ def update_club(actor: User, club_id: UUID, request: UpdateClubRequest) -> None:
         require_own_media(actor, [request.cover_key])
 
     previous_visibility = club.visibility
-    update_row(club, request.model_dump(exclude_unset=True))
+    values = request.model_dump(exclude_unset=True)
+    changed_text = join_changed_texts(club, values, TEXT_FIELDS)
+    update_row(club, values)
+    check_club_terms(club, changed_text)
     if club.visibility != previous_visibility:
         apply_visibility(club)
     emit_club_change(select_member_ids(club.id), club.id)
@@ -77,14 +82,6 @@ def delete_club(actor: User, club_id: UUID) -> None:
         raise ForbiddenError("Only the owner can delete the club")
     if club.deleted_at is None:
         erase_club(club)
-
-
-def close_club(club: Club) -> None:
-    """Cancel the upcoming events and end the calls of a club whose lock the caller holds."""
-    for event in lock_rows(Event, Event.club_id == club.id, IS_UPCOMING):
-        apply_cancellation(event)
-    end_club_calls(club.id)
-    emit_club_change(select_member_ids(club.id), club.id)
 
 
 def erase_club(club: Club) -> None:

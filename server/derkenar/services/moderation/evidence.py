@@ -1,6 +1,6 @@
 """Stores a report with a copy of its target, in the target's open group."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from derkenar.access.media import lock_media_keys
 from derkenar.database import insert_row
 from derkenar.extensions import db
+from derkenar.models.base import Base
 from derkenar.models.book import Book
 from derkenar.models.report import (
     IS_OPEN_SQL,
@@ -55,6 +56,14 @@ class Evidence:
 
 def find_book_title(book_id: UUID | None) -> str | None:
     return db.session.get_one(Book, book_id).title if book_id else None
+
+
+def join_changed_texts(row: Base, values: Mapping[str, object], field_names: Sequence[str]) -> str:
+    """Join the `values` of `field_names` that differ from `row`, before they are written to it."""
+    changed_names = [
+        name for name in field_names if name in values and values[name] != getattr(row, name)
+    ]
+    return "\n".join(str(values[name]) for name in changed_names)
 
 
 def report_flagged_terms(text: str, collect_evidence: Callable[[], Evidence]) -> None:

@@ -3,6 +3,7 @@ import pytest
 from derkenar.models.report import Report
 from derkenar.services.moderation import terms
 from tests.factories.chat import create_conversation
+from tests.factories.clubs import create_club
 from tests.factories.posts import create_comment, publish_post
 from tests.factories.users import create_user
 from tests.support.chat import ChatClient
@@ -10,10 +11,15 @@ from tests.support.clients import create_client, get_error
 from tests.support.database import count_rows
 
 FLAGGED_TEXT = "Tam bir şerefsiz"
+CLUB_FIELD_NAMES = ["name", "description", "rules"]
 
 
 def list_terms(moderator):
     return moderator.http.get("/flagged-terms").json["terms"]
+
+
+def list_queued_targets(moderator):
+    return [(group["targetType"], group["targetId"]) for group in moderator.list_groups()]
 
 
 def list_queued_content(moderator):
@@ -72,6 +78,57 @@ def test_message_is_queued_without_earlier_messages(moderator, author):
 
     assert list_queued_content(moderator) == [("message", FLAGGED_TEXT)]
     assert moderator.list_reports()[0]["context"] == []
+
+
+@pytest.mark.parametrize("field_name", ["displayName", "bio"])
+def test_profile_edit_is_saved_and_queued(moderator, author, field_name):
+    response = create_client(author).patch("/me", json={field_name: FLAGGED_TEXT})
+
+    assert response.json[field_name] == FLAGGED_TEXT
+    assert list_queued_targets(moderator) == [("user", str(author.id))]
+
+
+def test_display_name_of_a_new_account_is_queued(app, moderator):
+    credentials = {"email": "new@example.com", "password": "kitap-kurdu", "handle": "new_user"}
+
+    response = app.test_client().post(
+        "/auth/signup", json=credentials | {"displayName": FLAGGED_TEXT}
+    )
+
+    assert list_queued_targets(moderator) == [("user", response.json["user"]["id"])]
+
+
+def test_unchanged_bio_is_not_queued_again(moderator):
+    client = create_client(create_user(bio=FLAGGED_TEXT))
+
+    response = client.patch("/me", json={"displayName": "Elif", "bio": FLAGGED_TEXT})
+
+    assert (response.status_code, moderator.list_groups()) == (200, [])
+
+
+@pytest.mark.parametrize("field_name", CLUB_FIELD_NAMES)
+def test_new_club_is_saved_and_queued(moderator, client, field_name):
+    response = client.post("/clubs", json={"name": "Şiir Saati", field_name: FLAGGED_TEXT})
+
+    assert response.json[field_name] == FLAGGED_TEXT
+    assert list_queued_targets(moderator) == [("club", response.json["id"])]
+
+
+@pytest.mark.parametrize("field_name", CLUB_FIELD_NAMES)
+def test_club_edit_is_queued(moderator, user, client, field_name):
+    club = create_club(user)
+
+    client.patch(f"/clubs/{club.id}", json={field_name: FLAGGED_TEXT})
+
+    assert list_queued_targets(moderator) == [("club", str(club.id))]
+
+
+def test_unchanged_club_name_is_not_queued_again(moderator, user, client):
+    club = create_club(user, name=FLAGGED_TEXT)
+
+    response = client.patch(f"/clubs/{club.id}", json={"name": FLAGGED_TEXT, "rules": "Nazik ol"})
+
+    assert (response.status_code, moderator.list_groups()) == (200, [])
 
 
 def test_retried_post_is_queued_once(author):

@@ -8,7 +8,7 @@ from derkenar.models.chat import Conversation, Message
 from derkenar.models.moderation import Sanction
 from derkenar.models.report import TargetType
 from derkenar.models.user import User, UserStatus
-from derkenar.services.moderation.evidence import ContentCopy, Evidence
+from derkenar.services.moderation.evidence import ContentCopy, Evidence, report_flagged_terms
 from derkenar.services.moderation.photos import set_photo_state
 from derkenar.services.moderation.targets.message import copy_latest_messages
 
@@ -25,8 +25,7 @@ def collect_evidence(reporter: User, user_id: UUID) -> Evidence:
         Message.channel_id == Conversation.chat_channel_id,
         Message.sender_id == user.id,
     )
-    profile = ContentCopy(user.id, user.bio, user.created_at, photo_keys=[user.avatar_key])
-    return Evidence(TargetType.USER, user.id, profile, messages)
+    return Evidence(TargetType.USER, user.id, copy_profile(user), messages)
 
 
 def set_state(user_id: UUID, state: ContentState, removal: Sanction) -> None:
@@ -42,3 +41,14 @@ def set_state(user_id: UUID, state: ContentState, removal: Sanction) -> None:
         avatar_key = user.avatar_key or removal.removed_avatar_key
         update_row(user, {"bio": user.bio or removal.removed_bio, "avatar_key": avatar_key})
     set_photo_state([removal.removed_avatar_key], state)
+
+
+def check_profile_terms(user: User, changed_text: str) -> None:
+    """Only `changed_text` is matched, so that a reviewed profile is not queued by every edit."""
+    report_flagged_terms(
+        changed_text, lambda: Evidence(TargetType.USER, user.id, copy_profile(user))
+    )
+
+
+def copy_profile(user: User) -> ContentCopy:
+    return ContentCopy(user.id, user.bio, user.created_at, photo_keys=[user.avatar_key])
