@@ -1,3 +1,4 @@
+import gc
 from collections import Counter
 from collections.abc import Iterable
 from pathlib import Path
@@ -54,6 +55,8 @@ def import_catalog_file(
     sheet_name: str | None,
 ) -> None:
     """Add the books in the CSV or XLSX FILE, and fill the empty fields of known ISBNs."""
+    # Each batch triggers garbage collections, which would traverse the whole application.
+    gc.freeze()
     try:
         with file.open("rb") as stream:
             records = parse_catalog(stream, column_name_by_field, sheet_name)

@@ -26,4 +26,10 @@ def emit_to_rooms(
     if not rooms:
         return
     data = payload.model_dump(mode="json")
-    run_after_commit(lambda: socketio.emit(event, data, to=rooms, namespace=namespace))
+
+    def send_event() -> None:
+        socketio.emit(event, data, to=rooms, namespace=namespace)
+        # Yields, so that a chat message reaches every socket and Redis before its push does.
+        socketio.sleep(0)
+
+    run_after_commit(send_event)

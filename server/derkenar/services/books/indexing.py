@@ -61,7 +61,7 @@ def apply_defaults(book: Book) -> None:
     values = inspect(book).dict
     for name, default in COLUMN_DEFAULTS.items():
         if values.get(name) is None:
-            setattr(book, name, default.arg(None) if default.is_callable else default.arg)
+            values[name] = default.arg(None) if default.is_callable else default.arg
 
 
 def get_column_values(book: Book) -> dict[str, object]:
