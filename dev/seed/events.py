@@ -54,8 +54,8 @@ def seed_upcoming_events() -> None:
         starts_at=get_local_time(5, time(20, 30)),
         capacity=12,
         book_id=get_book("Saatleri Ayarlama Enstitüsü").id,
-        description="Kitabın ilk yarısını konuşacağız. Yetişemediysen de gel; sonrasını kimse "
-        "anlatmayacak.",
+        description="Enstitü kurulana kadarki bölümleri konuşuyoruz. Altını çizdiğin bir cümleyi "
+        "yanında getir.",
     )
     create_sample_event(
         "Rus Klasikleri",

@@ -58,14 +58,14 @@ def seed_history(post: Post) -> None:
 def seed_open_reports(post: Post) -> None:
     with rewind_clock(hours=5):
         send_direct_message(SPAMMER, "mertk", "Merhaba, çok okuduğunu gördüm.")
-        message_id = send_direct_message(SPAMMER, "mertk", "Bütün kitapların PDF’i burada, tıkla!")
+        message_id = send_direct_message(SPAMMER, "mertk", "Bedava e-kitap arşivi için profilime bak!")
         send_report("mertk", "message", message_id, "spam")
     with rewind_clock(hours=4):
         send_report("mertk", "user", get_user(SPAMMER).id, "spam", "Herkese aynı mesajı atıyor.")
         record = {"author": SPAMMER, "text": "Bu rafın hepsi bedava!", "photos": ["bookshelf"]}
         send_report("denizak", "post", publish_post(record).id, "spam")
     with rewind_clock(hours=2):
-        text = "Sen ne anlarsın kitaptan, bir daha buraya yazma."
+        text = "Bu kafayla okusan ne olur, sus da rezil olma."
         comment_id = create_comment(get_user(HARASSER), post.id, text).id
         send_report("selinkoc", "comment", comment_id, "harassment", "Her gönderime böyle yazıyor.")
         send_report("zeyneper", "comment", comment_id, "bullying")

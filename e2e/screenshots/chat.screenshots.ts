@@ -14,7 +14,7 @@ type ChatOptions = Partial<ScreenOptions> &
 
 const SEND_FRAME_PATTERN = /^42(\d+)\["message:send"/;
 const CLUB_CHAT_LINK = buildClubLink('Kadıköy Okurları', '?tab=chat');
-const CLUB_MESSAGE = 'Aynısı. Perşembe ilk bunu konuşalım.';
+const CLUB_MESSAGE = 'O sahneyi buluşmada sesli okuyalım mı?';
 
 const getConversationLink =
   (query: string): ScreenOptions['link'] =>

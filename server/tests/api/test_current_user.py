@@ -21,15 +21,15 @@ def test_get_current_user_runs_one_statement():
 def test_update_leaves_omitted_fields_unchanged():
     client = create_client(create_user(city="Ankara"))
 
-    client.patch("/me", json={"bio": "Vapurda okur."})
+    client.patch("/me", json={"bio": "Geceleri okur."})
 
     user = client.get("/me").json
-    assert (user["bio"], user["city"]) == ("Vapurda okur.", "Ankara")
+    assert (user["bio"], user["city"]) == ("Geceleri okur.", "Ankara")
 
 
 @pytest.mark.parametrize(("field", "expected"), [("city", None), ("bio", "")])
 def test_null_clears_an_optional_field(field, expected):
-    client = create_client(create_user(city="Ankara", bio="Vapurda okur."))
+    client = create_client(create_user(city="Ankara", bio="Geceleri okur."))
 
     assert client.patch("/me", json={field: None}).json[field] == expected
 
