@@ -8,10 +8,22 @@ from derkenar.access.lookup import get_selected_row
 from derkenar.access.viewer import VIEWER_ID, IdValue
 from derkenar.database import add_row_lock, lock_rows
 from derkenar.models.book import Book, BookStatus
+from derkenar.models.chat import Message
+from derkenar.models.event import Event
+from derkenar.models.poll import PollOption
+from derkenar.models.post import Post
+from derkenar.models.reading import Reading
 from derkenar.models.shelf import ShelfEntry
 from derkenar.models.user import User, UserRole
 
 BOOK_ID = bindparam("book_id", type_=Uuid())
+BOOK_LINK_COLUMNS = [
+    Post.book_id,
+    Message.book_id,
+    Event.book_id,
+    PollOption.book_id,
+    Reading.book_id,
+]
 
 
 def is_book_listed(book: type[Book] = Book) -> ColumnElement[bool]:
@@ -19,15 +31,28 @@ def is_book_listed(book: type[Book] = Book) -> ColumnElement[bool]:
     return and_(book.status == BookStatus.PUBLISHED, book.merged_into_id.is_(None))
 
 
-def is_book_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
-    """A rejected book stays visible to its suggester, to users who shelved it and to moderators."""
-    entry, viewer = aliased(ShelfEntry), aliased(User)
+def is_suggester_or_moderator(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
+    viewer = aliased(User)
     return or_(
-        Book.status != BookStatus.REJECTED,
         Book.suggested_by_id == viewer_id,
-        exists().where(entry.book_id == Book.id, entry.user_id == viewer_id),
         exists().where(viewer.id == viewer_id, viewer.role == UserRole.MODERATOR),
     )
+
+
+def is_book_discoverable(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
+    """Only its suggester, moderators and users who shelved it find a rejected book by ISBN."""
+    entry = aliased(ShelfEntry)
+    return or_(
+        Book.status != BookStatus.REJECTED,
+        is_suggester_or_moderator(viewer_id),
+        exists().where(entry.book_id == Book.id, entry.user_id == viewer_id),
+    )
+
+
+def is_book_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:
+    """Content keeps showing a rejected book that it links, so that book's id works for everyone."""
+    is_linked = or_(*(exists().where(column == Book.id) for column in BOOK_LINK_COLUMNS))
+    return or_(is_book_discoverable(viewer_id), is_linked)
 
 
 def is_shelf_entry_visible(viewer_id: IdValue = VIEWER_ID) -> ColumnElement[bool]:

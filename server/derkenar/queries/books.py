@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, select
+from sqlalchemy import any_, bindparam, case, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
@@ -9,6 +9,7 @@ from derkenar.access.books import (
     get_visible_book,
     is_book_listed,
     is_book_visible,
+    is_suggester_or_moderator,
     resolve_book_id,
 )
 from derkenar.access.users import is_user_visible
@@ -65,7 +66,7 @@ def select_book() -> AnySelect:
             Book.description,
             Book.shelf_count,
             Book.rating_distribution,
-            Book.rejection_reason,
+            case((is_suggester_or_moderator(), Book.rejection_reason)).label("rejection_reason"),
             shelf_note.scalar_subquery().label("shelf_note"),
         )
         .where(Book.id == resolve_book_id(), is_book_visible())

@@ -8,7 +8,7 @@ from sqlalchemy import Text, Uuid, any_, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
-from derkenar.access.books import is_book_listed, is_book_visible
+from derkenar.access.books import is_book_discoverable, is_book_listed
 from derkenar.models.book import Book
 from derkenar.models.user import User
 from derkenar.queries.book_search.candidates import fetch_candidates
@@ -35,7 +35,9 @@ def select_book_by_isbn() -> AnySelect:
     book_id = select(func.coalesce(record.merged_into_id, record.id)).where(
         record.isbn13 == bindparam("isbn13")
     )
-    return select_work_summaries().where(Book.id == book_id.scalar_subquery(), is_book_visible())
+    return select_work_summaries().where(
+        Book.id == book_id.scalar_subquery(), is_book_discoverable()
+    )
 
 
 BOOK_BY_ISBN = select_book_by_isbn()

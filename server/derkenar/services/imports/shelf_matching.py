@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.orm import defer
 
-from derkenar.access.books import is_book_visible
+from derkenar.access.books import is_book_discoverable
 from derkenar.extensions import db
 from derkenar.models.book import Book
 from derkenar.models.shelf import ShelfEntry
@@ -41,7 +41,9 @@ def match_by_identifier(user_id: UUID, rows: Sequence[ShelfImportRow]) -> None:
     id_by_exported_id = resolve_book_ids(Book.id, (row.exported_book_id for row in rows))
     id_by_isbn = resolve_book_ids(Book.isbn13, (row.book_values["isbn13"] for row in rows))
     is_found = Book.id.in_([*id_by_exported_id.values(), *id_by_isbn.values()])
-    visible_ids = set(db.session.scalars(select(Book.id).where(is_found, is_book_visible(user_id))))
+    visible_ids = set(
+        db.session.scalars(select(Book.id).where(is_found, is_book_discoverable(user_id)))
+    )
 
     for row in rows:
         isbn13 = row.book_values["isbn13"]
@@ -58,7 +60,7 @@ def load_candidates(user_id: UUID, title_keys: list[str]) -> defaultdict[str, li
     statement = (
         select(Book, has_entry)
         .where(Book.title_key.in_(title_keys), Book.merged_into_id.is_(None))
-        .where(is_book_visible(user_id))
+        .where(is_book_discoverable(user_id))
         .options(defer(Book.description))
     )
     candidates_by_title_key = defaultdict(list)

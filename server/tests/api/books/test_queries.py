@@ -48,7 +48,7 @@ def test_merged_book_id_resolves_to_the_remaining_book(client):
     assert client.get(f"/books/{duplicate.id}").json["id"] == str(book.id)
 
 
-def test_rejected_book_is_visible_only_to_its_suggester_and_moderators(user):
+def test_unlinked_rejected_book_is_visible_only_to_its_suggester_and_moderators(user):
     book = create_book(status=BookStatus.REJECTED, suggested_by_id=user.id)
     viewers = [user, create_moderator(), create_user()]
 
