@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from derkenar.access.books import get_visible_book
+from derkenar.access.books import lock_visible_book, lock_visible_books
 from derkenar.access.chat import CHANNEL_ID, ChannelAccess, get_access_by_name, get_visible_message
 from derkenar.access.media import require_own_media
 from derkenar.access.readings import get_progress
@@ -74,13 +74,17 @@ def build_message(access: ChannelAccess, request: SendMessageRequest) -> Message
         require_own_media(access.actor, [request.photo_key])
         message.kind = MessageKind.PHOTO
         message.photo_key = request.photo_key
+    spoiler_book_id = find_spoiler_book_id(access, request)
+    if request.book_id and spoiler_book_id:
+        # Takes both locks in id order, so that two senders cannot deadlock.
+        lock_visible_books(access.actor, request.book_id, spoiler_book_id)
     if request.book_id:
         message.kind = MessageKind.BOOK
-        message.book_id = get_visible_book(access.actor, request.book_id).id
+        message.book_id = lock_visible_book(access.actor, request.book_id).id
     if request.reply_to_id:
         message.reply_to_id = get_reply_target(access, request.reply_to_id).id
-    if book_id := find_spoiler_book_id(access, request):
-        set_spoiler_edition(access.actor, message, book_id)
+    if spoiler_book_id:
+        set_spoiler_edition(access.actor, message, spoiler_book_id)
     return message
 
 
@@ -103,7 +107,7 @@ def find_spoiler_book_id(access: ChannelAccess, request: SendMessageRequest) -> 
 
 
 def set_spoiler_edition(actor: User, message: Message, book_id: UUID) -> None:
-    book = get_visible_book(actor, book_id)
+    book = lock_visible_book(actor, book_id)
     page_count = book.pages or db.session.scalar(
         select(ShelfEntry.page_count).filter_by(user_id=actor.id, book_id=book.id)
     )

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from derkenar.access.books import get_visible_book
+from derkenar.access.books import lock_visible_book
 from derkenar.access.clubs import lock_administered_club, require_club_admin, select_member_ids
 from derkenar.access.events import lock_visible_event, require_upcoming
 from derkenar.access.users import require_social_write_access
@@ -107,7 +107,7 @@ def lock_administered_event(actor: User, event_id: UUID) -> Event:
 
 
 def resolve_book(actor: User, book_id: UUID | None) -> EventValues:
-    return {"book_id": get_visible_book(actor, book_id).id} if book_id else {}
+    return {"book_id": lock_visible_book(actor, book_id).id} if book_id else {}
 
 
 def validate_values(values: EventValues) -> EventValues:

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
+from derkenar.access.books import lock_visible_books
 from derkenar.access.chat import get_channel_access
 from derkenar.access.clubs import lock_administered_club
 from derkenar.access.lookup import get_row
@@ -50,6 +51,8 @@ def insert_poll(actor: User, club_id: UUID, request: CreatePollRequest) -> Poll:
         message = f"Must be within the next {MAX_POLL_DURATION.days} days"
         raise InvalidInputError(fields={"closesAt": message})
 
+    # Takes the locks of `build_option` in id order, so that two polls cannot deadlock.
+    lock_visible_books(actor, *(option.book_id for option in request.options if option.book_id))
     poll = insert_row(Poll(club_id=club_id, **request.model_dump(exclude={"question", "options"})))
     options: list[PollOption] = []
     for option_request in request.options:

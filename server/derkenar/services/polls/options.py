@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from derkenar.access.books import get_visible_book
+from derkenar.access.books import lock_visible_book
 from derkenar.access.polls import lock_open_poll
 from derkenar.database import insert_row
 from derkenar.errors.common import ForbiddenError, InvalidInputError
@@ -25,7 +25,7 @@ def build_option(actor: User, poll: Poll, request: PollOptionRequest) -> PollOpt
     if poll.kind == PollKind.BOOK:
         if request.book_id is None or request.starts_at:
             raise InvalidInputError(fields={"options": "A book poll's option has only bookId"})
-        return PollOption(poll_id=poll.id, book_id=get_visible_book(actor, request.book_id).id)
+        return PollOption(poll_id=poll.id, book_id=lock_visible_book(actor, request.book_id).id)
 
     if request.starts_at is None or request.book_id:
         raise InvalidInputError(fields={"options": "A date poll's option has only startsAt"})

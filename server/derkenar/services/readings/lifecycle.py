@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from derkenar.access.books import get_visible_book
+from derkenar.access.books import lock_visible_book
 from derkenar.access.clubs import lock_administered_club, select_member_ids
 from derkenar.access.readings import lock_managed_reading
 from derkenar.database import insert_row, update_row
@@ -22,7 +22,7 @@ from derkenar.utils.clock import get_current_time
 def start_reading(actor: User, club_id: UUID, book_id: UUID) -> Reading:
     """Make the book the club's current reading. A reading of another book is finished first."""
     club = lock_administered_club(actor, club_id)
-    book = get_visible_book(actor, book_id)
+    book = lock_visible_book(actor, book_id)
     if current_reading := find_current_reading(club.id):
         if current_reading.book_id == book.id:
             return current_reading
