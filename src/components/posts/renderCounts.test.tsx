@@ -4,6 +4,7 @@ import {Profiler, type ComponentType} from 'react';
 import {buildBook} from '../../../dev/api/fixtures/books';
 import {buildComment, buildPost} from '../../../dev/api/fixtures/posts';
 import {buildShelfEntry} from '../../../dev/api/fixtures/shelf';
+import {buildProfile} from '../../../dev/api/fixtures/users';
 import {findPostInput} from '../../../dev/testing/composer';
 import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
@@ -106,6 +107,19 @@ it('re-renders no list for a keystroke in the shelf search', async () => {
   await screen.findByText('Huzur');
   await pressButton('Search');
   const input = await screen.findByLabelText('Search the shelf');
+  await waitUntilRendersStop();
+
+  fireEvent.changeText(input, 'a');
+
+  expect(input).toHaveDisplayValue('a');
+  expect(renderedIds).toEqual(new Set());
+});
+
+it('re-renders no list for a keystroke in the user search', async () => {
+  api.records.profiles.push(buildProfile({displayName: 'Mert Kaya'}));
+  await renderApp({link: 'user-search'});
+  await screen.findByText('Mert Kaya');
+  const input = screen.getByLabelText('Name or handle');
   await waitUntilRendersStop();
 
   fireEvent.changeText(input, 'a');
