@@ -34,7 +34,7 @@ import {useSocketEvent, useSocketReconnect} from './useSocketEvents';
 
 export const useClub = (clubId: string) => {
   const queryClient = useQueryClient();
-  return useQuery({
+  return useQuery<Club>({
     queryKey: clubKeys.detail(clubId),
     queryFn: async ({signal}) => (await getClub({path: {clubId}, signal})).data,
     placeholderData: () =>

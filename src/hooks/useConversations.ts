@@ -38,7 +38,7 @@ export const useMessageRequests = () => useConversationList(true);
 export const useConversation = (conversationId: string) => {
   const queryClient = useQueryClient();
 
-  return useQuery({
+  return useQuery<Conversation>({
     queryKey: chatKeys.conversation(conversationId),
     queryFn: async ({signal}) =>
       (await getConversation({path: {conversationId}, signal})).data,

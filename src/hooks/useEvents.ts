@@ -40,7 +40,7 @@ const OUTDATED_EVENT_CODES = ['event_full', 'event_cancelled', 'event_ended'];
 
 export const useEvent = (eventId: string) => {
   const queryClient = useQueryClient();
-  return useQuery({
+  return useQuery<ClubEvent>({
     queryKey: eventKeys.detail(eventId),
     queryFn: async ({signal}) =>
       (await getEvent({path: {eventId}, signal})).data,

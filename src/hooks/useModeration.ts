@@ -35,7 +35,7 @@ export const useReportGroups = (reason?: ReportReason) =>
 export const useReportGroup = (groupId: string) => {
   const queryClient = useQueryClient();
 
-  return useQuery({
+  return useQuery<ReportGroup>({
     queryKey: moderationKeys.group(groupId),
     queryFn: async ({signal}) =>
       (await getReportGroup({path: {groupId}, signal})).data,

@@ -50,7 +50,7 @@ export const useNote = (noteId: string) => {
   const queryClient = useQueryClient();
   const {isRevealed: reveal} = useSpoilerReveal(noteId);
 
-  return useQuery({
+  return useQuery<Note>({
     queryKey: readingKeys.note(noteId, reveal),
     queryFn: async ({signal}) =>
       (await getNote({path: {noteId}, query: {reveal}, signal})).data,
