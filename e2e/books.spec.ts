@@ -9,8 +9,11 @@ import {expect, test} from './support/fixtures';
 import {createUser} from './support/users';
 
 const openSearchResult = async (page: Page, query: string, title: string) => {
+  // The browse rows list the same titles until the results replace them.
+  const browseHeading = page.getByText('Newly added');
+  await expect(browseHeading).toBeVisible();
   await page.getByRole('searchbox').fill(query);
-  await expect(page.getByText('Newly added')).toBeHidden();
+  await expect(browseHeading).toBeHidden();
   await page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
 };
 

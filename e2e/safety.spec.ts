@@ -132,8 +132,9 @@ test('a moderator clears several pages with one tap a report', async ({
   const cards = page.getByRole('group', {name: user.displayName});
 
   for (let index = 0; index < reportCount; index++) {
+    const countsResponse = page.waitForResponse('**/moderation/queue-counts');
     await cards.getByRole('button', {name: 'Dismiss'}).first().click();
-    await page.waitForResponse('**/moderation/queue-counts');
+    await countsResponse;
   }
 
   await expect(cards).toHaveCount(0);
