@@ -34,6 +34,8 @@ module.exports = {
     createProject('ios', ['**/*.test.{ts,tsx}']),
     createProject('android', ['**/*.platform.test.{ts,tsx}']),
   ],
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
   // The first test of a file also transforms React Native's lazy modules.
   testTimeout: 60_000,
 };

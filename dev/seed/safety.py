@@ -58,7 +58,9 @@ def seed_history(post: Post) -> None:
 def seed_open_reports(post: Post) -> None:
     with rewind_clock(hours=5):
         send_direct_message(SPAMMER, "mertk", "Merhaba, çok okuduğunu gördüm.")
-        message_id = send_direct_message(SPAMMER, "mertk", "Bedava e-kitap arşivi için profilime bak!")
+        message_id = send_direct_message(
+            SPAMMER, "mertk", "Bedava e-kitap arşivi için profilime bak!"
+        )
         send_report("mertk", "message", message_id, "spam")
     with rewind_clock(hours=4):
         send_report("mertk", "user", get_user(SPAMMER).id, "spam", "Herkese aynı mesajı atıyor.")
