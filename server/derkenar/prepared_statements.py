@@ -48,9 +48,10 @@ def execute_prepared(
 
 def is_preparable(compiled: SQLCompiler, sql: str, context: DefaultExecutionContext) -> bool:
     """Only the object that SQLAlchemy compiled and cached qualifies, so its literals are fixed."""
+    invoked_statement: object = context.invoked_statement
     return bool(
         context.cache_hit in (CacheStats.CACHE_HIT, CacheStats.CACHE_MISS)
-        and context.invoked_statement is compiled.statement
+        and invoked_statement is compiled.statement
         and isinstance(compiled.statement, SelectBase)
         # They differ when IN expands a list into one placeholder per item.
         and sql == compiled.string
