@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {buildChannel} from '../../../dev/api/fixtures/chat';
 import {storeClub} from '../../../dev/testing/clubs';
 import {pressButton, pressControl} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
@@ -30,6 +31,18 @@ it('shows the next event on a card', async () => {
   await renderApp({link: 'clubs'});
 
   expect(await screen.findByText('Meets 23 January')).toBeOnTheScreen();
+});
+
+it('shows the unread count of the chat on a card', async () => {
+  const channel = `club:${storeClub({}).chatChannelId}`;
+  api.setRoute('getChatUnreadCounts', () => ({
+    requestCount: 0,
+    channels: [buildChannel({channel, unreadCount: 7})],
+  }));
+
+  await renderApp({link: 'clubs'});
+
+  expect(await screen.findByLabelText('7 unread')).toBeOnTheScreen();
 });
 
 it('searches by name', async () => {

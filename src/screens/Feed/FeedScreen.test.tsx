@@ -3,6 +3,7 @@ import {RefreshControl} from 'react-native';
 
 import {buildPost} from '../../../dev/api/fixtures/posts';
 import {toPage} from '../../../dev/api/responses';
+import {storeEvent} from '../../../dev/testing/clubs';
 import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 import {setAppState} from '../../../dev/testing/systemEvents';
@@ -82,4 +83,12 @@ it('defers new posts to the pill while the list is scrolled', async () => {
   await pressButton('New posts');
 
   expect(await screen.findByText('Newer post')).toBeOnTheScreen();
+});
+
+it('shows the next event above the posts', async () => {
+  const event = storeEvent();
+
+  await renderFeed();
+
+  expect(await screen.findByText(event.title)).toBeOnTheScreen();
 });

@@ -1,7 +1,10 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {buildBook} from '../../../dev/api/fixtures/books';
+import {buildClub} from '../../../dev/api/fixtures/clubs';
 import {buildShelfEntry} from '../../../dev/api/fixtures/shelf';
+import {buildProfile} from '../../../dev/api/fixtures/users';
+import {toPage} from '../../../dev/api/responses';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 import type {Book} from '../../services/api/generated/types.gen';
 
@@ -22,6 +25,46 @@ const incrementRating = () =>
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: {actionName: 'increment'},
   });
+
+it('lists the details of the edition', async () => {
+  const details = {
+    originalTitle: 'Der Process',
+    publisher: 'Cem Yayınevi',
+    year: 2000,
+    pages: 347,
+    isbn13: '9789754063745',
+  };
+
+  await openBook(details);
+
+  for (const value of Object.values(details)) {
+    expect(await screen.findByText(String(value))).toBeOnTheScreen();
+  }
+});
+
+it('says that a rejected book is not in the catalog', async () => {
+  await openBook({status: 'rejected', rejectionReason: null});
+
+  expect(screen.getByText('Not added to the catalogue')).toBeOnTheScreen();
+});
+
+it('names a followed user who read the book', async () => {
+  const profile = buildProfile({displayName: 'Mert Kaya'});
+  api.records.bookReaders.push({...profile, rating: 4});
+
+  await openBook();
+
+  expect(await screen.findByText('Mert read this')).toBeOnTheScreen();
+});
+
+it('lists a club that is reading the book', async () => {
+  const club = buildClub();
+  api.setRoute('listReadingClubs', () => toPage([club]));
+
+  await openBook();
+
+  expect(await screen.findByText(club.name)).toBeOnTheScreen();
+});
 
 it('rounds the average half up to one decimal', async () => {
   await openBook({ratingSum: 8.5, ratingCount: 2});

@@ -81,3 +81,11 @@ it('updates the own following count from the followers list', async () => {
     await screen.findByRole('tab', {name: 'Following 1'}),
   ).toBeOnTheScreen();
 });
+
+it('starts a conversation with the user', async () => {
+  await renderProfile();
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Message'}));
+
+  expect(await screen.findByText(/^Say hello/)).toBeOnTheScreen();
+});

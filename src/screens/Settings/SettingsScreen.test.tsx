@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {Linking} from 'react-native';
+import {Linking, StatusBar} from 'react-native';
 
 import {api, renderApp} from '../../../dev/testing/renderApp';
 
@@ -50,4 +50,17 @@ it('opens a server page in the app language', async () => {
   fireEvent.press(screen.getByText('Privacy notice'));
 
   expect(openUrl).toHaveBeenCalledWith(`${apiUrl}/privacy?locale=en`);
+});
+
+it('applies the chosen theme', async () => {
+  await renderApp({link: 'settings'});
+
+  fireEvent.press(screen.getByText('Theme'));
+  fireEvent.press(await screen.findByText('Light'));
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
+      'dark-content',
+    ),
+  );
 });

@@ -61,3 +61,14 @@ it('moves a book between shelves while offline', async () => {
 
   expect(await screen.findByText('Dava')).toBeOnTheScreen();
 });
+
+it('adds the finish date when the grid is switched to a list', async () => {
+  const shelfEntry = buildShelfEntry({finishedAt: '1999-03-14'});
+  api.records.books.push(buildBook({title: 'Cemile', year: 2020, shelfEntry}));
+  await openShelf();
+  expect(screen.queryByText(/1999/)).not.toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', {name: 'List view'}));
+
+  expect(await screen.findByText(/1999/)).toBeOnTheScreen();
+});

@@ -63,6 +63,12 @@ def test_change_of_time_or_location_notifies_attendees(event, attendee, owner_cl
     assert list_notification_kinds(attendee) == ["event_changed"]
 
 
+def test_change_of_location_is_mailed(event, attendee, owner_client, mail_server):
+    owner_client.patch(f"/events/{event.id}", json={"location": "Yoğurtçu Parkı"})
+
+    assert [mail["To"] for mail in mail_server.receive_due_mail()] == [attendee.email]
+
+
 def test_other_changes_notify_no_one(event, attendee, owner_client):
     changes = {"title": "New", "location": event.location, "startsAt": event.starts_at.isoformat()}
 

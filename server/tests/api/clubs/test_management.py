@@ -3,7 +3,9 @@ from functools import partial
 import pytest
 
 from derkenar.models.club import Membership, MembershipRole
+from derkenar.utils.clock import get_current_time
 from tests.factories.clubs import add_member, add_request
+from tests.factories.users import create_user
 from tests.support.clients import connect_socket, create_client, get_error, run_concurrently
 from tests.support.clubs import get_membership
 from tests.support.database import count_rows, reload_row
@@ -33,6 +35,15 @@ def test_requester_is_notified_of_the_decision(approval_club, owner_client, stat
     update_member(owner_client, approval_club, requester, state=state)
 
     assert list_notification_kinds(requester) == [expected_kind]
+
+
+@pytest.mark.parametrize("decision", ["accept", "decline"])
+def test_decision_is_mailed_to_the_requester(approval_club, owner_client, mail_server, decision):
+    requester = add_request(approval_club, create_user(email_verified_at=get_current_time()))
+
+    decide_requests(owner_client, approval_club, [requester], decision)
+
+    assert [mail["To"] for mail in mail_server.receive_due_mail()] == [requester.email]
 
 
 @pytest.mark.parametrize(

@@ -1,4 +1,6 @@
+from derkenar.utils.clock import get_current_time
 from tests.factories.chat import create_conversation, create_message
+from tests.factories.clubs import add_member
 from tests.factories.media import create_media
 from tests.factories.users import create_user
 from tests.support.notifications import connect_push_device, list_notification_kinds
@@ -57,6 +59,14 @@ def test_pinning_twice_notifies_once(owner, member):
     owner.pin_message(message)
 
     assert list_notification_kinds(member.user) == ["announcement_pinned"]
+
+
+def test_pinned_announcement_is_mailed(club, owner, mail_server):
+    recipient = add_member(club, create_user(email_verified_at=get_current_time()))
+
+    owner.pin_message(owner.send_message())
+
+    assert [mail["To"] for mail in mail_server.receive_due_mail()] == [recipient.email]
 
 
 def test_push_redacts_a_spoiler(member, other_member):
