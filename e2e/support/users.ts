@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import {Agent} from 'node:http';
 import type {AxiosError} from 'axios';
 
 import {
@@ -31,6 +32,8 @@ export const createApiClient = (token?: string): Client => {
     baseURL: API_URL,
     auth: token,
     throwOnError: true,
+    // Node can reuse an idle connection just as gunicorn closes it.
+    httpAgent: new Agent({keepAlive: false}),
   });
   client.instance.interceptors.response.use(undefined, throwWithResponseBody);
   return client;
