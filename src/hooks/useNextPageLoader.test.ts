@@ -20,3 +20,19 @@ it('defers the next page until a running refetch has finished', () => {
   rerender({...query, isFetching: false});
   expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
 });
+
+it('requests the next page again after a refetch has cancelled it', () => {
+  const query = {
+    hasNextPage: true,
+    isFetching: true,
+    isFetchingNextPage: true,
+    isFetchNextPageError: false,
+    fetchNextPage: jest.fn(),
+  };
+  const {rerender} = renderHook(useNextPageLoader, {initialProps: query});
+
+  rerender({...query, isFetchingNextPage: false});
+  rerender({...query, isFetchingNextPage: false, isFetching: false});
+
+  expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
+});

@@ -22,6 +22,17 @@ export const useNextPageLoader = ({
   const isDeferred = useRef(false);
   const canLoad = hasNextPage && !isFetchingNextPage && !isFetchNextPageError;
 
+  // A refetch cancels a loading page and clears a failed one, and the list
+  // does not report its end a second time.
+  const isPageRequested = isFetchingNextPage || isFetchNextPageError;
+  const wasPageRequested = useRef(false);
+  useEffect(() => {
+    if (wasPageRequested.current && isFetching && !isPageRequested) {
+      isDeferred.current = true;
+    }
+    wasPageRequested.current = isPageRequested;
+  }, [isFetching, isPageRequested]);
+
   useEffect(() => {
     if (isDeferred.current && !isFetching) {
       isDeferred.current = false;
