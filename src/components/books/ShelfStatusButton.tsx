@@ -23,7 +23,7 @@ const ShelfStatusButton = ({book, variant = 'round', onPress}: Props) => {
   if (variant === 'labeled') {
     return (
       <Button
-        flex
+        grow
         label={status}
         icon={shelf ? SHELF_ICONS[shelf] : 'plus'}
         trailingIcon={shelf && 'chevron-down'}

@@ -62,6 +62,8 @@ type Props = {
   disabled?: boolean;
   /** Has the same width and height as the other buttons of its row. */
   flex?: boolean;
+  /** Shares a wrapping row with one button, and takes a line of its own when its label needs it. */
+  grow?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -77,6 +79,7 @@ const Button = ({
   loading = false,
   disabled = false,
   flex,
+  grow,
   accessibilityLabel = label,
   style,
 }: Props) => {
@@ -94,12 +97,17 @@ const Button = ({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      style={[styles.target, flex && styles.flexTarget, style]}>
+      style={[
+        styles.target,
+        flex && styles.flexTarget,
+        grow && styles.growTarget,
+        style,
+      ]}>
       <View
         style={[
           styles.surface,
           styles[size],
-          flex && styles.narrow,
+          (flex || grow) && styles.narrow,
           flex && size !== 'small' && styles.fullHeight,
           !tokens.background && styles.unpadded,
           colorStyle,
@@ -133,6 +141,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
   },
+  growTarget: {flexGrow: 1, minWidth: '46%'},
   flexTarget: {flex: 1, alignSelf: 'stretch'},
   surface: {
     justifyContent: 'center',

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import Button, {type ButtonVariant} from '../../components/ui/Button';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
@@ -46,7 +45,7 @@ const RsvpButtons = ({event}: Props) => {
           loading={setRsvp.isPending && setRsvp.variables === answer}
           disabled={setRsvp.isPending && setRsvp.variables !== answer}
           onPress={() => setRsvp.mutate(answer)}
-          style={styles.button}
+          grow
         />
       ))}
       <ConfirmDialog
@@ -64,10 +63,5 @@ const RsvpButtons = ({event}: Props) => {
     </Row>
   );
 };
-
-const styles = StyleSheet.create({
-  // With large text the buttons stack, so that no word breaks.
-  button: {flexGrow: 1, minWidth: '42%'},
-});
 
 export default RsvpButtons;

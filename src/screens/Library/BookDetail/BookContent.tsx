@@ -38,10 +38,10 @@ const BookOverview = ({book, onWriteReview}: OverviewProps) => {
       <BookHeading book={book} />
       <Column gap="md" paddingX="lg">
         <BookStatusBanner book={book} />
-        <Row gap="sm">
+        <Row wrap gap="sm">
           <ShelfButton book={book} variant="labeled" />
           <Button
-            flex
+            grow
             variant="secondary"
             icon="pen-line"
             label={t('books.detail.writeReview')}
