@@ -12,6 +12,8 @@ from derkenar.services.imports.catalog import BatchResult, import_catalog, parse
 from derkenar.utils.tables.errors import TableError, TableErrorCode
 
 FIELD_NAMES = ", ".join(CATALOG_SCHEMA.column_names)
+# Above the object count of a batch, which reference counting frees without a collection.
+GC_ALLOCATION_THRESHOLD = 100_000
 ERROR_HINTS = {
     TableErrorCode.MISSING_COLUMN: "Name the column with --column FIELD=HEADER.",
     TableErrorCode.AMBIGUOUS_COLUMN: "Choose one with --column FIELD=HEADER.",
@@ -57,6 +59,7 @@ def import_catalog_file(
     """Add the books in the CSV or XLSX FILE, and fill the empty fields of known ISBNs."""
     # Each batch triggers garbage collections, which would traverse the whole application.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     try:
         with file.open("rb") as stream:
             records = parse_catalog(stream, column_name_by_field, sheet_name)

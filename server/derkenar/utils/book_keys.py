@@ -2,6 +2,7 @@
 
 import re
 from difflib import SequenceMatcher
+from functools import lru_cache
 
 from derkenar.utils.folding import split_words
 from derkenar.utils.turkish import build_sort_key
@@ -9,6 +10,8 @@ from derkenar.utils.turkish import build_sort_key
 # Keeps an index entry of two keys below PostgreSQL's limit of 2,704 bytes.
 MAX_KEY_LENGTH = 200
 MIN_GIVEN_NAME_SIMILARITY = 0.65
+# Several keys derive from each title and name, so the caches hold those of one import batch.
+CACHE_SIZE = 4096
 
 BRACKETS_PATTERN = re.compile(r"[(\[]([^()\[\]]*)[)\]]")
 LAST_SEGMENT_PATTERN = re.compile(r"(.+)[-–—:/&](.+)")
@@ -26,6 +29,7 @@ NAME_SUFFIXES = frozenset(["jr", "sr"])
 TRANSLITERATIONS = {"ch": "c", "sh": "s", "kh": "h", "yev": "ev", "ky": "ki"}
 
 
+@lru_cache(maxsize=CACHE_SIZE)
 def strip_title_suffixes(title: str) -> str:
     """Remove "(2 Cilt)", "- Modern Klasikler 163" or "(Dune, #2)", but keep "(2. Cilt)"."""
     stripped_title = BRACKETS_PATTERN.sub(
@@ -95,14 +99,15 @@ def is_series_label(text: str) -> bool:
     return "#" in text[1:] or SERIES_PATTERN.search(" ".join(split_words(text))) is not None
 
 
-def split_name(name: str) -> tuple[list[str], str]:
+@lru_cache(maxsize=CACHE_SIZE)
+def split_name(name: str) -> tuple[tuple[str, ...], str]:
     words = [
         word for word in split_words(BRACKETS_PATTERN.sub("", name)) if word not in NAME_SUFFIXES
     ]
     *given_names, surname = words or [""]
     for spelling, common_spelling in TRANSLITERATIONS.items():
         surname = surname.replace(spelling, common_spelling)
-    return given_names, surname
+    return tuple(given_names), surname
 
 
 def is_same_given_name(first: str, second: str) -> bool:

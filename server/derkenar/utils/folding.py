@@ -22,8 +22,10 @@ def split_words(text: str) -> list[str]:
 
 def split_index_words(text: str) -> list[str]:
     """Return the distinct words that index `text`: "Ali'nin" gives alinin, ali and nin."""
-    word_parts = split_words(APOSTROPHE_PATTERN.sub(" ", text))
-    return list(dict.fromkeys(split_words(text) + word_parts))
+    words = split_words(text)
+    if APOSTROPHE_PATTERN.search(text):
+        words += split_words(APOSTROPHE_PATTERN.sub(" ", text))
+    return list(dict.fromkeys(words))
 
 
 @lru_cache(maxsize=4096)

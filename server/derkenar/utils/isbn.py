@@ -1,9 +1,12 @@
 """ISBN validation and conversion."""
 
-from stdnum import isbn
+import re
+
+from stdnum import ean, isbn
 from stdnum.exceptions import ValidationError
 
 ISBN_LENGTHS = (10, 13)
+COMPACT_ISBN13_PATTERN = re.compile(r"97[89][0-9]{10}")
 
 
 def parse_isbn(text: str) -> str | None:
@@ -11,6 +14,9 @@ def parse_isbn(text: str) -> str | None:
 
     Hyphens and spaces are ignored.
     """
+    # Most input needs no normalization, on which `isbn.validate` spends most of its time.
+    if COMPACT_ISBN13_PATTERN.fullmatch(text) and ean.calc_check_digit(text[:-1]) == text[-1]:
+        return text
     # stdnum pads nine digits to an ISBN-10, which would accept a partly typed number.
     if sum(character.isalnum() for character in text) not in ISBN_LENGTHS:
         return None

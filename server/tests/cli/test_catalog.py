@@ -142,3 +142,12 @@ def test_statement_count_does_not_grow_with_a_batch(run_import):
         run_import([HEADER, ROW, OTHER_ROW], "--dry-run")
 
     assert len(two_row_statements) == len(one_row_statements)
+
+
+def test_groups_editions_from_different_batches_into_one_work(run_import, monkeypatch):
+    monkeypatch.setattr(catalog, "BATCH_ROW_COUNT", 1)
+
+    run_import([HEADER, ROW, ROW.replace(ISBN, OTHER_ISBN)])
+
+    first_work_id, second_work_id = db.session.scalars(select(Book.work_id))
+    assert first_work_id == second_work_id

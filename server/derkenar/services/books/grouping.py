@@ -41,9 +41,7 @@ STORED_WORKS = select_stored_works().execution_options(prepare=False)
 
 
 def assign_works(books: Sequence[Book]) -> None:
-    """Set the keys and `work_id` of each book. A book that matches two works merges them."""
-    for book in books:
-        update_keys(book)
+    """Set each book's `work_id` from its keys. A book that matches two works merges them."""
     unlocked_books = [book for book in books if not book.is_work_locked]
     index = load_work_index(unlocked_books)
     stored_work_ids = {work_id for works in index.values() for _, work_id in works}

@@ -1,13 +1,16 @@
 """Adds the rows of a catalog file to the books table."""
 
 from collections.abc import Iterator, Mapping
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
 from itertools import islice
 from typing import IO
 
 from derkenar.access.books import lock_resolved_books
+from derkenar.extensions import db
 from derkenar.models.book import Book
-from derkenar.services.books.indexing import save_books
+from derkenar.services.books.grouping import assign_works
+from derkenar.services.books.indexing import PreparedBook, prepare_books, write_books
 from derkenar.services.books.pending_list import enlarge_pending_list, flush_pending_list
 from derkenar.services.imports.book_lookup import resolve_book_ids
 from derkenar.services.imports.book_rows import CATALOG_SCHEMA, BookValues, map_catalog_record
@@ -23,6 +26,14 @@ BATCH_ROW_COUNT = 1000
 class RejectedRow:
     line_number: int
     reason: str
+
+
+@dataclass(frozen=True)
+class Batch:
+    values_by_line_number: dict[int, BookValues]
+    # One book for each row with a title and authors, which is inserted if its ISBN is unknown.
+    new_book_by_isbn: dict[str | None, PreparedBook]
+    rejected_rows: list[RejectedRow]
 
 
 @dataclass
@@ -44,22 +55,41 @@ def parse_catalog(
 
 def import_catalog(records: Iterator[TableRecord], *, overwrite: bool) -> Iterator[BatchResult]:
     """Write `records` one batch at a time. The caller commits or rolls back each batch."""
+    batches = prepare_batches(records)
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        next_batch = executor.submit(next, batches, None)
+        while batch := next_batch.result():
+            enlarge_pending_list()
+            with db.session.no_autoflush:
+                changed_books, result = collect_changes(batch, overwrite=overwrite)
+                assign_works([prepared.book for prepared in changed_books])
+            # Submitted only now, because this thread releases the GIL during the inserts.
+            next_batch = executor.submit(next, batches, None)
+            write_books(changed_books)
+            yield result
+    flush_pending_list()
+
+
+def prepare_batches(records: Iterator[TableRecord]) -> Iterator[Batch]:
+    """Runs in a thread without an application context, so it cannot use the database."""
     line_number_by_isbn: dict[str | None, int] = {}
-    while batch := list(islice(records, BATCH_ROW_COUNT)):
-        result = BatchResult()
+    while batch_records := list(islice(records, BATCH_ROW_COUNT)):
         values_by_line_number = {}
-        for record in batch:
+        rejected_rows = []
+        for record in batch_records:
             try:
                 values_by_line_number[record.line_number] = map_unique_record(
                     record, line_number_by_isbn
                 )
             except RowError as error:
-                result.rejected_rows.append(RejectedRow(record.line_number, str(error)))
-        enlarge_pending_list()
-        write_books(values_by_line_number, result, overwrite=overwrite)
-        result.rejected_rows.sort()
-        yield result
-    flush_pending_list()
+                rejected_rows.append(RejectedRow(record.line_number, str(error)))
+        books = [
+            Book(**vars(values))
+            for values in values_by_line_number.values()
+            if values.title and values.authors
+        ]
+        new_book_by_isbn = {prepared.book.isbn13: prepared for prepared in prepare_books(books)}
+        yield Batch(values_by_line_number, new_book_by_isbn, rejected_rows)
 
 
 def map_unique_record(
@@ -73,28 +103,28 @@ def map_unique_record(
     return values
 
 
-def write_books(
-    values_by_line_number: Mapping[int, BookValues], result: BatchResult, *, overwrite: bool
-) -> None:
-    isbns = [values.isbn13 for values in values_by_line_number.values()]
+def collect_changes(batch: Batch, *, overwrite: bool) -> tuple[list[PreparedBook], BatchResult]:
+    isbns = [values.isbn13 for values in batch.values_by_line_number.values()]
     book_by_isbn = lock_books_by_isbn(isbns)
 
+    result = BatchResult(rejected_rows=list(batch.rejected_rows))
     changed_books = []
-    for line_number, values in values_by_line_number.items():
+    for line_number, values in batch.values_by_line_number.items():
         book = book_by_isbn.get(values.isbn13)
-        if book is None and not (values.title and values.authors):
+        if book is None and values.isbn13 not in batch.new_book_by_isbn:
             empty_field = "authors" if values.title else "title"
             result.rejected_rows.append(RejectedRow(line_number, f"{empty_field} is empty"))
         elif book is None:
-            changed_books.append(Book(**vars(values)))
+            changed_books.append(batch.new_book_by_isbn[values.isbn13])
             result.added_count += 1
         # The ISBN of a merged duplicate is known, but its row does not describe the kept book.
         elif book.isbn13 == values.isbn13 and copy_values(vars(values), book, overwrite=overwrite):
-            changed_books.append(book)
+            changed_books.extend(prepare_books([book]))
             result.updated_count += 1
         else:
             result.unchanged_count += 1
-    save_books(changed_books)
+    result.rejected_rows.sort()
+    return changed_books, result
 
 
 def lock_books_by_isbn(isbns: list[str | None]) -> dict[str | None, Book]:
