@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import timedelta
 from random import Random
 
@@ -50,7 +51,7 @@ def seed_shelf() -> None:
     refresh_search_popularity()
 
 
-def shelve_widely_read_books(user: User, books: list[Book], random: Random) -> None:
+def shelve_widely_read_books(user: User, books: Sequence[Book], random: Random) -> None:
     is_default_user = user.handle == DEFAULT_USER_HANDLE
     for index, title in enumerate(WIDELY_READ_TITLES):
         if is_default_user:

@@ -27,7 +27,7 @@ export const recordPeerConnections = () => {
 export const disableClientCleanup = (room: Room) =>
   room.locator('body').evaluate(() => {
     const {send} = WebSocket.prototype;
-    WebSocket.prototype.send = function (data) {
+    WebSocket.prototype.send = function (data: Parameters<typeof send>[0]) {
       const isDisconnectPacket = String(data).startsWith('41/video');
       return isDisconnectPacket ? undefined : send.call(this, data);
     };
