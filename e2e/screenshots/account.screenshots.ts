@@ -2,7 +2,8 @@ import {randomUUID} from 'node:crypto';
 
 import {test} from '../support/fixtures';
 import {API_URL} from '../support/stack';
-import {captureScreen, getScreenshotPath} from './support/captureScreen';
+import {captureScreen} from './support/captureScreen';
+import {saveScreenshots} from './support/saveScreenshots';
 
 captureScreen('account', {
   link: '/settings/account',
@@ -48,6 +49,6 @@ for (const [name, path] of Object.entries(SERVER_PAGES)) {
   test(`page-${name}`, async ({createPage, language}) => {
     const page = await createPage(null);
     await page.goto(`${API_URL}/${path}?locale=${language}`);
-    await page.screenshot({path: getScreenshotPath(), fullPage: true});
+    await saveScreenshots(page, {fullPage: true});
   });
 }

@@ -4,20 +4,17 @@ import {LANGUAGES} from '../../src/i18n/languages';
 import {createBaseConfig, PHONE_VIEWPORT} from '../support/baseConfig';
 import type {Preferences} from '../support/storageState';
 
-const THEMES = ['dark', 'light'] as const;
 const SIZES = [
   {suffix: '', viewport: PHONE_VIEWPORT},
   {suffix: '-small', viewport: {width: 320, height: 568}},
 ];
 
-// One project per variant, from `dark-tr` to `light-en-small`.
+// The projects are `tr`, `en`, `tr-small` and `en-small`.
 const projects = SIZES.flatMap(({suffix, viewport}) =>
-  THEMES.flatMap(theme =>
-    LANGUAGES.map(language => ({
-      name: `${theme}-${language}${suffix}`,
-      use: {theme, language, viewport},
-    })),
-  ),
+  LANGUAGES.map(language => ({
+    name: `${language}${suffix}`,
+    use: {language, viewport},
+  })),
 );
 
 export default defineConfig<Preferences>(createBaseConfig('seed'), {
@@ -25,6 +22,7 @@ export default defineConfig<Preferences>(createBaseConfig('seed'), {
   fullyParallel: true,
   // More workers could exceed the limit on concurrent sign-ins of one user.
   workers: 2,
-  use: {deviceScaleFactor: 2},
+  // The app follows the system's theme, so one visit yields both themes.
+  use: {deviceScaleFactor: 2, theme: 'system', colorScheme: 'dark'},
   projects,
 });

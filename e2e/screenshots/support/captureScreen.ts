@@ -1,12 +1,11 @@
-import path from 'node:path';
 import type {Page} from '@playwright/test';
 import i18next, {type TFunction} from 'i18next';
 
-import {ROOT_DIRECTORY} from '../../../dev/scripts/paths';
 import '../../../src/i18n/i18n';
 import type {Client} from '../../../src/services/api/generated/client';
 import {test} from '../../support/fixtures';
 import {createApiClient} from '../../support/users';
+import {saveScreenshots} from './saveScreenshots';
 import {findFirstId, getScreenshotUser} from './seedData';
 import {trackRequests, waitUntilIdle} from './stability';
 import {type Treatment, type TreatmentName, TREATMENTS} from './treatments';
@@ -34,19 +33,6 @@ type ScreenOptions = {
   request?: string;
   /** Each treatment adds the screenshot `NAME-TREATMENT`. */
   treatments?: TreatmentName[];
-};
-
-export const getScreenshotPath = (): string => {
-  const {project, title, titlePath} = test.info();
-  const [filePath = ''] = titlePath;
-  const area = path.basename(filePath, '.screenshots.ts');
-  return path.join(
-    ROOT_DIRECTORY,
-    'screenshots',
-    project.name,
-    area,
-    `${title}.png`,
-  );
 };
 
 const declareCapture = (
@@ -77,13 +63,13 @@ const declareCapture = (
     }
 
     await waitUntilIdle(page, pendingRequests);
-    await page.screenshot({path: getScreenshotPath(), animations: 'disabled'});
+    await saveScreenshots(page);
     // A handler that is still running would fail when the page closes.
     await page.unrouteAll({behavior: 'ignoreErrors'});
   });
 };
 
-/** Declares the screenshot `screenshots/VARIANT/AREA/NAME.png`. */
+/** Declares a test that captures a screen, and one for each treatment. */
 export const captureScreen = (name: string, options: ScreenOptions): void => {
   declareCapture(name, options);
   for (const treatmentName of options.treatments ?? []) {
