@@ -7,7 +7,6 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from derkenar.api.blueprints import BLUEPRINTS
 from derkenar.api.error_handlers import register_error_handlers
 from derkenar.api.json_provider import PydanticJsonProvider
-from derkenar.api.request_class import ApiRequest
 from derkenar.api.request_hooks import register_request_hooks
 from derkenar.api.request_logging import register_request_logging
 from derkenar.cli.command_groups import COMMAND_GROUPS
@@ -38,7 +37,6 @@ def create_app(
     settings = settings or Settings()
     app = APIFlask("derkenar", title="Derkenar", spec_path=None, docs_path=None, json_errors=False)
     app.json = PydanticJsonProvider(app)
-    app.request_class = ApiRequest
     app.config.update(
         SETTINGS=settings,
         SECRET_KEY=settings.secret_key.get_secret_value(),

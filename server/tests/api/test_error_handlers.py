@@ -32,3 +32,7 @@ def test_oversized_body_returns_413():
     response = create_client(create_user()).patch("/me", json={"bio": "x" * 300_000})
 
     assert get_error(response) == (413, "payload_too_large")
+
+
+def test_request_with_only_optional_fields_needs_no_body(client):
+    assert client.patch("/me").status_code == 200
