@@ -1,3 +1,4 @@
+import {PassThrough} from 'node:stream';
 import concurrently from 'concurrently';
 
 import {findMediaAddress, isJanusInstalled} from '../janus/janusProcess';
@@ -55,6 +56,17 @@ const selectProcessNames = (requestedNames: string[]): string[] => {
   return names;
 };
 
+/**
+ * Prints until Ctrl-C. Each process then receives SIGINT from both the terminal
+ * and concurrently, and gunicorn logs the second one as a crash.
+ */
+const createOutputStream = (): PassThrough => {
+  const stream = new PassThrough();
+  stream.pipe(process.stdout);
+  process.once('SIGINT', () => stream.unpipe().resume());
+  return stream;
+};
+
 const startProcesses = (names: string[], env: NodeJS.ProcessEnv): void => {
   const processes = Object.entries(COMMANDS)
     .filter(([name]) => names.includes(name))
@@ -62,6 +74,7 @@ const startProcesses = (names: string[], env: NodeJS.ProcessEnv): void => {
   const {result} = concurrently(processes, {
     cwd: ROOT_DIRECTORY,
     killOthersOn: 'failure',
+    outputStream: createOutputStream(),
     padPrefix: true,
     prefixColors: ['auto'],
   });
