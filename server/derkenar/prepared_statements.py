@@ -3,6 +3,14 @@
 psycopg2 sends every query as new text, and PostgreSQL takes longer to plan most of them than to
 execute them. A prepared statement has one plan for all values. A statement whose best plan
 depends on its values opts out with `execution_options(prepare=False)`.
+
+For example, `select(User.id).where(User.handle == bindparam("handle")).limit(1)` becomes:
+
+    PREPARE statement_1f3a(text) AS SELECT users.id FROM users WHERE users.handle = $1 LIMIT 1
+    EXECUTE statement_1f3a('elif')
+
+A named parameter (`handle`) becomes an argument. A literal (`1`), which SQLAlchemy holds as a
+parameter marked `unique`, becomes part of the statement. Each connection runs PREPARE once.
 """
 
 from collections.abc import Mapping
