@@ -11,14 +11,17 @@ const LAYERS = [
 const LEAF_DIRECTORIES = ['utils', 'theme', 'i18n', 'config', 'assets'];
 
 // Leaf modules inside a layer, which every layer may import.
-const LEAF_MODULES = {navigation: ['./routes.ts'], hooks: ['./queryKeys.ts']};
+const LEAF_MODULES = {
+  navigation: ['./routes.ts'],
+  services: ['./api/generated'],
+};
 
 const layerZones = LAYERS.map((layer, index) => ({
   from: `./src/${layer}`,
   target: [...LAYERS.slice(index + 1), ...LEAF_DIRECTORIES].map(
     lowerLayer => `./src/${lowerLayer}`,
   ),
-  except: layer === 'services' ? ['./api/generated'] : LEAF_MODULES[layer],
+  except: LEAF_MODULES[layer],
   message: `Imports point one way: ${LAYERS.join(' → ')} → utils.`,
 }));
 

@@ -2,9 +2,6 @@ import openApi from '../../server/openapi.json';
 import {createNotFoundError} from './responses';
 import type {RouteName} from './types';
 
-const toCamelCase = (name: string): string =>
-  name.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
-
 const paths: Record<
   string,
   Record<string, {operationId: string}>
@@ -15,7 +12,7 @@ const operations = Object.entries(paths)
   .sort(([first], [second]) => (first < second ? -1 : 1))
   .flatMap(([template, methods]) =>
     Object.entries(methods).map(([method, {operationId}]) => ({
-      name: toCamelCase(operationId) as RouteName,
+      name: operationId as RouteName,
       method: method.toUpperCase(),
       pattern: new RegExp(
         `^${template.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`,
