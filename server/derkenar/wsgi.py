@@ -1,5 +1,7 @@
 """Entry point for gunicorn's gevent worker."""
 
+import gc
+
 from psycopg2.extensions import set_wait_callback
 
 from derkenar.app import create_app
@@ -12,3 +14,6 @@ configure_logging(settings.log_level)
 set_wait_callback(wait_for_database)
 
 app = create_app(settings, use_request_timeouts=True)
+
+# A full garbage collection would otherwise scan every module and statement, stalling the worker.
+gc.freeze()
