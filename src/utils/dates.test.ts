@@ -56,6 +56,7 @@ it.each([
   ['2027-01-14T08:05', '08:05'],
   ['2027-01-13T23:50', 'Dün'],
   ['2027-01-12T10:00', 'Sal'],
+  ['2027-01-09T10:00', 'Cmt'],
   ['2027-01-07T10:00', '7 Oca'],
 ])('gives %s the timestamp "%s"', (value, expected) => {
   expect(formatShortTimestamp(value)).toBe(expected);

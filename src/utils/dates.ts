@@ -1,9 +1,16 @@
 import dayjs, {type Dayjs} from 'dayjs';
 import 'dayjs/locale/tr';
+import updateLocale from 'dayjs/plugin/updateLocale';
 import i18next from 'i18next';
 
 import {getLanguage} from '../i18n/i18n';
 import {clampNumber} from './numbers';
+
+dayjs.extend(updateLocale);
+// Day.js abbreviates Saturday as the uncommon "Cts".
+dayjs.updateLocale('tr', {
+  weekdaysShort: ['Paz', 'Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt'],
+});
 
 /** An ISO 8601 time, a calendar date (YYYY-MM-DD) or a date object. */
 export type DateInput = string | Date | Dayjs;
