@@ -16,6 +16,7 @@ export const layout = {
   touchTarget: 44,
   headerHeight: 52,
   tabBarHeight: 60,
+  narrowBreakpoint: 360,
   wideBreakpoint: 700,
   contentMaxWidth: 620,
 } as const;

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 
 import {useAppTheme} from '../../context/ThemeContext';
+import {useContentWidth} from '../../hooks/useContentWidth';
 import {layout, spacing} from '../../theme/metrics';
 import {formatNumber} from '../../utils/numbers';
 import AppText from './AppText';
@@ -34,6 +35,7 @@ type TabButtonProps = {
 
 const TabButton = ({tab, selected, ...handlers}: TabButtonProps) => {
   const {colors} = useAppTheme();
+  const isNarrow = useContentWidth() < layout.narrowBreakpoint;
   const color = selected ? 'text' : 'textSecondary';
 
   return (
@@ -41,7 +43,7 @@ const TabButton = ({tab, selected, ...handlers}: TabButtonProps) => {
       role="tab"
       aria-selected={selected}
       {...handlers}
-      style={styles.tab}>
+      style={[styles.tab, isNarrow && styles.narrowTab]}>
       <View style={styles.tabContent}>
         {tab.icon && <Icon name={tab.icon} size={14} color={color} />}
         <AppText variant="label" color={color}>
@@ -111,6 +113,7 @@ const styles = StyleSheet.create({
   bar: {borderBottomWidth: 1},
   tabs: {flexGrow: 1},
   tab: {flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm},
+  narrowTab: {paddingHorizontal: spacing.xs},
   tabContent: {
     minHeight: layout.touchTarget,
     flexDirection: 'row',
