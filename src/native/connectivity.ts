@@ -1,11 +1,29 @@
 import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
+import axios from 'axios';
 import {AppState, Platform, type AppStateStatus} from 'react-native';
 
 import type {ConnectivityService} from '../services/device/connectivity';
 
-// Either field is null until it is determined, which must not show as offline.
-const isOnline = (state: NetInfoState) =>
-  state.isConnected !== false && state.isInternetReachable !== false;
+const HEALTH_CHECK_TIMEOUT_MS = 3000;
+
+const checkIsOnline = async (
+  {isConnected, isInternetReachable}: NetInfoState,
+  healthUrl: string,
+): Promise<boolean> => {
+  // Either field is null until it is determined, which must not show as offline.
+  if (isConnected === false) {
+    return false;
+  }
+  if (isInternetReachable !== false) {
+    return true;
+  }
+  // NetInfo also forwards Android's own result, which is false on a network that
+  // reaches our server but not Google's.
+  return axios.head(healthUrl, {timeout: HEALTH_CHECK_TIMEOUT_MS}).then(
+    () => true,
+    () => false,
+  );
+};
 
 // iOS sends no event for a network change that happens in the background.
 const refreshOnForeground = (appState: AppStateStatus) => {
@@ -15,22 +33,26 @@ const refreshOnForeground = (appState: AppStateStatus) => {
 };
 
 export const createConnectivity = (apiUrl: string): ConnectivityService => {
-  // NetInfo's default URL is Google's, and Android's own check ignores our server.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    useNativeReachability: false,
-  });
+  const healthUrl = `${apiUrl}/health`;
+  // By default NetInfo polls a Google URL on iOS and nothing on Android.
+  NetInfo.configure({reachabilityUrl: healthUrl, useNativeReachability: false});
 
   return {
     subscribe(listener) {
-      const unsubscribe = NetInfo.addEventListener(state =>
-        listener(isOnline(state)),
-      );
+      let latestState: NetInfoState | null = null;
+      const unsubscribe = NetInfo.addEventListener(async state => {
+        latestState = state;
+        const isOnline = await checkIsOnline(state, healthUrl);
+        if (state === latestState) {
+          listener(isOnline);
+        }
+      });
       const appStateSubscription = AppState.addEventListener(
         'change',
         refreshOnForeground,
       );
       return () => {
+        latestState = null;
         unsubscribe();
         appStateSubscription.remove();
       };
