@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 
 import {submitSignUpForm} from '../../dev/testing/authForms';
 import {api, renderApp} from '../../dev/testing/renderApp';
@@ -16,6 +17,16 @@ const completeSignUp = async () => {
 
 it('opens the link that cold-starts the app', async () => {
   await renderApp({link: 'outbox'});
+
+  expect(await findLinkedScreen()).toBeOnTheScreen();
+});
+
+it('opens a cold-start link that the system delivers late', async () => {
+  Linking.getInitialURL.mockImplementationOnce(
+    () => new Promise(resolve => setTimeout(resolve, 200, 'derkenar://outbox')),
+  );
+
+  await renderApp();
 
   expect(await findLinkedScreen()).toBeOnTheScreen();
 });

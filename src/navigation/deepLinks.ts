@@ -5,6 +5,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import {useEffect} from 'react';
+import {Linking} from 'react-native';
 
 import {getLinkPrefixes} from '../config/links';
 import {useAppNavigation} from '../hooks/useAppNavigation';
@@ -30,6 +31,8 @@ export const createLinkingOptions = (
 ): LinkingOptions<RouteParams> => ({
   prefixes: getLinkPrefixes(apiUrl),
   config: {screens: {...AUTH_LINK_CONFIG.screens, ...MAIN_LINK_CONFIG.screens}},
+  // The default drops a link that a slow cold start delivers after 150 ms.
+  getInitialURL: () => Linking.getInitialURL(),
   getStateFromPath: resolveLinkPath,
   // An omitted optional segment leaves a slash before the query string.
   getPathFromState: (state, config) =>
