@@ -1,10 +1,15 @@
+import {CardStyleInterpolators} from '@react-navigation/stack';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {Platform, StatusBar} from 'react-native';
+import {AccessibilityInfo, Appearance, Platform, StatusBar} from 'react-native';
 import {PanGestureHandler, State} from 'react-native-gesture-handler';
 
 import {enqueueThought} from '../dev/testing/outbox';
 import {api, renderApp, waitForSocket} from '../dev/testing/renderApp';
-import {pressAndroidBack, setAppState} from '../dev/testing/systemEvents';
+import {
+  openLink,
+  pressAndroidBack,
+  setAppState,
+} from '../dev/testing/systemEvents';
 import {setThemePreference} from './stores/preferencesStore';
 
 it.each([
@@ -16,6 +21,29 @@ it.each([
   act(() => setThemePreference(theme));
 
   expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(expected);
+});
+
+it("gives the theme to Android's navigation bar and the system dialogs", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderApp({isSignedIn: false});
+
+  act(() => setThemePreference('light'));
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('light');
+});
+
+it('fades between screens when motion is reduced', async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+
+  await renderApp({isSignedIn: false});
+
+  await waitFor(() =>
+    expect(
+      screen.UNSAFE_queryAllByProps({
+        styleInterpolator: CardStyleInterpolators.forFadeFromCenter,
+      }),
+    ).toHaveLength(1),
+  );
 });
 
 it('refreshes the account on returning to the foreground', async () => {
@@ -66,6 +94,14 @@ describe('the back swipe', () => {
       });
 
       expect(await screen.findByRole('tab', {name: 'Feed'})).toBeSelected();
+    });
+
+    it('is horizontal on a screen that a modal opened', async () => {
+      await renderApp({link: 'book-suggestion'});
+
+      await openLink('derkenar://settings/password');
+
+      expect(getTopCardGesture().props).toHaveProperty('activeOffsetX');
     });
   }
 });

@@ -3,7 +3,8 @@ import RulesAcceptanceScreen from '../screens/Auth/RulesAcceptanceScreen';
 import SignInScreen from '../screens/Auth/SignInScreen';
 import SignUpScreen from '../screens/Auth/SignUpScreen';
 import WelcomeScreen from '../screens/Auth/WelcomeScreen';
-import {defineScreen, Stack, STACK_OPTIONS} from './Stack';
+import {defineScreen, Stack} from './Stack';
+import {useStackOptions} from './useStackOptions';
 
 const guestScreens = [
   defineScreen('Welcome', () => WelcomeScreen),
@@ -18,10 +19,14 @@ const rulesScreen = defineScreen(
 
 type Props = {isSignedIn: boolean};
 
-const AuthNavigator = ({isSignedIn}: Props) => (
-  <Stack.Navigator screenOptions={STACK_OPTIONS}>
-    {isSignedIn ? rulesScreen : guestScreens}
-  </Stack.Navigator>
-);
+const AuthNavigator = ({isSignedIn}: Props) => {
+  const screenOptions = useStackOptions();
+
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {isSignedIn ? rulesScreen : guestScreens}
+    </Stack.Navigator>
+  );
+};
 
 export default AuthNavigator;

@@ -3,15 +3,11 @@ import {
   type StackNavigationOptions,
 } from '@react-navigation/stack';
 import type {ComponentType, ReactElement} from 'react';
+
 import type {RouteName, RouteParams, ScreenProps} from './routes';
 import ScreenErrorBoundary from './ScreenErrorBoundary';
 
 export const Stack = createStackNavigator<RouteParams>();
-
-export const STACK_OPTIONS: StackNavigationOptions = {
-  headerShown: false,
-  cardStyle: {flex: 1},
-};
 
 const IDENTIFYING_PARAM_PATTERN =
   /Id$|^(code|collection|handle|name|relation)$/;

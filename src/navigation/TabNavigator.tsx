@@ -11,17 +11,22 @@ import MessagesScreen from '../screens/Messages/MessagesScreen';
 import OwnProfileScreen from '../screens/Profile/OwnProfileScreen';
 import {listScreens} from './listScreens';
 import type {TabParams} from './routes';
-import {defineScreen, Stack, STACK_OPTIONS} from './Stack';
+import {defineScreen, Stack} from './Stack';
 import TabBar from './TabBar';
+import {useStackOptions} from './useStackOptions';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const createTabStack = (rootScreen: ReactElement) => () => (
-  <Stack.Navigator screenOptions={STACK_OPTIONS}>
-    {rootScreen}
-    {listScreens}
-  </Stack.Navigator>
-);
+const createTabStack = (rootScreen: ReactElement) => () => {
+  const screenOptions = useStackOptions();
+
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {rootScreen}
+      {listScreens}
+    </Stack.Navigator>
+  );
+};
 
 const FeedStack = createTabStack(defineScreen('Feed', () => FeedScreen));
 const LibraryStack = createTabStack(
