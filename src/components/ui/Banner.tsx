@@ -1,8 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
 import {useAppTheme} from '../../context/ThemeContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {toneColors, type Tone} from '../../theme/colors';
 import {layout, radius, spacing} from '../../theme/metrics';
+import {joinDetails} from '../../utils/text';
 import AppText from './AppText';
 import Icon from './Icon';
 import type {IconName} from './icons';
@@ -19,6 +21,8 @@ type Props = {
   numberOfLines?: number;
   /** For a notice inside padded content; the default is an edge-to-edge strip. */
   rounded?: boolean;
+  /** For the result of an action: a screen reader speaks it when it appears. */
+  announced?: boolean;
 };
 
 const Banner = ({
@@ -29,14 +33,16 @@ const Banner = ({
   action,
   numberOfLines,
   rounded,
+  announced,
 }: Props) => {
   const {colors} = useAppTheme();
   const {foreground, background} = toneColors[tone];
   const textColor = tone === 'accent' ? 'text' : foreground;
+  useAnnouncement(announced ? joinDetails(title, message) : undefined);
 
   return (
     <View
-      aria-live="polite"
+      aria-live={announced ? 'off' : 'polite'}
       style={[
         styles.banner,
         rounded && styles.rounded,

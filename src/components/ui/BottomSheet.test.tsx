@@ -1,6 +1,6 @@
 import {useRoute} from '@react-navigation/native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {BackHandler, Platform} from 'react-native';
+import {AccessibilityInfo, BackHandler, Platform} from 'react-native';
 
 import {renderComponent} from '../../../dev/testing/renderComponent';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -55,6 +55,14 @@ it('hides the screen behind it from screen readers', async () => {
   await openMenu();
 
   expect(screen.queryByRole('button', {name: 'Open'})).toBeNull();
+});
+
+it('announces its title', async () => {
+  await openMenu();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Menu',
+  );
 });
 
 it('unmounts its content after closing', async () => {

@@ -10,6 +10,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAppTheme} from '../../context/ThemeContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useContentWidth} from '../../hooks/useContentWidth';
 import {useDragToClose} from '../../hooks/useDragToClose';
 import {layout, opacity, radius, spacing} from '../../theme/metrics';
@@ -37,6 +38,7 @@ const SheetHeader = ({
 }: Pick<BottomSheetProps, 'title' | 'onClose'>) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
+  useAnnouncement(title);
 
   return (
     <>

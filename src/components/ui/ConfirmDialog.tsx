@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAppTheme} from '../../context/ThemeContext';
 import {useAnimatedPresence} from '../../hooks/useAnimatedPresence';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {radius, spacing} from '../../theme/metrics';
 import AppText from './AppText';
 import Button from './Button';
@@ -38,6 +39,7 @@ const DialogContent = ({
   onClose,
 }: ContentProps) => {
   const {t} = useTranslation();
+  useAnnouncement(title);
 
   return (
     <ScrollView

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import AppText from './AppText';
 import Button from './Button';
 import Column from './Column';
@@ -16,6 +17,8 @@ type Props = {query: NextPageState};
 /** A spinner while the next page loads, and a retry button when it has failed. */
 const NextPageStatus = ({query}: Props) => {
   const {t} = useTranslation();
+  const hasFailed = query.isFetchNextPageError && !query.isFetchingNextPage;
+  useAnnouncement(hasFailed ? t('common.states.pageFailed') : undefined);
 
   if (query.isFetchingNextPage) {
     return (
@@ -24,7 +27,7 @@ const NextPageStatus = ({query}: Props) => {
       </Column>
     );
   }
-  if (!query.isFetchNextPageError) {
+  if (!hasFailed) {
     return null;
   }
 

@@ -1,6 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
+import {AccessibilityInfo, RefreshControl} from 'react-native';
 
 import {renderComponent} from '../../../dev/testing/renderComponent';
 import {usePaginatedQuery} from '../../hooks/usePaginatedQuery';
@@ -65,6 +65,16 @@ it('shows the offline state when nothing is cached', async () => {
   await renderComponent(<BookList />);
 
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+});
+
+it('announces a failed first page', async () => {
+  fetchPage.mockRejectedValue(networkError);
+
+  await renderComponent(<BookList />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Couldn’t reach the server.',
+  );
 });
 
 it('retries a failed first page', async () => {

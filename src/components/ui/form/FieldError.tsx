@@ -1,15 +1,13 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import IconLabel from '../IconLabel';
 
 type Props = {message: string};
 
 /** An inline error that is announced when it appears or changes. */
 const FieldError = ({message}: Props) => {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View accessible role="alert">
