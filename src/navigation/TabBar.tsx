@@ -2,6 +2,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {tabListProps} from '../components/ui/tabListProps';
 import {useAppTheme} from '../context/ThemeContext';
 import {
   useUnreadClubCount,
@@ -50,7 +51,7 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
 
   return (
     <View style={[styles.bar, barStyle]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...tabListProps} style={styles.tabs}>
         {state.routes.map((route, index) => (
           <TabBarItem
             key={route.key}

@@ -6,6 +6,7 @@ import Badge from '../components/ui/Badge';
 import Icon from '../components/ui/Icon';
 import type {IconName} from '../components/ui/icons';
 import Touchable from '../components/ui/Touchable';
+import {useAppTheme} from '../context/ThemeContext';
 
 export type TabBarItemContent = {
   icon: IconName;
@@ -23,6 +24,7 @@ const TabBarItem = ({
   onPress,
 }: Props) => {
   const {t} = useTranslation();
+  const {colors} = useAppTheme();
   const color = isSelected ? 'accent' : 'textSecondary';
 
   return (
@@ -39,6 +41,9 @@ const TabBarItem = ({
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.item}>
+      {isSelected && (
+        <View style={[styles.indicator, {backgroundColor: colors.accent}]} />
+      )}
       <View>
         <Icon name={icon} size={24} color={color} />
         <Badge count={unreadCount} style={styles.badge} />
@@ -56,6 +61,14 @@ const TabBarItem = ({
 
 const styles = StyleSheet.create({
   item: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3},
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    width: 28,
+    height: 3,
+    borderBottomLeftRadius: 2,
+    borderBottomRightRadius: 2,
+  },
   badge: {position: 'absolute', top: -5, left: 15},
 });
 

@@ -47,7 +47,13 @@ const Chip = ({
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}>
-      <View style={[styles.pill, colorStyle, disabled && styles.disabled]}>
+      <View
+        style={[
+          styles.pill,
+          colorStyle,
+          selected && styles.selected,
+          disabled && styles.disabled,
+        ]}>
         {icon && <Icon name={icon} size={15} color={color} />}
         <AppText variant="secondaryStrong" color={color} numberOfLines={1}>
           {label}
@@ -75,6 +81,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.round,
   },
+  // A thicker border at the same width marks the selection without color.
+  selected: {borderWidth: 2, paddingHorizontal: spacing.md - 1},
   disabled: {opacity: opacity.disabled},
 });
 

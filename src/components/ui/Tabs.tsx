@@ -14,6 +14,7 @@ import AppText from './AppText';
 import Badge from './Badge';
 import Icon from './Icon';
 import type {IconName} from './icons';
+import {tabListProps} from './tabListProps';
 import Touchable from './Touchable';
 
 export type Tab<Value> = {
@@ -81,11 +82,10 @@ const Tabs = <Value extends string>({tabs, value, onChange}: Props<Value>) => {
   }, [selectedOffset]);
 
   return (
-    <View style={[styles.bar, {borderColor: colors.border}]}>
+    <View {...tabListProps} style={[styles.bar, {borderColor: colors.border}]}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
-        role="tablist"
         showsHorizontalScrollIndicator={false}
         alwaysBounceHorizontal={false}
         keyboardShouldPersistTaps="handled"
