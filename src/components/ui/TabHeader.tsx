@@ -15,7 +15,8 @@ const TabHeader = ({title, children}: Props) => (
       adjustsFontSizeToFit
       role="heading"
       variant="tabTitle"
-      numberOfLines={1}>
+      numberOfLines={1}
+      style={styles.title}>
       {title}
     </AppText>
     {children}
@@ -28,6 +29,9 @@ const styles = StyleSheet.create({
     paddingLeft: layout.gutter,
     paddingRight: spacing.md,
   },
+  // Android scales a line height past maxFontSizeMultiplier. Once it exceeds the
+  // header's height, adjustsFontSizeToFit shrinks the title to 4 points.
+  title: {lineHeight: undefined},
 });
 
 export default TabHeader;
