@@ -8,6 +8,7 @@ import {
 
 import {findMessageInput, renderClubChat} from '../dev/testing/chat';
 import {renderApp} from '../dev/testing/renderApp';
+import {spacing} from './theme/metrics';
 
 const mockMetrics = {
   frame: {x: 0, y: 0, width: 390, height: 844},
@@ -53,9 +54,11 @@ const openKeyboard = async () => {
   await act(async () => DeviceEventEmitter.emit(eventName, {endCoordinates}));
 };
 
-const expectAboveKeyboard = element =>
+const expectAboveKeyboard = (element, gap = 0) =>
   waitFor(() =>
-    expect(sumAncestorPadding(element, 'paddingBottom')).toBe(KEYBOARD_HEIGHT),
+    expect(sumAncestorPadding(element, 'paddingBottom')).toBe(
+      KEYBOARD_HEIGHT + gap,
+    ),
   );
 
 it('keeps a header below the status bar', async () => {
@@ -83,6 +86,24 @@ it("keeps a form's submit button above the keyboard", async () => {
   await openKeyboard();
 
   await expectAboveKeyboard(screen.getByRole('button', {name: 'Save'}));
+});
+
+it('lets a form scroll its multiline field above the keyboard', async () => {
+  await renderApp({link: 'book-suggestion'});
+
+  const input = screen.getByLabelText('Description');
+
+  expect(input).toHaveProp('scrollEnabled', false);
+});
+
+it('keeps a sheet above the keyboard', async () => {
+  await renderApp({isSignedIn: false, link: 'sign-up'});
+  fireEvent.press(screen.getByRole('button', {name: /City/}));
+  const citySearch = await screen.findByPlaceholderText('Search cities');
+
+  await openKeyboard();
+
+  await expectAboveKeyboard(citySearch, spacing.sm);
 });
 
 it('keeps the chat input above the keyboard', async () => {

@@ -26,7 +26,11 @@ const QueryContent = <Data,>({children, ...fallbackProps}: Props<Data>) => {
   return fallbackProps.compact ? (
     fallback
   ) : (
-    <ScrollView contentContainerStyle={styles.fallback}>{fallback}</ScrollView>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.fallback}>
+      {fallback}
+    </ScrollView>
   );
 };
 

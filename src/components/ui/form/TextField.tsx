@@ -36,6 +36,8 @@ const TextField = ({
   prefix,
   trailing,
   secureTextEntry,
+  // iOS leaves a multiline input that scrolls by itself under the keyboard.
+  scrollEnabled = false,
   onFocus,
   onBlur,
   style,
@@ -66,6 +68,7 @@ const TextField = ({
           accessibilityHint={error ?? hint}
           {...(secureTextEntry && PASSWORD_INPUT_PROPS)}
           {...inputProps}
+          scrollEnabled={scrollEnabled}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={event => {
             setIsFocused(true);
@@ -78,6 +81,7 @@ const TextField = ({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            scrollEnabled && styles.scrollable,
             style,
           ]}
         />
@@ -104,10 +108,10 @@ const styles = StyleSheet.create({
   input: {flex: 1, minHeight: INPUT_HEIGHT, paddingHorizontal: spacing.md},
   multiline: {
     minHeight: 112,
-    maxHeight: 220,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
   },
+  scrollable: {maxHeight: 220},
   prefix: {marginLeft: spacing.md, marginRight: -10},
   trailing: {paddingRight: spacing.md},
 });
