@@ -6,16 +6,7 @@ import DateTimeSheet from '../components/ui/DateTimeSheet';
 import {useAppTheme} from '../context/ThemeContext';
 import {getLanguage} from '../i18n/i18n';
 import type {DateTimePickerProps} from '../services/device/dateTimePicker';
-
-type DateBounds = Pick<DateTimePickerProps, 'minimumDate' | 'maximumDate'>;
-
-// UIDatePicker shows the nearest allowed date without reporting a change.
-const clampDate = (date: Date, {minimumDate, maximumDate}: DateBounds) => {
-  if (minimumDate && date < minimumDate) {
-    return minimumDate;
-  }
-  return maximumDate && date > maximumDate ? maximumDate : date;
-};
+import {clampDate} from '../utils/dates';
 
 const IosDateTimePicker = ({
   mode,
@@ -28,7 +19,10 @@ const IosDateTimePicker = ({
 }: DateTimePickerProps) => {
   const {colors, isDark} = useAppTheme();
   const bounds = mode === 'date' ? {minimumDate, maximumDate} : {};
-  const [selectedDate, setSelectedDate] = useState(clampDate(value, bounds));
+  // UIDatePicker shows the nearest allowed date without reporting a change.
+  const [selectedDate, setSelectedDate] = useState(
+    clampDate(value, bounds.minimumDate, bounds.maximumDate),
+  );
 
   return (
     <DateTimeSheet

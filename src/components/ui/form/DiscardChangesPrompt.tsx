@@ -4,15 +4,13 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import ConfirmDialog from '../ConfirmDialog';
+import DiscardDialog from './DiscardDialog';
 
 type Props = {hasUnsavedChanges: boolean};
 
 /** Asks before a button, a gesture or Android's back button removes the screen. */
 const DiscardChangesPrompt = ({hasUnsavedChanges}: Props) => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
@@ -29,12 +27,8 @@ const DiscardChangesPrompt = ({hasUnsavedChanges}: Props) => {
   };
 
   return (
-    <ConfirmDialog
+    <DiscardDialog
       visible={pendingAction !== null}
-      title={t('common.form.discardTitle')}
-      message={t('common.form.discardMessage')}
-      confirmLabel={t('common.form.discard')}
-      cancelLabel={t('common.form.keepEditing')}
       onConfirm={handleConfirm}
       onClose={() => setPendingAction(null)}
     />

@@ -1,10 +1,9 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {DirtySignalProps} from '../../../hooks/useDirtySignal';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import BottomSheet from '../BottomSheet';
-import ConfirmDialog from '../ConfirmDialog';
+import DiscardDialog from './DiscardDialog';
 
 type Props = {
   visible: boolean;
@@ -15,7 +14,6 @@ type Props = {
 
 /** A bottom sheet that asks before it discards typed text. */
 const FormSheet = ({visible, title, onClose, children}: Props) => {
-  const {t} = useTranslation();
   const [isDirty, setIsDirty] = useState(false);
   const discardDialog = useDisclosure();
 
@@ -32,12 +30,8 @@ const FormSheet = ({visible, title, onClose, children}: Props) => {
         onClose={isDirty ? discardDialog.open : onClose}>
         {children({onDirtyChange: setIsDirty})}
       </BottomSheet>
-      <ConfirmDialog
+      <DiscardDialog
         visible={discardDialog.isOpen}
-        title={t('common.form.discardTitle')}
-        message={t('common.form.discardMessage')}
-        confirmLabel={t('common.form.discard')}
-        cancelLabel={t('common.form.keepEditing')}
         onConfirm={handleDiscard}
         onClose={discardDialog.close}
       />
