@@ -3,6 +3,7 @@
 import csv
 import io
 import math
+import re
 import zipfile
 import zlib
 from collections.abc import Iterator
@@ -19,6 +20,7 @@ ENCODING_SAMPLE_BYTES = 4 * 1024 * 1024
 ENCODINGS = ["utf_8", "utf_16", "cp1254"]
 MAX_WORKSHEET_ROW_COUNT = 1_048_576
 MAX_COLUMN_COUNT = 256
+ANSI_ESCAPE_PATTERN = re.compile(r"\x1b\[[0-9;:?]*[A-Za-z]")
 # openpyxl lets the errors of its ZIP and XML layers through unchanged.
 WORKBOOK_ERRORS = (
     zipfile.BadZipFile,
@@ -61,7 +63,9 @@ def open_text(stream: IO[bytes]) -> IO[str]:
 def read_csv_rows(text_stream: IO[str], delimiter: str) -> Iterator[SourceRow]:
     """Yield every row from the start of `text_stream`, numbered by its first line."""
     text_stream.seek(0)
-    reader = csv.reader(text_stream, delimiter=delimiter, skipinitialspace=True, strict=True)
+    # Terminal color codes are removed before parsing, because one can hold a semicolon.
+    lines = (ANSI_ESCAPE_PATTERN.sub("", line) for line in text_stream)
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     while True:
         line_number = reader.line_num + 1
         try:

@@ -68,6 +68,12 @@ def test_matches_a_column_name_in_any_spelling(column_name):
     assert parse_values(build_csv([[column_name], ["Kar"]])) == [{"title": "Kar"}]
 
 
+def test_ignores_terminal_color_codes():
+    content = b"title;\x1b[1mauthor\x1b[0m\n\x1b[1;32mKar\x1b[m\x1b[K;Orhan Pamuk\n"
+
+    assert parse_values(content) == [{"title": "Kar", "author": "Orhan Pamuk"}]
+
+
 def test_skips_rows_above_the_header():
     assert parse_values(build_csv([["Stok listesi"], ["Yazar"], [], *ROWS])) == EXPECTED_VALUES
 
