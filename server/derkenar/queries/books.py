@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, case, func, select
+from sqlalchemy import and_, any_, bindparam, case, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
@@ -20,6 +20,7 @@ from derkenar.models.follow import Follow
 from derkenar.models.shelf import Shelf, ShelfEntry
 from derkenar.models.user import User
 from derkenar.queries.pagination import (
+    ROW_LIMIT,
     AnySelect,
     PaginatedStatement,
     fetch_page,
@@ -99,15 +100,24 @@ def paginate_followed_readers() -> PaginatedStatement:
 
 def paginate_contributor_works() -> PaginatedStatement:
     """Each work appears as the most shelved of the editions that the person contributed to."""
+    is_by_contributor = and_(
+        Contribution.name_key == bindparam("name_key"), Contribution.role == bindparam("role")
+    )
+    # Every title has a work, so these titles fill a page; the cursor's own title is the extra one.
+    # Without this bound, the planner reads and sorts every book of a prolific author.
+    page_titles = (
+        select(Contribution.title_sort_key)
+        .where(is_by_contributor, Contribution.title_sort_key >= bindparam("cursor_0", ""))
+        .distinct()
+        .order_by(Contribution.title_sort_key)
+        .limit(ROW_LIMIT + 1)
+        .correlate(None)
+        .scalar_subquery()
+    )
     works = (
         select(Contribution.title_sort_key, Book.work_id, Book.id)
         .join(Book, Book.id == Contribution.book_id)
-        .where(
-            Contribution.name_key == bindparam("name_key"),
-            Contribution.role == bindparam("role"),
-            # The whole cursor spans two tables, so it cannot position the index scan.
-            Contribution.title_sort_key >= bindparam("cursor_0", ""),
-        )
+        .where(is_by_contributor, Contribution.title_sort_key == any_(func.array(page_titles)))
         .ext(distinct_on(Contribution.title_sort_key, Book.work_id))
         .order_by(
             Contribution.title_sort_key,

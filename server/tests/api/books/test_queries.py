@@ -116,6 +116,16 @@ def test_author_page_lists_each_work_once_across_name_spellings(client):
     assert titles == ["Budala", "Suç ve Ceza"]
 
 
+def test_translator_page_lists_every_work_that_shares_a_title(client):
+    for author in ("Anton Çehov", "Edgar Allan Poe", "Franz Kafka"):
+        create_book(title="Öyküler", authors=[author], translators=["Tomris Uyar"])
+    create_book(title="Tatlı Perşembe", translators=["Tomris Uyar"])
+
+    titles = list_titles(client, "/contributor-works", name="Tomris Uyar", role="translator")
+
+    assert titles == ["Öyküler", "Öyküler", "Öyküler", "Tatlı Perşembe"]
+
+
 def test_translator_page_omits_the_books_that_the_person_wrote(client):
     create_book(title="Dizboyu Papatyalar", authors=["Tomris Uyar"])
     create_book(title="Küçük Prens", translators=["Tomris Uyar"])
