@@ -12,10 +12,11 @@ TITLE_START_POINTS = 2
 WHOLE_WORD_POINTS = 2
 
 
-def rank_works(candidates: list[Candidate], terms: SearchTerms) -> list[str]:
-    """Return the id of the best candidate of each work, best work first.
+def rank_works(candidates: list[Candidate], terms: SearchTerms, start_index: int) -> list[str]:
+    """Return one book id per work. From `start_index` on, these are the best editions, best first.
 
-    Each batch is ranked on its own, so reading further candidates never reorders earlier pages.
+    Each batch is ranked on its own, so reading further candidates never reorders earlier pages,
+    and a batch whose works all precede `start_index` only needs to be counted.
     """
     query_words = {word for title_key in terms.title_keys for word in title_key.split()}
 
@@ -24,8 +25,11 @@ def rank_works(candidates: list[Candidate], terms: SearchTerms) -> list[str]:
         return -score, len(candidate.title_key), -candidate.completeness, candidate.title_key
 
     book_ids_by_work: dict[str, str] = {}
-    for start in range(0, len(candidates), BATCH_SIZE):
-        for candidate in sorted(candidates[start : start + BATCH_SIZE], key=build_sort_key):
+    for offset in range(0, len(candidates), BATCH_SIZE):
+        batch = candidates[offset : offset + BATCH_SIZE]
+        if len(book_ids_by_work) + len(batch) > start_index:
+            batch.sort(key=build_sort_key)
+        for candidate in batch:
             book_ids_by_work.setdefault(candidate.work_id, candidate.book_id)
     return list(book_ids_by_work.values())
 

@@ -75,33 +75,33 @@ def search_books(viewer: User, query: BookSearchQuery) -> Page[WorkSummarySchema
 
 def search_by_words(viewer: User, query: BookSearchQuery) -> Page[WorkSummarySchema]:
     (start,) = decode_cursor(query.cursor, OFFSET_ADAPTER) if query.cursor else (0,)
-    end = start + query.limit
-    # One extra result tells whether a next page exists.
-    ranked_ids = find_book_ids(query.q, end + 1)
-    page_ids = ranked_ids[start:end]
+    page = slice(start, start + query.limit)
+    book_ids = find_book_ids(query.q, page)
+    page_ids = book_ids[page]
 
     books = fetch_all(BOOKS_BY_ID, WorkSummarySchema, viewer_id=viewer.id, book_ids=page_ids)
     books.sort(key=lambda book: page_ids.index(str(book.id)))
-    return Page(items=books, next_cursor=encode_cursor([end]) if len(ranked_ids) > end else None)
+    has_next_page = len(book_ids) > page.stop
+    return Page(items=books, next_cursor=encode_cursor([page.stop]) if has_next_page else None)
 
 
-def find_book_ids(text: str, minimum_count: int) -> list[str]:
+def find_book_ids(text: str, page: slice) -> list[str]:
     words = split_query_words(text)
     if not words:
         return []
-    if book_ids := find_ranked_book_ids(build_typed_terms(text, words), minimum_count):
+    if book_ids := find_ranked_book_ids(build_typed_terms(text, words), page):
         return book_ids
     corrected_terms = build_corrected_terms(words)
-    return find_ranked_book_ids(corrected_terms, minimum_count) if corrected_terms else []
+    return find_ranked_book_ids(corrected_terms, page) if corrected_terms else []
 
 
-def find_ranked_book_ids(terms: SearchTerms, minimum_count: int) -> list[str]:
-    """Read more candidates while they collapse into fewer than `minimum_count` works."""
-    limit = min(BATCH_SIZE * math.ceil(2 * minimum_count / BATCH_SIZE), MAX_CANDIDATE_COUNT)
+def find_ranked_book_ids(terms: SearchTerms, page: slice) -> list[str]:
+    """Read more candidates until their works extend past `page`, or no candidate is left."""
+    limit = min(BATCH_SIZE * math.ceil(2 * (page.stop + 1) / BATCH_SIZE), MAX_CANDIDATE_COUNT)
     while True:
         candidates = fetch_candidates(terms, limit)
-        book_ids = rank_works(candidates, terms)
+        book_ids = rank_works(candidates, terms, page.start)
         is_exhausted = len(candidates) < limit or limit == MAX_CANDIDATE_COUNT
-        if is_exhausted or len(book_ids) >= minimum_count:
+        if is_exhausted or len(book_ids) > page.stop:
             return book_ids
         limit = min(4 * limit, MAX_CANDIDATE_COUNT)
