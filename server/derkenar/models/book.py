@@ -1,12 +1,13 @@
 from enum import StrEnum, auto
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Integer, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from derkenar.models.base import Base, CreationTime, PrimaryKey
+from derkenar.models.base import Base, CreationTime
 from derkenar.models.book_index import KeyText
+from derkenar.utils.ids import generate_ordered_id
 
 STAR_COUNT = 5
 IS_PENDING = text("status = 'pending' AND merged_into_id IS NULL")
@@ -38,7 +39,7 @@ class Book(Base):
     )
     __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012 - SQLAlchemy's own attribute
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=generate_ordered_id)
     isbn13: Mapped[str | None] = mapped_column(unique=True)
     title: Mapped[str]
     original_title: Mapped[str | None]
@@ -70,7 +71,7 @@ class Book(Base):
     )
 
     # The editions of one work share a work_id. See utils/book_keys.py for the keys.
-    work_id: Mapped[UUID] = mapped_column(default=uuid4)
+    work_id: Mapped[UUID] = mapped_column(default=generate_ordered_id)
     title_key: Mapped[KeyText] = mapped_column(default="", index=True)
     work_key: Mapped[KeyText | None] = mapped_column(index=True)
     original_work_key: Mapped[KeyText | None]
