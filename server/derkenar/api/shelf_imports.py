@@ -1,4 +1,5 @@
 from typing import Any
+from urllib.parse import unquote
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -43,7 +44,8 @@ def handle_oversized_upload(_error: RequestEntityTooLarge) -> Response:
 @blueprint.input(FileUploadRequest, location="files", arg_name="body")
 @blueprint.output(ShelfImportSchema, status_code=201)
 def create_shelf_import(body: FileUploadRequest) -> ShelfImportSchema:
-    file_name = body.file.filename or ""
+    # React Native's FormData percent-encodes the file name.
+    file_name = unquote(body.file.filename or "")
     shelf_import = shelf_imports.create_file_import(get_actor(), body.file.stream, file_name)
     return queries.get_shelf_import(get_actor(), shelf_import.id)
 

@@ -23,8 +23,8 @@ def build_csv(rows):
     return output.getvalue().encode()
 
 
-def upload_file(user, content):
-    data = {"file": (io.BytesIO(content), "export.csv")}
+def upload_file(user, content, file_name="export.csv"):
+    data = {"file": (io.BytesIO(content), file_name)}
     return create_client(user).post("/shelf-imports", data=data)
 
 

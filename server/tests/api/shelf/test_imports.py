@@ -40,6 +40,12 @@ def test_import_passes_through_its_states(user):
     assert states == ["matching", "awaiting_confirmation", "applying", "completed"]
 
 
+def test_percent_encoded_file_name_is_decoded(user):
+    response = upload_file(user, build_csv([build_row()]), file_name="Raf%C4%B1m%202026.csv")
+
+    assert response.json["fileName"] == "Rafım 2026.csv"
+
+
 def test_preview_counts_each_status(user):
     create_book(isbn13=ISBN)
     rows = [build_row(), build_row(isbn13=OTHER_ISBN), build_row(title="Ses"), build_row(title="")]
