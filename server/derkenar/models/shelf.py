@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint
@@ -76,3 +77,7 @@ class ShelfEntryVersion(Base):
     book_id: Mapped[UUID] = mapped_column(ForeignKey("books.id"), primary_key=True)
     # Field name to the two numbers of a `ChangeTimestamp`.
     timestamps: Mapped[dict[str, list[float]]] = mapped_column(JSONB)
+
+
+# Both models have one row per user and book.
+EntryModelT = TypeVar("EntryModelT", ShelfEntry, ShelfEntryVersion)

@@ -75,18 +75,16 @@ def build_original_work_key(original_title: str, title_key: str, author: str) ->
     return build_work_key(" ".join([original_key, *missing_numbers]), author)
 
 
-def is_same_person(first_name: str, second_name: str) -> bool:
+def is_same_person(name: str, other_name: str) -> bool:
     """True for equal surnames whose given names are absent, abbreviated or spelled alike."""
-    first_given_names, first_surname = split_name(first_name)
-    second_given_names, second_surname = split_name(second_name)
-    if first_surname != second_surname:
+    given_names, surname = split_name(name)
+    other_given_names, other_surname = split_name(other_name)
+    if surname != other_surname:
         return False
-    if not first_given_names or not second_given_names:
+    if not given_names or not other_given_names:
         return True
     return any(
-        is_same_given_name(first, second)
-        for first in first_given_names
-        for second in second_given_names
+        is_same_given_name(first, second) for first in given_names for second in other_given_names
     )
 
 

@@ -48,6 +48,7 @@ def save_books(books: Sequence[Book]) -> None:
         prepared_books = prepare_books(books)
         assign_works(books)
     write_books(prepared_books)
+    # The new rows were inserted without the session, which has to track their later changes.
     for book in books:
         if inspect(book).transient:
             make_transient_to_detached(book)
@@ -59,7 +60,6 @@ def prepare_books(books: Sequence[Book]) -> list[PreparedBook]:
     for book in books:
         if inspect(book).transient:
             apply_defaults(book)
-    for book in books:
         update_keys(book)
     return [build_prepared_book(book) for book in books]
 
@@ -90,6 +90,7 @@ def write_books(prepared_books: Sequence[PreparedBook]) -> None:
 
 
 def apply_defaults(book: Book) -> None:
+    """Set the column defaults, which the ORM applies only to rows that it inserts itself."""
     values = inspect(book).dict
     for name, default in COLUMN_DEFAULTS.items():
         if values.get(name) is None:

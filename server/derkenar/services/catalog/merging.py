@@ -5,9 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import update
 
-from derkenar.access.books import (
-    lock_visible_books,
-)
+from derkenar.access.books import lock_visible_books
 from derkenar.access.users import require_moderator
 from derkenar.database import update_row
 from derkenar.errors.common import InvalidInputError
@@ -18,10 +16,10 @@ from derkenar.models.moderation import AuditAction
 from derkenar.models.poll import PollOption
 from derkenar.models.shelf import ShelfEntry, ShelfEntryVersion
 from derkenar.models.user import User
+from derkenar.services.books.fields import copy_values
 from derkenar.services.books.indexing import save_books
 from derkenar.services.catalog.shelf_merging import merge_entry_versions, merge_shelf_entries
 from derkenar.services.catalog.suggestions import notify_suggester
-from derkenar.services.imports.catalog import copy_values
 from derkenar.services.moderation.audit import record_book_action
 from derkenar.services.polls.merging import merge_poll_options
 from derkenar.services.shelf.totals import recompute_book_totals

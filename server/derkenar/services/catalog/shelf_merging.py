@@ -8,8 +8,7 @@ from sqlalchemy.orm import aliased
 
 from derkenar.extensions import db
 from derkenar.models.book import Book
-from derkenar.models.shelf import ShelfEntry, ShelfEntryVersion
-from derkenar.services.imports.shelf_writing import EntryModelT
+from derkenar.models.shelf import EntryModelT, ShelfEntry, ShelfEntryVersion
 from derkenar.services.shelf.entries import ENTRY_FIELDS
 from derkenar.services.shelf.versions import ChangeTimestamp, is_superseded, record_change
 

@@ -9,6 +9,7 @@ from typing import IO
 from derkenar.access.books import lock_resolved_books
 from derkenar.extensions import db
 from derkenar.models.book import Book
+from derkenar.services.books.fields import copy_values
 from derkenar.services.books.grouping import assign_works
 from derkenar.services.books.indexing import PreparedBook, prepare_books, write_books
 from derkenar.services.books.pending_list import enlarge_pending_list, flush_pending_list
@@ -131,17 +132,3 @@ def lock_books_by_isbn(isbns: list[str | None]) -> dict[str | None, Book]:
     id_by_isbn = resolve_book_ids(Book.isbn13, isbns)
     book_by_id = lock_resolved_books(list(id_by_isbn.values()))
     return {isbn: book_by_id[book_id] for isbn, book_id in id_by_isbn.items()}
-
-
-def copy_values(values: Mapping[str, object], book: Book, *, overwrite: bool) -> bool:
-    """Copy non-empty `values` into `book`'s empty fields, or into all with `overwrite`.
-
-    Returns whether `book` changed.
-    """
-    has_changed = False
-    for name, value in values.items():
-        stored_value = getattr(book, name)
-        if value and value != stored_value and (overwrite or not stored_value):
-            setattr(book, name, value)
-            has_changed = True
-    return has_changed

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import UTC, date, datetime, time
-from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,7 +9,7 @@ from sqlalchemy import select
 from derkenar.access.books import lock_resolved_books
 from derkenar.extensions import db
 from derkenar.models.book import Book
-from derkenar.models.shelf import ShelfEntry, ShelfEntryVersion
+from derkenar.models.shelf import EntryModelT, ShelfEntry, ShelfEntryVersion
 from derkenar.models.shelf_import import ShelfImportRow, ShelfImportRowOutcome, ShelfImportRowStatus
 from derkenar.schemas.shelf import MAX_NOTE_LENGTH, MAX_UTC_OFFSET
 from derkenar.services.imports.book_lookup import resolve_book_ids
@@ -21,8 +20,6 @@ from derkenar.services.shelf.totals import recompute_book_totals
 from derkenar.services.shelf.versions import ChangeTimestamp
 from derkenar.utils.clock import get_current_time
 from derkenar.utils.tables.errors import RowErrorCode
-
-EntryModelT = TypeVar("EntryModelT", ShelfEntry, ShelfEntryVersion)
 
 UNKNOWN_ACTIVITY_DATE = date(1970, 1, 1)
 
