@@ -13,7 +13,7 @@ const SIZES = [
 const projects = SIZES.flatMap(({suffix, viewport}) =>
   LANGUAGES.map(language => ({
     name: `${language}${suffix}`,
-    use: {language, viewport},
+    use: {language, locale: language, viewport},
   })),
 );
 

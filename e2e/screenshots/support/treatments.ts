@@ -98,6 +98,14 @@ const lengthenResponses = ({page}: Context) =>
     return route.fulfill({response, body});
   });
 
+const suspendUser = (context: Context) =>
+  interceptWith(
+    overrideFields({
+      status: 'suspended',
+      suspendedUntil: '2099-03-15T12:00:00Z',
+    }),
+  )({...context, request: '/me'});
+
 const failWithServerError = failWith(500, 'internal_error');
 
 export const TREATMENTS = {
@@ -116,6 +124,7 @@ export const TREATMENTS = {
   },
   'not-found': {intercept: interceptWith(failWith(404, 'not_found'))},
   offline: {finish: ({page}) => page.context().setOffline(true)},
+  suspended: {intercept: suspendUser},
   'loading-next-page': {
     intercept: interceptNextPageWith(leaveUnanswered),
     finish: ({page}) => scrollToFooter(page.getByRole('progressbar').last()),
