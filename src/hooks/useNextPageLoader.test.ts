@@ -1,4 +1,4 @@
-import {renderHook} from '@testing-library/react-native';
+import {act, renderHook} from '@testing-library/react-native';
 
 import {useNextPageLoader} from './useNextPageLoader';
 
@@ -14,7 +14,7 @@ it('defers the next page until a running refetch has finished', () => {
     initialProps: query,
   });
 
-  result.current();
+  act(() => result.current());
   expect(query.fetchNextPage).not.toHaveBeenCalled();
 
   rerender({...query, isFetching: false});
@@ -29,7 +29,10 @@ it('requests the next page again after a refetch has cancelled it', () => {
     isFetchNextPageError: false,
     fetchNextPage: jest.fn(),
   };
-  const {rerender} = renderHook(useNextPageLoader, {initialProps: query});
+  const {result, rerender} = renderHook(useNextPageLoader, {
+    initialProps: query,
+  });
+  act(() => result.current());
 
   rerender({...query, isFetchingNextPage: false});
   rerender({...query, isFetchingNextPage: false, isFetching: false});

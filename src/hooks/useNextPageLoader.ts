@@ -1,51 +1,34 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useState} from 'react';
 
 type InfiniteQuery = {
+  data?: {pages: readonly unknown[]};
   hasNextPage: boolean;
   isFetching: boolean;
-  isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: () => Promise<unknown>;
 };
 
 /**
- * Returns a list's `onEndReached` handler. Fetching a page would cancel a
- * running refetch, so a request that arrives during one waits for its end.
+ * Returns a list's `onEndReached` handler. A list reports its end only once,
+ * and a refetch can delay or cancel the next page, so the request for that page
+ * stands until it has loaded.
  */
 export const useNextPageLoader = ({
+  data,
   hasNextPage,
   isFetching,
-  isFetchingNextPage,
   isFetchNextPageError,
   fetchNextPage,
 }: InfiniteQuery): (() => void) => {
-  const isDeferred = useRef(false);
-  const canLoad = hasNextPage && !isFetchingNextPage && !isFetchNextPageError;
-
-  // A refetch cancels a loading page and clears a failed one, and the list
-  // does not report its end a second time.
-  const isPageRequested = isFetchingNextPage || isFetchNextPageError;
-  const wasPageRequested = useRef(false);
-  useEffect(() => {
-    if (wasPageRequested.current && isFetching && !isPageRequested) {
-      isDeferred.current = true;
-    }
-    wasPageRequested.current = isPageRequested;
-  }, [isFetching, isPageRequested]);
+  const nextPageIndex = data?.pages.length ?? 0;
+  const [requestedPageIndex, setRequestedPageIndex] = useState<number>();
+  const isRequested = hasNextPage && requestedPageIndex === nextPageIndex;
 
   useEffect(() => {
-    if (isDeferred.current && !isFetching) {
-      isDeferred.current = false;
-      if (canLoad) {
-        fetchNextPage();
-      }
-    }
-  }, [canLoad, fetchNextPage, isFetching]);
-
-  return () => {
-    isDeferred.current = canLoad && isFetching;
-    if (canLoad && !isFetching) {
+    if (isRequested && !isFetching && !isFetchNextPageError) {
       fetchNextPage();
     }
-  };
+  }, [fetchNextPage, isFetchNextPageError, isFetching, isRequested]);
+
+  return () => setRequestedPageIndex(hasNextPage ? nextPageIndex : undefined);
 };
