@@ -16,7 +16,9 @@ export const setFieldErrors = <Values extends FieldValues>(
   if (!(error instanceof ApiError)) {
     return;
   }
-  for (const field of Object.keys(error.fields)) {
+  for (const fieldPath of Object.keys(error.fields)) {
+    // The server names an item of a list as `authors.0`.
+    const [field] = fieldPath.split('.');
     setError(field as Path<Values>, {
       message: i18next.t('common.validation.invalid'),
     });
