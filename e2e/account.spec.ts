@@ -5,7 +5,7 @@ import {waitForMail} from './support/mail';
 import {API_URL} from './support/stack';
 import {PASSWORD} from './support/users';
 
-const CODE_PATTERN = /\d{6}/;
+const CODE_PATTERN = /\d{8}/;
 
 test('a mailed code resets the password and signs in', async ({
   openApp,

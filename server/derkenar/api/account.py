@@ -37,7 +37,7 @@ def send_password_reset_code(body: PasswordResetCodeRequest) -> str:
 @blueprint.output(SessionSchema)
 @allow_anonymous
 def reset_password(body: ResetPasswordRequest) -> SessionSchema:
-    return start_session(passwords.reset_password(body))
+    return start_session(passwords.reset_password(body, get_client_address()))
 
 
 @blueprint.put("/me/password")

@@ -7,7 +7,7 @@ from derkenar.schemas.auth import CurrentPassword, CurrentUserSchema, Email, New
 from derkenar.schemas.base import RequestModel, ResponseModel
 from derkenar.schemas.summaries import PhotoSchema
 
-CODE_LENGTH = 6
+CODE_LENGTH = 8
 
 MailedCode = Annotated[
     str, StringConstraints(min_length=CODE_LENGTH, max_length=CODE_LENGTH, pattern=r"^[0-9]+$")

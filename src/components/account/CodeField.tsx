@@ -2,11 +2,9 @@ import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInputProps} from 'react-native';
 
-import {limits} from '../../services/api/generated/limits.gen';
+import {CODE_LENGTH} from '../../utils/accountSchemas';
 import FormTextField from '../ui/form/FormTextField';
 import type {ControlProps} from '../ui/form/types';
-
-const CODE_LENGTH = limits.ConfirmCodeRequest.code.maxLength;
 
 const CodeField = <Values extends FieldValues, Output>(
   props: ControlProps<Values, Output> &
@@ -29,7 +27,7 @@ const CodeField = <Values extends FieldValues, Output>(
 };
 
 const styles = StyleSheet.create({
-  input: {minHeight: 56, letterSpacing: 8, textAlign: 'center'},
+  input: {minHeight: 56, letterSpacing: 6, textAlign: 'center'},
 });
 
 export default CodeField;

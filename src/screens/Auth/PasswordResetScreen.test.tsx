@@ -13,7 +13,7 @@ const submitReset = async (code: string) => {
 };
 
 it('signs in after the reset', async () => {
-  await submitReset('123456');
+  await submitReset('12345678');
 
   expect(await screen.findByRole('tab', {name: 'Feed'})).toBeSelected();
 });
@@ -21,14 +21,14 @@ it('signs in after the reset', async () => {
 it('spends no attempt on an incomplete code', async () => {
   await submitReset('123');
 
-  expect(await screen.findByText(/6-digit code/)).toBeOnTheScreen();
+  expect(await screen.findByText(/8-digit code/)).toBeOnTheScreen();
   expect(api.getRequests('resetPassword')).toHaveLength(0);
 });
 
 it('keeps the new password when the code is refused', async () => {
   api.failRoute('resetPassword', {status: 422, code: 'invalid_code'});
 
-  await submitReset('123456');
+  await submitReset('12345678');
   await screen.findByText(/wrong or no longer valid/);
 
   expect(screen.getByLabelText('New password')).toHaveDisplayValue(

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from limits import RateLimitItemPerHour, RateLimitItemPerMinute
+from limits import RateLimitItemPerDay, RateLimitItemPerHour, RateLimitItemPerMinute
 from sqlalchemy import select
 
 from derkenar.errors.account import IncorrectPasswordError
@@ -18,6 +18,10 @@ from derkenar.utils.passwords import hash_password, verify_password
 
 FAILED_PASSWORD_CHECK_LIMIT = RateLimitItemPerMinute(5, 15)
 CLIENT_RESET_REQUEST_LIMIT = RateLimitItemPerHour(100)
+# Bounds the guesses of all clients together, far above what one client can request.
+EMAIL_RESET_REQUEST_LIMIT = RateLimitItemPerDay(500)
+# One client can exhaust the attempts of two codes an hour, and the owner can request five.
+CLIENT_RESET_ATTEMPT_LIMIT = RateLimitItemPerHour(2 * codes.MAX_ATTEMPT_COUNT)
 
 
 def require_password(actor: User, password: str) -> None:
@@ -39,13 +43,17 @@ def change_password(actor: User, session_id: UUID, request: ChangePasswordReques
 def send_reset_code(email: str, client_address: str) -> None:
     """The result and the limits are the same whether or not `email` has an account."""
     enforce_rate_limit(CLIENT_RESET_REQUEST_LIMIT, f"password-reset:{client_address}")
-    codes.enforce_code_request_limits(CodePurpose.PASSWORD_RESET, email)
+    # `client_address` is part of the key, so that no client can use up the owner's codes.
+    codes.enforce_code_request_limits(CodePurpose.PASSWORD_RESET, f"{client_address}:{email}")
+    enforce_rate_limit(EMAIL_RESET_REQUEST_LIMIT, f"password-reset:{email}")
     if user := db.session.scalar(select(User).where(User.email == email)):
         codes.send_code(user, CodePurpose.PASSWORD_RESET)
 
 
-def reset_password(request: ResetPasswordRequest) -> User:
+def reset_password(request: ResetPasswordRequest, client_address: str) -> User:
     """The code proves access to the mailbox, so a reset also verifies the address."""
+    limit_key = f"password-reset-attempt:{client_address}:{request.email}"
+    enforce_rate_limit(CLIENT_RESET_ATTEMPT_LIMIT, limit_key)
     code = codes.redeem_code(
         CodePurpose.PASSWORD_RESET, request.code, owner=User.email == request.email
     )

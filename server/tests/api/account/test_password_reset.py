@@ -2,19 +2,29 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
+from limits import RateLimitItemPerDay
 
 from derkenar.database import commit_transaction
 from derkenar.models.account_code import AccountCode
 from derkenar.models.user import Locale
+from derkenar.services.account import passwords
 from derkenar.services.account.codes import delete_expired_codes
 from derkenar.utils.clock import get_current_time
 from tests.factories.users import PASSWORD, create_user
-from tests.support.account import NEW_PASSWORD, build_wrong_code, receive_code, sign_in
+from tests.support.account import (
+    NEW_PASSWORD,
+    build_wrong_code,
+    create_anonymous_client,
+    receive_code,
+    sign_in,
+)
 from tests.support.clients import create_client, get_error, run_concurrently
 from tests.support.database import count_rows
 
 EMAIL = "elif@example.com"
 UNKNOWN_EMAIL = "unknown@example.com"
+CLIENT_ADDRESS = "127.0.0.1"
+OTHER_CLIENT_ADDRESS = "127.0.0.2"
 
 
 @pytest.fixture(autouse=True)
@@ -28,17 +38,18 @@ def code(mail_server):
     return receive_code(mail_server)
 
 
-def request_code(email=EMAIL):
-    return create_client().post("/auth/password-reset-codes", json={"email": email})
+def request_code(email=EMAIL, client_address=CLIENT_ADDRESS):
+    client = create_anonymous_client(client_address)
+    return client.post("/auth/password-reset-codes", json={"email": email})
 
 
-def prepare_reset(code, email=EMAIL):
+def prepare_reset(code, email=EMAIL, client_address=CLIENT_ADDRESS):
     body = {"email": email, "code": code, "newPassword": NEW_PASSWORD}
-    return partial(create_client().post, "/auth/password-reset", json=body)
+    return partial(create_anonymous_client(client_address).post, "/auth/password-reset", json=body)
 
 
-def reset_password(code, email=EMAIL):
-    return prepare_reset(code, email)()
+def reset_password(code, email=EMAIL, client_address=CLIENT_ADDRESS):
+    return prepare_reset(code, email, client_address)()
 
 
 def test_code_is_mailed_in_the_users_locale(mail_server):
@@ -123,6 +134,32 @@ def test_code_requests_are_limited_to_ten_a_day(time_machine):
         statuses.append(request_code().status_code)
 
     assert statuses == [204] * 10 + [429]
+
+
+def test_another_client_cannot_use_up_the_code_requests():
+    for _ in range(6):
+        request_code(client_address=OTHER_CLIENT_ADDRESS)
+
+    assert request_code().status_code == 204
+
+
+def test_client_that_keeps_guessing_cannot_exhaust_a_new_code(mail_server):
+    for _ in range(10):
+        reset_password("00000000", client_address=OTHER_CLIENT_ADDRESS)
+    request_code()
+    code = receive_code(mail_server)
+
+    for _ in range(5):
+        reset_password(build_wrong_code(code), client_address=OTHER_CLIENT_ADDRESS)
+
+    assert reset_password(code).status_code == 200
+
+
+def test_code_requests_of_all_clients_share_a_limit(monkeypatch):
+    monkeypatch.setattr(passwords, "EMAIL_RESET_REQUEST_LIMIT", RateLimitItemPerDay(1))
+    request_code(client_address=OTHER_CLIENT_ADDRESS)
+
+    assert get_error(request_code()) == (429, "rate_limited")
 
 
 def test_cleanup_deletes_only_expired_codes(time_machine):

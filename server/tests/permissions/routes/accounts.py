@@ -3,7 +3,7 @@ from tests.permissions.expectations import NOT_SUSPENDED, PUBLIC, SIGNED_IN, Rou
 
 # Every role reaches the check of the mailed code, which no role passes without the mail.
 WRONG_CODE = refuse_all_roles("invalid_code")
-CODE = {"code": "000000"}
+CODE = {"code": "00000000"}
 CREDENTIALS = {"email": "{actor.email}", "password": PASSWORD}
 NEW_CREDENTIALS = {"email": "{unique_name}@example.com", "password": PASSWORD}
 NEW_ACCOUNT = NEW_CREDENTIALS | {"displayName": "Elif", "handle": "{unique_name}"}

@@ -65,8 +65,8 @@ export const limits = {
     },
     ConfirmCodeRequest: {
         code: {
-            maxLength: 6,
-            minLength: 6
+            maxLength: 8,
+            minLength: 8
         }
     },
     CreateBookRequest: {
@@ -252,8 +252,8 @@ export const limits = {
     },
     ResetPasswordRequest: {
         code: {
-            maxLength: 6,
-            minLength: 6
+            maxLength: 8,
+            minLength: 8
         },
         newPassword: {
             maxLength: 128,
