@@ -1,6 +1,7 @@
 """Every view requires a session token unless it is marked with `allow_anonymous`."""
 
 from collections.abc import Callable
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import TypeVar
 from uuid import UUID
 
@@ -41,4 +42,10 @@ def get_session_id() -> UUID:
 
 
 def get_client_address() -> str:
-    return request.remote_addr or "unknown"
+    """The client's key in rate limits. One IPv6 client can use every address of a /64 network."""
+    address = request.remote_addr or "unknown"
+    try:
+        ipv6_address = IPv6Address(address)
+    except AddressValueError:
+        return address
+    return str(ipv6_address.ipv4_mapped or IPv6Network((ipv6_address, 64), strict=False))

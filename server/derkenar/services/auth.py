@@ -1,7 +1,7 @@
 from limits import RateLimitItemPerHour, RateLimitItemPerMinute
 from sqlalchemy import select
 
-from derkenar.database import insert_row, translate_constraint_errors
+from derkenar.database import insert_row, lock_row, translate_constraint_errors
 from derkenar.errors.auth import EmailTakenError, HandleTakenError, InvalidCredentialsError
 from derkenar.extensions import db
 from derkenar.integrations.rate_limits import enforce_rate_limit, reset_rate_limit
@@ -40,8 +40,14 @@ def sign_in(request: SignInRequest, client_address: str) -> User:
     enforce_rate_limit(FAILED_SIGN_IN_LIMIT, limit_key)
 
     user = db.session.scalar(select(User).where(User.email == request.email))
-    is_password_correct = verify_password(request.password, user.password_hash if user else None)
+    password_hash = user.password_hash if user else None
+    is_password_correct = verify_password(request.password, password_hash)
     if user is None or not is_password_correct:
+        raise InvalidCredentialsError
+
+    # A reset or deletion that commits during the slow check would not revoke the new session.
+    lock_row(user)
+    if user.password_hash != password_hash:
         raise InvalidCredentialsError
 
     reset_rate_limit(FAILED_SIGN_IN_LIMIT, limit_key)
