@@ -10,6 +10,7 @@ import {
   getToken,
   handleSessionError,
   restoreSession,
+  revokeSignedOutToken,
 } from '../stores/sessionStore';
 
 const subscribeToAppState = (setFocused: (isFocused: boolean) => void) => {
@@ -43,6 +44,14 @@ export const useAppStartup = (services: DeviceServices): boolean => {
   useEffect(() => {
     startApp(services).finally(() => setIsReady(true));
   }, [services]);
+
+  useEffect(() => {
+    if (isReady) {
+      return services.connectivity.subscribe(
+        isOnline => isOnline && revokeSignedOutToken(services),
+      );
+    }
+  }, [isReady, services]);
 
   useEffect(() => {
     i18next.changeLanguage(language ?? services.getDeviceLanguage());

@@ -3,13 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../context/ServicesContext';
-import {signOut} from '../services/api/generated/sdk.gen';
 import {useChatStore} from '../stores/chatStore';
 import {useDraftStore} from '../stores/draftStore';
 import {useOutboxStore} from '../stores/outboxStore';
 import {endSession} from '../stores/sessionStore';
-
-const SIGN_OUT_TIMEOUT_MS = 5000;
 
 /** Describes what signing out would erase, or returns an empty string. */
 const useDataLossWarning = (): string => {
@@ -39,23 +36,18 @@ export const useSignOut = () => {
   const services = useServices();
   const warning = useDataLossWarning();
   const [isConfirming, setIsConfirming] = useState(false);
-  // The device signs out even when the server cannot be reached.
-  const {mutate, isPending} = useMutation({
-    mutationFn: () => signOut({timeout: SIGN_OUT_TIMEOUT_MS}),
-    onSettled: () => endSession(services),
-    meta: {handledErrorCodes: 'all'},
+  const {mutate: signOut} = useMutation({
+    mutationFn: () => endSession(services),
   });
 
   return {
-    requestSignOut: () => (warning ? setIsConfirming(true) : mutate()),
-    isSigningOut: isPending,
+    requestSignOut: () => (warning ? setIsConfirming(true) : signOut()),
     dialogProps: {
       visible: isConfirming,
       title: t('auth.signOut.title'),
       message: warning,
       confirmLabel: t('auth.signOut.confirm'),
-      loading: isPending,
-      onConfirm: () => mutate(),
+      onConfirm: () => signOut(),
       onClose: () => setIsConfirming(false),
     },
   };

@@ -12,6 +12,7 @@ import {
 } from '../../dev/testing/renderApp';
 import {openLink} from '../../dev/testing/systemEvents';
 import {getCurrentUser} from '../services/api/generated/sdk.gen';
+import {endSession} from './sessionStore';
 
 const EXPIRY_NOTICE = 'Your session has ended. Sign in again to continue.';
 
@@ -23,6 +24,36 @@ const expireSession = async () => {
   await act(() => expect(getCurrentUser()).rejects.toThrow());
   api.resetRoute('getCurrentUser');
 };
+
+const signOutOffline = async () => {
+  const services = await renderApp({isOnline: false});
+  api.failRoute('signOut', {status: 0});
+  await act(() => endSession(services));
+  api.resetRoute('signOut');
+  return services;
+};
+
+it('stays signed out after an offline sign-out and a restart', async () => {
+  const services = await signOutOffline();
+
+  await restartApp(services);
+
+  expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+});
+
+it('revokes the session of an offline sign-out on reconnecting', async () => {
+  const services = await signOutOffline();
+  await restartApp(services);
+
+  act(() => services.connectivity.setOnline(true));
+
+  await waitFor(async () =>
+    expect(await services.tokenStorage.getToken()).toBeNull(),
+  );
+  expect(api.getRequests('signOut')[1]).toMatchObject({
+    headers: {authorization: `Bearer ${SESSION_TOKEN}`},
+  });
+});
 
 it('stays signed in when the app starts without reaching the server', async () => {
   api.failRoute('getCurrentUser', {status: 0});

@@ -1,5 +1,5 @@
-import {ApiError} from '../services/api/ApiError';
-import {getCurrentUser} from '../services/api/generated/sdk.gen';
+import {ApiError, isRetryableError} from '../services/api/ApiError';
+import {getCurrentUser, signOut} from '../services/api/generated/sdk.gen';
 import type {CurrentUser} from '../services/api/generated/types.gen';
 import type {DeviceServices} from '../services/device/DeviceServices';
 import {accountStores} from './accountStores';
@@ -11,7 +11,7 @@ import {deleteOutboxPhotos, useOutboxStore} from './outboxStore';
 type EndReason = 'signOut' | 'expiry' | 'deletion';
 type SessionState = {
   user: CurrentUser | null;
-  /** Why the last session ended. */
+  /** Why the last session ended. Null while signed in. */
   endReason: EndReason | null;
 };
 type Session = {token: string; user: CurrentUser};
@@ -28,6 +28,8 @@ export const selectIsOnboarded = ({user}: SessionState): boolean =>
 
 // Outside the store, because only the keystore may persist it.
 let sessionToken: string | null = null;
+// After a sign-out, the token stays in the keystore until the server has revoked it.
+let signedOutToken: string | null = null;
 
 export const getToken = (): string | null => sessionToken;
 
@@ -42,13 +44,33 @@ const openAccount = async (services: DeviceServices, user: CurrentUser) => {
   await Promise.all(
     accountStores.map(store => store.load(services.keyValueStorage, user.id)),
   );
-  await useSessionStore.save({user});
+  await useSessionStore.save({user, endReason: null});
+};
+
+/** Tells the server about a sign-out. After a network failure, call it again. */
+export const revokeSignedOutToken = async (
+  services: DeviceServices,
+): Promise<void> => {
+  const token = signedOutToken;
+  if (token === null) {
+    return;
+  }
+  const needsRetry = await signOut({auth: token}).then(
+    () => false,
+    isRetryableError,
+  );
+  // A sign-in during the request has already replaced the stored token.
+  if (!needsRetry && token === signedOutToken) {
+    signedOutToken = null;
+    await services.tokenStorage.deleteToken();
+  }
 };
 
 export const startSession = async (
   services: DeviceServices,
   {token, user}: Session,
 ): Promise<void> => {
+  signedOutToken = null;
   await services.tokenStorage.setToken(token);
   sessionToken = token;
   await openAccount(services, user);
@@ -59,12 +81,14 @@ const closeSession = async (
   services: DeviceServices,
   endReason: EndReason,
 ): Promise<void> => {
+  const needsRevocation = endReason === 'signOut';
+  signedOutToken = needsRevocation ? sessionToken : null;
   sessionToken = null;
-  await Promise.all([
-    useSessionStore.save({user: null, endReason}),
-    services.tokenStorage.deleteToken(),
-  ]);
+  await useSessionStore.save({user: null, endReason});
   accountStores.forEach(store => store.unload());
+  await (needsRevocation
+    ? revokeSignedOutToken(services)
+    : services.tokenStorage.deleteToken());
 };
 
 /** Signs out and erases the account's data from the device. */
@@ -75,8 +99,8 @@ export const endSession = async (
   const {items} = useOutboxStore.getState();
   const draftPhotos = [...listDraftPhotos(), ...listUnsentChatPhotos()];
   accountStores.forEach(store => store.erase());
-  await closeSession(services, endReason);
   await Promise.all([
+    closeSession(services, endReason),
     ...items.map(item => deleteOutboxPhotos(item, services.photos)),
     ...draftPhotos.map(photo => services.photos.deletePhoto(photo)),
   ]);
@@ -98,14 +122,16 @@ export const restoreSession = async (
   services: DeviceServices,
 ): Promise<void> => {
   accountStores.forEach(store => store.unload());
-  [sessionToken] = await Promise.all([
+  const [storedToken] = await Promise.all([
     services.tokenStorage.getToken(),
     useSessionStore.load(services.keyValueStorage),
   ]);
-  // The iOS keychain outlives a reinstall, which erases the cached user.
-  const user = sessionToken
-    ? (useSessionStore.getState().user ?? (await fetchUserOrNull()))
-    : null;
+  const {user: cachedUser, endReason} = useSessionStore.getState();
+  const hasSignedOut = endReason === 'signOut';
+  sessionToken = hasSignedOut ? null : storedToken;
+  signedOutToken = hasSignedOut ? storedToken : null;
+  // No user is cached if the app was killed just after it stored the token.
+  const user = sessionToken ? (cachedUser ?? (await fetchUserOrNull())) : null;
 
   await (user ? openAccount(services, user) : useSessionStore.save({user}));
 };

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {api, renderApp} from '../../../dev/testing/renderApp';
 
@@ -22,5 +22,5 @@ it('lets a user who declines sign out', async () => {
   expect(
     await screen.findByRole('button', {name: 'Create account'}),
   ).toBeOnTheScreen();
-  expect(api.getRequests('signOut')).toHaveLength(1);
+  await waitFor(() => expect(api.getRequests('signOut')).toHaveLength(1));
 });

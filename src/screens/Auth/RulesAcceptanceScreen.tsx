@@ -37,25 +37,17 @@ const RuleRow = ({name, icon}: (typeof RULES)[number]) => {
 const RulesAcceptanceScreen = () => {
   const {t} = useTranslation();
   const acceptRules = useAcceptRules();
-  const {requestSignOut, isSigningOut} = useSignOut();
+  const {requestSignOut} = useSignOut();
 
   return (
     <Screen
       scrollable
       footer={
-        <>
-          <Button
-            label={t('auth.rules.accept')}
-            loading={acceptRules.isPending}
-            onPress={() => acceptRules.mutate()}
-          />
-          <Button
-            variant="text"
-            label={t('auth.signOut.action')}
-            loading={isSigningOut}
-            onPress={requestSignOut}
-          />
-        </>
+        <Button
+          label={t('auth.rules.accept')}
+          loading={acceptRules.isPending}
+          onPress={() => acceptRules.mutate()}
+        />
       }>
       <Column align="center" gap="sm" paddingY="sm">
         <IconIllustration icon="heart-handshake" />
@@ -74,6 +66,11 @@ const RulesAcceptanceScreen = () => {
       <AppText variant="secondary" color="textSecondary" align="center">
         {t('auth.rules.enforcement')}
       </AppText>
+      <Button
+        variant="text"
+        label={t('auth.signOut.action')}
+        onPress={requestSignOut}
+      />
     </Screen>
   );
 };

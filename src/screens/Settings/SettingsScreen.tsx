@@ -15,7 +15,7 @@ import PreferencesSection from './PreferencesSection';
 const SettingsScreen = () => {
   const {t} = useTranslation();
   const user = useCurrentUser();
-  const {requestSignOut, isSigningOut, dialogProps} = useSignOut();
+  const {requestSignOut, dialogProps} = useSignOut();
 
   return (
     <Screen scrollable header={<ScreenHeader title={t('settings.title')} />}>
@@ -28,7 +28,6 @@ const SettingsScreen = () => {
         variant="destructiveSecondary"
         icon="log-out"
         label={t('auth.signOut.action')}
-        loading={isSigningOut}
         onPress={requestSignOut}
       />
       <ConfirmDialog {...dialogProps} />
