@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
+import {useServices} from '../context/ServicesContext';
 import type {Language} from '../i18n/languages';
 import {updateCurrentUser} from '../services/api/generated/sdk.gen';
 import {usePreferencesStore} from '../stores/preferencesStore';
@@ -9,11 +10,14 @@ import {useCurrentUser} from './useCurrentUser';
 import {useIsOnline} from './useIsOnline';
 
 /**
- * Saves the chosen language as the user's locale, which pushes and mail use.
+ * Saves the app's language as the user's locale, which pushes and mail use.
  * A failed attempt is repeated at the next start or reconnection.
  */
 export const useLocaleSync = (): void => {
-  const language = usePreferencesStore(state => state.language);
+  const services = useServices();
+  const language =
+    usePreferencesStore(state => state.language) ??
+    services.getDeviceLanguage();
   const savedLocale = useCurrentUser().locale;
   const isOnline = useIsOnline();
   const {mutate: saveLocale} = useMutation({
@@ -24,7 +28,7 @@ export const useLocaleSync = (): void => {
   });
 
   useEffect(() => {
-    if (isOnline && language && language !== savedLocale) {
+    if (isOnline && language !== savedLocale) {
       saveLocale(language);
     }
   }, [isOnline, language, savedLocale, saveLocale]);

@@ -17,6 +17,14 @@ it('saves the chosen language as the locale', async () => {
   await waitFor(() => expect(api.records.currentUser.locale).toBe('tr'));
 });
 
+it('saves the device language as the locale until one is chosen', async () => {
+  api.records.currentUser.locale = 'tr';
+
+  await renderApp({link: 'settings'});
+
+  await waitFor(() => expect(api.records.currentUser.locale).toBe('en'));
+});
+
 it('saves a language chosen offline after reconnecting', async () => {
   const services = await renderApp({link: 'settings'});
   act(() => services.connectivity.setOnline(false));
