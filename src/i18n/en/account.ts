@@ -11,7 +11,7 @@ const account: Translation<typeof tr> = {
     heading: 'Check your inbox',
     description: 'We sent a code to {{email}}. It is valid for 10 minutes.',
     label: 'Code',
-    format: 'Enter the 6-digit code from the e-mail.',
+    format: 'Enter the {{length}}-digit code from the e-mail.',
     send: 'Send code',
     resend: 'Send a new code',
     resendIn: 'Send a new code ({{seconds}} s)',
@@ -49,9 +49,8 @@ const account: Translation<typeof tr> = {
     heading: 'Hear from your clubs',
     description:
       'Notification e-mails go only to verified addresses. We’ll send a code to {{email}}.',
-    banner:
-      'We can’t send you notification e-mails until you verify your address.',
-    action: 'Verify',
+    banner: 'Until then, we can’t send you notification e-mails.',
+    action: 'Verify your e-mail',
     verified: 'E-mail verified',
     success: 'Your address is verified.',
   },
@@ -74,7 +73,7 @@ const account: Translation<typeof tr> = {
     clubs: {
       title: 'Clubs that you own are passed on',
       description:
-        'To the longest-serving admin, or else member. A club with no one left is deleted.',
+        'To the longest-serving organiser, or else member. A club with no one left is deleted.',
     },
     content: {
       title: 'What you wrote loses your name',

@@ -8,7 +8,7 @@ const account = {
     heading: 'Gelen kutuna bak',
     description: '{{email}} adresine 10 dakika geçerli bir kod gönderdik.',
     label: 'Kod',
-    format: 'E-postadaki 6 haneli kodu yaz.',
+    format: 'E-postadaki {{length}} haneli kodu yaz.',
     send: 'Kod gönder',
     resend: 'Yeni kod gönder',
     resendIn: 'Yeni kod gönder ({{seconds}} sn)',
@@ -21,7 +21,7 @@ const account = {
     description:
       'E-posta adresini yaz, yeni bir şifre seçmen için kod gönderelim.',
     codeDescription:
-      '{{email}} adresiyle açılmış bir hesap varsa 10 dakika geçerli bir kod gönderdik.',
+      '{{email}} adresiyle açılmış bir hesap varsa kodun yolda. Kod 10 dakika geçerli.',
     submit: 'Kaydet ve giriş yap',
   },
   passwordChange: {
@@ -46,13 +46,13 @@ const account = {
     heading: 'Kulübünden haberin olsun',
     description:
       'Bildirim e-postaları yalnızca doğrulanmış adreslere gider. {{email}} adresine bir kod gönderelim.',
-    banner: 'E-postanı doğrulayana kadar sana bildirim e-postası gönderemeyiz.',
-    action: 'Doğrula',
+    banner: 'O zamana kadar sana bildirim e-postası gönderemeyiz.',
+    action: 'E-postanı doğrula',
     verified: 'E-posta doğrulandı',
     success: 'Adresin doğrulandı.',
   },
   otherSessions: {
-    title: 'Diğer cihazlardan çık',
+    title: 'Diğer cihazlardan çıkış yap',
     confirmTitle: 'Diğer oturumlar kapansın mı?',
     confirmMessage: 'Yalnızca bu cihazdaki oturumun açık kalır.',
     confirm: 'Oturumları kapat',
@@ -68,7 +68,7 @@ const account = {
     profile: {
       title: 'Profilin ve rafın silinir',
       description:
-        'E-postan, adın, fotoğrafın, puanların, takiplerin ve üyeliklerin de.',
+        'E-postan, adın, fotoğrafın, puanların, takiplerin ve üyeliklerin de gider.',
     },
     clubs: {
       title: 'Kulüplerin el değiştirir',

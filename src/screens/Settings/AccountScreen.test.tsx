@@ -61,10 +61,10 @@ it('shows an incorrect password at its field', async () => {
 
 it('shows the address as verified after its code', async () => {
   api.records.currentUser.emailVerifiedAt = null;
-  await openAccountRow('Verify');
+  await openAccountRow('Verify your e-mail');
   fireEvent.press(await screen.findByRole('button', {name: 'Send code'}));
 
-  await submitForm({Code: '123456'}, 'Confirm');
+  await submitForm({Code: '12345678'}, 'Confirm');
 
   expect(await screen.findByText('E-mail verified')).toBeOnTheScreen();
 });

@@ -37,6 +37,6 @@ it('says that an unverified address receives no mail', async () => {
   await renderSettings();
 
   expect(
-    await screen.findByText(/until you verify your address/),
+    await screen.findByText(/can’t send you notification e-mails/),
   ).toBeOnTheScreen();
 });
