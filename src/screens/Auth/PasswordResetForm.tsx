@@ -3,16 +3,16 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
-import CodeField from '../../components/account/CodeField';
-import NewPasswordField from '../../components/account/NewPasswordField';
 import CodeActions, {
   type CodeActionsProps,
 } from '../../components/account/CodeActions';
+import CodeField from '../../components/account/CodeField';
+import FormHeading from '../../components/account/FormHeading';
+import NewPasswordField from '../../components/account/NewPasswordField';
 import FormScreen from '../../components/ui/form/FormScreen';
 import {useResetPassword} from '../../hooks/useAccount';
 import {setFieldErrors} from '../../services/api/setFieldErrors';
 import {createAccountSchemas} from '../../utils/accountSchemas';
-import AuthHeading from './AuthHeading';
 
 type Props = CodeActionsProps & {email: string};
 
@@ -38,7 +38,7 @@ const PasswordResetForm = ({email, ...actionProps}: Props) => {
       submitLabel={t('account.passwordReset.submit')}
       onSubmit={handleSubmit}
       isSubmitting={passwordReset.isPending}>
-      <AuthHeading
+      <FormHeading
         title={t('account.code.heading')}
         description={t('account.passwordReset.codeDescription', {email})}
       />

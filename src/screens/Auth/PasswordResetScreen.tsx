@@ -4,14 +4,13 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import EmailField from '../../components/account/EmailField';
+import FormHeading from '../../components/account/FormHeading';
 import FormScreen from '../../components/ui/form/FormScreen';
-import FormTextField from '../../components/ui/form/FormTextField';
 import {useSendPasswordResetCode} from '../../hooks/useAccount';
 import type {ScreenProps} from '../../navigation/routes';
 import {setFieldErrors} from '../../services/api/setFieldErrors';
 import {createAccountSchemas} from '../../utils/accountSchemas';
-import AuthHeading from './AuthHeading';
-import {EMAIL_INPUT_PROPS} from './emailInputProps';
 import PasswordResetForm from './PasswordResetForm';
 
 const PasswordResetScreen = ({route}: ScreenProps<'PasswordReset'>) => {
@@ -44,15 +43,13 @@ const PasswordResetScreen = ({route}: ScreenProps<'PasswordReset'>) => {
       submitLabel={t('account.code.send')}
       onSubmit={handleSubmit}
       isSubmitting={isPending}>
-      <AuthHeading
+      <FormHeading
         title={t('account.passwordReset.heading')}
         description={t('account.passwordReset.description')}
       />
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.fields.email')}
         returnKeyType="send"
         onSubmitEditing={handleSubmit}
       />

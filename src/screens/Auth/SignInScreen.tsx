@@ -3,6 +3,8 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import EmailField from '../../components/account/EmailField';
+import FormHeading from '../../components/account/FormHeading';
 import Button from '../../components/ui/Button';
 import FormScreen from '../../components/ui/form/FormScreen';
 import FormTextField from '../../components/ui/form/FormTextField';
@@ -10,8 +12,6 @@ import {useSignIn} from '../../hooks/useAuth';
 import type {ScreenProps} from '../../navigation/routes';
 import {setFieldErrors} from '../../services/api/setFieldErrors';
 import {createAccountSchemas} from '../../utils/accountSchemas';
-import AuthHeading from './AuthHeading';
-import {EMAIL_INPUT_PROPS} from './emailInputProps';
 
 const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
   const {t} = useTranslation();
@@ -38,15 +38,13 @@ const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
       submitLabel={t('auth.signIn')}
       onSubmit={handleSubmit}
       isSubmitting={signIn.isPending}>
-      <AuthHeading
+      <FormHeading
         title={t('auth.signInForm.heading')}
         description={t('auth.signInForm.description')}
       />
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.fields.email')}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

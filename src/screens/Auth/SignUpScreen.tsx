@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 
+import EmailField from '../../components/account/EmailField';
+import FormHeading from '../../components/account/FormHeading';
 import Button from '../../components/ui/Button';
 import FormCityField from '../../components/ui/form/FormCityField';
 import FormScreen from '../../components/ui/form/FormScreen';
 import FormTextField from '../../components/ui/form/FormTextField';
-import {useOpenServerPage} from '../../hooks/useOpenServerPage';
 import {useSignUp} from '../../hooks/useAuth';
+import {useOpenServerPage} from '../../hooks/useOpenServerPage';
 import {getLanguage} from '../../i18n/i18n';
 import {limits} from '../../services/api/generated/limits.gen';
 import {setFieldErrors} from '../../services/api/setFieldErrors';
-import AuthHeading from './AuthHeading';
-import {EMAIL_INPUT_PROPS} from './emailInputProps';
 import HandleField from './HandleField';
 import {useSignUpForm} from './useSignUpForm';
 
@@ -35,7 +35,7 @@ const SignUpScreen = () => {
       onSubmit={handleSubmit}
       isSubmitting={signUp.isPending}
       hasUnsavedChanges={form.formState.isDirty}>
-      <AuthHeading
+      <FormHeading
         title={t('auth.signUpForm.heading')}
         description={t('auth.signUpForm.description')}
       />
@@ -50,11 +50,9 @@ const SignUpScreen = () => {
         onSubmitEditing={() => form.setFocus('handle')}
       />
       <HandleField form={form} />
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.fields.email')}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

@@ -5,15 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import CurrentPasswordField from '../../components/account/CurrentPasswordField';
+import EmailField from '../../components/account/EmailField';
+import FormHeading from '../../components/account/FormHeading';
 import FormScreen from '../../components/ui/form/FormScreen';
-import FormTextField from '../../components/ui/form/FormTextField';
 import {useSendEmailChangeCode} from '../../hooks/useAccount';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {EmailChangeCodeRequest} from '../../services/api/generated/types.gen';
 import {setFieldErrors} from '../../services/api/setFieldErrors';
 import {createAccountSchemas} from '../../utils/accountSchemas';
-import AuthHeading from '../Auth/AuthHeading';
-import {EMAIL_INPUT_PROPS} from '../Auth/emailInputProps';
 import EmailCodeForm from './EmailCodeForm';
 
 const EmailChangeScreen = () => {
@@ -58,14 +57,13 @@ const EmailChangeScreen = () => {
       submitLabel={t('account.code.send')}
       onSubmit={handleSubmit}
       isSubmitting={isPending}>
-      <AuthHeading
+      <FormHeading
         title={t('account.emailChange.heading')}
         description={t('account.emailChange.description', {
           email: currentEmail,
         })}
       />
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
         label={t('account.emailChange.newEmail')}

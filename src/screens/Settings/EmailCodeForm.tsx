@@ -3,10 +3,11 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
-import CodeField from '../../components/account/CodeField';
 import CodeActions, {
   type CodeActionsProps,
 } from '../../components/account/CodeActions';
+import CodeField from '../../components/account/CodeField';
+import FormHeading from '../../components/account/FormHeading';
 import FormScreen from '../../components/ui/form/FormScreen';
 import {
   type EmailCodePurpose,
@@ -16,7 +17,6 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {setFieldErrors} from '../../services/api/setFieldErrors';
 import {showSuccessToast} from '../../services/toast';
 import {createAccountSchemas} from '../../utils/accountSchemas';
-import AuthHeading from '../Auth/AuthHeading';
 
 type Props = CodeActionsProps & {purpose: EmailCodePurpose; email: string};
 
@@ -44,7 +44,7 @@ const EmailCodeForm = ({purpose, email, ...actionProps}: Props) => {
       submitLabel={t('common.confirm')}
       onSubmit={handleSubmit}
       isSubmitting={confirmation.isPending}>
-      <AuthHeading
+      <FormHeading
         title={t('account.code.heading')}
         description={t('account.code.description', {email})}
       />

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import CurrentPasswordField from '../../components/account/CurrentPasswordField';
+import FormHeading from '../../components/account/FormHeading';
 import NewPasswordField from '../../components/account/NewPasswordField';
 import AppText from '../../components/ui/AppText';
 import FormScreen from '../../components/ui/form/FormScreen';
@@ -12,7 +13,6 @@ import type {ScreenProps} from '../../navigation/routes';
 import {setFieldErrors} from '../../services/api/setFieldErrors';
 import {showSuccessToast} from '../../services/toast';
 import {createAccountSchemas} from '../../utils/accountSchemas';
-import AuthHeading from '../Auth/AuthHeading';
 
 const PasswordChangeScreen = ({navigation}: ScreenProps<'PasswordChange'>) => {
   const {t} = useTranslation();
@@ -39,7 +39,7 @@ const PasswordChangeScreen = ({navigation}: ScreenProps<'PasswordChange'>) => {
       submitLabel={t('common.save')}
       onSubmit={handleSubmit}
       isSubmitting={passwordChange.isPending}>
-      <AuthHeading
+      <FormHeading
         title={t('account.passwordChange.heading')}
         description={t('account.passwordChange.description')}
       />

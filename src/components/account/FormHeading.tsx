@@ -1,9 +1,9 @@
-import AppText from '../../components/ui/AppText';
-import Column from '../../components/ui/Column';
+import AppText from '../ui/AppText';
+import Column from '../ui/Column';
 
 type Props = {title: string; description: string};
 
-const AuthHeading = ({title, description}: Props) => (
+const FormHeading = ({title, description}: Props) => (
   <Column gap="xs" paddingY="sm">
     <AppText role="heading" variant="tabTitle">
       {title}
@@ -12,4 +12,4 @@ const AuthHeading = ({title, description}: Props) => (
   </Column>
 );
 
-export default AuthHeading;
+export default FormHeading;
