@@ -11,10 +11,10 @@ import {radius, spacing} from '../../theme/metrics';
 
 const AVATAR_SIZE = 44;
 
-type Props = {notification: Notification};
+type Props = Pick<Notification, 'actor' | 'kind'>;
 
 /** The actor's avatar with the kind's icon on it, or the icon alone. */
-const NotificationAvatar = ({notification: {actor, kind}}: Props) => {
+const NotificationAvatar = ({actor, kind}: Props) => {
   const {colors} = useAppTheme();
   const {icon, tone} = NOTIFICATION_ICONS[kind];
   const {foreground, background} = toneColors[tone];

@@ -17,13 +17,14 @@ type Props = {notification: Notification; isNew: boolean};
 const NotificationRow = ({notification, isNew}: Props) => {
   const {t} = useTranslation();
   const {actor, text, preview, isSpoiler, occursAt, createdAt} = notification;
-  const actorName =
-    actor && text.startsWith(actor.displayName) ? actor.displayName : '';
+  // Club news has an actor too, whom its text does not name.
+  const namedActor = actor && text.startsWith(actor.displayName) ? actor : null;
+  const actorName = namedActor?.displayName ?? '';
 
   return (
     <Card onPress={() => openLinkPath(notification.link)}>
       <Row gap="md" align="flex-start">
-        <NotificationAvatar notification={notification} />
+        <NotificationAvatar actor={namedActor} kind={notification.kind} />
         <Column flex gap="xs" style={styles.content}>
           <AppText>
             <AppText variant="bodyStrong">{actorName}</AppText>

@@ -33,7 +33,7 @@ const NotificationsScreen = ({navigation}: ScreenProps<'Notifications'>) => {
         padded
         gap="sm"
         query={query}
-        skeleton={<ListSkeleton variant="user" />}
+        skeleton={<ListSkeleton variant="card" />}
         renderItem={({item}) => (
           <NotificationRow notification={item} isNew={newIds.has(item.id)} />
         )}
