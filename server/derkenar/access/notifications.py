@@ -2,9 +2,7 @@ from sqlalchemy import ColumnElement, and_, or_, select
 
 from derkenar.access.chat import is_message_readable
 from derkenar.access.clubs import is_club_member
-from derkenar.access.content import (
-    is_content_visible,
-)
+from derkenar.access.content import is_content_visible
 from derkenar.access.posts import is_post_visible
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID

@@ -16,7 +16,7 @@ const auth = {
   signUpForm: {
     heading: 'Aramıza katıl',
     description: 'Rafın, kulüplerin ve okur dostların tek yerde.',
-    handleRules: '3–20 karakter: a–z, rakam ve alt çizgi.',
+    handleRules: '3–20 harf, rakam ya da alt çizgi; Türkçe karakter olmadan.',
     handleAvailable: '@{{handle}} senin olabilir.',
     cityHint: 'Yakınındaki kulüpleri ve okurları önce gösteririz.',
   },

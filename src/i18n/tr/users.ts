@@ -28,14 +28,14 @@ const users = {
   },
   lists: {
     followers: {
-      title: 'Takipçiler',
+      title: 'Takipçi',
       countLabel_one: 'takipçi',
       countLabel_other: 'takipçi',
       emptyTitle: 'Henüz takipçi yok',
       emptyMessage: 'Takip eden okurlar burada görünür.',
     },
     following: {
-      title: 'Takip edilenler',
+      title: 'Takip',
       countLabel_one: 'takip',
       countLabel_other: 'takip',
       emptyTitle: 'Henüz takip edilen yok',
