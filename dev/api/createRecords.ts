@@ -1,4 +1,3 @@
-import {createAccountRecords} from './fixtures/account';
 import {createAuthRecords} from './fixtures/auth';
 import {createBooksRecords} from './fixtures/books';
 import {createCatalogRecords} from './fixtures/catalog';
@@ -13,7 +12,6 @@ import {createPollsRecords} from './fixtures/polls';
 import {createPostsRecords} from './fixtures/posts';
 import {createReadingsRecords} from './fixtures/readings';
 import {createSafetyRecords} from './fixtures/safety';
-import {createSettingsRecords} from './fixtures/settings';
 import {createShelfRecords} from './fixtures/shelf';
 import {createUsersRecords} from './fixtures/users';
 import {createVideoRecords} from './fixtures/video';
@@ -21,7 +19,6 @@ import {createVideoRecords} from './fixtures/video';
 export type Records = ReturnType<typeof createRecords>;
 
 export const createRecords = () => ({
-  ...createAccountRecords(),
   ...createAuthRecords(),
   ...createBooksRecords(),
   ...createCatalogRecords(),
@@ -36,7 +33,6 @@ export const createRecords = () => ({
   ...createPostsRecords(),
   ...createReadingsRecords(),
   ...createSafetyRecords(),
-  ...createSettingsRecords(),
   ...createShelfRecords(),
   ...createUsersRecords(),
   ...createVideoRecords(),

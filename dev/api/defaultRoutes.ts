@@ -13,7 +13,6 @@ import {pollsRoutes} from './routes/polls';
 import {postsRoutes} from './routes/posts';
 import {readingsRoutes} from './routes/readings';
 import {safetyRoutes} from './routes/safety';
-import {settingsRoutes} from './routes/settings';
 import {shelfRoutes} from './routes/shelf';
 import {usersRoutes} from './routes/users';
 import {videoRoutes} from './routes/video';
@@ -35,7 +34,6 @@ export const defaultRoutes: Routes = {
   ...postsRoutes,
   ...readingsRoutes,
   ...safetyRoutes,
-  ...settingsRoutes,
   ...shelfRoutes,
   ...usersRoutes,
   ...videoRoutes,

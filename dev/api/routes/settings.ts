@@ -1,3 +1,0 @@
-import type {Routes} from '../types';
-
-export const settingsRoutes: Routes = {};
