@@ -20,7 +20,7 @@ test('following a user found without Turkish letters fills the feed', async ({
     .getByPlaceholder('Name or handle')
     .fill(`ISIK ogut ${author.handle}`);
   await expect(
-    page.getByRole('heading', {name: 'New to Derkenar'}),
+    page.getByRole('heading', {name: 'Readers to meet'}),
   ).toBeHidden();
   await page.getByRole('button', {name: 'Follow Işık Öğütçü'}).click();
   await page.getByRole('button', {name: 'Back'}).click();

@@ -2,6 +2,7 @@ import {randomBytes} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
+import {signOut} from '../../src/services/api/generated/sdk.gen';
 import {captureScreen} from './support/captureScreen';
 
 const fillSignUpForm = async (page: Page, t: TFunction) => {
@@ -23,10 +24,16 @@ captureScreen('welcome', {
   treatments: ['large-text'],
 });
 
+captureScreen('session-expired', {
+  link: '/',
+  prepare: ({client}) => signOut({client}),
+  treatments: ['large-text'],
+});
+
 captureScreen('sign-in', {
   user: null,
   link: '/sign-in',
-  treatments: ['offline'],
+  treatments: ['offline', 'large-text'],
 });
 
 captureScreen('sign-in-refused', {

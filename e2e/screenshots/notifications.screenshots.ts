@@ -13,6 +13,8 @@ captureScreen('inbox', {
     'empty',
     'error',
     'offline',
+    'loading-next-page',
+    'failed-next-page',
     'longest-text',
     'large-text',
   ],
@@ -29,4 +31,5 @@ captureScreen('push-banner', {
       .getByRole('button', {name: t('notifications.dismiss')})
       .waitFor();
   },
+  treatments: ['large-text'],
 });

@@ -1,6 +1,9 @@
 import {captureScreen} from './support/captureScreen';
 
-captureScreen('settings', {link: '/settings', treatments: ['large-text']});
+captureScreen('settings', {
+  link: '/settings',
+  treatments: ['suspended', 'large-text'],
+});
 captureScreen('settings-moderator', {user: 'nurarslan', link: '/settings'});
 captureScreen('theme-sheet', {
   link: '/settings',
@@ -11,5 +14,5 @@ captureScreen('notification-settings', {
   user: 'new',
   link: '/settings/notifications',
   request: '/me/notification-settings',
-  treatments: ['loading', 'error', 'large-text'],
+  treatments: ['loading', 'error', 'offline', 'large-text'],
 });
