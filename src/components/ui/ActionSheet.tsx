@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import BottomSheet from './BottomSheet';
 import type {IconName} from './icons';
@@ -23,23 +24,30 @@ type Props = {
 };
 
 /** A menu that closes itself when an action is chosen. */
-const ActionSheet = ({actions, children, ...sheetProps}: Props) => (
-  <BottomSheet {...sheetProps} padded={false}>
-    {children}
-    {actions
-      .filter(action => !!action)
-      .map(({label, onPress, ...rowProps}) => (
-        <ListRow
-          key={label}
-          {...rowProps}
-          title={label}
-          onPress={() => {
-            sheetProps.onClose();
-            onPress();
-          }}
-        />
-      ))}
-  </BottomSheet>
-);
+const ActionSheet = ({actions, children, ...sheetProps}: Props) => {
+  const {t} = useTranslation();
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      accessibilityLabel={sheetProps.title ?? t('common.menu')}
+      padded={false}>
+      {children}
+      {actions
+        .filter(action => !!action)
+        .map(({label, onPress, ...rowProps}) => (
+          <ListRow
+            key={label}
+            {...rowProps}
+            title={label}
+            onPress={() => {
+              sheetProps.onClose();
+              onPress();
+            }}
+          />
+        ))}
+    </BottomSheet>
+  );
+};
 
 export default ActionSheet;

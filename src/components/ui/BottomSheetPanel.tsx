@@ -23,6 +23,8 @@ export type BottomSheetProps = {
   visible: boolean;
   onClose: () => void;
   title?: string;
+  /** Names a sheet without a title for screen readers. */
+  accessibilityLabel?: string;
   /** Adds the gutters and a gap between the children. False for list rows. */
   padded?: boolean;
   /** Fills the screen's height and leaves scrolling to the children. */
@@ -38,7 +40,6 @@ const SheetHeader = ({
 }: Pick<BottomSheetProps, 'title' | 'onClose'>) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
-  useAnnouncement(title);
 
   return (
     <>
@@ -70,6 +71,7 @@ const BottomSheetPanel = ({
   visible,
   onClose,
   title,
+  accessibilityLabel = title,
   padded = true,
   fullHeight,
   footer,
@@ -81,6 +83,7 @@ const BottomSheetPanel = ({
   const maxWidth = useContentWidth();
   const [height, setHeight] = useState(useWindowDimensions().height);
   const {dragOffset, panHandlers} = useDragToClose(visible, onClose);
+  useAnnouncement(accessibilityLabel);
   const slideOffset = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [height, 0],
@@ -97,7 +100,7 @@ const BottomSheetPanel = ({
     <View style={[styles.container, {paddingTop: insets.top + spacing.sm}]}>
       <Animated.View
         role="dialog"
-        aria-label={title}
+        aria-label={accessibilityLabel}
         onLayout={event => setHeight(event.nativeEvent.layout.height)}
         style={[styles.panel, fullHeight && flexStyles.fill, panelStyle]}>
         <View {...panHandlers}>
