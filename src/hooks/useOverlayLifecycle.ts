@@ -2,6 +2,7 @@ import {NavigationContext} from '@react-navigation/native';
 import {useContext, useLayoutEffect} from 'react';
 import {BackHandler, Keyboard, Platform} from 'react-native';
 
+import {hideToast} from '../services/toast';
 import {registerOverlay} from '../stores/overlayStore';
 import {useLatestRef} from './useLatestRef';
 
@@ -26,7 +27,9 @@ export const useOverlayLifecycle = (
       onCloseRef.current();
       return true;
     };
+    // Either would cover the overlay's controls.
     Keyboard.dismiss();
+    hideToast();
     const unregisterOverlay = registerOverlay();
     const removeBlurListener = navigation?.addListener('blur', handleClose);
     const backSubscription =

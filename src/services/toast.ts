@@ -29,6 +29,8 @@ export const showToast = (options: ToastOptions): void => {
   AccessibilityInfo.announceForAccessibility(options.message);
 };
 
+export const hideToast = (): void => Toast.hide();
+
 export const showSuccessToast = (message: string): void =>
   showToast({message, kind: 'success'});
 

@@ -5,6 +5,7 @@ import {AccessibilityInfo, BackHandler, Platform} from 'react-native';
 import {renderComponent} from '../../../dev/testing/renderComponent';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {showErrorToast} from '../../services/toast';
+import {durationsMs} from '../../theme/metrics';
 import ActionSheet from './ActionSheet';
 import AppText from './AppText';
 import BottomSheet from './BottomSheet';
@@ -89,6 +90,16 @@ it('closes when another screen opens', async () => {
   act(() => navigation.navigate('Next'));
 
   expect(screen.queryByText('Menu')).toBeNull();
+});
+
+it('dismisses an earlier toast', async () => {
+  await renderComponent(<Sheets />);
+  act(() => showErrorToast('Saving failed'));
+
+  pressButton('Open');
+  act(() => jest.advanceTimersByTime(durationsMs.slow));
+
+  expect(screen.queryByText('Saving failed')).toBeNull();
 });
 
 it('leaves a toast accessible', async () => {
