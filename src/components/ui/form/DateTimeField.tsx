@@ -47,7 +47,7 @@ const DateTimeField = ({
 
   return (
     <Field {...fieldProps}>
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <View style={styles.date}>
           <PickerButton
             icon="calendar"
@@ -88,8 +88,9 @@ const DateTimeField = ({
 };
 
 const styles = StyleSheet.create({
-  date: {flex: 3},
-  time: {flex: 2},
+  // The date takes the spare width of a shared line; with large text each fills its own.
+  date: {flexGrow: 1000, maxWidth: '100%'},
+  time: {flexGrow: 1, minWidth: '38%', maxWidth: '100%'},
 });
 
 export default DateTimeField;

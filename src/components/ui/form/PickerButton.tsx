@@ -43,7 +43,7 @@ const PickerButton = ({
         onPress={() => onPress()}
         style={styles.button}>
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
-        <AppText flex color={value ? 'text' : 'textSecondary'}>
+        <AppText color={value ? 'text' : 'textSecondary'} style={styles.value}>
           {value || placeholder}
         </AppText>
         {showChevron && (
@@ -65,13 +65,16 @@ const PickerButton = ({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: INPUT_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
   },
+  value: {flexGrow: 1},
 });
 
 export default PickerButton;
