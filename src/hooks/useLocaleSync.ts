@@ -1,10 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../context/ServicesContext';
+import {getLanguage} from '../i18n/i18n';
 import type {Language} from '../i18n/languages';
 import {updateCurrentUser} from '../services/api/generated/sdk.gen';
-import {usePreferencesStore} from '../stores/preferencesStore';
 import {setCurrentUser} from '../stores/sessionStore';
 import {useCurrentUser} from './useCurrentUser';
 import {useIsOnline} from './useIsOnline';
@@ -14,10 +14,9 @@ import {useIsOnline} from './useIsOnline';
  * A failed attempt is repeated at the next start or reconnection.
  */
 export const useLocaleSync = (): void => {
-  const services = useServices();
-  const language =
-    usePreferencesStore(state => state.language) ??
-    services.getDeviceLanguage();
+  // Subscribes to changes of the language.
+  useTranslation();
+  const language = getLanguage();
   const savedLocale = useCurrentUser().locale;
   const isOnline = useIsOnline();
   const {mutate: saveLocale} = useMutation({
