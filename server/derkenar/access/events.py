@@ -8,7 +8,7 @@ from derkenar.access.viewer import CURRENT_TIME, VIEWER_ID
 from derkenar.database import add_row_lock
 from derkenar.errors.events import EventCancelledError, EventEndedError
 from derkenar.models.club import Club
-from derkenar.models.event import Event, EventState, Rsvp
+from derkenar.models.event import Event, EventState, Rsvp, WaitlistEntry
 from derkenar.models.user import User
 from derkenar.utils.clock import get_current_time
 
@@ -21,10 +21,12 @@ LOCKED_EVENT = add_row_lock(select(Event).where(HAS_EVENT_ID), Event)
 
 
 def is_event_visible() -> ColumnElement[bool]:
-    """An RSVP keeps the event of a closed club visible, so its cancellation notice opens."""
+    """A closed club's event stays visible to those who receive its cancellation notice."""
+    is_on_waitlist = and_(WaitlistEntry.event_id == Event.id, WaitlistEntry.user_id == VIEWER_ID)
     return or_(
         exists().where(Club.id == Event.club_id, is_club_visible()).correlate(Event),
         exists().where(Rsvp.event_id == Event.id, Rsvp.user_id == VIEWER_ID).correlate(Event),
+        exists().where(is_on_waitlist).correlate(Event),
     )
 
 

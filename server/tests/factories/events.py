@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from derkenar.models.event import Event, EventKind, Rsvp, RsvpAnswer
+from derkenar.models.event import Event, EventKind, Rsvp, RsvpAnswer, WaitlistEntry
 from derkenar.utils.clock import get_current_time
 from tests.factories.rows import save_row
 
@@ -25,6 +25,11 @@ def create_meetup(club, **overrides):
 def add_attendee(event, user):
     event.going_count = Event.going_count + 1
     save_row(Rsvp(event_id=event.id, user_id=user.id, answer=RsvpAnswer.GOING))
+    return user
+
+
+def add_waitlist_entry(event, user):
+    save_row(WaitlistEntry(event_id=event.id, user_id=user.id))
     return user
 
 

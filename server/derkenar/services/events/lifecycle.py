@@ -19,7 +19,11 @@ from derkenar.models.notification import NotificationKind
 from derkenar.models.user import User
 from derkenar.schemas.events import CreateEventRequest, UpdateEventRequest
 from derkenar.services.clubs.changes import emit_club_change
-from derkenar.services.events.notifications import notify_about_event, select_attendee_ids
+from derkenar.services.events.notifications import (
+    notify_about_event,
+    select_attendee_ids,
+    select_waitlist_user_ids,
+)
 from derkenar.services.events.reminders import get_next_reminder_time
 from derkenar.services.events.rsvps import promote_waitlist
 from derkenar.services.video.calls import end_event_call, reopen_event_call
@@ -53,6 +57,7 @@ def update_event(actor: User, event_id: UUID, request: UpdateEventRequest) -> No
     require_upcoming(event)
 
     stored_values = {name: getattr(event, name) for name in UpdateEventRequest.model_fields}
+    # An omitted `is_online` is None, so that a workshop's new `location` decides it.
     requested_values = request.model_dump(exclude_unset=True) | {"is_online": request.is_online}
     values = validate_values(stored_values | requested_values)
     if request.book_id != event.book_id:
@@ -95,7 +100,8 @@ def apply_cancellation(event: Event) -> None:
         event,
         {"state": EventState.CANCELLED, "reminder_due_at": None, "revision": event.revision + 1},
     )
-    notify_about_event(select_attendee_ids(event), event, NotificationKind.EVENT_CANCELLED)
+    for user_ids in (select_attendee_ids(event), select_waitlist_user_ids(event)):
+        notify_about_event(user_ids, event, NotificationKind.EVENT_CANCELLED)
     end_event_call(event.id)
 
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from derkenar.models.event import Event, Rsvp, RsvpAnswer
+from derkenar.models.event import Event, Rsvp, RsvpAnswer, WaitlistEntry
 from derkenar.models.notification import NotificationKind
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
@@ -11,6 +11,10 @@ from derkenar.services.realtime import UserIds
 
 def select_attendee_ids(event: Event) -> Select[UUID]:
     return select(Rsvp.user_id).where(Rsvp.event_id == event.id, Rsvp.answer == RsvpAnswer.GOING)
+
+
+def select_waitlist_user_ids(event: Event) -> Select[UUID]:
+    return select(WaitlistEntry.user_id).where(WaitlistEntry.event_id == event.id)
 
 
 def build_event_link(event: Event) -> str:

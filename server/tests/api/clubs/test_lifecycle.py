@@ -5,7 +5,7 @@ import pytest
 
 from derkenar.models.club import Club, MembershipRole
 from tests.factories.clubs import add_member, add_request, create_club
-from tests.factories.events import add_attendee, create_event
+from tests.factories.events import add_attendee, add_waitlist_entry, create_event
 from tests.factories.media import create_media
 from tests.factories.posts import create_post
 from tests.factories.users import create_suspended_user
@@ -139,14 +139,15 @@ def test_deletion_cancels_future_events_only(club, owner_client):
     assert [reload_row(event).state for event in events] == ["cancelled", "scheduled"]
 
 
-def test_deletion_sends_attendees_a_cancellation_that_opens(club, owner_client):
+@pytest.mark.parametrize("add_to_event", [add_attendee, add_waitlist_entry])
+def test_deletion_sends_a_cancellation_that_opens(club, owner_client, add_to_event):
     event = create_event(club)
-    attendee = add_attendee(event, add_member(club))
+    member = add_to_event(event, add_member(club))
 
     owner_client.delete(f"/clubs/{club.id}")
 
-    assert list_notification_kinds(attendee) == ["event_cancelled"]
-    assert get_event(event, attendee)["state"] == "cancelled"
+    assert list_notification_kinds(member) == ["event_cancelled"]
+    assert get_event(event, member)["state"] == "cancelled"
 
 
 @pytest.mark.parametrize("field", ["description", "rules"])

@@ -3,10 +3,9 @@ from functools import partial
 
 import pytest
 
-from derkenar.models.event import EventState, WaitlistEntry
+from derkenar.models.event import EventState
 from tests.factories.clubs import add_member
-from tests.factories.events import add_attendee, create_event
-from tests.factories.rows import save_row
+from tests.factories.events import add_attendee, add_waitlist_entry, create_event
 from tests.factories.users import create_suspended_user
 from tests.support.clients import create_client, get_error, run_concurrently
 from tests.support.clubs import get_event, send_rsvp
@@ -127,8 +126,7 @@ def test_member_who_left_the_waitlist_or_club_is_not_promoted(club, full_event, 
 
 
 def test_promotion_skips_a_suspended_member(club, full_event, client):
-    suspended = add_member(club, create_suspended_user())
-    save_row(WaitlistEntry(event_id=full_event.id, user_id=suspended.id))
+    add_waitlist_entry(full_event, add_member(club, create_suspended_user()))
     second = add_waiting_member(club, full_event)
 
     send_rsvp(client, full_event, "not_going")
