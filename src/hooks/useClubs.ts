@@ -20,6 +20,7 @@ import type {
 } from '../services/api/generated/types.gen';
 import {
   refreshAllClubQueries,
+  refreshClubMembers,
   refreshClubQueries,
 } from '../services/query/clubCache';
 import {
@@ -105,6 +106,9 @@ export const useClubUpdates = (): void => {
   useSocketReconnect(() => refreshAllClubQueries(queryClient));
   useSocketEvent('club:changed', ({clubId}) =>
     refreshClubQueries(queryClient, clubId),
+  );
+  useSocketEvent('members:changed', ({clubId}) =>
+    refreshClubMembers(queryClient, clubId),
   );
 };
 

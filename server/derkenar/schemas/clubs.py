@@ -140,6 +140,6 @@ class InvitationSchema(ResponseModel):
 
 
 class ClubChangedSchema(ResponseModel):
-    """The club, one of its events or the recipient's membership has changed."""
+    """The club, one of its events or one of its memberships has changed."""
 
     club_id: UUID

@@ -62,6 +62,7 @@ class ServerEvents(BaseModel):
     call_changed: ClubCallSchema = Field(alias="call:changed")
     channel_status: ChannelStatusSchema = Field(alias="channel:status")
     club_changed: ClubChangedSchema = Field(alias="club:changed")
+    members_changed: ClubChangedSchema = Field(alias="members:changed")
     message_changed: MessageChangedSchema = Field(alias="message:changed")
     message_new: MessageSchema = Field(alias="message:new")
     moderation_changed: ModerationChangedSchema = Field(alias="moderation:changed")

@@ -75,7 +75,7 @@ it('stays on the touched member list when a request arrives', async () => {
   await waitForSocket();
 
   club.requestCount = 7;
-  api.emit('club:changed', {clubId: club.id});
+  api.emit('members:changed', {clubId: club.id});
 
   await screen.findByText('7');
   expect(screen.getByText('Mert')).toBeOnTheScreen();

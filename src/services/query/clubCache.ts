@@ -6,23 +6,35 @@ import {postKeys} from '../queryKeys/posts';
 import {readingKeys} from '../queryKeys/readings';
 import {videoKeys} from '../queryKeys/video';
 
+const refetchQueries = async (queryClient: QueryClient, queryKey: QueryKey) => {
+  // Invalidation alone lets a first load finish with data from before the change.
+  await queryClient.cancelQueries({queryKey});
+  await queryClient.invalidateQueries({queryKey});
+};
+
+/** Refetches a club, its member lists and the lists that show its card. */
+export const refreshClubMembers = async (
+  queryClient: QueryClient,
+  clubId: string,
+): Promise<void> => {
+  await Promise.all([
+    refetchQueries(queryClient, clubKeys.club(clubId)),
+    refetchQueries(queryClient, clubKeys.lists),
+  ]);
+};
+
 /** Refetches what depends on a club, its events, its readings or the user's membership in it. */
 export const refreshClubQueries = async (
   queryClient: QueryClient,
   clubId: string,
 ): Promise<void> => {
-  const refetchQueries = async (queryKey: QueryKey) => {
-    // Invalidation alone lets a first load finish with data from before the change.
-    await queryClient.cancelQueries({queryKey});
-    await queryClient.invalidateQueries({queryKey});
-  };
-
-  refetchQueries(postKeys.lists);
-  await Promise.all(
-    [clubKeys.club(clubId), clubKeys.lists, eventKeys.all, readingKeys.all].map(
-      refetchQueries,
-    ),
-  );
+  // Not awaited: a feed of many pages would keep the caller's button pending.
+  refetchQueries(queryClient, postKeys.lists);
+  await Promise.all([
+    refreshClubMembers(queryClient, clubId),
+    refetchQueries(queryClient, eventKeys.all),
+    refetchQueries(queryClient, readingKeys.all),
+  ]);
 };
 
 /** Refetches every query that a missed club, call or reading event would have changed. */

@@ -11,7 +11,7 @@ from derkenar.integrations.rate_limits import enforce_rate_limit
 from derkenar.models.club import Club, Membership, MembershipState
 from derkenar.models.notification import NotificationKind
 from derkenar.models.user import User
-from derkenar.services.clubs.changes import emit_club_change, notify_about_club
+from derkenar.services.clubs.changes import emit_members_change, notify_about_club
 from derkenar.services.clubs.memberships import activate_memberships, set_membership_state
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
@@ -28,7 +28,7 @@ def submit_request(actor: User, club: Club, membership: Membership, note: str) -
         NotificationKind.JOIN_REQUESTED, f"clubs/{club.id}/members", actor, subject=club.name
     )
     notify_users(select_admin_ids(club.id), content)
-    emit_club_change(select_admin_ids(club.id), club.id)
+    emit_members_change(club)
 
 
 def list_requests(club: Club, *conditions: ColumnElement[bool]) -> Sequence[Membership]:
@@ -52,3 +52,4 @@ def decline_requests(club: Club, requests: Sequence[Membership]) -> None:
         set_membership_state(request, MembershipState.LEFT)
     user_ids = [request.user_id for request in requests]
     notify_about_club(user_ids, club, NotificationKind.JOIN_DECLINED)
+    emit_members_change(club)

@@ -11,7 +11,7 @@ from derkenar.models.club import Club, Membership, MembershipRole, MembershipSta
 from derkenar.models.notification import NotificationKind
 from derkenar.models.user import User
 from derkenar.schemas.clubs import JoinDecision, JoinDecisionRequest, UpdateMemberRequest
-from derkenar.services.clubs.changes import emit_club_change, notify_about_club
+from derkenar.services.clubs.changes import emit_club_change, emit_members_change, notify_about_club
 from derkenar.services.clubs.join_requests import accept_requests, decline_requests, list_requests
 from derkenar.services.clubs.memberships import end_membership, transfer_ownership
 
@@ -84,6 +84,7 @@ def change_role(actor: User, club: Club, membership: Membership, role: Membershi
         transfer_ownership(club, membership)
         return
     update_row(membership, {"role": role})
+    emit_members_change(club)
     if role == MembershipRole.ADMIN:
         notify_about_club([membership.user_id], club, NotificationKind.ADMIN_APPOINTED)
     else:

@@ -9,7 +9,7 @@ from derkenar.extensions import db
 from derkenar.models.club import Club, Membership, MembershipRole, MembershipState
 from derkenar.models.notification import NotificationKind
 from derkenar.models.user import User
-from derkenar.services.clubs.changes import emit_club_change, notify_about_club
+from derkenar.services.clubs.changes import emit_club_change, emit_members_change, notify_about_club
 from derkenar.services.events.rsvps import withdraw_from_upcoming_events
 from derkenar.services.video.calls import end_user_calls
 from derkenar.utils.clock import get_current_time
@@ -37,6 +37,7 @@ def activate_memberships(club: Club, memberships: Sequence[Membership]) -> None:
     for membership in memberships:
         set_membership_state(membership, MembershipState.ACTIVE)
     update_row(club, {"member_count": club.member_count + len(memberships)})
+    emit_members_change(club)
 
 
 def end_membership(club: Club, membership: Membership, state: MembershipState) -> None:
@@ -52,6 +53,7 @@ def end_membership(club: Club, membership: Membership, state: MembershipState) -
         withdraw_from_upcoming_events(membership.user_id, club.id)
         end_user_calls(membership.user_id, club.id)
     emit_club_change([membership.user_id], club.id)
+    emit_members_change(club)
 
 
 def transfer_ownership(club: Club, successor: Membership) -> None:
@@ -61,3 +63,4 @@ def transfer_ownership(club: Club, successor: Membership) -> None:
     update_row(successor, {"role": MembershipRole.OWNER})
     update_row(club, {"owner_id": successor.user_id})
     notify_about_club([successor.user_id], club, NotificationKind.OWNERSHIP_TRANSFERRED)
+    emit_members_change(club)

@@ -2,9 +2,9 @@ from functools import partial
 
 from derkenar.models.club import Membership, MembershipRole, MembershipState
 from derkenar.utils.clock import get_current_time
-from tests.factories.clubs import add_member
+from tests.factories.clubs import add_member, add_request
 from tests.factories.users import create_user
-from tests.support.clients import create_client, get_error, run_concurrently
+from tests.support.clients import connect_socket, create_client, get_error, run_concurrently
 from tests.support.clubs import get_membership
 from tests.support.database import count_rows, reload_row
 from tests.support.notifications import list_notification_kinds
@@ -122,3 +122,20 @@ def test_departure_time_survives_a_later_request(client, user, approval_club):
     client.put(f"/clubs/{approval_club.id}/membership")
 
     assert count_rows(Membership, Membership.left_at.is_not(None)) == 1
+
+
+def test_join_reaches_the_open_app_of_an_admin(client, club, owner):
+    socket = connect_socket(owner)
+
+    client.put(f"/clubs/{club.id}/membership")
+
+    assert socket.get_payloads("members:changed") == [{"clubId": str(club.id)}]
+
+
+def test_withdrawn_request_reaches_the_open_app_of_an_admin(client, user, approval_club, owner):
+    add_request(approval_club, user)
+    socket = connect_socket(owner)
+
+    client.delete(f"/clubs/{approval_club.id}/membership")
+
+    assert socket.get_payloads("members:changed") == [{"clubId": str(approval_club.id)}]

@@ -938,7 +938,7 @@ export type ClubCall = {
 /**
  * ClubChangedSchema
  *
- * The club, one of its events or the recipient's membership has changed.
+ * The club, one of its events or one of its memberships has changed.
  */
 export type ClubChanged = {
     /**
@@ -3600,6 +3600,7 @@ export type ServerEvents = {
     'call:changed': ClubCall;
     'channel:status': ChannelStatus;
     'club:changed': ClubChanged;
+    'members:changed': ClubChanged;
     'message:changed': MessageChanged;
     'message:new': Message;
     'moderation:changed': ModerationChanged;
@@ -6567,6 +6568,7 @@ export type ServerEventsWritable = {
     'call:changed': ClubCall;
     'channel:status': ChannelStatus;
     'club:changed': ClubChanged;
+    'members:changed': ClubChanged;
     'message:changed': MessageChanged;
     'message:new': MessageWritable;
     'moderation:changed': ModerationChangedWritable;
