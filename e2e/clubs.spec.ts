@@ -116,6 +116,22 @@ test('an invitation link survives sign-up and admits without approval', async ({
   await expect(page.getByText('2 members · Approval required')).toBeVisible();
 });
 
+test('the tab strip stays in position when the tab changes', async ({
+  user,
+  openApp,
+}) => {
+  const {id: clubId, name} = await createTestClub(user);
+  const page = await openApp(user, `/clubs/${clubId}`);
+  await page.setViewportSize({width: 320, height: 400});
+  await page.getByText('No upcoming events').scrollIntoViewIfNeeded();
+  await page.getByRole('toolbar').getByText(name).waitFor();
+  const membersTab = page.getByRole('tab', {name: 'Members'});
+
+  await membersTab.click();
+
+  await expect(page.getByText(user.displayName)).toBeInViewport();
+});
+
 test('the owner hands the club over and leaves', async ({user, openApp}) => {
   const {id: clubId} = await createTestClub(user);
   const successor = await createUser();

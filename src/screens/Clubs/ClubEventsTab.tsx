@@ -11,15 +11,23 @@ import Skeleton from '../../components/ui/Skeleton';
 import SkeletonGroup from '../../components/ui/SkeletonGroup';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useClubEvents} from '../../hooks/useEvents';
+import type {ClubEvent} from '../../services/api/generated/types.gen';
 import {radius, spacing} from '../../theme/metrics';
 import {isClubAdmin} from '../../utils/clubMembership';
 import {hasEventEnded} from '../../utils/events';
 import type {ClubTabProps} from './clubTabs';
+import {useInitialScrollOffset} from './useInitialScrollOffset';
 
-const ClubEventsTab = ({club, header, ...listProps}: ClubTabProps) => {
+const ClubEventsTab = ({
+  club,
+  header,
+  getScrollOffset,
+  ...listProps
+}: ClubTabProps) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const query = useClubEvents(club.id);
+  const scrollProps = useInitialScrollOffset<ClubEvent>(getScrollOffset);
   const clubEvents = query.data?.pages.flatMap(page => page.items);
   const firstPastEvent = clubEvents?.find(hasEventEnded);
   const isAdmin = isClubAdmin(club);
@@ -32,6 +40,7 @@ const ClubEventsTab = ({club, header, ...listProps}: ClubTabProps) => {
   return (
     <PaginatedList
       {...listProps}
+      {...scrollProps}
       padded
       gap="sm"
       query={query}

@@ -6,19 +6,28 @@ import ListSkeleton from '../../components/ui/ListSkeleton';
 import PaginatedList from '../../components/ui/PaginatedList';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useClubMembers} from '../../hooks/useClubMembers';
+import type {ClubMember} from '../../services/api/generated/types.gen';
 import {isClubAdmin} from '../../utils/clubMembership';
 import type {ClubTabProps} from './clubTabs';
 import MemberRow from './MemberRow';
 import TabAction from './TabAction';
+import {useInitialScrollOffset} from './useInitialScrollOffset';
 
-const ClubMembersTab = ({club, header, ...listProps}: ClubTabProps) => {
+const ClubMembersTab = ({
+  club,
+  header,
+  getScrollOffset,
+  ...listProps
+}: ClubTabProps) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const query = useClubMembers(club.id);
+  const scrollProps = useInitialScrollOffset<ClubMember>(getScrollOffset);
 
   return (
     <PaginatedList
       {...listProps}
+      {...scrollProps}
       query={query}
       keyExtractor={member => member.userId}
       renderItem={({item}) => <MemberRow member={item} />}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import OverlayHeader from '../../components/ui/OverlayHeader';
@@ -16,7 +16,7 @@ import ClubHeader from './ClubHeader';
 import ClubMembersTab from './ClubMembersTab';
 import ClubMenu from './ClubMenu';
 import ClubPostsTab from './ClubPostsTab';
-import {CLUB_TABS, type ClubTab} from './clubTabs';
+import {CLUB_TABS, type ClubTab, type ClubTabProps} from './clubTabs';
 import LockedChatTab from './LockedChatTab';
 
 const COLLAPSE_OFFSET = 48;
@@ -34,7 +34,8 @@ const ClubOverview = ({club, initialTab}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const refreshClub = useRefreshClub(club.id);
-  const {isCollapsed, onScroll, expand} = useCollapseAtOffset(COLLAPSE_OFFSET);
+  const {isCollapsed, onScroll} = useCollapseAtOffset(COLLAPSE_OFFSET);
+  const scrollOffset = useRef(0);
   const [selectedTab, setSelectedTab] = useState(
     CLUB_TABS.find(value => value === initialTab) ?? 'events',
   );
@@ -42,6 +43,11 @@ const ClubOverview = ({club, initialTab}: Props) => {
   const isMember = isClubMember(club);
   const tab = selectedTab === 'chat' && isMember ? 'events' : selectedTab;
   const TabContent = TAB_COMPONENTS[tab];
+
+  const handleScroll: ClubTabProps['onScroll'] = event => {
+    scrollOffset.current = event.nativeEvent.contentOffset.y;
+    onScroll(event);
+  };
 
   const handleTabChange = (value: ClubTab) => {
     if (value === 'chat' && isMember) {
@@ -51,9 +57,8 @@ const ClubOverview = ({club, initialTab}: Props) => {
         {clubId: club.id, tab: 'chat'},
         {pop: true},
       );
-    } else if (value !== tab) {
+    } else {
       setSelectedTab(value);
-      expand();
     }
   };
 
@@ -73,7 +78,8 @@ const ClubOverview = ({club, initialTab}: Props) => {
       }>
       <TabContent
         club={club}
-        onScroll={onScroll}
+        getScrollOffset={() => scrollOffset.current}
+        onScroll={handleScroll}
         onRefresh={refreshClub}
         header={
           <>

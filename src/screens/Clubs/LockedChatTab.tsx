@@ -2,22 +2,39 @@ import {useTranslation} from 'react-i18next';
 
 import FailedMessagesBanner from '../../components/chat/FailedMessagesBanner';
 import ForbiddenState from '../../components/ui/ForbiddenState';
-import ScrollContent from '../../components/ui/ScrollContent';
+import ItemList from '../../components/ui/ItemList';
 import {getClubChannel} from '../../services/chat/channels';
 import type {ClubTabProps} from './clubTabs';
+import {useInitialScrollOffset} from './useInitialScrollOffset';
 
-const LockedChatTab = ({club, header, onScroll, onRefresh}: ClubTabProps) => {
+const LockedChatTab = ({
+  club,
+  header,
+  getScrollOffset,
+  ...listProps
+}: ClubTabProps) => {
   const {t} = useTranslation();
+  const scrollProps = useInitialScrollOffset(getScrollOffset);
 
   return (
-    <ScrollContent padded={false} onScroll={onScroll} onRefresh={onRefresh}>
-      {header}
-      <FailedMessagesBanner channel={getClubChannel(club)} />
-      <ForbiddenState
-        title={t('clubs.detail.chatLockedTitle')}
-        message={t('clubs.detail.chatLockedMessage')}
-      />
-    </ScrollContent>
+    <ItemList
+      {...listProps}
+      {...scrollProps}
+      items={[]}
+      renderItem={() => null}
+      header={
+        <>
+          {header}
+          <FailedMessagesBanner channel={getClubChannel(club)} />
+        </>
+      }
+      empty={
+        <ForbiddenState
+          title={t('clubs.detail.chatLockedTitle')}
+          message={t('clubs.detail.chatLockedMessage')}
+        />
+      }
+    />
   );
 };
 
