@@ -69,6 +69,17 @@ it('refuses an end that is not after the start', async () => {
   ).toBeOnTheScreen();
 });
 
+it('clears the error of an early end when the start moves before it', async () => {
+  await openNewOnlineEvent();
+  await pickTime('Ends', '2100-01-14T16:00:00Z');
+  await pressButton('Create event');
+  const error = await screen.findByText('The end must be after the start.');
+
+  await pickTime('Starts', '2100-01-14T15:00:00Z');
+
+  await waitFor(() => expect(error).not.toBeOnTheScreen());
+});
+
 it('requires a location for a meetup', async () => {
   await openNewOnlineEvent();
 

@@ -9,17 +9,23 @@ type Props = {control: EventForm['control']};
 
 const EventTimeFields = ({control}: Props) => {
   const {t} = useTranslation();
-  const {field: start} = useController({control, name: 'startsAt'});
+  const {field: start} = useController({
+    control,
+    name: 'startsAt',
+    rules: {deps: 'endsAt'},
+  });
   const {field: end, fieldState: endState} = useController({
     control,
     name: 'endsAt',
   });
 
-  // Moving the start keeps the duration, as in a calendar app.
+  // Moving the start keeps a valid duration, as in a calendar app.
   const handleStartChange = (date: Date | null) => {
     const durationMs = dayjs(end.value).diff(start.value);
     start.onChange(date);
-    end.onChange(dayjs(date).add(durationMs).toDate());
+    if (durationMs > 0) {
+      end.onChange(dayjs(date).add(durationMs).toDate());
+    }
   };
 
   return (
