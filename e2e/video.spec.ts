@@ -160,7 +160,7 @@ test('a raised hand shows on the participant’s tile', async ({joinCall}) => {
   ).toBeVisible();
 });
 
-test('an organizer ends the call for everyone', async ({joinCall}) => {
+test('an admin ends the call for everyone', async ({joinCall}) => {
   const {elif, mert, link} = await createMeeting();
   const elifRoom = await joinCall(elif, link, 'listener');
   const mertPage = (await joinCall(mert, link, 'listener')).owner().page();

@@ -10,7 +10,7 @@ import IconButton from '../ui/IconButton';
 
 type Props = {club: Club};
 
-/** Starts a call for an organizer, and joins a running one for any member. */
+/** Starts a call for an admin, and joins a running one for any member. */
 const ClubCallButton = ({club}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();

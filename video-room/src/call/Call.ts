@@ -59,7 +59,7 @@ export class Call {
       ),
     ];
     this.listenToServer();
-    this.applyOrganizerMute();
+    this.applyAdminMute();
     await Promise.all([this.sendDeviceState(), this.sendSubscription()]);
     const {hasMicrophone, hasCamera} = this.localMedia.store.getState();
     if (hasMicrophone || hasCamera) {
@@ -98,7 +98,7 @@ export class Call {
     this.store.setState(state => applyRoster(state, roster));
 
   private handleStateChange = (state: CallState, previous: CallState): void => {
-    this.applyOrganizerMute();
+    this.applyAdminMute();
     if (
       JSON.stringify(selectSubscription(state)) !==
       JSON.stringify(selectSubscription(previous))
@@ -108,7 +108,7 @@ export class Call {
   };
 
   /** Turns the microphone off too, so that lifting the mute does not broadcast unannounced. */
-  private applyOrganizerMute(): void {
+  private applyAdminMute(): void {
     const isMuted = getOwnParticipant(this.store.getState())?.isMuted;
     if (isMuted && this.localMedia.store.getState().audioTrack) {
       this.localMedia.setMicrophoneOn(false);

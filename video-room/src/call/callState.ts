@@ -110,7 +110,7 @@ export const canModerate = (
   state: CallState,
   target: RosterParticipant,
 ): boolean => {
-  const isOrganizer = (getOwnParticipant(state)?.role ?? 'member') !== 'member';
+  const isAdmin = (getOwnParticipant(state)?.role ?? 'member') !== 'member';
   const isOwn = target.user.id === state.ownUserId;
-  return isOrganizer && target.role !== 'owner' && (!isOwn || target.isMuted);
+  return isAdmin && target.role !== 'owner' && (!isOwn || target.isMuted);
 };

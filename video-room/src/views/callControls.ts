@@ -15,7 +15,7 @@ import {showActionFailure, showActionSheet} from './sheet';
 
 const leaveCall = () => postToApp({type: 'left'});
 
-const showOrganizerLeaveSheet = ({socket}: Call) =>
+const showAdminLeaveSheet = ({socket}: Call) =>
   showActionSheet(texts.leaveTitle, texts.leaveMessage, [
     {label: texts.leave, onSelect: leaveCall},
     {
@@ -40,7 +40,7 @@ export const createCallControls = (call: Call): HTMLElement => {
   const leave = createControl(PhoneOff, texts.leave, () =>
     getParticipant()?.role === 'member'
       ? leaveCall()
-      : showOrganizerLeaveSheet(call),
+      : showAdminLeaveSheet(call),
   );
   hand.classList.add('hand-control');
   leave.classList.add('destructive');

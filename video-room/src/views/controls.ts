@@ -34,7 +34,7 @@ const setToggleState = (button: HTMLElement, isOn: boolean, icon: IconNode) => {
   button.firstChild?.replaceWith(createIcon(icon));
 };
 
-/** The caller sets `disabled`, which in a call also depends on an organizer's mute. */
+/** The caller sets `disabled`, which in a call also depends on an admin's mute. */
 export const createMicrophoneControl = (media: LocalMedia) => {
   const button = createControl(Mic, texts.microphone, () =>
     media.setMicrophoneOn(!media.store.getState().audioTrack),

@@ -49,8 +49,8 @@ const createRow = (call: Call, participant: RosterParticipant) => {
   const {user} = participant;
   const details = [
     user.id === state.ownUserId && texts.you,
-    participant.role !== 'member' && texts.organizer,
-    participant.isMuted && texts.mutedByOrganizer,
+    participant.role !== 'member' && texts.admin,
+    participant.isMuted && texts.mutedByAdmin,
   ].filter(Boolean);
   return createElement(
     'li',
