@@ -12,8 +12,13 @@ export const isEventUpcoming = (event: ClubEvent): boolean =>
 export const isEventInProgress = (event: ClubEvent): boolean =>
   isEventUpcoming(event) && Date.parse(event.startsAt) <= Date.now();
 
+/** Non-members receive no `location`, and learn only whether the event is online. */
+export const formatVenue = (t: TFunction, event: ClubEvent): string =>
+  event.location ??
+  t(event.isOnline ? 'clubs.format.online' : 'clubs.format.in_person');
+
 /** Null when the event has no capacity or no longer takes RSVPs. */
-export const formatFreeSeats = (
+export const formatRemainingCapacity = (
   t: TFunction,
   event: ClubEvent,
 ): string | null => {
@@ -21,7 +26,7 @@ export const formatFreeSeats = (
     return null;
   }
   const count = event.capacity - event.goingCount;
-  return count > 0 ? t('events.seatsLeft', {count}) : t('events.full');
+  return count > 0 ? t('events.remainingCapacity', {count}) : t('events.full');
 };
 
 /** A URL that searches for `location` in the phone's own maps app. */

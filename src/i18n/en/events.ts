@@ -8,11 +8,12 @@ const events: Translation<typeof tr> = {
   past: 'Past',
   cancelled: 'Cancelled',
   inProgress: 'Happening now',
+  waitlisted: 'On the waitlist',
   full: 'No seats left',
   goingCount_one: '{{count, number}} going',
   goingCount_other: '{{count, number}} going',
-  seatsLeft_one: '{{count, number}} seat left',
-  seatsLeft_other: '{{count, number}} seats left',
+  remainingCapacity_one: '{{count, number}} seat left',
+  remainingCapacity_other: '{{count, number}} seats left',
   kinds: {
     meetup: 'Meetup',
     online: 'Online meetup',
@@ -51,7 +52,8 @@ const events: Translation<typeof tr> = {
     duplicate: 'Duplicate event',
     cancel: 'Cancel event',
     cancelTitle: 'Cancel this event?',
-    cancelMessage: 'We’ll tell everyone who is going. This can’t be undone.',
+    cancelMessage:
+      'We’ll tell everyone who is going or on the waitlist. This can’t be undone.',
     keep: 'Keep event',
   },
   attendees: {
@@ -71,9 +73,12 @@ const events: Translation<typeof tr> = {
     location: 'Location',
     locationPlaceholder: 'Name and address of the venue',
     locationHint: 'Only members see the location.',
-    roomNotice: 'The video room opens by itself 15 minutes before the start.',
+    roomNotice:
+      'The video room opens 15 minutes before the start and holds up to 40 people.',
     capacity: 'Capacity',
     capacityPlaceholder: 'No limit',
+    roomCapacityHint:
+      'With a capacity, only those going and the organisers can enter the room.',
     book: 'Book',
     selectBook: 'Choose a book',
     description: 'Description',

@@ -5,11 +5,12 @@ const events = {
   past: 'Geçmiş',
   cancelled: 'İptal edildi',
   inProgress: 'Şu an sürüyor',
+  waitlisted: 'Sıradasın',
   full: 'Yer kalmadı',
   goingCount_one: '{{count, number}} katılımcı',
   goingCount_other: '{{count, number}} katılımcı',
-  seatsLeft_one: '{{count, number}} yer kaldı',
-  seatsLeft_other: '{{count, number}} yer kaldı',
+  remainingCapacity_one: '{{count, number}} yer kaldı',
+  remainingCapacity_other: '{{count, number}} yer kaldı',
   kinds: {
     meetup: 'Buluşma',
     online: 'Çevrim içi buluşma',
@@ -48,7 +49,8 @@ const events = {
     duplicate: 'Kopyasını oluştur',
     cancel: 'Etkinliği iptal et',
     cancelTitle: 'Etkinlik iptal edilsin mi?',
-    cancelMessage: 'Katılan herkese haber vereceğiz. Bunu geri alamazsın.',
+    cancelMessage:
+      'Katılanlara ve sırada bekleyenlere haber vereceğiz. Bunu geri alamazsın.',
     keep: 'Vazgeç',
   },
   attendees: {
@@ -69,9 +71,11 @@ const events = {
     locationPlaceholder: 'Mekânın adı ve adresi',
     locationHint: 'Yeri yalnızca üyeler görür.',
     roomNotice:
-      'Görüntülü oda, başlangıçtan 15 dakika önce kendiliğinden açılır.',
+      'Görüntülü oda, başlangıçtan 15 dakika önce açılır ve en fazla 40 kişi alır.',
     capacity: 'Kontenjan',
     capacityPlaceholder: 'Sınırsız',
+    roomCapacityHint:
+      'Kontenjan koyarsan odaya yalnızca “Katılıyorum” diyenler ve yöneticiler girebilir.',
     book: 'Kitap',
     selectBook: 'Kitap seç',
     description: 'Açıklama',

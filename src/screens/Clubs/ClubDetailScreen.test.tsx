@@ -42,6 +42,15 @@ it('separates past events from upcoming ones', async () => {
   expect(screen.getByText('No upcoming events')).toBeOnTheScreen();
 });
 
+it('shows on an event’s card that the user is on its waitlist', async () => {
+  const club = storeClub({});
+  storeEvent({club, waitlistPosition: 2});
+
+  await renderApp({link: `clubs/${club.id}`});
+
+  expect(await screen.findByText('On the waitlist')).toBeOnTheScreen();
+});
+
 it('says that the members of an approval club are private', async () => {
   api.failRoute('listClubMembers', {status: 403, code: 'members_only'});
 

@@ -8,7 +8,7 @@ import Row from '../../components/ui/Row';
 import AvatarStack from '../../components/users/AvatarStack';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {ClubEvent} from '../../services/api/generated/types.gen';
-import {formatFreeSeats, isEventUpcoming} from '../../utils/events';
+import {formatRemainingCapacity, isEventUpcoming} from '../../utils/events';
 
 type Props = {event: ClubEvent};
 
@@ -24,6 +24,9 @@ const AttendanceCard = ({event}: Props) => {
   const openAttendees = () =>
     navigation.navigate('EventAttendees', {eventId: event.id});
 
+  if (!isUpcoming && goingCount === 0) {
+    return null;
+  }
   return (
     <Card gap="md" onPress={event.viewerRole ? openAttendees : undefined}>
       <Row wrap gap="sm" justify="space-between">
@@ -33,7 +36,7 @@ const AttendanceCard = ({event}: Props) => {
             : title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          {formatFreeSeats(t, event)}
+          {formatRemainingCapacity(t, event)}
         </AppText>
       </Row>
       {isUpcoming && capacity !== null && (

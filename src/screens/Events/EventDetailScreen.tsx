@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import AppText from '../../components/ui/AppText';
+import Card from '../../components/ui/Card';
 import QueryContent from '../../components/ui/QueryContent';
 import {getVisibleData} from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
@@ -17,6 +18,7 @@ import EventActions from './EventActions';
 import EventHeading from './EventHeading';
 import EventNotesCard from './EventNotesCard';
 import EventSchedule from './EventSchedule';
+import EventVenue from './EventVenue';
 import RsvpBar from './RsvpBar';
 
 const EventDetailSkeleton = () => (
@@ -49,16 +51,19 @@ const EventDetailScreen = ({route}: ScreenProps<'EventDetail'>) => {
         {event => (
           <ScrollContent onRefresh={query.refetch}>
             <EventHeading event={event} />
-            <EventSchedule event={event} />
+            <Card gap="md">
+              <EventSchedule event={event} />
+              <EventVenue event={event} />
+            </Card>
             <AttendanceCard event={event} />
-            {event.readingId !== null && (
-              <EventNotesCard readingId={event.readingId} />
-            )}
             {event.description ? (
               <AppText selectable variant="reading">
                 {event.description}
               </AppText>
             ) : null}
+            {event.readingId !== null && (
+              <EventNotesCard readingId={event.readingId} />
+            )}
           </ScrollContent>
         )}
       </QueryContent>

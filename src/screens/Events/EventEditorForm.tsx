@@ -7,6 +7,7 @@ import FormScreen from '../../components/ui/form/FormScreen';
 import FormTextField from '../../components/ui/form/FormTextField';
 import type {CreateEventRequest} from '../../services/api/generated/types.gen';
 import EventBookField from './EventBookField';
+import EventCapacityField from './EventCapacityField';
 import {
   buildEventRequest,
   createEventSchema,
@@ -58,15 +59,7 @@ const EventEditorForm = ({
       />
       <EventVenueFields control={control} />
       <EventTimeFields control={control} />
-      <FormTextField
-        optional
-        control={control}
-        name="capacity"
-        label={t('events.editor.capacity')}
-        placeholder={t('events.editor.capacityPlaceholder')}
-        keyboardType="number-pad"
-        returnKeyType="done"
-      />
+      <EventCapacityField control={control} />
       <EventBookField control={control} />
       <FormTextField
         multiline

@@ -104,11 +104,12 @@ const ClubLoader = ({clubId, startsAt}: ClubLoaderProps) => {
       <AdminEditorFallback title={t('events.editor.newTitle')} query={query} />
     );
   }
+  const kind = club.format === 'online' ? 'online' : 'meetup';
   const book = club.currentReading?.book ?? null;
   return (
     <NewEventEditor
       clubId={clubId}
-      defaultValues={{...getNewEventValues(startsAt), book}}
+      defaultValues={{...getNewEventValues(startsAt), kind, book}}
     />
   );
 };

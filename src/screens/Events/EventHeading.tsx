@@ -12,7 +12,7 @@ import Touchable from '../../components/ui/Touchable';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {ClubEvent} from '../../services/api/generated/types.gen';
 import {layout, spacing} from '../../theme/metrics';
-import {hasEventEnded} from '../../utils/events';
+import {hasEventEnded, isEventInProgress} from '../../utils/events';
 import {EVENT_KIND_ICONS} from './eventKinds';
 
 /** In characters at the default text size. A longer title takes the whole width. */
@@ -30,6 +30,16 @@ const EventNotice = ({event}: Props) => {
         tone="error"
         icon="calendar-x"
         title={t('events.errors.event_cancelled')}
+      />
+    );
+  }
+  if (isEventInProgress(event)) {
+    return (
+      <Banner
+        rounded
+        tone="success"
+        icon="clock"
+        title={t('events.inProgress')}
       />
     );
   }

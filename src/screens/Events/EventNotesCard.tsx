@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
 import Card from '../../components/ui/Card';
-import IconTile from '../../components/ui/IconTile';
-import ListRow from '../../components/ui/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import EventInfoRow from './EventInfoRow';
 
 type Props = {readingId: string};
 
@@ -12,15 +11,13 @@ const EventNotesCard = ({readingId}: Props) => {
   const navigation = useAppNavigation();
 
   return (
-    <Card padded={false}>
-      <ListRow
+    <Card onPress={() => navigation.navigate('MarginNotes', {readingId})}>
+      <EventInfoRow
         showChevron
-        leading={<IconTile icon="notebook-pen" />}
-        title={t('readings.notes.title')}
-        titleVariant="bodyStrong"
-        description={t('readings.notes.eventHint')}
-        onPress={() => navigation.navigate('MarginNotes', {readingId})}
-      />
+        icon="notebook-pen"
+        title={t('readings.notes.title')}>
+        {t('readings.notes.eventHint')}
+      </EventInfoRow>
     </Card>
   );
 };
