@@ -17,6 +17,20 @@ import JoinClubButton from './JoinClubButton';
 
 type Props = {club: Club};
 
+const NextEventLabel = ({startsAt}: {startsAt: string}) => {
+  const {t} = useTranslation();
+
+  return Date.parse(startsAt) <= Date.now() ? (
+    <AppText variant="secondaryStrong" color="success">
+      {t('clubs.eventInProgress')}
+    </AppText>
+  ) : (
+    <AppText variant="secondary" color="textSecondary">
+      {t('clubs.nextEvent', {date: formatDate(startsAt, 'dayMonth')})}
+    </AppText>
+  );
+};
+
 const ClubActivity = ({club}: Props) => {
   const {t} = useTranslation();
 
@@ -27,13 +41,7 @@ const ClubActivity = ({club}: Props) => {
           {t('clubs.requestCount', {count: club.requestCount})}
         </AppText>
       )}
-      {club.nextEvent && (
-        <AppText variant="secondary" color="textSecondary">
-          {t('clubs.nextEvent', {
-            date: formatDate(club.nextEvent.startsAt, 'dayMonth'),
-          })}
-        </AppText>
-      )}
+      {club.nextEvent && <NextEventLabel startsAt={club.nextEvent.startsAt} />}
     </Column>
   );
 };
@@ -75,7 +83,7 @@ const ClubCardFooter = ({club}: Props) => {
       </Row>
       {isClubMember(club) && <ClubUnreadBadge club={club} />}
       {isClubMember(club) && <ChatButton club={club} />}
-      <JoinClubButton club={club} size="small" />
+      <JoinClubButton isInList club={club} />
     </Row>
   );
 };

@@ -4,20 +4,34 @@ import {useJoinClub, useLeaveClub} from '../../hooks/useClubMembers';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {Club} from '../../services/api/generated/types.gen';
 import {showSuccessToast} from '../../services/toast';
+import {joinDetails} from '../../utils/text';
 import Button from '../ui/Button';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import JoinRequestSheet from './JoinRequestSheet';
 
-type Props = {club: Club; size?: 'small' | 'medium'};
+type Props = {
+  club: Club;
+  /** In a list, the button is small and names its club to screen readers. */
+  isInList?: boolean;
+};
 
 /** Joins, asks to join or withdraws the request. Members and removed users get no button. */
-const JoinClubButton = ({club, size}: Props) => {
+const JoinClubButton = ({club, isInList}: Props) => {
   const {t} = useTranslation();
   const joinClub = useJoinClub(club.id);
   const leaveClub = useLeaveClub(club.id);
   const requestSheet = useDisclosure();
   const withdrawDialog = useDisclosure();
   const state = club.membership?.state ?? 'left';
+
+  const getButtonProps = (label: string) =>
+    isInList
+      ? ({
+          label,
+          size: 'small',
+          accessibilityLabel: joinDetails(label, club.name),
+        } as const)
+      : {label};
 
   const handleJoin = () =>
     joinClub.mutate(
@@ -29,26 +43,23 @@ const JoinClubButton = ({club, size}: Props) => {
     <>
       {state === 'left' && club.visibility === 'open' && (
         <Button
-          size={size}
-          label={t('clubs.membership.join')}
+          {...getButtonProps(t('clubs.membership.join'))}
           loading={joinClub.isPending}
           onPress={handleJoin}
         />
       )}
       {state === 'left' && club.visibility === 'approval' && (
         <Button
-          size={size}
-          variant={size === 'small' ? 'tonal' : 'primary'}
-          label={t('clubs.membership.request')}
+          {...getButtonProps(t('clubs.membership.request'))}
+          variant={isInList ? 'tonal' : 'primary'}
           onPress={requestSheet.open}
         />
       )}
       {state === 'requested' && (
         <Button
-          size={size}
+          {...getButtonProps(t('clubs.membership.requested'))}
           variant="secondary"
           icon="hourglass"
-          label={t('clubs.membership.requested')}
           onPress={withdrawDialog.open}
         />
       )}

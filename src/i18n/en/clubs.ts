@@ -8,6 +8,7 @@ const clubs: Translation<typeof tr> = {
   requestCount_one: '{{count, number}} request to join',
   requestCount_other: '{{count, number}} requests to join',
   nextEvent: 'Meets {{date}}',
+  eventInProgress: 'Meeting now',
   openChat: 'Open chat: {{name}}',
   visibility: {
     open: 'Open',

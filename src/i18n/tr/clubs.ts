@@ -5,6 +5,7 @@ const clubs = {
   requestCount_one: '{{count, number}} katılma isteği',
   requestCount_other: '{{count, number}} katılma isteği',
   nextEvent: 'Buluşma: {{date}}',
+  eventInProgress: 'Buluşma sürüyor',
   openChat: 'Sohbeti aç: {{name}}',
   visibility: {
     open: 'Herkese açık',
@@ -166,7 +167,7 @@ const clubs = {
     alreadyMember: 'Bu kulübün üyesisin',
     openClub: 'Kulübü aç',
     notFoundTitle: 'Bu davet geçerli değil',
-    enterAnother: 'Kodu yeniden yaz',
+    enterAnother: 'Davet kodu yaz',
   },
   errors: {
     members_only: 'Burası yalnızca kulübün üyelerine açık.',

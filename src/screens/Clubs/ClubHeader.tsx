@@ -19,6 +19,7 @@ import {spacing} from '../../theme/metrics';
 import {isClubAdmin, isClubMember} from '../../utils/clubMembership';
 import ClubAbout from './ClubAbout';
 import InviteButton from './InviteButton';
+import RemovedMemberBanner from './RemovedMemberBanner';
 
 const BANNER_HEIGHT_BELOW_HEADER = 48;
 const MAX_SHORT_NAME_LENGTH = 24;
@@ -33,14 +34,7 @@ const ClubNotices = ({club}: Props) => {
     return <RemovalNotice />;
   }
   if (club.membership?.state === 'removed') {
-    return (
-      <Banner
-        rounded
-        tone="warning"
-        icon="ban"
-        message={t('clubs.errors.removed_from_club')}
-      />
-    );
+    return <RemovedMemberBanner />;
   }
   return (
     club.requestCount > 0 && (

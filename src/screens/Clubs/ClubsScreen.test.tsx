@@ -16,22 +16,19 @@ it('leads from the empty list to Discover', async () => {
   expect(await screen.findByText(club.name)).toBeOnTheScreen();
 });
 
-it('shows the next event on a card', async () => {
-  storeClub(
-    {},
-    {
-      nextEvent: {
-        id: 'event',
-        title: 'Meeting',
-        startsAt: '2100-01-23T12:00:00',
-      },
-    },
-  );
+it.each([
+  ['2100-01-23T12:00:00', 'Meets 23 January'],
+  ['2020-01-23T12:00:00', 'Meeting now'],
+])(
+  'shows a next event that starts at %s as "%s"',
+  async (startsAt, expectedText) => {
+    storeClub({}, {nextEvent: {id: 'event', title: 'Meeting', startsAt}});
 
-  await renderApp({link: 'clubs'});
+    await renderApp({link: 'clubs'});
 
-  expect(await screen.findByText('Meets 23 January')).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('shows the unread count of the chat on a card', async () => {
   const channel = `club:${storeClub({}).chatChannelId}`;
@@ -73,7 +70,7 @@ it('joins an open club from its card', async () => {
   const club = storeClub(null);
   await renderApp({link: 'clubs?tab=discover'});
 
-  await pressButton('Join');
+  await pressButton(`Join · ${club.name}`);
 
   expect(
     await screen.findByLabelText(`Open chat: ${club.name}`),

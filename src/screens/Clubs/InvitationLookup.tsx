@@ -1,14 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryContent from '../../components/ui/QueryContent';
 import {getVisibleData} from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import Skeleton from '../../components/ui/Skeleton';
-import SkeletonGroup from '../../components/ui/SkeletonGroup';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {
   useAcceptInvitation,
@@ -16,9 +13,9 @@ import {
 } from '../../hooks/useClubInvitations';
 import type {Club} from '../../services/api/generated/types.gen';
 import {showSuccessToast} from '../../services/toast';
-import {radius} from '../../theme/metrics';
 import {isClubMember} from '../../utils/clubMembership';
-import InvitationPreview from './InvitationPreview';
+import InvitationPreview, {InvitationSkeleton} from './InvitationPreview';
+import RemovedMemberBanner from './RemovedMemberBanner';
 
 const InvitationAction = ({club, code}: {club: Club; code: string}) => {
   const {t} = useTranslation();
@@ -32,14 +29,7 @@ const InvitationAction = ({club, code}: {club: Club; code: string}) => {
   };
 
   if (club.membership?.state === 'removed') {
-    return (
-      <Banner
-        rounded
-        tone="warning"
-        icon="ban"
-        message={t('clubs.errors.removed_from_club')}
-      />
-    );
+    return <RemovedMemberBanner />;
   }
   return isClubMember(club) ? (
     <Button label={t('clubs.invitation.openClub')} onPress={openClub} />
@@ -67,11 +57,7 @@ const InvitationLookup = ({code, onEditCode}: Props) => {
       footer={club && <InvitationAction club={club} code={code} />}>
       <QueryContent
         query={query}
-        skeleton={
-          <SkeletonGroup paddingX="lg" paddingY="sm">
-            <Skeleton height={360} borderRadius={radius.card} />
-          </SkeletonGroup>
-        }
+        skeleton={<InvitationSkeleton />}
         notFound={
           <EmptyState
             icon="ticket"

@@ -6,10 +6,29 @@ import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import ScrollContent from '../../components/ui/ScrollContent';
+import Skeleton from '../../components/ui/Skeleton';
+import SkeletonGroup from '../../components/ui/SkeletonGroup';
 import Tag from '../../components/ui/Tag';
 import AvatarStack from '../../components/users/AvatarStack';
 import type {Club} from '../../services/api/generated/types.gen';
 import {isClubMember} from '../../utils/clubMembership';
+
+const BANNER_HEIGHT = 132;
+
+export const InvitationSkeleton = () => (
+  <SkeletonGroup paddingX="lg" paddingY="sm">
+    <Card padded={false}>
+      <Skeleton height={BANNER_HEIGHT} borderRadius={0} />
+      <Column align="center" gap="lg" padding="lg">
+        <Skeleton width="45%" height={26} />
+        <Skeleton width="65%" height={26} />
+        <Skeleton width="55%" />
+        <Skeleton width="90%" />
+        <Skeleton width="75%" />
+      </Column>
+    </Card>
+  </SkeletonGroup>
+);
 
 type Props = {club: Club};
 
@@ -19,7 +38,7 @@ const InvitationPreview = ({club}: Props) => {
   return (
     <ScrollContent>
       <Card padded={false}>
-        <ClubBanner club={club} height={132} />
+        <ClubBanner club={club} height={BANNER_HEIGHT} />
         <Column align="center" gap="md" padding="lg">
           {isClubMember(club) ? (
             <Tag

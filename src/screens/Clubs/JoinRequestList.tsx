@@ -68,6 +68,7 @@ const JoinRequestList = ({clubId}: Props) => {
                 key={item.userId}
                 clubId={clubId}
                 userIds={[item.userId]}
+                userName={item.user.displayName}
               />
             )}
           </JoinRequestCard>

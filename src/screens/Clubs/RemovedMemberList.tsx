@@ -10,9 +10,14 @@ import {
   useUpdateClubMember,
 } from '../../hooks/useClubMembers';
 import type {ManagedMember} from '../../services/api/generated/types.gen';
+import {joinDetails} from '../../utils/text';
 import MemberRow from './MemberRow';
 
-const AllowButton = ({member: {clubId, userId}}: {member: ManagedMember}) => {
+const AllowButton = ({
+  member: {clubId, userId, user},
+}: {
+  member: ManagedMember;
+}) => {
   const {t} = useTranslation();
   const updateMember = useUpdateClubMember(clubId);
 
@@ -21,6 +26,10 @@ const AllowButton = ({member: {clubId, userId}}: {member: ManagedMember}) => {
       size="small"
       variant="tonal"
       label={t('clubs.manager.allow')}
+      accessibilityLabel={joinDetails(
+        t('clubs.manager.allow'),
+        user.displayName,
+      )}
       loading={updateMember.isPending}
       onPress={() => updateMember.mutate({userId, state: 'left'})}
     />
