@@ -2,6 +2,7 @@ import {createClubInvitation} from '../../src/services/api/generated/sdk.gen';
 import {API_URL} from '../support/stack';
 import {captureScreen} from './support/captureScreen';
 import {buildClubLink, type LinkContext} from './support/clubLinks';
+import {overrideResponse} from './support/overrideResponse';
 import {getScreenshotUser} from './support/seedData';
 
 const OPEN_CLUB = 'Kadıköy Okurları';
@@ -20,10 +21,17 @@ const buildInvitationLink = async ({findId}: LinkContext) => {
 captureScreen('own', {
   link: '/clubs',
   request: '/me/clubs',
-  treatments: ['loading', 'empty', 'error', 'offline', 'large-text'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('discover', {
-  user: 'rojdatan',
+  user: 'new',
   link: '/clubs?tab=discover',
   request: '/clubs',
   treatments: [
@@ -31,6 +39,7 @@ captureScreen('discover', {
     'loading-next-page',
     'failed-next-page',
     'longest-text',
+    'large-text',
   ],
 });
 captureScreen('search', {
@@ -56,6 +65,20 @@ captureScreen('detail', {
   ],
 });
 captureScreen('detail-requests', {link: buildClubLink(CLUB_WITH_REQUESTS)});
+captureScreen('detail-non-member', {
+  user: 'new',
+  link: buildClubLink(OPEN_CLUB),
+});
+captureScreen('detail-removed-member', {
+  user: 'new',
+  link: buildClubLink(OPEN_CLUB),
+  prepare: ({page}) =>
+    overrideResponse(page, '/clubs/*', {membership: {state: 'removed'}}),
+});
+captureScreen('detail-removed-club', {
+  link: buildClubLink(OPEN_CLUB),
+  prepare: ({page}) => overrideResponse(page, '/clubs/*', {state: 'removed'}),
+});
 captureScreen('detail-posts', {
   link: buildClubLink(OPEN_CLUB, '?tab=posts'),
   request: '/clubs/*/posts',
@@ -97,19 +120,35 @@ captureScreen('sheet-invitation', {
   link: buildClubLink(OPEN_CLUB),
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('clubs.invitation.invite')}).click(),
+  treatments: ['large-text'],
 });
 
 captureScreen('editor-new', {link: '/club-editor'});
+captureScreen('editor-camera-denied', {
+  link: '/club-editor',
+  prepare: ({page}) => page.context().grantPermissions([]),
+  steps: async ({page, t}) => {
+    await page.getByText(t('clubs.editor.addCover')).click();
+    await page.getByText(t('photos.takePhoto')).click();
+  },
+});
 captureScreen('editor', {
   link: async ({findId}) => `/club-editor?clubId=${await findId('/me/clubs')}`,
   request: '/clubs/*',
-  treatments: ['loading'],
+  treatments: ['loading', 'not-found', 'longest-text', 'large-text'],
 });
 
 captureScreen('manager-requests', {
   link: buildClubLink(CLUB_WITH_REQUESTS, '/members'),
   request: '/clubs/*/memberships',
-  treatments: ['loading', 'empty', 'longest-text'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('manager-selection', {
   link: buildClubLink(CLUB_WITH_REQUESTS, '/members'),
@@ -118,7 +157,7 @@ captureScreen('manager-selection', {
 });
 captureScreen('manager-members', {
   link: buildClubLink(OPEN_CLUB, '/members'),
-  treatments: ['longest-text'],
+  treatments: ['longest-text', 'large-text'],
 });
 captureScreen('manager-no-match', {
   link: buildClubLink(OPEN_CLUB, '/members'),
@@ -127,23 +166,31 @@ captureScreen('manager-no-match', {
     await page.getByText(t('clubs.manager.noMatchTitle')).waitFor();
   },
 });
-
 captureScreen('manager-removed', {
   link: buildClubLink(OPEN_CLUB, '/members'),
+  // The seed has no removed member, so the list receives the active ones.
+  prepare: ({page}) =>
+    page.route(/state=removed/, (route, request) =>
+      route.continue({url: request.url().replace('removed', 'active')}),
+    ),
+  request: '/clubs/*/memberships',
+  treatments: ['empty', 'longest-text'],
   steps: ({page, t}) =>
     page.getByRole('tab', {name: t('clubs.manager.tabs.removed')}).click(),
 });
-
 captureScreen('manager-forbidden', {
   link: buildClubLink(APPROVAL_CLUB, '/members'),
 });
 
-captureScreen('invitation-code', {link: '/invitations'});
+captureScreen('invitation-code', {
+  link: '/invitations',
+  treatments: ['large-text'],
+});
 captureScreen('invitation', {
   user: 'new',
   link: buildInvitationLink,
   request: '/invitations/*',
-  treatments: ['loading', 'not-found', 'longest-text'],
+  treatments: ['loading', 'error', 'not-found', 'longest-text', 'large-text'],
 });
 captureScreen('invitation-web-page', {
   link: async context =>

@@ -1,8 +1,8 @@
 import type {Client} from '../../src/services/api/generated/client';
 import {listClubEvents} from '../../src/services/api/generated/sdk.gen';
 import type {EventKind} from '../../src/services/api/generated/types.gen';
-import {API_URL} from '../support/stack';
 import {captureScreen} from './support/captureScreen';
+import {overrideResponse} from './support/overrideResponse';
 
 const CLUB_SEARCH_URL = '/clubs?q=Kadıköy Okurları';
 
@@ -63,19 +63,20 @@ captureScreen('detail-past', {link: buildEventLink('meetup')});
 captureScreen('detail-cancelled', {
   link: buildEventLink('online'),
   prepare: ({page}) =>
-    page.route(`${API_URL}/events/*`, async route => {
-      const response = await route.fetch();
-      await route.fulfill({
-        response,
-        json: {...(await response.json()), state: 'cancelled'},
-      });
-    }),
+    overrideResponse(page, '/events/*', {state: 'cancelled'}),
+});
+captureScreen('detail-cancel-dialog', {
+  link: buildEventLink('online'),
+  steps: async ({page, t}) => {
+    await page.getByRole('button', {name: t('common.moreOptions')}).click();
+    await page.getByRole('button', {name: t('events.menu.cancel')}).click();
+  },
 });
 
 captureScreen('attendees', {
   link: buildEventLink('online', '/attendees'),
   request: '/events/*/attendees',
-  treatments: ['loading', 'empty'],
+  treatments: ['loading', 'empty', 'error', 'longest-text', 'large-text'],
 });
 captureScreen('attendees-forbidden', {
   user: 'new',
@@ -86,6 +87,7 @@ captureScreen('editor-new', {
   link: buildEditorLink,
   treatments: ['large-text'],
 });
+captureScreen('editor-forbidden', {user: 'denizak', link: buildEditorLink});
 captureScreen('editor-invalid', {
   link: buildEditorLink,
   steps: ({page, t}) =>
@@ -97,4 +99,5 @@ captureScreen('editor', {
     await page.getByRole('button', {name: t('common.moreOptions')}).click();
     await page.getByRole('button', {name: t('events.menu.edit')}).click();
   },
+  treatments: ['longest-text'],
 });
