@@ -17,6 +17,7 @@ from derkenar.integrations.mail import init_mail
 from derkenar.integrations.message_queue import RedisMessageQueue
 from derkenar.integrations.rate_limits import init_rate_limits
 from derkenar.sockets.handlers import register_socket_handlers
+from derkenar.sockets.packets import JsonPacket
 
 # Upload routes raise this limit for their own request.
 MAX_REQUEST_BYTES = 256 * 1024
@@ -80,6 +81,7 @@ def init_sockets(app: Flask, settings: Settings, use_message_queue: bool) -> Non
         # Concurrent handlers would reorder the messages of one socket.
         async_handlers=False,
         transports=["websocket"],
+        serializer=JsonPacket,
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,

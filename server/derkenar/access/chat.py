@@ -1,7 +1,18 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, func, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Uuid,
+    and_,
+    bindparam,
+    exists,
+    func,
+    or_,
+    select,
+    union_all,
+)
 
 from derkenar.access.clubs import is_club_active, is_own_membership
 from derkenar.access.lookup import get_row, get_selected_row
@@ -14,6 +25,7 @@ from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.chat import ChatChannel, Conversation, ConversationParticipant, Message
 from derkenar.models.club import Club, Membership, MembershipRole, MembershipState
+from derkenar.models.socket_connection import SocketConnection
 from derkenar.models.user import User
 
 CLUB_CHANNEL_PREFIX = "club:"
@@ -84,6 +96,12 @@ def select_recipient_ids(channel_id: IdValue, sender_id: IdValue) -> Select[UUID
         .where(Conversation.chat_channel_id == channel_id),
     ).subquery()
     return select(members.c.user_id).where(is_not_blocked(members.c.user_id, sender_id))
+
+
+def select_connected_recipient_ids(channel_id: IdValue, sender_id: IdValue) -> Select[UUID]:
+    recipient_ids = select_recipient_ids(channel_id, sender_id)
+    user_id = recipient_ids.selected_columns.user_id
+    return recipient_ids.where(exists().where(SocketConnection.user_id == user_id))
 
 
 CHANNEL_ACCESS = (

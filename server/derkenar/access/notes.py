@@ -2,9 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import Boolean, Double, bindparam, or_, select
 
-from derkenar.access.content import (
-    is_content_visible,
-)
+from derkenar.access.content import is_content_visible
 from derkenar.access.lookup import get_row, get_selected_row
 from derkenar.access.viewer import VIEWER_ID
 from derkenar.models.note import Note, NoteReply

@@ -1,4 +1,7 @@
-"""Socket.IO delivery. Each socket sits in the room of its session and in no shared room."""
+"""Socket.IO delivery. Each socket sits in the room of its session and in no shared room.
+
+An `emit_` function waits until the transaction commits. A `send_` function sends at once.
+"""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -15,21 +18,25 @@ def get_session_room(session_id: UUID | str) -> str:
 def emit_to_sessions(
     session_ids: Collection[UUID | str], event: str, payload: ResponseModel
 ) -> None:
-    emit_to_rooms([get_session_room(session_id) for session_id in session_ids], event, payload)
+    run_after_commit(lambda: send_to_sessions(session_ids, event, payload))
 
 
-def emit_to_rooms(
-    rooms: list[str], event: str, payload: ResponseModel, namespace: str = "/"
+def emit_to_rooms(rooms: list[str], event: str, payload: ResponseModel, namespace: str) -> None:
+    run_after_commit(lambda: send_to_rooms(rooms, event, payload, namespace))
+
+
+def send_to_sessions(
+    session_ids: Collection[UUID | str], event: str, payload: ResponseModel
 ) -> None:
-    """Send `event` through every server process once the transaction commits."""
+    rooms = [get_session_room(session_id) for session_id in session_ids]
+    send_to_rooms(rooms, event, payload, namespace="/")
+
+
+def send_to_rooms(rooms: list[str], event: str, payload: ResponseModel, namespace: str) -> None:
+    """Reaches the sockets of every server process."""
     # Socket.IO treats an empty list of rooms as a broadcast to everyone.
     if not rooms:
         return
-    data = payload.model_dump(mode="json")
-
-    def send_event() -> None:
-        socketio.emit(event, data, to=rooms, namespace=namespace)
-        # Yields, so that a chat message reaches every socket and Redis before its push does.
-        socketio.sleep(0)
-
-    run_after_commit(send_event)
+    socketio.emit(event, payload.model_dump(mode="json"), to=rooms, namespace=namespace)
+    # Yields, so that a chat message reaches every socket and Redis before its push does.
+    socketio.sleep(0)

@@ -3,21 +3,27 @@
 import logging
 from collections.abc import Callable
 from typing import Any, NoReturn, TypeVar
+from uuid import UUID
 
+from flask import request, session
 from limits import RateLimitItemPerMinute
 from pydantic import ValidationError
 from socketio import exceptions
 
 from derkenar.database import commit_transaction
 from derkenar.database_engine import is_database_unavailable
-from derkenar.errors.common import ApiError, InvalidInputError, ServiceUnavailableError
+from derkenar.errors.common import (
+    ApiError,
+    InvalidInputError,
+    ServiceUnavailableError,
+    UnauthorizedError,
+)
 from derkenar.extensions import socketio
 from derkenar.integrations.rate_limits import enforce_rate_limit
 from derkenar.models.user import User
 from derkenar.schemas.base import RequestModel, ResponseModel
 from derkenar.schemas.errors import serialize_error
 from derkenar.services.sessions import authenticate_session
-from derkenar.sockets.connection import get_socket_session_id
 
 PayloadT = TypeVar("PayloadT", bound=RequestModel)
 Acknowledgement = dict[str, Any]
@@ -43,6 +49,17 @@ def register_event(
         return run_in_transaction(lambda: call_handler(payload))
 
     socketio.on_event(event, handle_event)
+
+
+def get_socket_id() -> str:
+    return str(request.sid)  # type: ignore[attr-defined]  # Flask-SocketIO adds it.
+
+
+def get_socket_session_id() -> UUID:
+    session_id: UUID | None = session.get("session_id")
+    if session_id is None:
+        raise UnauthorizedError
+    return session_id
 
 
 def parse_payload(payload_model: type[PayloadT], payload: object) -> PayloadT:

@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Callable
 
-from flask import request, session
+from flask import session
 from socketio import exceptions
 
 from derkenar.access.lookup import get_row
@@ -37,6 +37,7 @@ from derkenar.sockets.dispatch import (
     EVENT_LIMIT,
     Acknowledgement,
     PayloadT,
+    get_socket_id,
     parse_payload,
     run_in_transaction,
 )
@@ -133,7 +134,3 @@ def accept_answer(access: CallAccess, payload: SdpRequest) -> None:
 
 def get_ticket_call() -> Call:
     return get_row(Call, Call.id == session["ticket_call_id"])
-
-
-def get_socket_id() -> str:
-    return str(request.sid)  # type: ignore[attr-defined]  # Flask-SocketIO adds it.

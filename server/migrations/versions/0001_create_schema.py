@@ -758,6 +758,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_socket_connections_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_socket_connections_user_id")
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -2027,6 +2049,7 @@ def downgrade() -> None:
     op.drop_table("audit_entries")
     op.drop_table("sanctions")
     op.drop_table("reports")
+    op.drop_table("socket_connections")
     op.drop_table("device_tokens")
     op.drop_table("conversation_participants")
     op.drop_table("clubs")

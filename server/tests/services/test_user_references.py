@@ -18,6 +18,7 @@ UNEXPORTED_TABLES = {
     "report_groups": "Could identify a reporter to the reported user.",
     "snapshots": "Could identify a reporter to the reported user.",
     "shelf_entry_versions": "Only orders offline writes.",
+    "socket_connections": "Only routes live events.",
 }
 
 

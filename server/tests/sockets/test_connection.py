@@ -1,8 +1,12 @@
+from contextvars import Context
+
 from derkenar.database import commit_transaction
+from derkenar.models.socket_connection import SocketConnection
 from derkenar.schemas.base import ResponseModel
 from derkenar.services.realtime import emit_to_users
 from tests.factories.users import create_user
 from tests.support.clients import connect_socket, create_client, create_token
+from tests.support.database import count_rows
 
 
 def emit_test_event(user_ids):
@@ -40,3 +44,13 @@ def test_signed_out_socket_receives_nothing():
     emit_test_event([user.id])
 
     assert socket.get_payloads("test") == []
+
+
+def test_disconnecting_keeps_the_other_connection_of_the_session():
+    token = create_token(create_user())
+    old_socket = connect_socket(token=token)
+    connect_socket(token=token)
+
+    Context().run(old_socket.disconnect)
+
+    assert count_rows(SocketConnection) == 1

@@ -28,6 +28,9 @@ from derkenar.queries.rows import fetch_all, fetch_one
 from derkenar.schemas.chat import ChannelSchema, ChannelStatusSchema, ChatUnreadCountsSchema
 from derkenar.schemas.chat_requests import DEFAULT_HISTORY_LIMIT
 
+# More than a screen of messages before the first unread one, so that no older page loads at once.
+CONTEXT_MESSAGE_COUNT = 20
+
 LAST_READ_SEQUENCE = func.coalesce(ChannelUserState.last_read_sequence, 0)
 
 
@@ -89,7 +92,7 @@ def get_channel_status(access: ChannelAccess) -> ChannelStatusSchema:
 def get_channel(access: ChannelAccess) -> ChannelSchema:
     """The messages reach back beyond the first unread one, where the app opens the chat."""
     status = get_channel_status(access)
-    limit = status.unread_count + DEFAULT_HISTORY_LIMIT
+    limit = max(status.unread_count + CONTEXT_MESSAGE_COUNT, DEFAULT_HISTORY_LIMIT)
     history = get_history(access, status.last_sequence + 1, limit)
     return ChannelSchema(
         **dict(status),

@@ -4,9 +4,7 @@ from sqlalchemy import bindparam, case, func, select
 
 from derkenar.access.books import resolve_book_id
 from derkenar.access.clubs import is_club_member
-from derkenar.access.content import (
-    is_content_visible,
-)
+from derkenar.access.content import is_content_visible
 from derkenar.access.notes import IS_NOTE_READABLE, get_visible_note
 from derkenar.access.readings import READING_ID, get_reading_access
 from derkenar.access.viewer import VIEWER_ID

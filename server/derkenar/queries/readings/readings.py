@@ -5,9 +5,7 @@ from sqlalchemy import JSON, ScalarSelect, Uuid, bindparam, func, select, true
 
 from derkenar.access.books import resolve_book_id
 from derkenar.access.clubs import get_visible_club, require_club_member, select_member_ids
-from derkenar.access.content import (
-    is_content_visible,
-)
+from derkenar.access.content import is_content_visible
 from derkenar.access.notes import IS_NOTE_READABLE
 from derkenar.access.readings import IS_CURRENT, READING_ID, Edition, get_reading_access
 from derkenar.extensions import db

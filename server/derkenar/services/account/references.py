@@ -31,6 +31,7 @@ from derkenar.models.report import Report, ReportGroup, Snapshot
 from derkenar.models.session import UserSession
 from derkenar.models.shelf import ShelfEntry, ShelfEntryVersion
 from derkenar.models.shelf_import import ShelfImport
+from derkenar.models.socket_connection import SocketConnection
 from derkenar.models.video import CallParticipant
 
 References = list[InstrumentedAttribute[Any]]
@@ -49,6 +50,7 @@ DELETED_REFERENCES: References = [
     OutgoingMail.user_id,
     PollVote.user_id,
     ShelfImport.user_id,
+    SocketConnection.user_id,
     UserSession.user_id,
 ]
 

@@ -1,6 +1,11 @@
-from sqlalchemy import ARRAY, Uuid, all_, bindparam, exists, select
+from sqlalchemy import ARRAY, Uuid, all_, bindparam, exists
 
-from derkenar.access.chat import CHANNEL_ID, ChannelAccess, select_recipient_ids
+from derkenar.access.chat import (
+    CHANNEL_ID,
+    ChannelAccess,
+    select_connected_recipient_ids,
+    select_recipient_ids,
+)
 from derkenar.models.chat import (
     ChannelUserState,
     ConversationParticipant,
@@ -8,7 +13,6 @@ from derkenar.models.chat import (
     Message,
 )
 from derkenar.models.notification import NotificationKind
-from derkenar.queries.rows import is_in_hashed_set
 from derkenar.services.mentions import find_mentioned_user_ids
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import (
@@ -18,13 +22,13 @@ from derkenar.services.notifications.delivery import (
     select_recipient_devices,
 )
 
-RECIPIENT_IDS = select_recipient_ids(CHANNEL_ID, ACTOR_ID)
+# A push travels over the socket. A push vendor would need `select_recipient_ids` here.
+RECIPIENT_IDS = select_connected_recipient_ids(CHANNEL_ID, ACTOR_ID)
 RECIPIENT_ID = RECIPIENT_IDS.selected_columns.user_id
-IS_MUTED = is_in_hashed_set(
-    RECIPIENT_ID,
-    select(ChannelUserState.user_id).where(
-        ChannelUserState.channel_id == CHANNEL_ID, ChannelUserState.is_muted
-    ),
+IS_MUTED = exists().where(
+    ChannelUserState.channel_id == CHANNEL_ID,
+    ChannelUserState.user_id == RECIPIENT_ID,
+    ChannelUserState.is_muted,
 )
 HAS_ACCEPTED = exists().where(
     ConversationParticipant.conversation_id == bindparam("conversation_id"),

@@ -19,7 +19,7 @@ from derkenar.queries.readings.readings import find_current_reading
 from derkenar.schemas.chat import MessageSchema
 from derkenar.schemas.chat_requests import SendMessageRequest
 from derkenar.services.chat.conversations import record_direct_message
-from derkenar.services.chat.delivery import deliver_message
+from derkenar.services.chat.delivery import emit_new_message
 from derkenar.services.chat.notifications import notify_about_message
 from derkenar.services.moderation.targets.message import check_message_terms
 
@@ -59,7 +59,7 @@ def publish_message(access: ChannelAccess, message: Message) -> MessageSchema:
         record_direct_message(access, message)
 
     delivered_message = get_broadcast_message(access, message.id)
-    deliver_message(access.channel.id, delivered_message)
+    emit_new_message(access.channel.id, delivered_message)
     return delivered_message
 
 

@@ -2,9 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
-from derkenar.access.content import (
-    lock_editable_content,
-)
+from derkenar.access.content import lock_editable_content
 from derkenar.access.lookup import get_row
 from derkenar.access.notes import get_visible_note
 from derkenar.access.readings import get_reading_access, lock_managed_reading

@@ -4,10 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from derkenar.access.clubs import select_member_ids
-from derkenar.access.content import (
-    lock_editable_content,
-    require_not_removed,
-)
+from derkenar.access.content import lock_editable_content, require_not_removed
 from derkenar.access.lookup import get_row
 from derkenar.access.notes import get_visible_note, get_visible_reply
 from derkenar.access.readings import ReadingAccess, get_reading_access, lock_managed_reading

@@ -3,12 +3,17 @@ from uuid import uuid4
 
 import pytest
 
+from derkenar.database import commit_transaction
 from derkenar.extensions import socketio
+from derkenar.integrations.realtime import get_session_room
+from derkenar.schemas.chat_requests import SendMessageRequest
+from derkenar.services.chat.sending import send_message
+from derkenar.services.sessions import parse_session_id
 from tests.factories.books import create_book, create_shelf_entry
 from tests.factories.chat import create_message
 from tests.factories.clubs import add_member, create_club
 from tests.factories.media import create_media
-from tests.support.clients import create_token
+from tests.support.clients import connect_socket, create_token
 from tests.support.database import record_statements
 
 
@@ -145,7 +150,7 @@ def test_reading_runs_a_fixed_number_of_statements(member, event, expected_count
 @pytest.mark.parametrize("member_count", [2, 200])
 def test_delivery_costs_the_same_for_any_club_size(club, member, monkeypatch, member_count):
     for _ in range(member_count):
-        create_token(add_member(club))
+        connect_socket(add_member(club))
     emit = Mock()
     monkeypatch.setattr(socketio, "emit", emit)
 
@@ -154,3 +159,23 @@ def test_delivery_costs_the_same_for_any_club_size(club, member, monkeypatch, me
 
     assert (len(statements), emit.call_count) == (9, 1)
     assert len(emit.call_args.kwargs["to"]) > member_count
+
+
+def test_delivery_skips_members_without_a_socket(club, member, monkeypatch):
+    session_id = parse_session_id(create_token(add_member(club)))
+    emit = Mock()
+    monkeypatch.setattr(socketio, "emit", emit)
+
+    member.send_message()
+
+    assert get_session_room(session_id) not in emit.call_args.kwargs["to"]
+
+
+def test_message_reaches_a_member_who_connects_before_its_commit(club, member):
+    token = create_token(add_member(club))
+    send_message(member.user, SendMessageRequest(channel=member.channel, text="Merhaba"))
+    socket = connect_socket(token=token)
+
+    commit_transaction()
+
+    assert [message["text"] for message in socket.get_payloads("message:new")] == ["Merhaba"]
