@@ -8,6 +8,7 @@ from redis import Redis
 from derkenar.app import create_app
 from derkenar.extensions import db
 from tests.factories.books import create_book
+from tests.factories.clubs import create_club
 from tests.factories.users import create_user
 from tests.support.clients import create_client
 from tests.support.database import create_temporary_database, delete_all_rows
@@ -57,6 +58,21 @@ def user():
 @pytest.fixture
 def client(user):
     return create_client(user)
+
+
+@pytest.fixture
+def owner():
+    return create_user()
+
+
+@pytest.fixture
+def owner_client(owner):
+    return create_client(owner)
+
+
+@pytest.fixture
+def club(owner):
+    return create_club(owner)
 
 
 @pytest.fixture

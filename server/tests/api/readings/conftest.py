@@ -1,25 +1,9 @@
 import pytest
 
 from tests.factories.books import create_book
-from tests.factories.clubs import add_member, create_club
+from tests.factories.clubs import add_member
 from tests.factories.readings import PAGE_COUNT, create_reading
-from tests.factories.users import create_user
 from tests.support.clients import create_client
-
-
-@pytest.fixture
-def owner():
-    return create_user()
-
-
-@pytest.fixture
-def owner_client(owner):
-    return create_client(owner)
-
-
-@pytest.fixture
-def club(owner):
-    return create_club(owner)
 
 
 @pytest.fixture
