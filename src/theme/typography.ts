@@ -1,8 +1,8 @@
 import type {TextStyle} from 'react-native';
 
 /**
- * PostScript names of the files in assets/fonts. Never combine one with
- * `fontWeight` or `fontStyle`: Android then falls back to the system font.
+ * PostScript names of the files in assets/fonts. On Android, never combine one
+ * with `fontWeight` or `fontStyle`: the text falls back to the system font.
  */
 export const fonts = {
   sans: 'Inter-Regular',

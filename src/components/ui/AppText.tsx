@@ -4,11 +4,8 @@ import {Text, type TextProps, type TextStyle} from 'react-native';
 import {MaxFontScaleContext} from '../../context/MaxFontScaleContext';
 import {useAppTheme} from '../../context/ThemeContext';
 import type {ColorToken} from '../../theme/colors';
-import {
-  getMaxFontScale,
-  typography,
-  type TextVariant,
-} from '../../theme/typography';
+import {getTextStyle} from '../../theme/textStyle';
+import {getMaxFontScale, type TextVariant} from '../../theme/typography';
 import {flexStyles} from './flexStyles';
 
 export type AppTextProps = TextProps & {
@@ -36,7 +33,7 @@ const AppText = ({
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
-        typography[variant],
+        getTextStyle(variant),
         flex ? flexStyles.fill : flexStyles.shrink,
         {color: colors[color], textAlign: align},
         style,

@@ -2,11 +2,8 @@ import type {Ref} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 
 import {useAppTheme} from '../../context/ThemeContext';
-import {
-  getMaxFontScale,
-  typography,
-  type TextVariant,
-} from '../../theme/typography';
+import {getTextStyle} from '../../theme/textStyle';
+import {getMaxFontScale, type TextVariant} from '../../theme/typography';
 
 export type AppTextInputProps = TextInputProps & {
   ref?: Ref<TextInput>;
@@ -21,7 +18,7 @@ const AppTextInput = ({
 }: AppTextInputProps) => {
   const {colors, isDark} = useAppTheme();
   // On iOS a line height moves single-line text off the vertical center.
-  const {lineHeight, ...font} = typography[variant];
+  const {lineHeight, ...font} = getTextStyle(variant);
 
   return (
     <TextInput
