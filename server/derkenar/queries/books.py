@@ -100,24 +100,27 @@ def paginate_followed_readers() -> PaginatedStatement:
 
 def paginate_contributor_works() -> PaginatedStatement:
     """Each work appears as the most shelved of the editions that the person contributed to."""
-    is_by_contributor = and_(
-        Contribution.name_key == bindparam("name_key"), Contribution.role == bindparam("role")
+    is_remaining_contribution = and_(
+        Contribution.name_key == bindparam("name_key"),
+        Contribution.role == bindparam("role"),
+        # The whole cursor spans two tables, so it cannot position the index scan.
+        Contribution.title_sort_key >= bindparam("cursor_0", ""),
     )
     # Every title has a work, so these titles fill a page; the cursor's own title is the extra one.
-    # Without this bound, the planner reads and sorts every book of a prolific author.
     page_titles = (
         select(Contribution.title_sort_key)
-        .where(is_by_contributor, Contribution.title_sort_key >= bindparam("cursor_0", ""))
+        .where(is_remaining_contribution)
         .distinct()
         .order_by(Contribution.title_sort_key)
         .limit(ROW_LIMIT + 1)
-        .correlate(None)
-        .scalar_subquery()
+        .subquery()
     )
+    last_title = select(func.max(page_titles.c.title_sort_key)).scalar_subquery()
     works = (
         select(Contribution.title_sort_key, Book.work_id, Book.id)
         .join(Book, Book.id == Contribution.book_id)
-        .where(is_by_contributor, Contribution.title_sort_key == any_(func.array(page_titles)))
+        # Without the upper bound, the planner reads and sorts every book of a prolific author.
+        .where(is_remaining_contribution, Contribution.title_sort_key <= last_title)
         .ext(distinct_on(Contribution.title_sort_key, Book.work_id))
         .order_by(
             Contribution.title_sort_key,
