@@ -2,7 +2,6 @@ import {useChatEvents} from '../hooks/useChatEvents';
 import {useClubUpdates} from '../hooks/useClubs';
 import {useCurrentUserSync} from '../hooks/useCurrentUser';
 import {useDraftRecovery} from '../hooks/useDraftRecovery';
-import {useFlaggedTerms} from '../hooks/useFlaggedTerms';
 import {useLocaleSync} from '../hooks/useLocaleSync';
 import {useMessageDelivery} from '../hooks/useMessageDelivery';
 import {useNotificationUpdates} from '../hooks/useNotifications';
@@ -22,7 +21,6 @@ const SessionEffects = () => {
   useMessageDelivery();
   useDraftRecovery();
   useSafetyEvents();
-  useFlaggedTerms();
   useNotificationUpdates();
   useLocaleSync();
   return null;

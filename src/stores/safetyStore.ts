@@ -27,8 +27,11 @@ export const useSafetyStore = create<SafetyState>(() => ({
 export const openReportSheet = (reportTarget: ReportTarget): void =>
   useSafetyStore.setState({reportTarget});
 
+export const closeReportSheet = (): void =>
+  useSafetyStore.setState({reportTarget: null});
+
 export const openTermPrompt = (termPrompt: TermPrompt): void =>
   useSafetyStore.setState({termPrompt});
 
-export const closeSafetyOverlays = (): void =>
-  useSafetyStore.setState(useSafetyStore.getInitialState());
+export const closeTermPrompt = (): void =>
+  useSafetyStore.setState({termPrompt: null});

@@ -1,36 +1,19 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {closeSafetyOverlays, useSafetyStore} from '../../stores/safetyStore';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import {closeReportSheet, useSafetyStore} from '../../stores/safetyStore';
 import ReportSheet from './ReportSheet';
+import TermPrompt from './TermPrompt';
 
 /** The session's one report sheet and one flagged-term prompt. */
 const SafetyOverlays = () => {
-  const {t} = useTranslation();
-  const {reportTarget, termPrompt} = useSafetyStore();
-
-  useEffect(() => closeSafetyOverlays, []);
-
-  const handleConfirmText = () => {
-    closeSafetyOverlays();
-    termPrompt?.onConfirm();
-  };
+  const reportTarget = useSafetyStore(state => state.reportTarget);
+  // The store outlives the session, and the next account must not see the sheet.
+  useEffect(() => closeReportSheet, []);
 
   return (
     <>
-      <ReportSheet target={reportTarget} onClose={closeSafetyOverlays} />
-      <ConfirmDialog
-        visible={termPrompt !== null}
-        title={t('safety.termPrompt.title')}
-        message={t('safety.termPrompt.message', {
-          terms: termPrompt?.terms.map(term => `“${term}”`).join(', ') ?? '',
-        })}
-        confirmLabel={t('safety.termPrompt.confirm')}
-        cancelLabel={t('common.form.keepEditing')}
-        onConfirm={handleConfirmText}
-        onClose={closeSafetyOverlays}
-      />
+      <ReportSheet target={reportTarget} onClose={closeReportSheet} />
+      <TermPrompt />
     </>
   );
 };
