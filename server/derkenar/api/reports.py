@@ -4,7 +4,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from derkenar.api.authentication import get_actor
+from derkenar.api.authentication import allow_anonymous, get_actor
 from derkenar.queries.moderation import sanctions, terms
 from derkenar.schemas.auth import HandleQuery
 from derkenar.schemas.base import Page, PageQuery
@@ -36,7 +36,9 @@ def get_reportable_user(query: HandleQuery) -> ReportableUserSchema:
 
 @blueprint.get("/flagged-terms")
 @blueprint.output(FlaggedTermListSchema)
+@allow_anonymous
 def get_flagged_terms() -> FlaggedTermListSchema:
+    # Public, because the sign-up form checks the name and the handle.
     return FlaggedTermListSchema(terms=terms.list_flagged_terms())
 
 

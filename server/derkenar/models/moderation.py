@@ -1,8 +1,10 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from derkenar.models.base import Base, CreationTime, PrimaryKey
@@ -39,6 +41,11 @@ class AuditAction(StrEnum):
     CORRECTION_DISMISSED = auto()
 
 
+class ReplacedText(TypedDict):
+    original: str | None
+    replacement: str | None
+
+
 class Sanction(Base):
     __tablename__ = "sanctions"
     __table_args__ = (
@@ -55,8 +62,8 @@ class Sanction(Base):
     kind: Mapped[SanctionKind]
     # NULL on a suspension means permanent.
     suspended_until: Mapped[datetime | None]
-    # What the removal of a profile cleared, kept for its reversal.
-    removed_bio: Mapped[str] = mapped_column(default="")
+    # What the removal of a profile or event overwrote, by attribute name, kept for its reversal.
+    replaced_texts: Mapped[dict[str, ReplacedText]] = mapped_column(JSONB, default=dict)
     removed_avatar_key: Mapped[str | None] = mapped_column(ForeignKey("media.key"), index=True)
     appeal_state: Mapped[AppealState | None]
     appeal_text: Mapped[str | None]

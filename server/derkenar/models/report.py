@@ -18,6 +18,7 @@ class TargetType(StrEnum):
     CLUB = auto()
     NOTE = auto()
     NOTE_REPLY = auto()
+    EVENT = auto()
 
 
 class ReportReason(StrEnum):
@@ -100,7 +101,7 @@ class Snapshot(Base):
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     author_handle: Mapped[str]
     author_name: Mapped[str]
-    # The name of the club or book that the content belongs to.
+    # The name of the club, event or book that the content belongs to.
     title: Mapped[str | None]
     text: Mapped[str]
     published_at: Mapped[datetime]

@@ -21,7 +21,7 @@ UNIQUE_USER_ERRORS = {"uq_users_email": EmailTakenError, "uq_users_handle": Hand
 def sign_up(request: SignUpRequest, client_address: str) -> User:
     enforce_rate_limit(SIGN_UP_LIMIT, f"sign-up:{client_address}")
     user = create_user(request)
-    check_profile_terms(user, user.display_name)
+    check_profile_terms(user, f"{user.display_name}\n{user.handle}")
     return user
 
 

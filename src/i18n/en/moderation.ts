@@ -42,7 +42,7 @@ const moderation: Translation<typeof tr> = {
     suspendPermanently: 'Permanently',
     suspensionHint: 'They can still read, but cannot write, like or take part.',
     alsoRemove: 'Also remove the content',
-    alsoClearProfile: 'Also remove their photo and bio',
+    alsoClearProfile: 'Also remove their name, photo and bio',
     removeClubTitle: 'Remove this club?',
     removeClubMessage:
       'Members lose access and upcoming events are cancelled. Reversing the decision does not bring the events back.',
@@ -58,7 +58,7 @@ const moderation: Translation<typeof tr> = {
     note: 'Reporter’s note',
     matchedTerms: 'Matched terms',
     context: 'What came before',
-    directMessages: 'Their latest messages to the reporter',
+    writtenToReporter: 'What they last wrote to the reporter',
     target: 'As it was when reported',
   },
   appeals: {

@@ -20,6 +20,7 @@ const safety: Translation<typeof tr> = {
     club: 'Club',
     note: 'Margin note',
     note_reply: 'Note reply',
+    event: 'Event',
   },
   report: {
     title: 'Report',
@@ -32,7 +33,7 @@ const safety: Translation<typeof tr> = {
         'We never say who reported. Moderators keep a copy, even if the content is deleted.',
       message:
         'We never say who reported. Moderators receive this message and the few before it.',
-      user: 'We never say who reported. Moderators receive this reader’s profile and their latest messages to you.',
+      user: 'We never say who reported. Moderators receive this reader’s profile and their latest messages and comments to you.',
     },
     submit: 'Send report',
     sent: {

@@ -40,7 +40,7 @@ const moderation = {
     suspendPermanently: 'Süresiz',
     suspensionHint: 'Okumaya devam eder ama yazamaz, beğenemez, katılamaz.',
     alsoRemove: 'İçeriği de kaldır',
-    alsoClearProfile: 'Fotoğrafını ve “Hakkında” yazısını da kaldır',
+    alsoClearProfile: 'Adını, fotoğrafını ve “Hakkında” yazısını da kaldır',
     removeClubTitle: 'Kulüp kaldırılsın mı?',
     removeClubMessage:
       'Üyeler kulübü göremez ve yaklaşan etkinlikler iptal edilir. Karar geri alınsa da etkinlikler geri gelmez.',
@@ -56,7 +56,7 @@ const moderation = {
     note: 'Şikâyet edenin notu',
     matchedTerms: 'Eşleşen sözler',
     context: 'Öncesi',
-    directMessages: 'Şikâyet edene gönderdiği son mesajlar',
+    writtenToReporter: 'Şikâyet edene son yazdıkları',
     target: 'Şikâyet anındaki hâli',
   },
   appeals: {

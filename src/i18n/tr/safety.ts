@@ -17,6 +17,7 @@ const safety = {
     club: 'Kulüp',
     note: 'Kenar notu',
     note_reply: 'Not yanıtı',
+    event: 'Etkinlik',
   },
   report: {
     title: 'Şikâyet',
@@ -29,7 +30,7 @@ const safety = {
         'Kimin şikâyet ettiğini söylemeyiz. İçerik silinse bile bir kopyası moderatörlerde kalır.',
       message:
         'Kimin şikâyet ettiğini söylemeyiz. Bu mesaj, öncesindeki birkaç mesajla birlikte moderatörlere iletilir.',
-      user: 'Kimin şikâyet ettiğini söylemeyiz. Profili ve sana gönderdiği son mesajlar moderatörlere iletilir.',
+      user: 'Kimin şikâyet ettiğini söylemeyiz. Profili, sana yazdığı son mesaj ve yorumlarla birlikte moderatörlere iletilir.',
     },
     submit: 'Şikâyeti gönder',
     sent: {

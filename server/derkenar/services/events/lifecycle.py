@@ -26,6 +26,7 @@ from derkenar.services.events.notifications import (
 )
 from derkenar.services.events.reminders import get_next_reminder_time
 from derkenar.services.events.rsvps import promote_waitlist
+from derkenar.services.moderation.targets.event import check_event_terms
 from derkenar.services.video.calls import end_event_call, reopen_event_call
 from derkenar.utils.clock import get_current_time
 
@@ -46,6 +47,7 @@ def create_event(
     values = validate_values(request.model_dump() | resolve_book(actor, request.book_id))
     reminder_due_at = get_next_reminder_time(request.starts_at, get_current_time())
     event = insert_row(Event(**identity, **values, reminder_due_at=reminder_due_at))
+    check_event_terms(actor, event, values)
     other_member_ids = select_member_ids(club.id).where(Membership.user_id != actor.id)
     notify_about_event(other_member_ids, event, NotificationKind.EVENT_CREATED)
     emit_club_change(other_member_ids, club.id)
@@ -68,6 +70,7 @@ def update_event(actor: User, event_id: UUID, request: UpdateEventRequest) -> No
     changes = {name: value for name, value in values.items() if value != stored_values[name]}
     if changes:
         apply_changes(event, changes)
+        check_event_terms(actor, event, changes)
 
 
 def apply_changes(event: Event, changes: EventValues) -> None:

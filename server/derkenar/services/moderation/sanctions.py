@@ -115,5 +115,7 @@ def clear_expired_suspensions() -> None:
 def erase_removed_profiles(user: User) -> None:
     """A deleted account cannot be restored, so the copies kept for a reversal go with it."""
     db.session.execute(
-        update(Sanction).filter_by(user_id=user.id).values(removed_bio="", removed_avatar_key=None)
+        update(Sanction)
+        .filter_by(user_id=user.id)
+        .values(replaced_texts={}, removed_avatar_key=None)
     )

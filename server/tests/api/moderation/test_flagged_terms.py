@@ -1,9 +1,11 @@
 import pytest
 
+from derkenar.models.club import ClubVisibility, MembershipRole
 from derkenar.models.report import Report
 from derkenar.services.moderation import terms
 from tests.factories.chat import create_conversation
-from tests.factories.clubs import create_club
+from tests.factories.clubs import add_member, create_club
+from tests.factories.events import create_event, publish_event
 from tests.factories.posts import create_comment, publish_post
 from tests.factories.users import create_user
 from tests.support.chat import ChatClient
@@ -88,12 +90,17 @@ def test_profile_edit_is_saved_and_queued(moderator, author, field_name):
     assert list_queued_targets(moderator) == [("user", str(author.id))]
 
 
-def test_display_name_of_a_new_account_is_queued(app, moderator):
-    credentials = {"email": "new@example.com", "password": "kitap-kurdu", "handle": "new_user"}
+@pytest.mark.parametrize(
+    "names",
+    [
+        {"displayName": FLAGGED_TEXT, "handle": "new_user"},
+        {"displayName": "Elif", "handle": "geber_elif"},
+    ],
+)
+def test_name_or_handle_of_a_new_account_is_queued(moderator, names):
+    credentials = {"email": "new@example.com", "password": "kitap-kurdu"}
 
-    response = app.test_client().post(
-        "/auth/signup", json=credentials | {"displayName": FLAGGED_TEXT}
-    )
+    response = create_client().post("/auth/signup", json=credentials | names)
 
     assert list_queued_targets(moderator) == [("user", response.json["user"]["id"])]
 
@@ -129,6 +136,42 @@ def test_unchanged_club_name_is_not_queued_again(moderator, user, client):
     response = client.patch(f"/clubs/{club.id}", json={"name": FLAGGED_TEXT, "rules": "Nazik ol"})
 
     assert (response.status_code, moderator.list_groups()) == (200, [])
+
+
+@pytest.mark.parametrize("field_name", ["title", "location", "description"])
+def test_new_event_is_saved_and_queued(moderator, user, client, field_name):
+    fields = {"kind": "workshop", field_name: FLAGGED_TEXT}
+
+    response = publish_event(client, create_club(user), **fields)
+
+    assert response.json[field_name] == FLAGGED_TEXT
+    assert list_queued_targets(moderator) == [("event", response.json["id"])]
+
+
+def test_event_edit_is_queued_under_the_admin_who_made_it(moderator, user, client):
+    club = create_club()
+    add_member(club, user, MembershipRole.ADMIN)
+
+    client.patch(f"/events/{create_event(club).id}", json={"title": FLAGGED_TEXT})
+
+    [group] = moderator.list_groups()
+    assert group["authorRecord"]["userId"] == str(user.id)
+
+
+def test_unchanged_event_title_is_not_queued_again(moderator, user, client):
+    event = create_event(create_club(user), title=FLAGGED_TEXT)
+
+    response = client.patch(f"/events/{event.id}", json={"title": FLAGGED_TEXT, "capacity": 9})
+
+    assert (response.status_code, moderator.list_groups()) == (200, [])
+
+
+def test_join_note_is_queued(moderator, client):
+    club = create_club(visibility=ClubVisibility.APPROVAL)
+
+    client.put(f"/clubs/{club.id}/membership", json={"note": FLAGGED_TEXT})
+
+    assert list_queued_content(moderator) == [("user", FLAGGED_TEXT)]
 
 
 def test_retried_post_is_queued_once(author):

@@ -1,14 +1,14 @@
 import pytest
 
 from derkenar.extensions import db
+from derkenar.models.event import Event
 from derkenar.models.post import Post
 from tests.factories.chat import create_conversation, create_message
 from tests.factories.clubs import add_member, create_club
-from tests.factories.events import create_event
+from tests.factories.events import create_event, create_meetup, publish_event
 from tests.factories.media import upload_photo
 from tests.factories.moderation import create_report_group, create_sanction
 from tests.factories.posts import create_comment, publish_post
-from tests.factories.users import create_user
 from tests.support.chat import ChatClient
 from tests.support.clients import create_client
 from tests.support.database import reload_row
@@ -92,23 +92,34 @@ def test_club_removal_cancels_its_events():
     assert reload_row(event).state == "cancelled"
 
 
-def test_profile_removal_clears_the_bio():
-    user = create_user(bio="An insult")
+def test_event_removal_replaces_its_texts():
+    club = create_club()
+    event = create_meetup(club, title="An insult", description="Another insult")
 
-    create_sanction(user)
+    create_sanction(event)
 
-    assert reload_row(user).bio == ""
+    event = reload_row(event)
+    assert (event.title, event.location, event.description) == (club.name, None, "")
 
 
-@pytest.mark.parametrize(("new_bio", "expected_bio"), [("", "First"), ("Second", "Second")])
-def test_reversal_restores_the_bio_unless_it_was_replaced(moderator, new_bio, expected_bio):
-    user = create_user(bio="First")
-    removal = create_sanction(user)
-    create_client(user).patch("/me", json={"bio": new_bio})
+def test_event_removal_clears_its_title_from_notifications(author, reporter):
+    club = create_club(author)
+    client = create_client(add_member(club, reporter))
+    event_id = publish_event(create_client(author), club, title="An insult").json["id"]
 
-    moderator.reverse_sanction(removal)
+    create_sanction(db.session.get_one(Event, event_id))
 
-    assert reload_row(user).bio == expected_bio
+    [notification] = client.get_all_items("/notifications")
+    assert notification["text"].endswith(club.name)
+
+
+def test_reversal_restores_an_event(moderator):
+    event = create_meetup(create_club(), title="A title", location="A café")
+
+    moderator.reverse_sanction(create_sanction(event))
+
+    event = reload_row(event)
+    assert (event.title, event.location) == ("A title", "A café")
 
 
 def attach_to_post(author, _reporter, key):

@@ -8,7 +8,7 @@ from tests.factories.chat import create_conversation, create_message
 from tests.factories.clubs import create_club
 from tests.factories.media import upload_photo
 from tests.factories.moderation import send_report
-from tests.factories.posts import create_comment, publish_post
+from tests.factories.posts import create_comment, create_post, publish_post
 from tests.factories.users import PASSWORD, create_block, create_user
 from tests.support.clients import create_client
 
@@ -77,6 +77,16 @@ def test_user_has_only_their_messages_to_the_reporter_as_context(moderator, repo
     create_message(author, create_conversation(author, create_user()), "To someone else")
     create_client(reporter).delete(f"/conversations/{conversation.id}")
     create_block(author, reporter)
+
+    send_report(reporter, author)
+
+    assert list_texts(moderator.list_reports()[0]["context"]) == ["A threat"]
+
+
+def test_user_has_only_their_comments_to_the_reporter_as_context(moderator, reporter, author):
+    create_comment(create_post(reporter), author, text="A threat")
+    create_comment(create_post(create_user()), author, text="To someone else")
+    create_block(reporter, author)
 
     send_report(reporter, author)
 

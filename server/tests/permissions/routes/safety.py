@@ -2,6 +2,7 @@ from tests.permissions.expectations import (
     HIDDEN_OUTSIDE_CLUB,
     MODERATORS,
     PRIVATE,
+    PUBLIC,
     SIGNED_IN,
     Route,
 )
@@ -16,7 +17,7 @@ ROUTES = [
     Route("DELETE /users/{userId}/block", SIGNED_IN),
     Route("POST /reports", HIDDEN_OUTSIDE_CLUB, REPORT),
     Route("GET /reports/user-lookup", SIGNED_IN, query={"handle": "{owner.handle}"}),
-    Route("GET /flagged-terms", SIGNED_IN),
+    Route("GET /flagged-terms", PUBLIC),
     Route("GET /me/sanctions", SIGNED_IN),
     Route("PUT /me/sanctions/{sanctionId}/appeal", PRIVATE, APPEAL),
     Route("PUT /me/sanctions/{sanctionId}/appeal", SIGNED_IN, APPEAL, path=OWN_SANCTION),

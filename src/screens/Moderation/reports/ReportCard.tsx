@@ -33,7 +33,7 @@ const ReportCard = ({report, targetType}: Props) => {
   const {t} = useTranslation();
   const isProfile = targetType === 'user';
   const noteKind = report.reason === 'flagged_term' ? 'matchedTerms' : 'note';
-  const contextKind = isProfile ? 'directMessages' : 'context';
+  const contextKind = isProfile ? 'writtenToReporter' : 'context';
 
   return (
     <Card gap="md">

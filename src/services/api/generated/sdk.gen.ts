@@ -734,7 +734,6 @@ export const getFeed = <ThrowOnError extends boolean = true>(options?: Options<G
  */
 export const getFlaggedTerms = <ThrowOnError extends boolean = true>(options?: Options<GetFlaggedTermsData, ThrowOnError>) => (options?.client ?? client).get<GetFlaggedTermsResponses, GetFlaggedTermsErrors, ThrowOnError>({
     responseType: 'json',
-    security: [{ scheme: 'bearer', type: 'http' }],
     url: '/flagged-terms',
     ...options
 });

@@ -4116,7 +4116,7 @@ export type SwitchEditionRequest = {
 /**
  * TargetType
  */
-export type TargetType = 'post' | 'comment' | 'user' | 'message' | 'club' | 'note' | 'note_reply';
+export type TargetType = 'post' | 'comment' | 'user' | 'message' | 'club' | 'note' | 'note_reply' | 'event';
 
 /**
  * TypingSchema

@@ -43,6 +43,9 @@ def check_comment_terms(comment: Comment) -> None:
 
 
 def build_evidence(comment: Comment) -> Evidence:
-    content = ContentCopy(comment.author_id, comment.text, comment.created_at)
     post = db.session.get_one(Post, comment.post_id)
-    return Evidence(TargetType.COMMENT, comment.id, content, [copy_post(post)])
+    return Evidence(TargetType.COMMENT, comment.id, copy_comment(comment), [copy_post(post)])
+
+
+def copy_comment(comment: Comment) -> ContentCopy:
+    return ContentCopy(comment.author_id, comment.text, comment.created_at)

@@ -11,6 +11,7 @@ from derkenar.services.moderation.evidence import Evidence
 from derkenar.services.moderation.targets import (
     club,
     comment,
+    event,
     message,
     note,
     note_reply,
@@ -35,4 +36,5 @@ TARGET_MODULES: dict[TargetType, TargetModule] = {
     TargetType.CLUB: club,
     TargetType.NOTE: note,
     TargetType.NOTE_REPLY: note_reply,
+    TargetType.EVENT: event,
 }
