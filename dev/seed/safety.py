@@ -35,7 +35,7 @@ def seed_safety() -> None:
     with rewind_clock(days=12):
         add_term(get_user(MODERATOR), "beyinsiz")
         post = publish_text("selinkoc", "Üçüncü denememde de yarım bıraktım. Belki vakti değildir.")
-    with rewind_clock(days=1):
+    with rewind_clock(days=7):
         create_offender(SPAMMER, "Bedava Kitap Arşivi", "Bütün kitaplar bedava, mesaj atman yeter.")
     seed_history(post)
     seed_open_reports(post)
@@ -56,6 +56,11 @@ def seed_history(post: Post) -> None:
 
 
 def seed_open_reports(post: Post) -> None:
+    # These two posts are public, and their age keeps them away from the top of Discover.
+    with rewind_clock(days=6):
+        publish_text(HARASSER, "Bu kitabı beğenen herkes beyinsiz.")
+        record = {"author": SPAMMER, "text": "Bu rafın hepsi bedava!", "photos": ["bookshelf"]}
+        send_report("denizak", "post", publish_post(record).id, "spam")
     with rewind_clock(hours=5):
         send_direct_message(SPAMMER, "mertk", "Merhaba, çok okuduğunu gördüm.")
         message_id = send_direct_message(
@@ -64,16 +69,12 @@ def seed_open_reports(post: Post) -> None:
         send_report("mertk", "message", message_id, "spam")
     with rewind_clock(hours=4):
         send_report("mertk", "user", get_user(SPAMMER).id, "spam", "Herkese aynı mesajı atıyor.")
-        record = {"author": SPAMMER, "text": "Bu rafın hepsi bedava!", "photos": ["bookshelf"]}
-        send_report("denizak", "post", publish_post(record).id, "spam")
     with rewind_clock(hours=2):
         text = "Bu kafayla okusan ne olur, sus da rezil olma."
         comment_id = create_comment(get_user(HARASSER), post.id, text).id
         send_report("selinkoc", "comment", comment_id, "harassment", "Her gönderime böyle yazıyor.")
         send_report("zeyneper", "comment", comment_id, "bullying")
         send_report("denizak", "comment", comment_id, "harassment")
-    with rewind_clock(minutes=40):
-        publish_text(HARASSER, "Bu kitabı beğenen herkes beyinsiz.")
 
 
 def create_offender(handle: str, name: str, bio: str) -> None:
