@@ -9,7 +9,7 @@ import {
 import {removeCachedUser} from '../services/query/blockCache';
 import {removeCachedItems} from '../services/query/entityCache';
 import {safetyKeys} from '../services/queryKeys/safety';
-import {showSuccessToast, showToast, type ToastAction} from '../services/toast';
+import {showToast, type ToastAction} from '../services/toast';
 import type {TargetAuthor} from '../stores/safetyStore';
 import {usePaginatedQuery} from './usePaginatedQuery';
 
@@ -42,17 +42,22 @@ export const useBlockUser = () => {
 export const useUnblockUser = () => {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
+  const block = useBlockUser();
 
   return useMutation({
     mutationFn: (user: TargetAuthor) => unblockUser({path: {userId: user.id}}),
-    onSuccess: (_response, {id, handle}) => {
+    onSuccess: (_response, user) => {
       removeCachedItems(
         queryClient,
-        item => item.id === id,
+        item => item.id === user.id,
         safetyKeys.blockedUsers,
       );
       queryClient.invalidateQueries();
-      showSuccessToast(t('safety.blockedUsers.unblocked', {handle}));
+      showToast({
+        kind: 'success',
+        message: t('safety.blockedUsers.unblocked', {handle: user.handle}),
+        action: {label: t('common.undo'), onPress: () => block.mutate({user})},
+      });
     },
   });
 };

@@ -56,7 +56,7 @@ const safety: Translation<typeof tr> = {
   blockedUsers: {
     title: 'Blocked readers',
     explanation:
-      'You and the readers you block do not see each other’s profiles, posts or messages.',
+      'You and the readers you block do not see each other’s profiles, posts or messages. Tap a name to report them.',
     emptyTitle: 'You have blocked no one',
     emptyMessage:
       'If someone bothers you, block them from the menu of their post, message or profile.',
@@ -80,7 +80,7 @@ const safety: Translation<typeof tr> = {
     title: 'Account status',
     emptyTitle: 'All is well',
     emptyMessage:
-      'There is no moderation decision about your account. If there ever is, you can see it and appeal here.',
+      'Moderators have taken no action on your account. If they ever do, you can see it and appeal here.',
     removal: 'Content removed',
     temporarySuspension: 'Suspended for 7 days',
     permanentSuspension: 'Suspended permanently',

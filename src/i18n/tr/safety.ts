@@ -52,7 +52,7 @@ const safety = {
   blockedUsers: {
     title: 'Engellenen okurlar',
     explanation:
-      'Engellediğin okurlarla birbirinizin profilini, gönderilerini ve mesajlarını görmezsiniz.',
+      'Engellediğin okurlarla birbirinizin profilini, gönderilerini ve mesajlarını görmezsiniz. Birini şikâyet etmek için adına dokun.',
     emptyTitle: 'Kimseyi engellemedin',
     emptyMessage:
       'Seni rahatsız eden birini gönderisinin, mesajının ya da profilinin menüsünden engelleyebilirsin.',
@@ -68,7 +68,7 @@ const safety = {
   termPrompt: {
     title: 'Bir daha bakmak ister misin?',
     message:
-      'Şu sözler birini incitebilir: {{terms}}. Böyle gönderirsen bir moderatör de okuyacak.',
+      'Yazdıkların birini incitebilir: {{terms}}. Böyle gönderirsen bir moderatör de okuyacak.',
     confirm: 'Yine de gönder',
   },
   snapshot: {noText: 'Metin yok'},

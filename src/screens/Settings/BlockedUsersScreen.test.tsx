@@ -21,6 +21,18 @@ it('unblocks a user', async () => {
   expect(await screen.findByText('You have blocked no one')).toBeOnTheScreen();
 });
 
+it('undoes an unblock from its toast', async () => {
+  const user = buildProfile();
+  api.records.blockedUsers.push(user);
+  await renderApp({link: LINK});
+  await pressButton('Unblock');
+
+  await pressButton('Undo');
+
+  await screen.findByText(`@${user.handle} is blocked`);
+  expect(api.getRequests('blockUser')[0].path).toEqual({userId: user.id});
+});
+
 it('opens the report sheet for a handle', async () => {
   api.setRoute('getReportableUser', () => buildProfile());
   await renderApp({link: LINK});
