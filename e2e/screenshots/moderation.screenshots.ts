@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {captureScreen} from './support/captureScreen';
 
 const QUEUE = {user: 'nurarslan', link: '/moderation'};
@@ -34,14 +36,24 @@ captureScreen('suspension', {
       .getByRole('button', {name: t('moderation.decision.suspend')})
       .first()
       .click(),
+  treatments: ['longest-text', 'large-text'],
 });
 
 captureScreen('group', {
   ...QUEUE,
   link: async ({findId}) => `/moderation/reports/${await findId(GROUPS_PATH)}`,
   request: `${GROUPS_PATH}/*`,
-  treatments: ['loading', 'not-found', 'longest-text', 'large-text'],
+  treatments: [
+    'loading',
+    'error',
+    'offline',
+    'not-found',
+    'longest-text',
+    'large-text',
+  ],
 });
+
+captureScreen('group-forbidden', {link: `/moderation/reports/${randomUUID()}`});
 
 captureScreen('author-sanctions', {
   ...QUEUE,
@@ -54,14 +66,26 @@ captureScreen('appeals', {
   ...QUEUE,
   link: '/moderation?tab=appeals',
   request: '/moderation/appeals',
-  treatments: ['empty'],
+  treatments: ['loading', 'empty', 'error', 'longest-text', 'large-text'],
 });
 
 captureScreen('history', {
   ...QUEUE,
   link: '/moderation?tab=history',
   request: '/moderation/audit-entries',
-  treatments: ['empty'],
+  treatments: ['loading', 'empty', 'error', 'longest-text', 'large-text'],
 });
 
-captureScreen('terms', {...QUEUE, link: '/moderation/terms'});
+captureScreen('terms', {
+  ...QUEUE,
+  link: '/moderation/terms',
+  request: '/flagged-terms',
+  treatments: ['loading', 'error', 'offline', 'large-text'],
+});
+
+captureScreen('terms-empty', {
+  ...QUEUE,
+  link: '/moderation/terms',
+  prepare: ({page}) =>
+    page.route('**/flagged-terms', route => route.fulfill({json: {terms: []}})),
+});

@@ -18,9 +18,9 @@ type ApiContext = {
 };
 
 /** `t` translates into the language of the variant that is being captured. */
-type PageContext = ApiContext & {page: Page; t: TFunction};
+export type PageContext = ApiContext & {page: Page; t: TFunction};
 
-type ScreenOptions = {
+export type ScreenOptions = {
   /** A seeded handle (`elifokur` by default), `new`, or null for a guest. */
   user?: string | null;
   /** The link to open. A function can also create records through the API. */
