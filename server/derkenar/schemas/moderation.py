@@ -80,6 +80,8 @@ class ReportGroupSchema(ReportGroupSummarySchema):
     report_count: int
     # The number of different texts that the reports captured.
     version_count: int
+    # What a reported user last wrote to the reporter. Their profile alone can look harmless.
+    latest_to_reporter: SnapshotSchema | None
     author_record: AuthorRecordSchema
     created_at: datetime
 

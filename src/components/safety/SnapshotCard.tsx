@@ -5,6 +5,7 @@ import {formatShortTimestamp} from '../../utils/dates';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import ExpandableText from '../ui/ExpandableText';
+import {flexStyles} from '../ui/flexStyles';
 import Row from '../ui/Row';
 import Avatar from '../users/Avatar';
 import SnapshotPhotos from './SnapshotPhotos';
@@ -20,20 +21,19 @@ const SnapshotCard = ({snapshot, showTime}: Props) => {
     <Card key={snapshot.id} variant="inner" gap="sm">
       <Row gap="sm">
         <Avatar user={author} size={24} />
-        {/* The handle identifies the author, so a long name must not truncate it. */}
-        <Row flex wrap gap="xs">
-          <AppText variant="nameSmall" numberOfLines={1}>
-            {author.displayName}
-          </AppText>
+        {/* The name and the handle are evidence too, so neither is truncated. */}
+        <AppText variant="nameSmall" style={flexStyles.fill}>
+          {author.displayName}{' '}
           <AppText variant="handle" color="textSecondary">
             @{author.handle}
           </AppText>
-        </Row>
-        {showTime && (
-          <AppText variant="caption" color="textSecondary">
-            {formatShortTimestamp(snapshot.publishedAt)}
-          </AppText>
-        )}
+          {showTime && (
+            <AppText variant="caption" color="textSecondary">
+              {' · '}
+              {formatShortTimestamp(snapshot.publishedAt)}
+            </AppText>
+          )}
+        </AppText>
       </Row>
       {title ? <AppText variant="name">{title}</AppText> : null}
       {text ? <ExpandableText text={text} variant="body" /> : null}

@@ -17,6 +17,7 @@ const moderation: Translation<typeof tr> = {
     reportCount_one: '{{count, number}} report',
     reportCount_other: '{{count, number}} reports',
     edited: 'The text changed between reports',
+    latestToReporter: 'Last written to the reporter',
     openContext: 'See context',
     refresh: 'Refresh',
   },
@@ -41,8 +42,11 @@ const moderation: Translation<typeof tr> = {
     suspendTemporarily: 'For 7 days',
     suspendPermanently: 'Permanently',
     suspensionHint: 'They can still read, but cannot write, like or take part.',
-    alsoRemove: 'Also remove the content',
-    alsoClearProfile: 'Also remove their name, photo and bio',
+    alsoRemove: {
+      content: 'Also remove the content',
+      club: 'Also remove the club and cancel its events',
+      user: 'Also remove their name, photo and bio',
+    },
     removeClubTitle: 'Remove this club?',
     removeClubMessage:
       'Members lose access and upcoming events are cancelled. Reversing the decision does not bring the events back.',

@@ -15,6 +15,7 @@ const moderation = {
     reportCount_one: '{{count, number}} şikâyet',
     reportCount_other: '{{count, number}} şikâyet',
     edited: 'Metin, şikâyetler arasında değişmiş',
+    latestToReporter: 'Şikâyet edene son yazdığı',
     openContext: 'Bağlamı gör',
     refresh: 'Yenile',
   },
@@ -39,8 +40,11 @@ const moderation = {
     suspendTemporarily: '7 gün',
     suspendPermanently: 'Süresiz',
     suspensionHint: 'Okumaya devam eder ama yazamaz, beğenemez, katılamaz.',
-    alsoRemove: 'İçeriği de kaldır',
-    alsoClearProfile: 'Adını, fotoğrafını ve “Hakkında” yazısını da kaldır',
+    alsoRemove: {
+      content: 'İçeriği de kaldır',
+      club: 'Kulübü de kaldır, etkinliklerini iptal et',
+      user: 'Adını, fotoğrafını ve “Hakkında” yazısını da kaldır',
+    },
     removeClubTitle: 'Kulüp kaldırılsın mı?',
     removeClubMessage:
       'Üyeler kulübü göremez ve yaklaşan etkinlikler iptal edilir. Karar geri alınsa da etkinlikler geri gelmez.',
@@ -62,7 +66,7 @@ const moderation = {
   appeals: {
     emptyTitle: 'Bekleyen itiraz yok',
     emptyMessage: 'Bir okur karara itiraz ederse burada görürsün.',
-    reject: 'Reddet',
+    reject: 'İtirazı reddet',
   },
   history: {
     emptyTitle: 'Henüz bir işlem yok',
@@ -78,7 +82,7 @@ const moderation = {
       content_removed: 'İçerik kaldırıldı',
       content_restored: 'İçerik geri getirildi',
       user_suspended: 'Hesap askıya alındı',
-      suspension_lifted: 'Askıya alma geri alındı',
+      suspension_lifted: 'Askıya alma kararı kaldırıldı',
       appeal_rejected: 'İtiraz reddedildi',
       term_added: 'Listeye söz eklendi',
       term_deleted: 'Listeden söz çıkarıldı',

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildAuditEntry,
@@ -94,6 +94,16 @@ it('opens the context of a group', async () => {
   await pressButton('See context');
 
   expect(await screen.findByText('An earlier message')).toBeOnTheScreen();
+});
+
+it('counts an appeal that arrived before its tab was opened', async () => {
+  await renderQueue();
+  await screen.findByRole('tab', {name: 'Open 1'});
+  api.records.sanctions.push(buildSanction({appealState: 'open'}));
+
+  fireEvent.press(screen.getByRole('tab', {name: 'Appeals'}));
+
+  expect(await screen.findByRole('tab', {name: 'Appeals 1'})).toBeOnTheScreen();
 });
 
 it('rejects an appeal', async () => {

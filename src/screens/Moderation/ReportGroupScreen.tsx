@@ -8,8 +8,10 @@ import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import {useGroupReports, useReportGroup} from '../../hooks/useModeration';
 import type {ScreenProps} from '../../navigation/routes';
+import type {ReportEvidence} from '../../services/api/generated/types.gen';
 import GroupDecisionButtons from './reports/GroupDecisionButtons';
 import GroupOverview from './reports/GroupOverview';
+import {hasSameEvidence} from './reports/hasSameEvidence';
 import ReportCard from './reports/ReportCard';
 
 const ReportGroupScreen = ({route, navigation}: ScreenProps<'ReportGroup'>) => {
@@ -17,7 +19,13 @@ const ReportGroupScreen = ({route, navigation}: ScreenProps<'ReportGroup'>) => {
   const groupQuery = useReportGroup(route.params.groupId);
   const reportsQuery = useGroupReports(route.params.groupId);
   const visibleGroup = getVisibleData(groupQuery);
+  const reports = reportsQuery.data?.pages.flatMap(page => page.items) ?? [];
   const skeleton = <ListSkeleton variant="card" />;
+
+  const repeatsEvidence = (report: ReportEvidence, index: number) => {
+    const previous = reports[index - 1];
+    return previous !== undefined && hasSameEvidence(previous, report);
+  };
 
   return (
     <Screen
@@ -39,8 +47,12 @@ const ReportGroupScreen = ({route, navigation}: ScreenProps<'ReportGroup'>) => {
             header={<GroupOverview group={group} />}
             skeleton={skeleton}
             empty={null}
-            renderItem={({item}) => (
-              <ReportCard report={item} targetType={group.targetType} />
+            renderItem={({item, index}) => (
+              <ReportCard
+                report={item}
+                targetType={group.targetType}
+                showEvidence={!repeatsEvidence(item, index)}
+              />
             )}
           />
         )}

@@ -1,23 +1,25 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, and_, bindparam, func, or_, select
+from sqlalchemy import ScalarSelect, and_, bindparam, case, func, or_, select
 
 from derkenar.access.reports import get_moderated_group, is_about_other_user
 from derkenar.access.users import require_moderator
 from derkenar.access.viewer import CURRENT_TIME
 from derkenar.models.moderation import Sanction, SanctionKind
-from derkenar.models.report import Report, ReportGroup, ReportState, Snapshot
+from derkenar.models.report import Report, ReportGroup, ReportState, Snapshot, TargetType
 from derkenar.models.user import User, UserStatus
 from derkenar.queries.moderation.sanctions import IS_OPEN_APPEAL
 from derkenar.queries.moderation.snapshots import (
     IS_TARGET_SNAPSHOT,
     get_group_summary_fields,
-    select_snapshots,
+    select_context,
+    select_latest_context,
+    select_main_report_id,
     select_target_snapshot,
 )
 from derkenar.queries.pagination import fetch_page, paginate_statement
-from derkenar.queries.rows import build_json_array, build_json_object, fetch_one
+from derkenar.queries.rows import build_json_object, fetch_one
 from derkenar.queries.summaries import label_fields
 from derkenar.schemas.base import Page, PageQuery
 from derkenar.schemas.moderation import (
@@ -57,6 +59,9 @@ REPORT_COUNT = select(func.count()).where(Report.group_id == ReportGroup.id)
 VERSION_COUNT = select(func.count(Snapshot.text.distinct())).where(
     Report.group_id == ReportGroup.id, Snapshot.report_id == Report.id, IS_TARGET_SNAPSHOT
 )
+LATEST_TO_REPORTER = case(
+    (ReportGroup.target_type == TargetType.USER, select_latest_context(select_main_report_id()))
+)
 GROUPS = select(
     *label_fields(get_group_summary_fields()),
     ReportGroup.state,
@@ -64,6 +69,7 @@ GROUPS = select(
     ReportGroup.created_at,
     REPORT_COUNT.scalar_subquery().label("report_count"),
     VERSION_COUNT.scalar_subquery().label("version_count"),
+    LATEST_TO_REPORTER.label("latest_to_reporter"),
     select_author_record().label("author_record"),
 ).where(IS_VISIBLE)
 
@@ -80,7 +86,7 @@ GROUP_REPORTS = paginate_statement(
         Report.note,
         Report.created_at,
         select_target_snapshot(Report.id).label("snapshot"),
-        build_json_array(select_snapshots(Report.id).where(~IS_TARGET_SNAPSHOT)).label("context"),
+        select_context(Report.id).label("context"),
     ).where(Report.group_id == bindparam("group_id")),
     order_by=[Report.created_at, Report.id],
     descending=False,

@@ -1,8 +1,9 @@
 """Subqueries that embed a report's evidence in another query's row."""
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, null, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, null, select
 from sqlalchemy.orm import aliased
 
 from derkenar.access.viewer import IdColumn
@@ -33,33 +34,42 @@ def select_snapshots(report_id: IdColumn) -> Select[Any]:
         photos=build_json_array(photos),
         published_at=Snapshot.published_at,
     )
-    return (
-        select(snapshot)
-        .where(Snapshot.report_id == report_id)
-        .order_by(Snapshot.position)
-        .correlate_except(Snapshot)
-    )
+    return select(snapshot).where(Snapshot.report_id == report_id).correlate_except(Snapshot)
 
 
 def select_target_snapshot(report_id: IdColumn) -> ScalarSelect[Any]:
     return select_snapshots(report_id).where(IS_TARGET_SNAPSHOT).scalar_subquery()
 
 
-def get_group_summary_fields(group: type[ReportGroup] = ReportGroup) -> Fields:
-    """The snapshot is that of the first report with the group's most severe reason."""
-    first_report_id = (
+def select_latest_context(report_id: IdColumn) -> ScalarSelect[Any]:
+    context = select_snapshots(report_id).where(~IS_TARGET_SNAPSHOT)
+    return context.order_by(Snapshot.position.desc()).limit(1).scalar_subquery()
+
+
+def select_context(report_id: IdColumn) -> ColumnElement[Any]:
+    context = select_snapshots(report_id).where(~IS_TARGET_SNAPSHOT)
+    return build_json_array(context.order_by(Snapshot.position))
+
+
+def select_main_report_id(group: type[ReportGroup] = ReportGroup) -> ScalarSelect[UUID]:
+    """The first report with the group's most severe reason represents the group."""
+    return (
         select(Report.id)
         .where(Report.group_id == group.id, Report.reason == group.reason)
         .order_by(Report.created_at, Report.id)
         .limit(1)
         .correlate_except(Report)
+        .scalar_subquery()
     )
+
+
+def get_group_summary_fields(group: type[ReportGroup] = ReportGroup) -> Fields:
     return {
         "id": group.id,
         "target_type": group.target_type,
         "target_id": group.target_id,
         "reason": group.reason,
-        "snapshot": select_target_snapshot(first_report_id.scalar_subquery()),
+        "snapshot": select_target_snapshot(select_main_report_id(group)),
     }
 
 

@@ -4,6 +4,7 @@ import pytest
 
 from derkenar.models.moderation import Sanction
 from tests.factories.books import create_book
+from tests.factories.chat import create_conversation, create_message
 from tests.factories.moderation import build_report_body, create_report_group, create_sanction
 from tests.factories.posts import create_comment, create_post
 from tests.factories.users import create_user
@@ -55,6 +56,17 @@ def test_group_counts_the_unreversed_sanctions_of_its_author(moderator, author, 
     record = moderator.list_groups()[0]["authorRecord"]
 
     assert record.items() >= {"removalCount": 1, "suspensionCount": 1, "isSuspended": True}.items()
+
+
+def test_user_group_shows_their_latest_message_to_the_reporter(moderator, reporter, author):
+    conversation = create_conversation(author, reporter)
+    for text in "Hello", "A threat":
+        create_message(author, conversation, text)
+    create_report_group(author, reporter)
+
+    [group] = moderator.list_groups()
+
+    assert group["latestToReporter"]["text"] == "A threat"
 
 
 def test_one_decision_closes_the_group(moderator, post):

@@ -5,13 +5,15 @@ import Button from '../../../components/ui/Button';
 import EmptyState from '../../../components/ui/EmptyState';
 import ListSkeleton from '../../../components/ui/ListSkeleton';
 import PaginatedList from '../../../components/ui/PaginatedList';
-import Row from '../../../components/ui/Row';
+import Toolbar from '../../../components/ui/Toolbar';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppeals} from '../../../hooks/useModeration';
 import {useRejectAppeal} from '../../../hooks/useModerationActions';
 import ReverseButton from './ReverseButton';
 
 const AppealList = () => {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const query = useAppeals();
   const rejection = useRejectAppeal();
 
@@ -30,7 +32,14 @@ const AppealList = () => {
       }
       renderItem={({item}) => (
         <SanctionCard sanction={item}>
-          <Row gap="sm">
+          <Button
+            variant="tonal"
+            label={t('moderation.queue.openContext')}
+            onPress={() =>
+              navigation.navigate('ReportGroup', {groupId: item.group.id})
+            }
+          />
+          <Toolbar gap="sm">
             <Button
               flex
               variant="secondary"
@@ -39,7 +48,7 @@ const AppealList = () => {
               onPress={() => rejection.mutate(item.id)}
             />
             <ReverseButton key={item.id} sanction={item} variant="primary" />
-          </Row>
+          </Toolbar>
         </SanctionCard>
       )}
     />

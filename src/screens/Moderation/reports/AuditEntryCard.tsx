@@ -7,7 +7,7 @@ import SnapshotCard from '../../../components/safety/SnapshotCard';
 import AppText from '../../../components/ui/AppText';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
-import Row from '../../../components/ui/Row';
+import Toolbar from '../../../components/ui/Toolbar';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import type {AuditEntry} from '../../../services/api/generated/types.gen';
 import {formatDate} from '../../../utils/dates';
@@ -53,7 +53,7 @@ const AuditEntryCard = ({entry}: Props) => {
         <>
           <SnapshotCard snapshot={group.snapshot} />
           {sanction && <SanctionTags sanction={sanction} />}
-          <Row gap="sm">
+          <Toolbar gap="sm">
             <Button
               flex
               variant="secondary"
@@ -69,7 +69,7 @@ const AuditEntryCard = ({entry}: Props) => {
                 variant="tonal"
               />
             )}
-          </Row>
+          </Toolbar>
         </>
       )}
     </Card>

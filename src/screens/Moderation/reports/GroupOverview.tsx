@@ -7,6 +7,7 @@ import ListRow from '../../../components/ui/ListRow';
 import ListSection from '../../../components/ui/ListSection';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import Avatar from '../../../components/users/Avatar';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import type {ReportGroup} from '../../../services/api/generated/types.gen';
 import {joinDetails} from '../../../utils/text';
@@ -17,6 +18,7 @@ type Props = {group: ReportGroup};
 
 const GroupOverview = ({group}: Props) => {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const sanctionsSheet = useDisclosure();
   const {author} = group.snapshot;
 
@@ -31,10 +33,12 @@ const GroupOverview = ({group}: Props) => {
       )}
       <ListSection>
         <ListRow
+          showChevron
           title={author.displayName}
           titleVariant="name"
           description={describeAuthorRecord(t, group.authorRecord)}
           leading={<Avatar user={author} />}
+          onPress={() => navigation.navigate('Profile', {userId: author.id})}
         />
         <ListRow
           showChevron

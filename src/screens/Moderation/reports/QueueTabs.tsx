@@ -13,9 +13,10 @@ export const parseQueueTab = (name?: string): QueueTab =>
 
 type Props = {value: QueueTab; onChange: (tab: QueueTab) => void};
 
-const QueueTabs = (tabsProps: Props) => {
+const QueueTabs = ({value, onChange}: Props) => {
   const {t} = useTranslation();
-  const {data: queueCounts} = useModerationQueueCounts();
+  const {data: queueCounts, refetch: refetchCounts} =
+    useModerationQueueCounts();
   const {data: catalogCounts} = useCatalogQueueCounts();
   const counts: Partial<Record<QueueTab, number>> = {
     reports: queueCounts?.groupCount,
@@ -23,13 +24,20 @@ const QueueTabs = (tabsProps: Props) => {
     suggestions: catalogCounts?.suggestionCount,
   };
 
+  // A tab loads its list when it opens, and its count has to match.
+  const handleChange = (tab: QueueTab) => {
+    refetchCounts();
+    onChange(tab);
+  };
+
   return (
     <Tabs
-      {...tabsProps}
-      tabs={QUEUE_TABS.map(value => ({
-        value,
-        label: t(`moderation.tabs.${value}`),
-        count: counts[value] || undefined,
+      value={value}
+      onChange={handleChange}
+      tabs={QUEUE_TABS.map(tab => ({
+        value: tab,
+        label: t(`moderation.tabs.${tab}`),
+        count: counts[tab] || undefined,
       }))}
     />
   );

@@ -1,35 +1,24 @@
-import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import SnapshotCard from '../../../components/safety/SnapshotCard';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
-import Column from '../../../components/ui/Column';
 import Row from '../../../components/ui/Row';
 import type {
   ReportEvidence,
   TargetType,
 } from '../../../services/api/generated/types.gen';
 import {formatDate} from '../../../utils/dates';
+import EvidenceSection from './EvidenceSection';
 import ReasonTag from './ReasonTag';
 
-type SectionProps = PropsWithChildren<{title: string; isTarget?: boolean}>;
+type Props = {
+  report: ReportEvidence;
+  targetType: TargetType;
+  showEvidence: boolean;
+};
 
-const Section = ({title, isTarget, children}: SectionProps) => (
-  <Column gap="xs">
-    <AppText
-      role="heading"
-      variant="captionStrong"
-      color={isTarget ? 'error' : 'textSecondary'}>
-      {title}
-    </AppText>
-    {children}
-  </Column>
-);
-
-type Props = {report: ReportEvidence; targetType: TargetType};
-
-const ReportCard = ({report, targetType}: Props) => {
+const ReportCard = ({report, targetType, showEvidence}: Props) => {
   const {t} = useTranslation();
   const isProfile = targetType === 'user';
   const noteKind = report.reason === 'flagged_term' ? 'matchedTerms' : 'note';
@@ -44,20 +33,22 @@ const ReportCard = ({report, targetType}: Props) => {
         </AppText>
       </Row>
       {report.note ? (
-        <Section title={t(`moderation.group.${noteKind}`)}>
+        <EvidenceSection title={t(`moderation.group.${noteKind}`)}>
           <AppText variant="quotation">{report.note}</AppText>
-        </Section>
+        </EvidenceSection>
       ) : null}
-      {report.context.length > 0 && (
-        <Section title={t(`moderation.group.${contextKind}`)}>
+      {showEvidence && report.context.length > 0 && (
+        <EvidenceSection title={t(`moderation.group.${contextKind}`)}>
           {report.context.map(snapshot => (
             <SnapshotCard key={snapshot.id} showTime snapshot={snapshot} />
           ))}
-        </Section>
+        </EvidenceSection>
       )}
-      <Section isTarget title={t('moderation.group.target')}>
-        <SnapshotCard showTime={!isProfile} snapshot={report.snapshot} />
-      </Section>
+      {showEvidence && (
+        <EvidenceSection isTarget title={t('moderation.group.target')}>
+          <SnapshotCard showTime={!isProfile} snapshot={report.snapshot} />
+        </EvidenceSection>
+      )}
     </Card>
   );
 };

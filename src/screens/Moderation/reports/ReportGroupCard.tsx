@@ -14,6 +14,7 @@ import {spacing} from '../../../theme/metrics';
 import {formatShortAge} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import {describeAuthorRecord} from './describeAuthorRecord';
+import EvidenceSection from './EvidenceSection';
 import GroupDecisionButtons from './GroupDecisionButtons';
 import ReasonTag from './ReasonTag';
 
@@ -44,6 +45,11 @@ const ReportGroupCard = ({group}: Props) => {
           </AppText>
         </Row>
         <SnapshotCard snapshot={group.snapshot} />
+        {group.latestToReporter && (
+          <EvidenceSection title={t('moderation.queue.latestToReporter')}>
+            <SnapshotCard showTime snapshot={group.latestToReporter} />
+          </EvidenceSection>
+        )}
       </Column>
       <Row wrap justify="space-between" style={styles.authorRecord}>
         <Column paddingY="sm" style={flexStyles.shrink}>

@@ -21,9 +21,9 @@ type Props = {
 const SuspensionSheet = ({group, onDecide, ...sheetProps}: Props) => {
   const {t} = useTranslation();
   const {targetType, snapshot} = group;
-  const [removeContent, setRemoveContent] = useState(
-    targetType !== 'user' && targetType !== 'club',
-  );
+  const removalKind =
+    targetType === 'user' || targetType === 'club' ? targetType : 'content';
+  const [removeContent, setRemoveContent] = useState(removalKind === 'content');
 
   return (
     <ActionSheet
@@ -52,11 +52,7 @@ const SuspensionSheet = ({group, onDecide, ...sheetProps}: Props) => {
         </AppText>
       </Column>
       <SwitchRow
-        title={t(
-          targetType === 'user'
-            ? 'moderation.decision.alsoClearProfile'
-            : 'moderation.decision.alsoRemove',
-        )}
+        title={t(`moderation.decision.alsoRemove.${removalKind}`)}
         value={removeContent}
         onChange={setRemoveContent}
       />

@@ -3328,6 +3328,7 @@ export type ReportGroup = {
      * Versioncount
      */
     versionCount: number;
+    latestToReporter: Snapshot | null;
     authorRecord: AuthorRecord;
     /**
      * Createdat
@@ -6449,6 +6450,7 @@ export type ReportGroupWritable = {
      * Versioncount
      */
     versionCount: number;
+    latestToReporter: SnapshotWritable | null;
     authorRecord: AuthorRecord;
     /**
      * Createdat
