@@ -92,6 +92,7 @@ captureScreen('sanctions', {
     'empty',
     'error',
     'offline',
+    'suspended',
     'longest-text',
     'large-text',
   ],

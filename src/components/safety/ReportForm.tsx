@@ -72,6 +72,7 @@ const ReportForm = ({
       />
       {error ? (
         <Banner
+          announced
           rounded
           tone="error"
           icon="circle-alert"
