@@ -1,5 +1,6 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import OverlayHeader from '../../components/ui/OverlayHeader';
 import Screen from '../../components/ui/Screen';
@@ -18,6 +19,7 @@ import ClubMenu from './ClubMenu';
 import ClubPostsTab from './ClubPostsTab';
 import {CLUB_TABS, type ClubTab, type ClubTabProps} from './clubTabs';
 import LockedChatTab from './LockedChatTab';
+import {useTabScrollOffset} from './useTabScrollOffset';
 
 const COLLAPSE_OFFSET = 48;
 
@@ -35,7 +37,7 @@ const ClubOverview = ({club, initialTab}: Props) => {
   const navigation = useAppNavigation();
   const refreshClub = useRefreshClub(club.id);
   const {isCollapsed, onScroll} = useCollapseAtOffset(COLLAPSE_OFFSET);
-  const scrollOffset = useRef(0);
+  const scrollOffset = useTabScrollOffset();
   const [selectedTab, setSelectedTab] = useState(
     CLUB_TABS.find(value => value === initialTab) ?? 'events',
   );
@@ -45,7 +47,7 @@ const ClubOverview = ({club, initialTab}: Props) => {
   const TabContent = TAB_COMPONENTS[tab];
 
   const handleScroll: ClubTabProps['onScroll'] = event => {
-    scrollOffset.current = event.nativeEvent.contentOffset.y;
+    scrollOffset.onScroll(event);
     onScroll(event);
   };
 
@@ -78,14 +80,14 @@ const ClubOverview = ({club, initialTab}: Props) => {
       }>
       <TabContent
         club={club}
-        getScrollOffset={() => scrollOffset.current}
+        getScrollOffset={scrollOffset.getOffset}
         onScroll={handleScroll}
         onRefresh={refreshClub}
         header={
-          <>
+          <View onLayout={scrollOffset.onHeaderLayout}>
             <ClubHeader club={club} />
             <Tabs tabs={tabs} value={tab} onChange={handleTabChange} />
-          </>
+          </View>
         }
       />
     </Screen>
