@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import ClubBanner from '../../components/clubs/ClubBanner';
 import ClubDetails from '../../components/clubs/ClubDetails';
@@ -53,11 +54,11 @@ const InvitationPreview = ({club}: Props) => {
               label={t('clubs.invitation.invited')}
             />
           )}
-          <Column align="center" gap="xs">
+          <Column align="center" gap="xs" style={styles.heading}>
             <AppText role="heading" variant="titleLarge" align="center">
               {club.name}
             </AppText>
-            <ClubDetails club={club} />
+            <ClubDetails club={club} align="center" />
           </Column>
           {club.memberPreview.length > 0 && (
             <AvatarStack
@@ -84,5 +85,9 @@ const InvitationPreview = ({club}: Props) => {
     </ScrollContent>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: {alignSelf: 'stretch'},
+});
 
 export default InvitationPreview;
