@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler} from 'react-native';
+import {BackHandler, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
@@ -14,6 +14,7 @@ import {
   parsePageMessage,
   type PageMessage,
 } from '../../services/videoRoomProtocol';
+import RoomProgress from './RoomProgress';
 
 type Props = {
   url: string;
@@ -29,6 +30,7 @@ const RoomPage = ({url, hasJoined, onMessage, onError}: Props) => {
   const {WebView} = useServices();
   const navigation = useAppNavigation();
   const {isOpen, open, close} = useDisclosure();
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -52,8 +54,15 @@ const RoomPage = ({url, hasJoined, onMessage, onError}: Props) => {
         url={url}
         accessibilityLabel={t('video.room')}
         onMessage={data => onMessage(parsePageMessage(data))}
+        onLoad={() => setIsLoaded(true)}
         onError={onError}
       />
+      {/* A loading page is blank, and iOS has no other way to leave this screen. */}
+      {!isLoaded && (
+        <View style={StyleSheet.absoluteFill}>
+          <RoomProgress isRejoin={hasJoined} />
+        </View>
+      )}
       <ConfirmDialog
         visible={isOpen}
         title={t('video.leaveTitle')}

@@ -40,6 +40,16 @@ it('opens the room with a ticket in the fragment', async () => {
   await expectPageOptions({ticket: 'ticket-1', isRejoin: 'false'});
 });
 
+it('offers a back button until the page has loaded', async () => {
+  await renderApp({link});
+  const webView = await screen.findByTestId('web-view');
+  const backButton = screen.getByRole('button', {name: 'Back'});
+
+  fireEvent(webView, 'load');
+
+  expect(backButton).not.toBeOnTheScreen();
+});
+
 it('opens the room listen-only when permission is denied', async () => {
   await renderWithoutPermissions();
 

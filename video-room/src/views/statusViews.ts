@@ -5,10 +5,18 @@ import {postToApp} from '../hostApp';
 import {texts} from '../i18n/texts';
 import {createButton, createElement, createIcon, showView} from './dom';
 
+const createCloseButton = () =>
+  createButton('button', () => postToApp({type: 'left'}), texts.close);
+
 export const showProgressView = (step: 'connecting' | 'reconnecting'): void => {
   const message = createElement('p', 'status-message', texts[step]);
   message.role = 'status';
-  showView('status', createElement('div', 'spinner'), message);
+  showView(
+    'status',
+    createElement('div', 'spinner'),
+    message,
+    createCloseButton(),
+  );
 };
 
 const createActions = () =>
@@ -20,7 +28,7 @@ const createActions = () =>
       () => postToApp({type: 'ticketRequested'}),
       texts.retry,
     ),
-    createButton('button', () => postToApp({type: 'left'}), texts.close),
+    createCloseButton(),
   );
 
 const showStatusView = (icon: IconNode, title: string, message: string) => {
