@@ -60,6 +60,7 @@ captureScreen('detail', {
     'error',
     'not-found',
     'offline',
+    'suspended',
     'longest-text',
     'large-text',
   ],
@@ -123,7 +124,7 @@ captureScreen('sheet-invitation', {
   treatments: ['large-text'],
 });
 
-captureScreen('editor-new', {link: '/club-editor'});
+captureScreen('editor-new', {link: '/club-editor', treatments: ['suspended']});
 captureScreen('editor-camera-denied', {
   link: '/club-editor',
   prepare: ({page}) => page.context().grantPermissions([]),

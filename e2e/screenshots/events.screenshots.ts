@@ -33,6 +33,7 @@ captureScreen('detail', {
     'error',
     'not-found',
     'offline',
+    'suspended',
     'longest-text',
     'large-text',
   ],

@@ -95,6 +95,12 @@ for (const code of REFUSAL_CODES) {
       page.route('**/video-tickets', route =>
         route.fulfill({status: 403, json}),
       ),
+    steps: ({page, t}) =>
+      page
+        .getByText(t('common.states.goBack'))
+        .or(page.getByText(t('common.retry'), {exact: true}))
+        .first()
+        .waitFor(),
   });
 }
 
@@ -107,6 +113,7 @@ captureScreen('offline', {
     await retryButton.click();
   },
   prepare: ({page}) => page.route('**/video-tickets', route => route.abort()),
+  treatments: ['large-text'],
 });
 
 captureScreen('club-call-banner', {
