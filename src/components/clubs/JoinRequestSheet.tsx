@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {useJoinClub} from '../../hooks/useClubMembers';
+import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import {limits} from '../../services/api/generated/limits.gen';
 import type {Club} from '../../services/api/generated/types.gen';
 import {createTextSchema} from '../../utils/fieldSchemas';
@@ -21,13 +22,16 @@ type Props = {club: Club; visible: boolean; onClose: () => void};
 const JoinRequestSheet = ({club, ...sheetProps}: Props) => {
   const {t} = useTranslation();
   const joinClub = useJoinClub(club.id);
+  const confirmText = useConfirmText();
   const form = useForm({
     resolver: zodResolver(z.object({note: createTextSchema(t, NOTE_LIMITS)})),
     defaultValues: {note: ''},
   });
 
   const handleSubmit = form.handleSubmit(values =>
-    joinClub.mutate(values, {onSuccess: sheetProps.onClose}),
+    confirmText(values.note, () =>
+      joinClub.mutate(values, {onSuccess: sheetProps.onClose}),
+    ),
   );
 
   return (

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {useSafetyActions} from '../../components/safety/useSafetyActions';
 import ActionSheet from '../../components/ui/ActionSheet';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import IconButton from '../../components/ui/IconButton';
@@ -22,7 +23,9 @@ const EventMenu = ({event}: Props) => {
   const menu = useDisclosure();
   const cancelDialog = useDisclosure();
   const {id, clubId} = event;
-  const isUpcoming = isEventUpcoming(event);
+  const safetyActions = useSafetyActions('event', id);
+  const isAdmin = isAdminRole(event.viewerRole);
+  const isEditable = isAdmin && isEventUpcoming(event);
 
   return (
     <>
@@ -36,19 +39,20 @@ const EventMenu = ({event}: Props) => {
         onClose={menu.close}
         title={event.title}
         actions={[
-          isUpcoming && {
+          isEditable && {
             label: t('events.menu.edit'),
             icon: 'pencil',
             onPress: () =>
               navigation.navigate('EventEditor', {clubId, eventId: id}),
           },
-          {
+          isAdmin && {
             label: t('events.menu.duplicate'),
             icon: 'copy',
             onPress: () =>
               navigation.navigate('EventEditor', {clubId, sourceEventId: id}),
           },
-          isUpcoming && {
+          ...(event.viewerRole === 'owner' ? [] : safetyActions),
+          isEditable && {
             label: t('events.menu.cancel'),
             icon: 'calendar-x',
             destructive: true,
@@ -87,7 +91,7 @@ const EventActions = ({event}: Props) => {
         label={t('common.share')}
         onPress={() => shareLink('events', event.id, message)}
       />
-      {isAdminRole(event.viewerRole) && <EventMenu event={event} />}
+      <EventMenu event={event} />
     </>
   );
 };

@@ -86,6 +86,15 @@ it('lets an admin cancel the event after a confirmation', async () => {
   ).toBeOnTheScreen();
 });
 
+it('offers a member only the report action', async () => {
+  await openEvent(storeEvent());
+
+  await pressButton('More options');
+
+  expect(await screen.findByText('Report')).toBeOnTheScreen();
+  expect(screen.queryByText(/(Edit|Duplicate|Cancel) event/)).toBeNull();
+});
+
 it('shows a change that another user makes', async () => {
   const event = storeEvent();
   await openEvent(event);

@@ -5,7 +5,9 @@ import {useTranslation} from 'react-i18next';
 import Banner from '../../components/ui/Banner';
 import FormScreen from '../../components/ui/form/FormScreen';
 import FormTextField from '../../components/ui/form/FormTextField';
+import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import type {CreateEventRequest} from '../../services/api/generated/types.gen';
+import {pickChangedFields} from '../../utils/changedFields';
 import EventBookField from './EventBookField';
 import EventCapacityField from './EventCapacityField';
 import {
@@ -34,20 +36,29 @@ const EventEditorForm = ({
   ...screenProps
 }: Props) => {
   const {t} = useTranslation();
+  const confirmText = useConfirmText();
   const form = useForm({
     resolver: zodResolver(createEventSchema(t)),
     defaultValues,
   });
   const {control} = form;
 
+  const handleSubmit = form.handleSubmit(values => {
+    const {title, location, description} = pickChangedFields(
+      defaultValues,
+      form.getValues(),
+    );
+    confirmText([title, location, description].join('\n'), () =>
+      onSubmit(buildEventRequest(values), form),
+    );
+  });
+
   return (
     <FormScreen
       {...screenProps}
       isModal
       hasUnsavedChanges={form.formState.isDirty}
-      onSubmit={form.handleSubmit(values =>
-        onSubmit(buildEventRequest(values), form),
-      )}>
+      onSubmit={handleSubmit}>
       {notice ? <Banner rounded icon="bell" message={notice} /> : null}
       <FormTextField
         control={control}

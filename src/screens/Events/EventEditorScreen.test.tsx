@@ -102,6 +102,18 @@ it('creates an online workshop without a location', async () => {
   });
 });
 
+it('asks before saving a flagged term', async () => {
+  api.records.flaggedTerms.push('aptal');
+  await openNewOnlineEvent();
+  await fillField('Description', 'Aptal');
+
+  await pressButton('Create event');
+
+  expect(
+    await screen.findByText('Want to take another look?'),
+  ).toBeOnTheScreen();
+});
+
 it('duplicates an event one week later', async () => {
   const source = storeEvent({
     viewerRole: 'admin',

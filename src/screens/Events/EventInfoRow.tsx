@@ -21,9 +21,11 @@ const EventInfoRow = ({icon, title, showChevron, children}: Props) => (
     <IconTile icon={icon} />
     <Column flex>
       <AppText variant="bodyStrong">{title}</AppText>
-      <AppText variant="secondary" color="textSecondary">
-        {children}
-      </AppText>
+      {children ? (
+        <AppText variant="secondary" color="textSecondary">
+          {children}
+        </AppText>
+      ) : null}
     </Column>
     {showChevron && <Icon name="chevron-right" color="textSecondary" />}
   </Row>

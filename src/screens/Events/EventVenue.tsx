@@ -18,12 +18,16 @@ const EventVenue = ({event}: Props) => {
   if (event.roomUrl) {
     return <EventVideoRoom event={event} />;
   }
-  if (!location) {
+  if (!event.viewerRole) {
     return (
       <EventInfoRow icon="lock" title={formatVenue(t, event)}>
         {t('events.detail.membersOnly')}
       </EventInfoRow>
     );
+  }
+  // A moderator's removal erases the location.
+  if (!location) {
+    return <EventInfoRow icon="map-pin" title={formatVenue(t, event)} />;
   }
 
   const openMap = () =>
