@@ -21,7 +21,7 @@ test('acceptance check 6: a second user joins an open club and chats', async ({
   const page = await openApp(await createUser(), '/clubs');
   await page.getByRole('button', {name: 'Search clubs'}).click();
   await page.getByRole('searchbox').fill(name);
-  await page.getByRole('button', {name}).click();
+  await page.getByRole('button').filter({hasText: name}).click();
   await expect(page.getByRole('heading', {name})).toBeVisible();
   await page.getByRole('button', {name: 'Join', exact: true}).click();
   await expect(page.getByText('Welcome to the club')).toBeVisible();

@@ -94,7 +94,7 @@ test('a new user reviews a book, and a second user reads the review, joins their
     await openClubsFromBook(memberPage);
     await getButton(memberPage, 'Search clubs').click();
     await memberPage.getByRole('searchbox').fill(clubName);
-    await memberPage.getByRole('button', {name: clubName}).click();
+    await memberPage.getByRole('button').filter({hasText: clubName}).click();
     await memberPage.getByRole('heading', {name: clubName}).waitFor();
     await getButton(memberPage, 'Join').click();
 
