@@ -1,5 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {buildBook} from '../../../dev/api/fixtures/books';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 
 const submitSuggestion = async (isbn: string) => {
@@ -41,4 +43,17 @@ it('keeps the form when the request fails', async () => {
 
   await screen.findByRole('button', {name: /Retry|Try again/});
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Germinal');
+});
+
+it('opens the pending book when a retry from the toast succeeds', async () => {
+  api.failRoute('suggestBook');
+  await submitSuggestion('');
+  await screen.findByRole('button', {name: /Retry|Try again/});
+  const book = buildBook({status: 'pending'});
+  api.records.books.push(book);
+  api.setRoute('suggestBook', () => book);
+
+  await pressButton(/Retry|Try again/);
+
+  expect(await screen.findByText('Awaiting approval')).toBeOnTheScreen();
 });

@@ -28,17 +28,17 @@ const BookSuggestionScreen = ({
     }),
   });
 
-  const handleSubmit = form.handleSubmit(async values => {
-    try {
-      const {book, isCreated} = await suggestBook.mutateAsync(values);
-      showSuccessToast(
-        t(isCreated ? 'books.suggestion.created' : 'books.suggestion.existing'),
-      );
-      navigation.replace('BookDetail', {bookId: book.id});
-    } catch (error) {
-      setFieldErrors(form, error);
-    }
-  });
+  const handleSubmit = form.handleSubmit(values =>
+    suggestBook.mutate(values, {
+      onSuccess: ({book, isCreated}) => {
+        showSuccessToast(
+          t(`books.suggestion.${isCreated ? 'created' : 'existing'}`),
+        );
+        navigation.replace('BookDetail', {bookId: book.id});
+      },
+      onError: error => setFieldErrors(form, error),
+    }),
+  );
 
   return (
     <FormScreen
@@ -46,7 +46,7 @@ const BookSuggestionScreen = ({
       title={t('books.suggestion.title')}
       submitLabel={t('books.suggestion.submit')}
       onSubmit={handleSubmit}
-      isSubmitting={form.formState.isSubmitting}
+      isSubmitting={suggestBook.isPending}
       hasUnsavedChanges={form.formState.isDirty}>
       <Banner rounded message={t('books.suggestion.intro')} />
       <BookFormFields form={form} />
