@@ -14,13 +14,24 @@ import SectionHeader from '../ui/SectionHeader';
 import BookRow from './BookRow';
 import BookSearchResults from './BookSearchResults';
 
+/** The books in progress come first. The feed caches that shelf, so they are listed offline too. */
+const useShelvedBooks = () => {
+  const userId = useCurrentUser().id;
+  const readingQuery = useShelfEntries(userId, {shelf: 'reading'});
+  const query = useShelfEntries(userId, {});
+  const entries = [readingQuery, query]
+    .flatMap(({data}) => data?.pages ?? [])
+    .flatMap(page => page.items);
+  const booksById = new Map(entries.map(({book}) => [book.id, book]));
+  return {query, books: [...booksById.values()]};
+};
+
 type PickerProps = {onSelect: (book: BookSummary) => void};
 
 const BookPicker = ({onSelect}: PickerProps) => {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const shelfQuery = useShelfEntries(useCurrentUser().id, {});
-  const hasShelvedBooks = Boolean(shelfQuery.data?.pages[0]?.items.length);
+  const {query, books} = useShelvedBooks();
 
   const renderBook = (book: BookSummary) => (
     <BookRow book={book} trailing={null} onPress={() => onSelect(book)} />
@@ -35,17 +46,15 @@ const BookPicker = ({onSelect}: PickerProps) => {
         />
       </Column>
       {searchText ? (
-        <BookSearchResults
-          searchText={searchText}
-          renderItem={({item}) => renderBook(item)}
-        />
+        <BookSearchResults searchText={searchText} renderBook={renderBook} />
       ) : (
-        <PaginatedList
-          query={shelfQuery}
-          renderItem={({item}) => renderBook(item.book)}
+        <PaginatedList<BookSummary>
+          query={query}
+          items={books}
+          renderItem={({item}) => renderBook(item)}
           header={
-            hasShelvedBooks && (
-              <SectionHeader padded title={t('books.picker.fromShelf')} />
+            books.length > 0 && (
+              <SectionHeader padded title={t('books.fromShelf')} />
             )
           }
           skeleton={<ListSkeleton variant="book" />}

@@ -1,65 +1,40 @@
-import type {FlashListRef, ListRenderItem} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useBookSearch} from '../../hooks/useBooks';
 import type {PartialBook} from '../../utils/shelfChanges';
-import EmptyState from '../ui/EmptyState';
 import BookList from './BookList';
+import BookRow from './BookRow';
+import BookSearchFooter, {type RenderBook} from './BookSearchFooter';
 
-// An ISBN with a wrong checksum matches too, so that the form can point that out.
-const ISBN_LIKE_PATTERN = /^[\d\s-]{9,}[\dxX]$/;
+const renderBookRow: RenderBook = book => <BookRow book={book} />;
 
-type Props = {searchText: string; renderItem?: ListRenderItem<PartialBook>};
+type Props = {searchText: string; renderBook?: RenderBook};
 
-const BookSearchResults = ({searchText, renderItem}: Props) => {
-  const {t} = useTranslation();
-  const navigation = useAppNavigation();
+const BookSearchResults = ({searchText, renderBook = renderBookRow}: Props) => {
   const query = useBookSearch(searchText);
-  const hasResults = Boolean(query.data?.pages[0]?.items.length);
+  const results = query.data?.pages.flatMap(page => page.items) ?? [];
   const listRef = useRef<FlashListRef<PartialBook>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [searchText]);
 
-  const handleSuggest = () =>
-    navigation.navigate(
-      'BookSuggestion',
-      ISBN_LIKE_PATTERN.test(searchText)
-        ? {isbn: searchText}
-        : {title: searchText},
-    );
-  const suggestAction = {
-    label: t('books.suggestion.title'),
-    onPress: handleSuggest,
-  };
+  const footer = (
+    <BookSearchFooter
+      searchText={searchText}
+      results={results}
+      renderBook={renderBook}
+    />
+  );
 
   return (
     <BookList
       ref={listRef}
       query={query}
-      renderItem={renderItem}
-      footer={
-        hasResults &&
-        !query.hasNextPage && (
-          <EmptyState
-            compact
-            icon="book-plus"
-            title={t('books.search.missingTitle')}
-            secondaryAction={suggestAction}
-          />
-        )
-      }
-      empty={
-        <EmptyState
-          icon="search-x"
-          title={t('books.search.emptyTitle')}
-          message={t('books.search.emptyMessage')}
-          action={suggestAction}
-        />
-      }
+      renderItem={({item}) => renderBook(item)}
+      footer={results.length > 0 && !query.hasNextPage && footer}
+      empty={footer}
     />
   );
 };

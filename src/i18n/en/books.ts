@@ -5,9 +5,11 @@ const books: Translation<typeof tr> = {
   translatedBy: 'Translated by {{names}}',
   editionCount_one: '{{count, number}} edition',
   editionCount_other: '{{count, number}} editions',
-  pageCount_one: '{{count, number}} page',
-  pageCount_other: '{{count, number}} pages',
+  pageCount_one: '{{count, number}}\u00a0page',
+  pageCount_other: '{{count, number}}\u00a0pages',
   pending: 'Awaiting approval',
+  isbn: 'ISBN {{isbn}}',
+  fromShelf: 'From your shelf',
   fields: {
     title: 'Title',
     originalTitle: 'Original title',
@@ -33,7 +35,6 @@ const books: Translation<typeof tr> = {
   },
   picker: {
     title: 'Choose a book',
-    fromShelf: 'From your shelf',
     emptyTitle: 'Which book?',
     emptyMessage: 'Just type its title, author or ISBN.',
   },
@@ -49,7 +50,7 @@ const books: Translation<typeof tr> = {
   contributor: {
     author: 'Author',
     translator: 'Translator',
-    emptyTitle: 'No books in the catalogue',
+    emptyTitle: 'No books in the Library',
     emptyMessage: 'If you know one of their books, you can suggest it.',
   },
   detail: {
@@ -61,14 +62,12 @@ const books: Translation<typeof tr> = {
     starCount: '{{star}}-star ratings: {{ratingCount, number}}',
     about: 'About the book',
     facts: 'Details',
-    suggestCorrection: 'Suggest a correction',
-    editRecord: 'Edit the record',
     pendingMessage:
       'It will appear in search once a moderator approves it. You can shelve it now.',
-    rejected: 'Not added to the catalogue',
+    rejected: 'Not added to the Library',
   },
   readers: {
-    title: 'Read by people you follow',
+    title: 'Readers you follow',
     one: '{{first}} read this',
     two: '{{first}} and {{second}} read this',
     several_one: '{{first}}, {{second}} and {{count, number}} other read this',
@@ -82,9 +81,9 @@ const books: Translation<typeof tr> = {
     switchTitle: 'Which edition is yours?',
     switchMessage: 'Your rating, dates and note move to the one you choose.',
     switchPending: 'Available once your waiting changes are sent.',
-    switched: 'Your shelf now has this edition.',
+    switched: 'Your shelf now has this edition',
     emptyTitle: 'No other editions',
-    emptyMessage: 'The catalogue has only one edition of this book.',
+    emptyMessage: 'The Library has only one edition of this book.',
   },
   reviews: {
     title: 'Reviews',
@@ -101,21 +100,21 @@ const books: Translation<typeof tr> = {
     joinMessage:
       '“{{first}}” and “{{second}}” will appear together, with all their editions.',
     joinConfirm: 'Group',
-    joined: 'The editions are grouped.',
+    joined: 'Editions grouped',
     split: 'Split from the other editions',
     splitTitle: 'Split this edition off?',
     splitMessage:
       'It becomes a work of its own and will not be regrouped automatically.',
     splitConfirm: 'Split',
-    splitDone: 'The edition is split off.',
+    splitDone: 'Edition split off',
   },
   suggestion: {
     title: 'Suggest a book',
     intro:
       'A moderator reviews your suggestion. You can shelve it without waiting.',
     submit: 'Send suggestion',
-    created: 'Thank you, your suggestion is in.',
-    existing: 'This book is already on record.',
+    created: 'Thank you, your suggestion is in',
+    existing: 'This book is already on record',
   },
   scanner: {
     title: 'Scan a barcode',

@@ -16,7 +16,6 @@ const catalog: Translation<typeof tr> = {
     rejected: 'Rejected',
   },
   search: {
-    placeholder: 'Title, author, translator, ISBN',
     emptyTitle: 'No record found',
     emptyMessage: 'Try another spelling or the ISBN.',
   },
@@ -60,7 +59,7 @@ const catalog: Translation<typeof tr> = {
     dismissed: 'Correction dismissed',
   },
   correctionForm: {
-    title: 'Send a correction',
+    title: 'Suggest a correction',
     introduction:
       'Change what is wrong or missing. It goes live once a moderator approves it.',
     note: 'Note to the moderator',

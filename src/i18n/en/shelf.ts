@@ -35,7 +35,6 @@ const shelf: Translation<typeof tr> = {
     searchMessage: 'Check the other shelves or try another word.',
   },
   importBooks: 'Import your books',
-  importAndExport: 'Import and export',
   note: {
     title: 'Your note',
     add: 'Write yourself a note',

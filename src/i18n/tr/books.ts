@@ -2,9 +2,11 @@ const books = {
   translatedBy: 'Çeviren: {{names}}',
   editionCount_one: '{{count, number}} baskı',
   editionCount_other: '{{count, number}} baskı',
-  pageCount_one: '{{count, number}} sayfa',
-  pageCount_other: '{{count, number}} sayfa',
+  pageCount_one: '{{count, number}}\u00a0sayfa',
+  pageCount_other: '{{count, number}}\u00a0sayfa',
   pending: 'Onay bekliyor',
+  isbn: 'ISBN {{isbn}}',
+  fromShelf: 'Rafından',
   fields: {
     title: 'Kitabın adı',
     originalTitle: 'Özgün adı',
@@ -24,18 +26,17 @@ const books = {
   search: {
     placeholder: 'Kitap, yazar, çevirmen, ISBN',
     missingTitle: 'Aradığın kitap burada yok mu?',
-    emptyTitle: 'Kitap bulunamadı, sen öner',
+    emptyTitle: 'Bulamadık, önermek ister misin?',
     emptyMessage:
       'Başka bir sözcükle aramayı dene ya da kitabı öner; onay beklemeden rafına ekleyebilirsin.',
   },
   picker: {
     title: 'Kitap seç',
-    fromShelf: 'Rafından',
     emptyTitle: 'Hangi kitap?',
     emptyMessage: 'Adını, yazarını ya da ISBN numarasını yazman yeter.',
   },
   collections: {
-    popular: 'Raflarda en çok',
+    popular: 'Rafların gözdeleri',
     following: 'Takip ettiklerinin rafından',
     clubs: 'Kulüpler ne okuyor?',
     top_rated: 'Okurların sevdikleri',
@@ -58,14 +59,12 @@ const books = {
     starCount: '{{star}} yıldız: {{ratingCount, number}}',
     about: 'Kitap hakkında',
     facts: 'Künye',
-    suggestCorrection: 'Düzeltme öner',
-    editRecord: 'Kaydı düzenle',
     pendingMessage:
       'Bir moderatör onaylayınca aramada çıkacak. Şimdiden rafına ekleyebilirsin.',
     rejected: 'Kütüphaneye alınmadı',
   },
   readers: {
-    title: 'Takip ettiklerinden okuyanlar',
+    title: 'Takip ettiklerinden kimler okudu?',
     one: '{{first}} okudu',
     two: '{{first}} ve {{second}} okudu',
     several_one: '{{first}}, {{second}} ve {{count, number}} kişi daha okudu',
@@ -78,7 +77,7 @@ const books = {
     switchTitle: 'Sendeki hangi baskı?',
     switchMessage: 'Puanın, tarihlerin ve notun seçtiğin baskıya taşınır.',
     switchPending: 'Bekleyen değişikliklerin gönderilince açılır.',
-    switched: 'Rafındaki baskı değişti.',
+    switched: 'Rafındaki baskı değişti',
     emptyTitle: 'Başka baskı yok',
     emptyMessage: 'Kütüphanede bu kitabın tek baskısı var.',
   },
@@ -97,21 +96,21 @@ const books = {
     joinMessage:
       '“{{first}}” ve “{{second}}” bütün baskılarıyla bir arada görünecek.',
     joinConfirm: 'Grupla',
-    joined: 'Baskılar gruplandı.',
+    joined: 'Baskılar gruplandı',
     split: 'Diğer baskılardan ayır',
     splitTitle: 'Bu baskı ayrılsın mı?',
     splitMessage:
       'Ayrı bir eser sayılacak ve kendiliğinden yeniden gruplanmayacak.',
     splitConfirm: 'Ayır',
-    splitDone: 'Baskı ayrıldı.',
+    splitDone: 'Baskı ayrıldı',
   },
   suggestion: {
     title: 'Kitap öner',
     intro:
       'Önerini bir moderatör gözden geçirir. Kitabı şimdiden rafına ekleyebilirsin.',
     submit: 'Öneriyi gönder',
-    created: 'Önerin alındı, teşekkürler.',
-    existing: 'Bu kitap zaten kayıtlı.',
+    created: 'Önerini aldık, teşekkürler',
+    existing: 'Bu kitap zaten kayıtlı',
   },
   scanner: {
     title: 'Barkod tara',

@@ -13,7 +13,6 @@ const catalog = {
     rejected: 'Reddedildi',
   },
   search: {
-    placeholder: 'Kitap, yazar, çevirmen, ISBN',
     emptyTitle: 'Kayıt bulunamadı',
     emptyMessage: 'Başka bir yazımla ya da ISBN ile ara.',
   },
@@ -77,7 +76,7 @@ const catalog = {
   merge: {
     saveFirst: 'Önce değişikliklerini kaydet.',
     action: 'Asıl kayıtla birleştir',
-    description: 'Aynı baskı iki kez girildiyse.',
+    description: 'İki kez girilmiş baskılar için.',
     pickerTitle: 'Hangi kayıt kalsın?',
     removed: 'Kaldırılacak kayıt',
     kept: 'Kalacak kayıt',

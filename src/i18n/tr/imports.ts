@@ -1,5 +1,5 @@
 const imports = {
-  title: 'Kitap aktar',
+  title: 'İçe ve dışa aktar',
   recent: 'Son aktarımların',
   restart: 'Yeni aktarım başlat',
   noRows: 'Bu grupta kitap yok',
@@ -13,7 +13,7 @@ const imports = {
     uploading: 'Dosya yükleniyor',
   },
   isbns: {
-    title: 'ISBN yapıştır',
+    title: 'ISBN listesi yapıştır',
     description: 'Dosyan yoksa numaralar da yeter.',
     label: 'ISBN listesi',
     hint: 'Her satıra bir ISBN yaz ya da virgülle ayır.',
@@ -40,7 +40,7 @@ const imports = {
   },
   progress: {
     matching: 'Kitaplarını arıyoruz',
-    applying: 'Rafına diziyoruz',
+    applying: 'Kitaplarını rafına diziyoruz',
     count: '{{processedCount, number}} / {{rowCount, number}}',
     message: 'Beklemene gerek yok. Sonucu son aktarımlarında bulursun.',
   },
@@ -78,8 +78,8 @@ const imports = {
   },
   outcomes: {
     added: 'Eklendi',
-    updated: 'Yenilendi',
-    unchanged: 'Rafta',
+    updated: 'Değişti',
+    unchanged: 'Aynı kaldı',
     skipped: 'Atlandı',
   },
   result: {
@@ -114,7 +114,7 @@ const imports = {
     invalid_number: 'Sayfa numarası okunamadı.',
     invalid_rating: 'Puan 0 ile 5 arasında bir sayı olmalı.',
     invalid_date:
-      'Bitirme tarihi okunamadı ya da ileri bir tarih. 25.03.2024 gibi yaz.',
+      'Bitirme tarihi okunamıyor ya da bugünden sonra. 25.03.2024 gibi yaz.',
     ambiguous_date: 'Tarihte gün ile ay ayırt edilemiyor. 25.03.2024 gibi yaz.',
     partial_date: 'Tarihte gün yazmadığı için bitirme tarihi boş kalıyor.',
     rejected_book: 'Bu kitap kütüphaneye alınmamış.',

@@ -13,8 +13,8 @@ const shelf = {
   closeSearch: 'Aramayı kapat',
   layouts: {grid: 'Kapak görünümü', list: 'Liste görünümü'},
   sorts: {
-    recent: 'Son eklenenler',
-    finished: 'Son bitenler',
+    recent: 'Son değişenler',
+    finished: 'Son bitirilenler',
     rating: 'Puana göre',
     title: 'Kitap adına göre',
     author: 'Yazara göre',
@@ -32,7 +32,6 @@ const shelf = {
     searchMessage: 'Diğer raflara bak ya da başka bir sözcük dene.',
   },
   importBooks: 'Kitaplarını içe aktar',
-  importAndExport: 'İçe ve dışa aktar',
   note: {
     title: 'Notun',
     add: 'Kendine bir not yaz',

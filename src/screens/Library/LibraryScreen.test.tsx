@@ -1,6 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {buildBook} from '../../../dev/api/fixtures/books';
+import {buildShelfEntry} from '../../../dev/api/fixtures/shelf';
+import {toPage} from '../../../dev/api/responses';
 import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 
@@ -69,6 +71,19 @@ it('offers the suggestion form under results that lack the book', async () => {
   await pressButton('Suggest a book');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Huzur');
+});
+
+it('lists a shelved book that the search omits', async () => {
+  const shelfEntry = buildShelfEntry();
+  api.records.books.push(
+    buildBook({title: 'Lodos', status: 'pending', shelfEntry}),
+  );
+  api.setRoute('searchBooks', () => toPage([]));
+
+  await searchFor('lodos');
+
+  await screen.findByText('From your shelf');
+  expect(screen.getByRole('button', {name: 'Read: Lodos'})).toBeOnTheScreen();
 });
 
 it('requests every collection before the first one answers', async () => {

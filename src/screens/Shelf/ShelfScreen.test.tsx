@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {buildBook} from '../../../dev/api/fixtures/books';
+import {buildShelfImport} from '../../../dev/api/fixtures/imports';
 import {buildShelfEntry} from '../../../dev/api/fixtures/shelf';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 
@@ -71,4 +72,18 @@ it('adds the finish date when the grid is switched to a list', async () => {
   fireEvent.press(screen.getByRole('button', {name: 'List view'}));
 
   expect(await screen.findByText(/1999/)).toBeOnTheScreen();
+});
+
+it('shows the books of an import that ends while the shelf is open', async () => {
+  const shelfImport = buildShelfImport({state: 'applying'});
+  api.records.shelfImports.push(shelfImport);
+  await renderApp({link: 'shelf'});
+  await screen.findByText('Filling your shelf');
+
+  api.records.books.push(
+    buildBook({title: 'Huzur', shelfEntry: buildShelfEntry()}),
+  );
+  shelfImport.state = 'completed';
+
+  expect(await screen.findByText('Huzur')).toBeOnTheScreen();
 });

@@ -14,6 +14,7 @@ import {useProfile} from '../../hooks/useUsers';
 import type {ScreenProps} from '../../navigation/routes';
 import type {BookSummary} from '../../services/api/generated/types.gen';
 import {SHELVES} from '../../utils/shelfChanges';
+import RunningImportBanner from './RunningImportBanner';
 import ShelfEntryList from './ShelfEntryList';
 
 const ShelfScreen = ({route, navigation}: ScreenProps<'Shelf'>) => {
@@ -43,7 +44,7 @@ const ShelfScreen = ({route, navigation}: ScreenProps<'Shelf'>) => {
           {isOwn && (
             <IconButton
               icon="file-up"
-              label={t('shelf.importAndExport')}
+              label={t('imports.title')}
               onPress={() => navigation.navigate('ShelfImport')}
             />
           )}
@@ -54,6 +55,7 @@ const ShelfScreen = ({route, navigation}: ScreenProps<'Shelf'>) => {
           />
         </ScreenHeader>
       }>
+      {isOwn && <RunningImportBanner />}
       {isSearching && (
         <Column paddingX="lg" paddingY="xs">
           <DebouncedSearchField

@@ -40,12 +40,12 @@ const BookMenu = ({book}: Props) => {
         actions={[
           {
             icon: 'pencil',
-            label: t('books.detail.suggestCorrection'),
+            label: t('catalog.correctionForm.title'),
             onPress: () => navigation.navigate('BookCorrection', {bookId}),
           },
           isModerator && {
             icon: 'square-pen',
-            label: t('books.detail.editRecord'),
+            label: t('catalog.editor.editTitle'),
             onPress: () => navigation.navigate('BookEditor', {bookId}),
           },
           isModerator && {

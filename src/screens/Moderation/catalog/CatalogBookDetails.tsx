@@ -21,7 +21,9 @@ const CatalogBookDetails = ({book, children}: Props) => {
         joinNames(book.authors),
         translators && t('books.translatedBy', {names: translators}),
         joinDetails(book.publisher, book.year),
-        book.isbn13 ? `ISBN ${book.isbn13}` : t('catalog.noIsbn'),
+        book.isbn13
+          ? t('books.isbn', {isbn: book.isbn13})
+          : t('catalog.noIsbn'),
       ]}>
       {children}
     </BookLabel>

@@ -33,7 +33,7 @@ const CatalogSearch = ({defaultText = '', excludedBookId, onSelect}: Props) => {
       <Column paddingX="lg" paddingY="sm">
         <DebouncedSearchField
           onSearch={setText}
-          placeholder={t('catalog.search.placeholder')}
+          placeholder={t('books.search.placeholder')}
         />
       </Column>
       <PaginatedList
