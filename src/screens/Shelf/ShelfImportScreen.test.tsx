@@ -6,12 +6,10 @@ import {
   buildShelfImportRow,
 } from '../../../dev/api/fixtures/imports';
 import {FAKE_DOCUMENT} from '../../../dev/testing/fakes/files';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 
 const NO_ROWS = {queued: 0, matched: 0, uncertain: 0, new: 0, unreadable: 0};
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', {name}));
 
 const openImport = async (shelfImport = buildShelfImport()) => {
   api.records.shelfImports.push(shelfImport);
@@ -114,6 +112,21 @@ describe('the preview', () => {
     );
   });
 
+  it('shows the ISBN that tells a candidate from the row', async () => {
+    const candidates = [buildBook({isbn13: '9789753638029'})];
+    const row = buildShelfImportRow({status: 'uncertain', candidates});
+    row.bookValues.isbn13 = '9789754589023';
+    api.records.shelfImportRows.push(row);
+
+    await openImport(
+      buildShelfImport({statusCounts: {...NO_ROWS, uncertain: 1}}),
+    );
+
+    expect(
+      await screen.findByRole('radio', {name: /ISBN 9789753638029/}),
+    ).toBeOnTheScreen();
+  });
+
   it('restores the previous choice when the server fails', async () => {
     api.failRoute('setShelfImportRowBook');
     await openUncertainRow();
@@ -177,6 +190,15 @@ it('reports how many books a completed import added', async () => {
   expect(
     await screen.findByText('2 books added to your shelf'),
   ).toBeOnTheScreen();
+});
+
+it('closes the import when it opens the shelf', async () => {
+  await openImport(buildShelfImport({state: 'completed'}));
+
+  await pressButton('Go to my shelf');
+
+  await screen.findByRole('heading', {name: 'My Shelf'});
+  expect(screen.getByRole('tab', {name: 'Library'})).toBeSelected();
 });
 
 it('offers a new import after a failure', async () => {

@@ -19,7 +19,10 @@ type Props = {importId: string; row: ShelfImportRow};
 const CandidatePicker = ({importId, row}: Props) => {
   const {t} = useTranslation();
   const chooseBook = useChooseImportRowBook(importId);
-  const {title, authors, publisher, year} = row.bookValues;
+  const {title, authors, publisher, year, isbn13} = row.bookValues;
+  // With an ISBN in the file, that can be all that tells a candidate from the row.
+  const formatIsbn = (isbn: string | null) =>
+    isbn13 && isbn && t('books.isbn', {isbn});
 
   return (
     <Card padded={false}>
@@ -29,7 +32,7 @@ const CandidatePicker = ({importId, row}: Props) => {
         </AppText>
         <AppText variant="name">{title}</AppText>
         <AppText variant="secondary" color="textSecondary">
-          {joinDetails(joinNames(authors), publisher, year)}
+          {joinDetails(joinNames(authors), publisher, year, formatIsbn(isbn13))}
         </AppText>
       </Column>
       <Divider />
@@ -46,6 +49,7 @@ const CandidatePicker = ({importId, row}: Props) => {
                 t('books.translatedBy', {names: joinNames(book.translators)}),
               book.publisher,
               book.year,
+              formatIsbn(book.isbn13),
             )}
             selected={row.book?.id === book.id}
             onPress={() => chooseBook.mutate({row, book})}

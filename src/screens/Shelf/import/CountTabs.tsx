@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import Row from '../../../components/ui/Row';
+import {tabListProps} from '../../../components/ui/tabListProps';
 import {useAppTheme} from '../../../context/ThemeContext';
 import {spacing} from '../../../theme/metrics';
 import {formatNumber} from '../../../utils/numbers';
@@ -25,7 +26,7 @@ const CountTabs = <Value extends string>({
   };
 
   return (
-    <Row wrap role="tablist" gap="sm">
+    <Row wrap {...tabListProps} gap="sm">
       {tabs.map(tab => {
         const isSelected = tab.value === value;
         return (

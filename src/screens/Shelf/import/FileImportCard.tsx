@@ -43,6 +43,7 @@ const FileImportCard = ({onCreated}: Props) => {
       {createImport.error && (
         <Banner
           rounded
+          announced
           tone="error"
           icon="circle-alert"
           message={getErrorMessage(createImport.error)}

@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -16,6 +17,12 @@ import CountTabs from './CountTabs';
 import ImportRowCard from './ImportRowCard';
 
 const OUTCOMES = ['added', 'updated', 'unchanged', 'skipped'] as const;
+// Closes the import. `initial: false` keeps the Library under the shelf in a tab that was never opened.
+const OPEN_SHELF_ACTION = CommonActions.navigate(
+  'Tabs',
+  {screen: 'LibraryTab', params: {screen: 'Shelf', initial: false, pop: true}},
+  {pop: true},
+);
 
 type Props = {shelfImport: ShelfImport; onRestart: () => void};
 
@@ -66,7 +73,7 @@ const ImportResult = ({shelfImport: {id, outcomeCounts}, onRestart}: Props) => {
       footer={
         <Button
           label={t('imports.result.openShelf')}
-          onPress={() => navigation.navigate('Shelf', undefined, {pop: true})}
+          onPress={() => navigation.dispatch(OPEN_SHELF_ACTION)}
         />
       }>
       <PaginatedList

@@ -24,7 +24,6 @@ const ImportStart = ({onOpenImport}: Props) => {
   return (
     <Screen scrollable header={<ScreenHeader title={t('imports.title')} />}>
       <FileImportCard onCreated={onOpenImport} />
-      <RecentImports onOpenImport={onOpenImport} />
       <ListSection>
         <ListRow
           showChevron
@@ -42,6 +41,7 @@ const ImportStart = ({onOpenImport}: Props) => {
           onPress={exportShelf.mutate}
         />
       </ListSection>
+      <RecentImports onOpenImport={onOpenImport} />
       <ListSection
         title={t('imports.help.title')}
         footnote={t('imports.help.limits')}>

@@ -47,6 +47,7 @@ const IsbnImportForm = ({onCreated, onDirtyChange}: Props) => {
     <Column gap="lg">
       <FormTextField
         multiline
+        scrollEnabled
         control={form.control}
         name="text"
         label={t('imports.isbns.label')}
