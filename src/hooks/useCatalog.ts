@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
+import {limits} from '../services/api/generated/limits.gen';
 import {
   countCatalogQueue,
   createBook,
@@ -31,6 +32,9 @@ import {catalogKeys} from '../services/queryKeys/catalog';
 import {showSuccessToast} from '../services/toast';
 import {useCurrentUser} from './useCurrentUser';
 import {usePaginatedQuery} from './usePaginatedQuery';
+
+// "Select all" covers the loaded suggestions, so a page holds as many as one decision takes.
+const SUGGESTION_PAGE_SIZE = limits.SuggestionDecisionRequest.bookIds.maxItems;
 
 /** Posts, shelves, clubs and events all embed books, so a changed book outdates every query. */
 const useInvalidateAllQueries = () => {
@@ -59,7 +63,10 @@ export const useBookSuggestions = () =>
   usePaginatedQuery({
     queryKey: catalogKeys.suggestions,
     fetchPage: (cursor, signal) =>
-      listBookSuggestions({query: {cursor}, signal}),
+      listBookSuggestions({
+        query: {cursor, limit: SUGGESTION_PAGE_SIZE},
+        signal,
+      }),
   });
 
 export const useBookCorrections = () =>
