@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {createContext, useContext, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -9,6 +9,9 @@ import Touchable from '../ui/Touchable';
 import BookLabel from './BookLabel';
 import ShelfButton from './ShelfButton';
 import StarRating from './StarRating';
+
+/** The book whose screen is open. Its own reviews show their stars without repeating it. */
+export const OpenBookIdContext = createContext<string | null>(null);
 
 type Props = {
   book: BookSummary;
@@ -25,6 +28,11 @@ const BookCard = ({
   trailing = <ShelfButton book={book} variant="plain" />,
 }: Props) => {
   const navigation = useAppNavigation();
+  const openBookId = useContext(OpenBookIdContext);
+
+  if (book.id === openBookId) {
+    return rating ? <StarRating rating={rating} size={18} /> : null;
+  }
 
   return (
     <Card variant="inner" padded={false} style={styles.card}>

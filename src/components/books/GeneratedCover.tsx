@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {Platform} from 'react-native';
 import Svg, {Text} from 'react-native-svg';
 
 import type {CoverPalette} from '../../theme/palettes';
@@ -20,6 +21,9 @@ const TITLE_TOP = 26;
 const TITLE_TOP_WITHOUT_AUTHOR = 17;
 /** The author's name is too small to read on a narrower cover. */
 const MIN_WIDTH_FOR_AUTHOR = 60;
+// On iOS, SVG text takes the face of its family that is closest to this weight.
+// Elsewhere a weight would embolden the semibold face a second time.
+const FONT_WEIGHT = Platform.OS === 'ios' ? '600' : undefined;
 
 type CoverTextProps = TextLayout & {
   top: number;
@@ -44,6 +48,7 @@ const CoverText = ({
       textAnchor="middle"
       fontFamily={fontFamily}
       fontSize={fontSize}
+      fontWeight={FONT_WEIGHT}
       fill={color}
       fillOpacity={opacity}>
       {line}

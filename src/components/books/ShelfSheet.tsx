@@ -95,7 +95,10 @@ type Props = {
 
 /** Each control saves at once. */
 const ShelfSheet = ({book, onClose}: Props) => (
-  <BottomSheet visible={book !== null} onClose={onClose}>
+  <BottomSheet
+    accessibilityLabel={book?.title}
+    visible={book !== null}
+    onClose={onClose}>
     {book && <ShelfSheetContent book={book} onClose={onClose} />}
   </BottomSheet>
 );

@@ -50,7 +50,7 @@ const Stars = ({rating, size}: Props) => {
     : Math.floor(rating) + partialCell;
 
   return (
-    <View style={[styles.stars, {width: size * STAR_COUNT}]}>
+    <View aria-hidden style={[styles.stars, {width: size * STAR_COUNT}]}>
       <StarStrip size={size} color={colors.inactive} />
       <View style={[styles.fill, {width: filledCells * size}]}>
         <StarStrip size={size} color={colors.star} />

@@ -46,6 +46,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
+import Flashlight from 'lucide-react-native/icons/flashlight';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Globe from 'lucide-react-native/icons/globe';
 import Hand from 'lucide-react-native/icons/hand';
@@ -102,7 +103,6 @@ import SmilePlus from 'lucide-react-native/icons/smile-plus';
 import Split from 'lucide-react-native/icons/split';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Star from 'lucide-react-native/icons/star';
-import Sun from 'lucide-react-native/icons/sun';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -167,6 +167,7 @@ export const icons = {
   'file-text': FileText,
   'file-up': FileUp,
   flag: Flag,
+  flashlight: Flashlight,
   gavel: Gavel,
   globe: Globe,
   hand: Hand,
@@ -223,7 +224,6 @@ export const icons = {
   split: Split,
   'square-pen': SquarePen,
   star: Star,
-  sun: Sun,
   ticket: Ticket,
   trash: Trash,
   'triangle-alert': TriangleAlert,

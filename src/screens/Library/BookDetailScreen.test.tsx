@@ -2,9 +2,11 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {buildBook} from '../../../dev/api/fixtures/books';
 import {buildClub} from '../../../dev/api/fixtures/clubs';
+import {buildPost} from '../../../dev/api/fixtures/posts';
 import {buildShelfEntry} from '../../../dev/api/fixtures/shelf';
 import {buildProfile} from '../../../dev/api/fixtures/users';
 import {toPage} from '../../../dev/api/responses';
+import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
 import type {Book} from '../../services/api/generated/types.gen';
 
@@ -17,9 +19,6 @@ const openBook = async (overrides: Partial<Book> = {}) => {
   await screen.findByRole('heading', {name: book.title});
   return book;
 };
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', {name}));
 
 const incrementRating = () =>
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
@@ -45,7 +44,7 @@ it('lists the details of the edition', async () => {
 it('says that a rejected book is not in the catalog', async () => {
   await openBook({status: 'rejected', rejectionReason: null});
 
-  expect(screen.getByText('Not added to the catalogue')).toBeOnTheScreen();
+  expect(screen.getByText('Not added to the Library')).toBeOnTheScreen();
 });
 
 it('names a followed user who read the book', async () => {
@@ -146,8 +145,20 @@ it('switches the shelf entry to another edition', async () => {
   await screen.findByText(/Your rating, dates and note move/);
   await pressButton(/Can Yayınları/);
 
-  await screen.findByText('Your shelf now has this edition.');
+  await screen.findByText('Your shelf now has this edition');
   expect(edition.shelfEntry).not.toBeNull();
+});
+
+it('shows the stars of a review without repeating the book', async () => {
+  const book = buildBook({title: 'Huzur'});
+  api.records.posts.push(
+    buildPost({kind: 'review', book, bookId: book.id, rating: 3.5}),
+  );
+
+  await openBook(book);
+
+  await screen.findByLabelText('3.5 out of 5 stars');
+  expect(screen.queryByLabelText('Add to shelf: Huzur')).toBeNull();
 });
 
 it('requests the reviews of all editions', async () => {
@@ -193,9 +204,7 @@ describe('for a moderator', () => {
     await pressButton('Split from the other editions');
     await pressButton('Split');
 
-    expect(
-      await screen.findByText('The edition is split off.'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Edition split off')).toBeOnTheScreen();
   });
 
   it('joins the book to the picked work', async () => {
@@ -211,7 +220,7 @@ describe('for a moderator', () => {
     await pressButton(/Değişim/);
     await pressButton('Group');
 
-    await screen.findByText('The editions are grouped.');
+    await screen.findByText('Editions grouped');
     expect(api.getRequests('joinWorks')).toMatchObject([
       {body: {bookId: otherBook.id}},
     ]);

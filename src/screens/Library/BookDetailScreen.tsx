@@ -1,3 +1,4 @@
+import {OpenBookIdContext} from '../../components/books/BookCard';
 import OverlayHeader from '../../components/ui/OverlayHeader';
 import QueryContent from '../../components/ui/QueryContent';
 import {getVisibleData} from '../../components/ui/QueryFallback';
@@ -25,11 +26,13 @@ const BookDetailScreen = ({route}: ScreenProps<'BookDetail'>) => {
       }>
       <QueryContent query={query} skeleton={<BookSkeleton />}>
         {book => (
-          <BookContent
-            book={book}
-            onRefresh={query.refetch}
-            onScroll={onScroll}
-          />
+          <OpenBookIdContext value={book.id}>
+            <BookContent
+              book={book}
+              onRefresh={query.refetch}
+              onScroll={onScroll}
+            />
+          </OpenBookIdContext>
         )}
       </QueryContent>
     </Screen>

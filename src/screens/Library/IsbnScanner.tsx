@@ -57,6 +57,7 @@ const LookupStatus = ({
     return (
       <Banner
         rounded
+        announced
         tone="warning"
         icon="triangle-alert"
         message={t('books.scanner.notIsbn')}
@@ -67,6 +68,7 @@ const LookupStatus = ({
     return (
       <Banner
         rounded
+        announced
         tone="error"
         icon="circle-alert"
         message={getErrorMessage(lookup.error)}
@@ -109,7 +111,7 @@ const IsbnScanner = ({onCameraError}: Props) => {
         <View style={[styles.frame, {borderColor: colors.onFill}]} />
         <Column flex align="center">
           <IconButton
-            icon="sun"
+            icon="flashlight"
             variant={isTorchOn ? 'primary' : 'round'}
             label={t('books.scanner.torch')}
             selected={isTorchOn}

@@ -40,7 +40,8 @@ const ShelfEntryList = ({
   const {layout, sort} = useShelfViewStore();
   const query = useShelfEntries(userId, {shelf, sort, q: searchText});
   const countsQuery = useShelfCounts(userId, searchText);
-  const isEmpty = query.data?.pages[0]?.items.length === 0;
+  const hasToolbar =
+    query.isLoading || Boolean(query.data?.pages[0]?.items.length);
   const gridColumnCount =
     useWindowDimensions().fontScale < LARGE_FONT_SCALE ? 3 : 2;
   const tileWidth = useColumnWidth(gridColumnCount);
@@ -54,7 +55,7 @@ const ShelfEntryList = ({
       query={query}
       keyExtractor={entry => entry.bookId}
       onRefresh={() => Promise.all([query.refetch(), countsQuery.refetch()])}
-      header={!isEmpty && <ShelfToolbar />}
+      header={hasToolbar && <ShelfToolbar />}
       renderItem={({item}) =>
         layout === 'grid' ? (
           <ShelfEntryTile

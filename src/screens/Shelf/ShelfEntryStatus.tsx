@@ -5,6 +5,7 @@ import AppText from '../../components/ui/AppText';
 import ProgressBar from '../../components/ui/ProgressBar';
 import Row from '../../components/ui/Row';
 import type {ShelfEntry} from '../../services/api/generated/types.gen';
+import {getReadingProgress} from '../../utils/readingProgress';
 
 export type ShelfEntryProps = {entry: ShelfEntry; isOwn: boolean};
 
@@ -14,17 +15,16 @@ const ShelfEntryStatus = ({
   isOwn,
 }: ShelfEntryProps) => {
   const {t} = useTranslation();
-  const page = isOwn && shelf === 'reading' && book.shelfEntry?.currentPage;
-  if (!page) {
+  const {page, pageCount, position} = getReadingProgress(book);
+  if (!isOwn || shelf !== 'reading' || page === 0) {
     return rating === null ? null : <StarRating rating={rating} size={13} />;
   }
 
   const label = t('shelf.page', {page});
-  const pageCount = book.shelfEntry?.pageCount ?? book.pages;
   return (
     <Row flex gap="sm">
       {pageCount !== null && (
-        <ProgressBar flex progress={page / pageCount} label={label} />
+        <ProgressBar flex progress={position} label={label} />
       )}
       <AppText variant="caption" color="textSecondary">
         {label}

@@ -37,7 +37,8 @@ const ShelfToolbar = () => {
           icon={icon}
           label={t(`shelf.layouts.${value}`)}
           selected={value === layout}
-          color={value === layout ? 'accent' : 'textSecondary'}
+          variant={value === layout ? 'tonal' : 'plain'}
+          iconSize={20}
           onPress={() => useShelfViewStore.setState({layout: value})}
         />
       ))}

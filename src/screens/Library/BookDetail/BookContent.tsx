@@ -90,6 +90,7 @@ const BookContent = ({book: cachedBook, onRefresh, onScroll}: Props) => {
             <SectionHeader title={t('books.reviews.title')} />
             {editionCount > 1 && (
               <ChoiceChips
+                accessibilityLabel={t('books.reviews.title')}
                 options={REVIEW_SCOPES.map(value => ({
                   value,
                   label: t(`books.reviews.${value}`),

@@ -24,7 +24,7 @@ type Props = {book: BookSummary};
 const BookHeading = ({book}: Props) => {
   const {t} = useTranslation();
   const {isDark} = useAppTheme();
-  const paddingTop = useOverlayHeaderHeight();
+  const paddingTop = useOverlayHeaderHeight() + spacing.sm;
   const details = [
     book.translators.length > 0 &&
       t('books.translatedBy', {names: joinNames(book.translators)}),
@@ -36,35 +36,42 @@ const BookHeading = ({book}: Props) => {
   ];
 
   return (
-    <Column align="center" paddingX="lg" style={{paddingTop}}>
-      <VerticalGradient
-        color={getCoverTint(book.id)}
-        topOpacity={isDark ? 0.75 : 0.5}
-      />
-      <BookCover book={book} width={COVER_WIDTH} />
-      <AppText
-        selectable
-        role="heading"
-        variant="titleLarge"
-        align="center"
-        style={styles.title}>
-        {book.title}
-      </AppText>
-      <Row wrap justify="center" style={styles.authors}>
-        <ContributorLinks
-          names={book.authors.slice(0, MAX_AUTHOR_COUNT)}
-          contributorRole="author"
+    <Column>
+      <Column align="center" style={[styles.cover, {paddingTop}]}>
+        <VerticalGradient
+          color={getCoverTint(book.id)}
+          topOpacity={isDark ? 0.8 : 0.55}
         />
-      </Row>
-      <AppText variant="secondary" color="textSecondary" align="center">
-        {details.filter(Boolean).join('\n')}
-      </AppText>
+        <BookCover book={book} width={COVER_WIDTH} />
+      </Column>
+      <Column align="center" paddingX="lg">
+        <AppText
+          selectable
+          role="heading"
+          variant="titleLarge"
+          align="center"
+          style={styles.title}>
+          {book.title}
+        </AppText>
+        <Row wrap justify="center" style={styles.authors}>
+          <ContributorLinks
+            names={book.authors.slice(0, MAX_AUTHOR_COUNT)}
+            contributorRole="author"
+            align="center"
+          />
+        </Row>
+        <AppText variant="secondary" color="textSecondary" align="center">
+          {details.filter(Boolean).join('\n')}
+        </AppText>
+      </Column>
     </Column>
   );
 };
 
 const styles = StyleSheet.create({
-  title: {marginTop: spacing.lg, maxWidth: '100%'},
+  // The tint ends above the text, which keeps its contrast at any title length.
+  cover: {paddingBottom: spacing.lg},
+  title: {maxWidth: '100%'},
   // The links' touch targets are taller than their text.
   authors: {
     minHeight: spacing.xl,

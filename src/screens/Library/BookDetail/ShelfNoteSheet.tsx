@@ -57,6 +57,7 @@ const ShelfNoteSheet = ({note, visible, onSave, onClose}: Props) => {
 
   return (
     <BottomSheet
+      accessibilityLabel={t('shelf.note.add')}
       visible={visible}
       onClose={handleClose}
       footer={<Button label={t('common.save')} onPress={handleClose} />}>
