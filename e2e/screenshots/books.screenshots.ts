@@ -34,6 +34,28 @@ captureScreen('search', {
   treatments: ['longest-text', 'large-text'],
 });
 
+captureScreen('search-request', {
+  link: '/library',
+  steps: async ({page, t}) => {
+    await page.getByText(t('books.collections.popular')).waitFor();
+    await page.getByRole('searchbox').fill('pamuk');
+    await page
+      .getByText(t('books.collections.popular'))
+      .waitFor({state: 'hidden'});
+  },
+  request: '/books',
+  treatments: ['loading', 'error', 'offline'],
+});
+
+captureScreen('search-own-pending', {
+  user: 'barisoz',
+  link: '/library',
+  steps: async ({page, t}) => {
+    await page.getByRole('searchbox').fill('cemile');
+    await page.getByText(t('books.fromShelf'), {exact: true}).waitFor();
+  },
+});
+
 captureScreen('search-empty', {
   link: '/library',
   steps: async ({page, t}) => {
@@ -45,13 +67,28 @@ captureScreen('search-empty', {
 captureScreen('collection', {
   link: '/collections/top_rated',
   request: '/book-collections',
-  treatments: ['loading', 'empty', 'error', 'failed-next-page'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'failed-next-page',
+    'longest-text',
+    'large-text',
+  ],
 });
 
 captureScreen('contributor', {
   link: '/contributor?name=Orhan Pamuk&role=author',
   request: '/contributor-works',
-  treatments: ['loading', 'empty', 'error'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 
 captureScreen('detail', {
@@ -62,12 +99,17 @@ captureScreen('detail', {
     'error',
     'not-found',
     'offline',
+    'suspended',
     'longest-text',
     'large-text',
   ],
 });
 
 captureScreen('detail-unshelved', {user: 'new', link: linkToBook('Hamlet')});
+
+captureScreen('detail-reading', {link: linkToBook('Tutunamayanlar')});
+
+captureScreen('detail-pending', {link: linkToBook('9786257303927')});
 
 captureScreen('detail-note', {
   link: linkToBook('Kürk Mantolu Madonna'),
@@ -78,6 +120,7 @@ captureScreen('detail-note', {
 captureScreen('detail-editions', {
   link: linkToBook('Suç ve Ceza Beyhan'),
   steps: ({page, t}) => scrollToHeading(page, t('books.editions.title')),
+  treatments: ['longest-text', 'large-text'],
 });
 
 captureScreen('detail-reviews', {
@@ -94,13 +137,14 @@ captureScreen('shelf-sheet', {
     page
       .getByRole('button', {name: t('shelf.names.read'), exact: true})
       .click(),
-  treatments: ['large-text'],
+  treatments: ['longest-text', 'large-text'],
 });
 
 captureScreen('note-sheet', {
   link: linkToBook('Kürk Mantolu Madonna'),
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('shelf.note.title')}).click(),
+  treatments: ['large-text'],
 });
 
 captureScreen('switch-edition', {
@@ -119,7 +163,10 @@ captureScreen('moderator-menu', {
       .click(),
 });
 
-captureScreen('suggestion', {link: '/book-suggestion?title=Gölgesizler'});
+captureScreen('suggestion', {
+  link: '/book-suggestion?title=Gölgesizler',
+  treatments: ['offline', 'suspended', 'large-text'],
+});
 
 captureScreen('suggestion-invalid', {
   link: '/book-suggestion?isbn=9780000000001',
@@ -131,6 +178,16 @@ captureScreen('scanner', {
   link: '/barcode-scanner',
   prepare: ({page}) => page.context().grantPermissions(['camera']),
   steps: ({page}) => page.getByTestId('barcode-input').waitFor(),
+  treatments: ['large-text'],
+});
+
+captureScreen('scanner-other-barcode', {
+  link: '/barcode-scanner',
+  prepare: ({page}) => page.context().grantPermissions(['camera']),
+  steps: async ({page}) => {
+    await page.getByTestId('barcode-input').fill('4006381333931');
+    await page.keyboard.press('Enter');
+  },
 });
 
 captureScreen('scanner-permission-denied', {

@@ -1,12 +1,38 @@
-import {captureScreen} from './support/captureScreen';
+import type {Page} from '@playwright/test';
+import type {TFunction} from 'i18next';
 
-const CATALOG = {user: 'nurarslan', link: '/moderation/catalog'};
+import {captureScreen} from './support/captureScreen';
+import type {LinkContext} from './support/clubLinks';
+
+const MODERATOR_HANDLE = 'nurarslan';
+const CATALOG = {user: MODERATOR_HANDLE, link: '/moderation/catalog'};
 const EDITOR_LINK = '/moderation/book-editor';
+const DUPLICATE_EDITOR = {
+  user: MODERATOR_HANDLE,
+  link: async ({findId}: LinkContext) =>
+    `${EDITOR_LINK}?bookId=${await findId('/books?q=9786257303927')}`,
+};
+
+const clickButton = (page: Page, name: string) =>
+  page.getByRole('button', {name}).click();
+
+const selectSuggestion = async (page: Page, t: TFunction) => {
+  await page.getByRole('tab', {name: t('catalog.tabs.suggestions')}).click();
+  await page.getByRole('checkbox').first().click();
+};
 
 captureScreen('books', {
   ...CATALOG,
   request: '/moderation/books',
-  treatments: ['loading', 'empty', 'error', 'offline', 'longest-text'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'failed-next-page',
+    'longest-text',
+    'large-text',
+  ],
 });
 
 captureScreen('forbidden', {link: CATALOG.link});
@@ -17,52 +43,52 @@ for (const tab of ['suggestions', 'corrections'] as const) {
     steps: ({page, t}) =>
       page.getByRole('tab', {name: t(`catalog.tabs.${tab}`)}).click(),
     request: `/moderation/books/${tab}`,
-    treatments: ['empty', 'longest-text', 'large-text'],
+    treatments: ['loading', 'empty', 'error', 'longest-text', 'large-text'],
   });
 }
 
-for (const name of ['selection', 'rejection']) {
-  captureScreen(name, {
-    ...CATALOG,
-    steps: async ({page, t}) => {
-      await page
-        .getByRole('tab', {name: t('catalog.tabs.suggestions')})
-        .click();
-      await page.getByRole('checkbox').first().click();
-      const buttonName = t(
-        name === 'selection'
-          ? 'common.selectAll'
-          : 'catalog.suggestions.rejectSelected',
-      );
-      await page.getByRole('button', {name: buttonName}).click();
-    },
-  });
-}
-
-captureScreen('new-book', {...CATALOG, link: EDITOR_LINK});
-
-captureScreen('editor', {
+captureScreen('selection', {
   ...CATALOG,
-  link: async ({findId}) =>
-    `${EDITOR_LINK}?bookId=${await findId('/moderation/books/suggestions')}`,
-  request: '/books/*',
-  treatments: ['loading', 'not-found'],
+  steps: async ({page, t}) => {
+    await selectSuggestion(page, t);
+    await clickButton(page, t('common.selectAll'));
+  },
+  treatments: ['large-text'],
 });
 
-for (const name of ['merge-picker', 'merge-confirmation']) {
-  captureScreen(name, {
-    ...CATALOG,
-    link: async ({findId}) =>
-      `${EDITOR_LINK}?bookId=${await findId('/books?q=9786257303927')}`,
-    steps: async ({page, t}) => {
-      await page.getByRole('button', {name: t('catalog.merge.action')}).click();
-      const target = page.getByRole('button', {name: 'Ötüken'});
-      await (name === 'merge-picker' ? target.waitFor() : target.click());
-    },
-  });
-}
+captureScreen('rejection', {
+  ...CATALOG,
+  steps: async ({page, t}) => {
+    await selectSuggestion(page, t);
+    await clickButton(page, t('catalog.suggestions.rejectSelected'));
+  },
+  treatments: ['large-text'],
+});
+
+captureScreen('new-book', {user: MODERATOR_HANDLE, link: EDITOR_LINK});
+
+captureScreen('editor', {
+  ...DUPLICATE_EDITOR,
+  request: '/books/*',
+  treatments: ['loading', 'error', 'not-found', 'longest-text', 'large-text'],
+});
+
+captureScreen('merge-picker', {
+  ...DUPLICATE_EDITOR,
+  steps: ({page, t}) => clickButton(page, t('catalog.merge.action')),
+});
+
+captureScreen('merge-confirmation', {
+  ...DUPLICATE_EDITOR,
+  steps: async ({page, t}) => {
+    await clickButton(page, t('catalog.merge.action'));
+    await clickButton(page, 'Ötüken');
+  },
+  treatments: ['large-text'],
+});
 
 captureScreen('correction-form', {
   link: async ({findId}) =>
     `/books/${await findId('/books?q=Aylak Adam')}/correction`,
+  treatments: ['suspended', 'longest-text', 'large-text'],
 });

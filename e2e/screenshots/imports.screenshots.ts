@@ -36,7 +36,7 @@ const captureState = (name: string, overrides: Partial<ShelfImport>) =>
 
 captureScreen('start', {
   link: START_LINK,
-  treatments: ['offline', 'large-text'],
+  treatments: ['offline', 'suspended', 'large-text'],
 });
 
 captureScreen('uploading', {
@@ -56,6 +56,7 @@ captureScreen('isbn-sheet', {
   link: START_LINK,
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('imports.isbns.title')}).click(),
+  treatments: ['large-text'],
 });
 
 captureState('matching', {
@@ -88,4 +89,8 @@ for (const status of ['matched', 'new', 'unreadable'] as const) {
   });
 }
 
-captureScreen('result', {user: 'barisoz', link: getSeededImportLink});
+captureScreen('result', {
+  user: 'barisoz',
+  link: getSeededImportLink,
+  treatments: ['longest-text', 'large-text'],
+});

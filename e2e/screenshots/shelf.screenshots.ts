@@ -8,6 +8,7 @@ captureScreen('grid', {
     'error',
     'offline',
     'loading-next-page',
+    'failed-next-page',
     'longest-text',
     'large-text',
   ],
@@ -22,7 +23,7 @@ captureScreen('list', {
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('shelf.layouts.list')}).click(),
   request: '/users/*/shelf',
-  treatments: ['longest-text'],
+  treatments: ['longest-text', 'large-text'],
 });
 
 captureScreen('sort', {
@@ -45,5 +46,5 @@ captureScreen('search-empty', {
 captureScreen('other-user', {
   link: async ({findId}) => `/shelf?userId=${await findId('/users?q=mertk')}`,
   request: '/users/*/shelf',
-  treatments: ['empty', 'not-found'],
+  treatments: ['empty', 'not-found', 'longest-text'],
 });
