@@ -3,9 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 
 from derkenar.access.clubs import is_club_member, require_club_member
-from derkenar.access.content import (
-    is_content_visible,
-)
+from derkenar.access.content import is_content_visible
 from derkenar.access.lookup import get_row, get_selected_row
 from derkenar.access.users import is_not_blocked
 from derkenar.access.viewer import VIEWER_ID, IdValue

@@ -2,9 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from derkenar.access.content import (
-    is_content_visible,
-)
+from derkenar.access.content import is_content_visible
 from derkenar.access.posts import get_visible_post, require_post_audience
 from derkenar.access.viewer import VIEWER_ID
 from derkenar.models.comment import Comment

@@ -5,11 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, and_, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from derkenar.access.content import (
-    lock_editable_content,
-    require_author,
-    require_not_removed,
-)
+from derkenar.access.content import lock_editable_content, require_author, require_not_removed
 from derkenar.access.lookup import get_row
 from derkenar.access.posts import get_visible_comment, lock_visible_post, require_post_audience
 from derkenar.access.users import require_social_write_access

@@ -3,9 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete
 from sqlalchemy.dialects.postgresql import insert
 
-from derkenar.access.content import (
-    require_not_removed,
-)
+from derkenar.access.content import require_not_removed
 from derkenar.access.posts import lock_visible_post
 from derkenar.access.users import require_social_write_access
 from derkenar.database import update_row
