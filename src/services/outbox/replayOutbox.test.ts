@@ -1,7 +1,7 @@
-import {buildBook} from '../../../dev/api/fixtures/books';
 import {noop} from '@tanstack/react-query';
 import fc from 'fast-check';
 
+import {buildBook} from '../../../dev/api/fixtures/books';
 import {createFakeKeyValueStorage} from '../../../dev/testing/fakes/storage';
 import {
   enqueuePost,
@@ -9,6 +9,7 @@ import {
   retryOutboxItem,
   useOutboxStore,
 } from '../../stores/outboxStore';
+import {createRange} from '../../utils/numbers';
 import {ApiError, createNetworkError} from '../api/ApiError';
 import {replayOutbox} from './replayOutbox';
 
@@ -18,6 +19,7 @@ let storage;
 
 const restartApp = () => useOutboxStore.load(storage, 'account-1');
 const getItems = () => useOutboxStore.getState().items;
+const getIds = items => items.map(({id}) => id);
 const createError = status =>
   new ApiError({status, code: 'test_error', message: 'Failed'});
 const runReplay = sendItem =>
@@ -130,17 +132,27 @@ describe('under any sequence of faults', () => {
     'kill',
   );
 
-  /** Replays and restarts until nothing is pending. Returns the ids that reached the server. */
-  const replayWithFaults = async faults => {
-    const receivedIds = [];
+  const scenarioArbitrary = fc.record({
+    itemCount: fc.integer({min: 1, max: 15}),
+    faults: fc.array(faultArbitrary, {maxLength: 30}),
+  });
+
+  /** Queues `itemCount` items, then replays and restarts until none is pending. */
+  const runScenario = async ({itemCount, faults}) => {
+    await resetOutbox();
+    for (const index of createRange(itemCount)) {
+      await enqueueShelfChange({...book, id: `book-${index}`}, {shelf: 'read'});
+    }
+    const queuedIds = getIds(getItems());
+    const attempts = [];
     while (getItems().some(item => !item.error)) {
       await new Promise(killApp => {
-        runReplay(async item => {
-          const fault = faults.shift();
+        runReplay(async ({id}) => {
+          const fault = faults[attempts.length] ?? 'none';
+          attempts.push({id, fault});
           if (fault === 'refusal' || fault === 'lostRequest') {
             throw createError(fault === 'refusal' ? 422 : 503);
           }
-          receivedIds.push(item.id);
           if (fault === 'lostResponse') {
             throw createNetworkError('Timeout');
           }
@@ -151,36 +163,39 @@ describe('under any sequence of faults', () => {
       });
       await restartApp();
     }
-    return receivedIds;
+    return {queuedIds, attempts};
   };
 
-  it('delivers in order every item that is not kept as refused', () =>
+  const assertForAllScenarios = assertResult =>
     fc.assert(
-      fc.asyncProperty(
-        fc.integer({min: 1, max: 15}),
-        fc.array(faultArbitrary, {maxLength: 30}),
-        async (itemCount, faults) => {
-          await resetOutbox();
-          for (let index = 0; index < itemCount; index += 1) {
-            await enqueueShelfChange(
-              {...book, id: `book-${index}`},
-              {shelf: 'read'},
-            );
-          }
-          const queuedIds = getItems().map(item => item.id);
-
-          const receivedIds = await replayWithFaults([...faults]);
-
-          const isRemoved = id => getItems().every(item => item.id !== id);
-          // Only an immediate repeat is harmless: a later one would undo newer writes.
-          const appliedIds = receivedIds.filter(
-            (id, index) => id !== receivedIds[index - 1],
-          );
-          expect(appliedIds.filter(isRemoved)).toEqual(
-            queuedIds.filter(isRemoved),
-          );
-        },
+      fc.asyncProperty(scenarioArbitrary, async scenario =>
+        assertResult(await runScenario(scenario)),
       ),
       {seed: 1923},
-    ));
+    );
+
+  it('gets exactly one answer for each item', () =>
+    assertForAllScenarios(({queuedIds, attempts}) => {
+      const answeredAttempts = attempts.filter(
+        ({fault}) => fault === 'none' || fault === 'refusal',
+      );
+
+      expect(getIds(answeredAttempts)).toEqual(queuedIds);
+    }));
+
+  it('never sends an item after a newer one', () =>
+    assertForAllScenarios(({queuedIds, attempts}) => {
+      const firstAttempts = attempts.filter(
+        ({id}, index) => id !== attempts[index - 1]?.id,
+      );
+
+      expect(getIds(firstAttempts)).toEqual(queuedIds);
+    }));
+
+  it('keeps exactly the refused items', () =>
+    assertForAllScenarios(({attempts}) => {
+      const refusedAttempts = attempts.filter(({fault}) => fault === 'refusal');
+
+      expect(getIds(getItems())).toEqual(getIds(refusedAttempts));
+    }));
 });
