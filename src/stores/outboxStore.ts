@@ -3,11 +3,10 @@ import {create} from 'zustand';
 
 import type {BookSummary} from '../services/api/generated/types.gen';
 import type {PhotoService} from '../services/device/photos';
-import {
-  updateOutboxItem,
-  type OutboxItem,
-  type OutboxState,
-  type PostContent,
+import type {
+  OutboxItem,
+  OutboxState,
+  PostContent,
 } from '../services/outbox/outboxItem';
 import type {ShelfChanges} from '../utils/shelfChanges';
 import {createPersistedStore} from './createPersistedStore';
@@ -41,23 +40,35 @@ export const enqueueShelfChange = (
   });
 
 /**
- * Queues a post; the outbox owns its photo files from here on. An edit of the
- * refused item `replacedItemId` keeps that idempotency key, because an attempt
- * before the refusal may have committed.
+ * A refused post keeps its idempotency key, because an attempt before the
+ * refusal may have committed. It gets a new one once the user has been told so.
  */
+const getRetryId = ({id, error}: OutboxItem): string =>
+  error?.code === 'post_already_published' ? generateUuid() : id;
+
+/** Queues a post, in place of the item with `itemId` if any. The outbox then owns its photo files. */
 export const enqueuePost = (
   content: PostContent,
-  replacedItemId?: string,
-): Promise<void> =>
-  useOutboxStore.save({
-    items: [
-      ...getItems().filter(item => item.id !== replacedItemId),
-      {...createItemBase(replacedItemId), type: 'post', ...content},
-    ],
+  itemId?: string,
+): Promise<void> => {
+  const replacedItem = getItems().find(({id}) => id === itemId);
+  const item: OutboxItem = {
+    ...createItemBase(replacedItem ? getRetryId(replacedItem) : itemId),
+    ...content,
+    type: 'post',
+    isEdited: replacedItem !== undefined,
+  };
+  return useOutboxStore.save({
+    items: [...getItems().filter(other => other !== replacedItem), item],
   });
+};
 
 export const retryOutboxItem = (id: string): Promise<void> =>
-  updateOutboxItem(useOutboxStore, id, {error: undefined});
+  useOutboxStore.save({
+    items: getItems().map(item =>
+      item.id === id ? {...item, id: getRetryId(item), error: undefined} : item,
+    ),
+  });
 
 export const deleteOutboxPhotos = async (
   item: OutboxItem,

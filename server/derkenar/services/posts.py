@@ -7,16 +7,14 @@ from sqlalchemy.dialects.postgresql import insert
 
 from derkenar.access.books import lock_visible_book
 from derkenar.access.clubs import lock_visible_club, require_club_member
-from derkenar.access.content import (
-    require_author,
-    require_not_removed,
-)
+from derkenar.access.content import require_author, require_not_removed
 from derkenar.access.lookup import get_row
 from derkenar.access.media import require_own_media
 from derkenar.access.posts import get_visible_post, lock_visible_post, require_post_audience
 from derkenar.access.users import require_social_write_access
 from derkenar.database import lock_row, update_row
 from derkenar.errors.common import InvalidInputError
+from derkenar.errors.posts import PostAlreadyPublishedError
 from derkenar.extensions import db
 from derkenar.models.book import Book
 from derkenar.models.club import ClubVisibility
@@ -45,6 +43,9 @@ def create_post(actor: User, request: CreatePostRequest, idempotency_key: str) -
     """A repeated `idempotency_key` returns the first post, even if it would be refused now."""
     identity = {"author_id": actor.id, "idempotency_key": idempotency_key}
     if existing_post := db.session.scalar(POST_BY_IDEMPOTENCY_KEY, identity):
+        # The client applies any other difference as an edit, which cannot change these two.
+        if existing_post.deleted_at or existing_post.club_id != request.club_id:
+            raise PostAlreadyPublishedError
         return existing_post
 
     values, book = validate_new_post(actor, request)

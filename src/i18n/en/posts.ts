@@ -91,7 +91,11 @@ const posts: Translation<typeof tr> = {
     deleteTitle: 'Delete this comment?',
     deleteMessage: 'This can’t be undone.',
   },
-  errors: {content_removed: 'Removed content cannot be changed.'},
+  errors: {
+    content_removed: 'Removed content can’t be changed.',
+    post_already_published:
+      'The first version of this post was already published. Trying again makes a separate post.',
+  },
 };
 
 export default posts;

@@ -92,7 +92,11 @@ const posts = {
     deleteTitle: 'Yorum silinsin mi?',
     deleteMessage: 'Bunu geri alamazsın.',
   },
-  errors: {content_removed: 'Kaldırılan içerik değiştirilemez.'},
+  errors: {
+    content_removed: 'Kaldırılan içerik değiştirilemez.',
+    post_already_published:
+      'Bu gönderinin ilk hâli zaten paylaşılmış. Yeniden denersen ayrı bir gönderi olur.',
+  },
 } as const;
 
 export default posts;

@@ -36,7 +36,12 @@ export type PostContent = {
   book?: BookSummary | null;
 };
 
-export type PostOutboxItem = OutboxItemBase & PostContent & {type: 'post'};
+export type PostOutboxItem = OutboxItemBase &
+  PostContent & {
+    type: 'post';
+    /** The server may hold an earlier version under the same idempotency key. */
+    isEdited?: boolean;
+  };
 
 export type OutboxItem = ShelfOutboxItem | PostOutboxItem;
 

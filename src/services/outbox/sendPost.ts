@@ -1,5 +1,6 @@
 import {hasErrorCode} from '../api/ApiError';
-import {createPost} from '../api/generated/sdk.gen';
+import {createPost, deletePost, updatePost} from '../api/generated/sdk.gen';
+import type {Post} from '../api/generated/types.gen';
 import {uploadPhoto} from '../api/uploadPhoto';
 import type {FileService} from '../device/files';
 import {
@@ -15,6 +16,9 @@ type SendPostOptions = {
   onProgress: (fraction: number) => void;
 };
 
+const isDiscarded = (item: PostOutboxItem, store: OutboxStore): boolean =>
+  store.getState().items.every(({id}) => id !== item.id);
+
 /** Uploads the photos that have no key yet, and stores each key as it arrives. */
 const uploadPhotos = async (
   item: PostOutboxItem,
@@ -22,6 +26,9 @@ const uploadPhotos = async (
 ): Promise<string[]> => {
   const keys: string[] = [];
   for (const photo of item.photos) {
+    if (isDiscarded(item, store)) {
+      break;
+    }
     if (photo.key) {
       keys.push(photo.key);
       continue;
@@ -42,43 +49,52 @@ const uploadPhotos = async (
   return keys;
 };
 
-const uploadAndCreatePost = async (
+const publishPost = async (
   item: PostOutboxItem,
   options: SendPostOptions,
-) => {
+): Promise<Post | null> => {
+  const {store, signal} = options;
   const photoKeys = await uploadPhotos(item, options);
-  const isDiscarded = !options.store
-    .getState()
-    .items.some(({id}) => id === item.id);
-  if (isDiscarded) {
+  if (isDiscarded(item, store)) {
     return null;
   }
-  const {data} = await createPost({
-    body: {
-      ...item.fields,
-      photoKeys,
-      changedAt: item.createdAt,
-      sentAt: new Date().toISOString(),
-    },
+
+  const {clubId, ...editableFields} = {...item.fields, photoKeys};
+  const timing = {changedAt: item.createdAt, sentAt: new Date().toISOString()};
+  const {data: post} = await createPost({
+    body: {...editableFields, ...timing, clubId},
     headers: {'Idempotency-Key': item.id},
-    signal: options.signal,
+    signal,
   });
-  return data;
+
+  const path = {postId: post.id};
+  if (isDiscarded(item, store)) {
+    await deletePost({path, signal});
+    return null;
+  }
+  // If an earlier attempt committed, `post` is that version. Otherwise this changes nothing.
+  return item.isEdited
+    ? (await updatePost({path, body: editableFields, signal})).data
+    : post;
 };
 
-/** Returns the post, or null when `item` was discarded during its upload. */
+/** Returns the post, or null when the user has discarded or deleted it meanwhile. */
 export const sendPost = async (
   item: PostOutboxItem,
   options: SendPostOptions,
-) => {
+): Promise<Post | null> => {
   try {
-    return await uploadAndCreatePost(item, options);
+    return await publishPost(item, options);
   } catch (error) {
-    if (!hasErrorCode(error, 'media_not_found')) {
-      throw error;
+    // An earlier attempt committed, and the user has deleted that post.
+    if (hasErrorCode(error, 'post_already_published') && !item.isEdited) {
+      return null;
     }
     // The server purges an upload that stays unattached for a day.
-    const photos = item.photos.map(photo => ({...photo, key: undefined}));
-    return uploadAndCreatePost({...item, photos}, options);
+    if (hasErrorCode(error, 'media_not_found')) {
+      const photos = item.photos.map(photo => ({...photo, key: undefined}));
+      return publishPost({...item, photos}, options);
+    }
+    throw error;
   }
 };

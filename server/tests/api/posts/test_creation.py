@@ -120,6 +120,20 @@ def test_retry_does_not_restore_a_deleted_post(client):
     assert client.get("/feed").json["items"] == []
 
 
+def test_retry_of_a_deleted_post_names_the_cause(client):
+    client.delete(f"/posts/{publish_post(client, 'key').json['id']}")
+
+    assert get_error(publish_post(client, "key")) == (409, "post_already_published")
+
+
+def test_retry_with_another_club_is_refused(user, client):
+    publish_post(client, "key")
+
+    response = publish_post(client, "key", clubId=str(create_club(user).id))
+
+    assert get_error(response) == (409, "post_already_published")
+
+
 def test_idempotency_keys_are_scoped_to_their_author(client):
     publish_post(client, "key")
     publish_post(create_client(create_user()), "key")
