@@ -18,7 +18,8 @@ from derkenar.models.post import Post
 from derkenar.models.user import User
 from derkenar.services.mentions import find_mentioned_user_ids
 from derkenar.services.moderation.targets.comment import check_comment_terms
-from derkenar.services.posts import notify_about_post
+from derkenar.services.notifications.delivery import find_recipient_ids
+from derkenar.services.posts import build_post_notification, notify_about_post
 from derkenar.utils.clock import get_current_time
 
 COMMENT_BY_IDEMPOTENCY_KEY = select(Comment).where(
@@ -51,7 +52,10 @@ def create_comment(
 def notify_about_comment(actor: User, post: Post, comment: Comment) -> None:
     mentioned_ids = find_mentioned_user_ids(comment.text)
     notify_about_post(actor, post, NotificationKind.MENTIONED, mentioned_ids, comment)
-    if post.author_id not in mentioned_ids:
+
+    # The author hears of a comment once: as a mention, unless that category is turned off.
+    mention = build_post_notification(actor, post, NotificationKind.MENTIONED, comment)
+    if post.author_id not in mentioned_ids or not find_recipient_ids([post.author_id], mention):
         notify_about_post(actor, post, NotificationKind.POST_COMMENTED, [post.author_id], comment)
 
 

@@ -155,5 +155,10 @@ def notify_about_post(
 ) -> None:
     recipient_ids = [user_id for user_id in user_ids if user_id != actor.id]
     if recipient_ids:
-        content = NotificationContent(kind, f"posts/{post.id}", actor, post=post, comment=comment)
-        notify_users(recipient_ids, content)
+        notify_users(recipient_ids, build_post_notification(actor, post, kind, comment))
+
+
+def build_post_notification(
+    actor: User, post: Post, kind: NotificationKind, comment: Comment | None
+) -> NotificationContent:
+    return NotificationContent(kind, f"posts/{post.id}", actor, post=post, comment=comment)

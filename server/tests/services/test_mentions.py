@@ -59,6 +59,17 @@ def test_mentioning_the_author_in_a_comment_notifies_once():
     assert list_notification_kinds(author) == ["mentioned"]
 
 
+def test_mentioned_author_with_mentions_turned_off_is_notified_of_the_comment():
+    author = create_user(handle="elif")
+    post = create_post(author)
+    setting = {"category": "mentions", "isEnabled": False}
+    create_client(author).put("/me/notification-settings", json=setting)
+
+    create_client(create_user()).post(f"/posts/{post.id}/comments", json={"text": "@elif"})
+
+    assert list_notification_kinds(author) == ["post_commented"]
+
+
 def test_mention_does_not_cross_a_block():
     author, mentioned = create_user(), create_user(handle="elif")
     create_block(mentioned, author)
