@@ -46,6 +46,7 @@ const PhotoPager = ({
       pagingEnabled
       scrollEnabled={scrollEnabled && photos.length > 1}
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={handleScroll}
       onContentSizeChange={scrollToIndex}

@@ -43,9 +43,12 @@ export const useZoomGesture = (
   };
 
   const pinch = usePinchGesture({
+    // Locks the pager, which on Android claims a moving finger before a pinch activates.
+    onBegin: () => onZoomChange(true),
     onUpdate: ({scaleChange, focalX: x, focalY: y}) =>
       setTransform(zoomAtPoint(getTransform(), scaleChange, {x, y}, frame)),
     onDeactivate: () => settleTransform(getTransform()),
+    onFinalize: () => onZoomChange(getTransform().scale > 1),
   });
 
   const doubleTap = useTapGesture({
@@ -59,8 +62,9 @@ export const useZoomGesture = (
       ),
   });
 
+  // Enabled from the start, because a gesture cannot join touches that are already down.
   const zoomedPan = usePanGesture({
-    enabled: isZoomed,
+    minPointers: isZoomed ? 1 : 2,
     averageTouches: true,
     onUpdate: ({changeX, changeY}) => translateBy(changeX, changeY),
     onDeactivate: () => settleTransform(getTransform()),
