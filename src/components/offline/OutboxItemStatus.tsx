@@ -23,23 +23,19 @@ const PendingStatus = ({item}: Props) => {
   const isOnline = useIsOnline();
   const progress = useUploadProgress(item.id);
 
+  if (!isOnline) {
+    return <IconLabel icon="clock" label={t('offline.outbox.pending')} />;
+  }
+  if (progress === undefined) {
+    return (
+      <IconLabel icon="cloud-upload" label={t('offline.outbox.sending')} />
+    );
+  }
   return (
-    <Column flex gap="xs">
-      {isOnline && progress !== undefined ? (
-        <>
-          <IconLabel
-            icon="cloud-upload"
-            label={t('offline.outbox.uploading')}
-          />
-          <ProgressBar
-            progress={progress}
-            label={t('offline.outbox.uploading')}
-          />
-        </>
-      ) : (
-        <IconLabel icon="clock" label={t('offline.outbox.pending')} />
-      )}
-    </Column>
+    <>
+      <IconLabel icon="cloud-upload" label={t('offline.outbox.uploading')} />
+      <ProgressBar progress={progress} label={t('offline.outbox.uploading')} />
+    </>
   );
 };
 
@@ -95,7 +91,9 @@ const OutboxItemStatus = ({item}: Props) => {
         {item.error ? (
           <RefusalActions item={item} />
         ) : (
-          <PendingStatus item={item} />
+          <Column flex gap="xs">
+            <PendingStatus item={item} />
+          </Column>
         )}
         <Button
           size="small"
@@ -106,7 +104,7 @@ const OutboxItemStatus = ({item}: Props) => {
       </Row>
       <ConfirmDialog
         visible={dialog.isOpen}
-        title={t('offline.outbox.discardTitle')}
+        title={t(`offline.outbox.discardTitle.${item.type}`)}
         message={t('offline.outbox.discardMessage')}
         confirmLabel={t('common.delete')}
         onConfirm={handleDiscard}

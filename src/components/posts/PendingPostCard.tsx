@@ -4,12 +4,14 @@ import type {PostOutboxItem} from '../../services/outbox/outboxItem';
 import BookCard from '../books/BookCard';
 import OutboxItemStatus from '../offline/OutboxItemStatus';
 import Card from '../ui/Card';
+import Divider from '../ui/Divider';
 import Row from '../ui/Row';
 import AuthorLink from './AuthorLink';
 import PostBody from './PostBody';
 
 type Props = {item: PostOutboxItem};
 
+/** The status comes first, because a photo would push it off the screen. */
 const PendingPostCard = ({item}: Props) => {
   const services = useServices();
   const author = useCurrentUser();
@@ -20,6 +22,8 @@ const PendingPostCard = ({item}: Props) => {
 
   return (
     <Card role="article" gap="sm">
+      <OutboxItemStatus item={item} />
+      <Divider />
       <Row>
         <AuthorLink content={{author, createdAt: item.createdAt}} />
       </Row>
@@ -31,7 +35,6 @@ const PendingPostCard = ({item}: Props) => {
           trailing={null}
         />
       )}
-      <OutboxItemStatus item={item} />
     </Card>
   );
 };

@@ -13,10 +13,14 @@ const offline = {
     emptyMessage:
       'Çevrim dışıyken yazdığın gönderiler ve raf değişikliklerin burada bekler.',
     pending: 'Sırada',
+    sending: 'Gönderiliyor',
     uploading: 'Fotoğraflar yükleniyor',
     refused: 'Gönderilemedi',
     discard: 'Sil',
-    discardTitle: 'Bu değişiklik silinsin mi?',
+    discardTitle: {
+      post: 'Gönderi silinsin mi?',
+      shelf: 'Bu değişiklik silinsin mi?',
+    },
     discardMessage: 'Silersen gönderilmez. Bunu geri alamazsın.',
     shelfRemoval: 'Raftan çıkarılacak',
     shelfUpdate: 'Raf kaydı güncellenecek',
