@@ -65,6 +65,18 @@ const ComposerFields = ({
       {hasBookError && (
         <FieldError message={t('posts.composer.bookRequired')} />
       )}
+      <AppTextInput
+        autoFocus
+        multiline
+        scrollEnabled={false}
+        variant="bodyLarge"
+        aria-label={t('posts.composer.text')}
+        placeholder={t(`posts.composer.placeholder.${draft.kind}`)}
+        value={draft.text}
+        onChangeText={text => onChange({text})}
+        onSelectionChange={onSelectionChange}
+        style={styles.input}
+      />
       <ComposerPhotos
         photos={draft.photos}
         onChange={photos => onChange({photos})}
@@ -78,18 +90,6 @@ const ComposerFields = ({
           message={t('posts.composer.spoilerMessage')}
         />
       )}
-      <AppTextInput
-        autoFocus
-        multiline
-        scrollEnabled={false}
-        variant="bodyLarge"
-        aria-label={t('posts.composer.text')}
-        placeholder={t(`posts.composer.placeholder.${draft.kind}`)}
-        value={draft.text}
-        onChangeText={text => onChange({text})}
-        onSelectionChange={onSelectionChange}
-        style={styles.input}
-      />
     </Column>
   );
 };
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   fields: {flexGrow: 1},
   options: {columnGap: spacing.sm},
   kinds: {flexShrink: 1},
-  input: {flexGrow: 1, minHeight: 120},
+  input: {flexGrow: 1, minHeight: 72},
 });
 
 export default ComposerFields;
