@@ -81,6 +81,9 @@ const posts: Translation<typeof tr> = {
     title: 'Comments',
     emptyTitle: 'No comments yet',
     emptyMessage: 'Start the conversation.',
+    hiddenTitle: 'No comments to show',
+    redactedTitle: 'Comments are covered too',
+    redactedMessage: 'They appear when you show the post.',
     input: 'Your comment',
     placeholder: 'Write a comment',
     send: 'Send comment',
@@ -90,6 +93,8 @@ const posts: Translation<typeof tr> = {
     editTitle: 'Edit comment',
     deleteTitle: 'Delete this comment?',
     deleteMessage: 'This can’t be undone.',
+    deleteOthersMessage:
+      'This can’t be undone. If you want to report it, do that first.',
   },
   errors: {
     content_removed: 'Removed content can’t be changed.',

@@ -62,7 +62,7 @@ const posts = {
     markSpoiler: 'Spoiler olarak işaretle',
     unmarkSpoiler: 'Spoiler işaretini kaldır',
     spoilerTitle: 'Spoiler',
-    spoilerMessage: 'Metin ve fotoğraflar dokunulana kadar gizli kalır.',
+    spoilerMessage: 'Metni ve fotoğrafları yalnızca dokunup açanlar görür.',
     audienceTitle: 'Nerede paylaşılsın?',
     audienceLabel: 'Paylaşım yeri: {{name}}',
     club: 'Kulüp',
@@ -82,6 +82,9 @@ const posts = {
     title: 'Yorumlar',
     emptyTitle: 'Henüz yorum yok',
     emptyMessage: 'İlk yorumu sen yaz.',
+    hiddenTitle: 'Gösterilecek yorum yok',
+    redactedTitle: 'Yorumlar da gizli',
+    redactedMessage: 'Gönderiyi açtığında onları da görürsün.',
     input: 'Yorumun',
     placeholder: 'Yorum yaz',
     send: 'Yorumu gönder',
@@ -91,6 +94,8 @@ const posts = {
     editTitle: 'Yorumu düzenle',
     deleteTitle: 'Yorum silinsin mi?',
     deleteMessage: 'Bunu geri alamazsın.',
+    deleteOthersMessage:
+      'Bunu geri alamazsın. Şikâyet edeceksen silmeden önce et.',
   },
   errors: {
     content_removed: 'Kaldırılan içerik değiştirilemez.',

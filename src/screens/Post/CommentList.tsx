@@ -3,7 +3,6 @@ import {useCallback, type ReactNode, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import Column from '../../components/ui/Column';
-import EmptyState from '../../components/ui/EmptyState';
 import ForbiddenState from '../../components/ui/ForbiddenState';
 import ListSkeleton from '../../components/ui/ListSkeleton';
 import PaginatedList, {
@@ -11,8 +10,12 @@ import PaginatedList, {
 } from '../../components/ui/PaginatedList';
 import {isAccessError} from '../../components/ui/QueryFallback';
 import SectionHeader from '../../components/ui/SectionHeader';
+import {useSpoilerReveal} from '../../hooks/useSpoilerReveal';
 import type {Comment, Post} from '../../services/api/generated/types.gen';
 import CommentRow from './CommentRow';
+import CommentsEmptyState from './CommentsEmptyState';
+
+const NO_COMMENTS: Comment[] = [];
 
 type Props = {
   ref: RefObject<FlashListRef<Comment> | null>;
@@ -25,6 +28,11 @@ type Props = {
 
 const CommentList = ({ref, post, query, comments, header, onReply}: Props) => {
   const {t} = useTranslation();
+  const {isRevealed} = useSpoilerReveal(post.id);
+  // Comments discuss the post, so they would disclose its spoiler.
+  const isRedacted = post.isSpoiler && !isRevealed && comments.length > 0;
+  const items = isRedacted ? NO_COMMENTS : comments;
+
   const renderComment = useCallback<ListRenderItem<Comment>>(
     ({item}) => (
       <CommentRow
@@ -40,13 +48,13 @@ const CommentList = ({ref, post, query, comments, header, onReply}: Props) => {
     <PaginatedList
       ref={ref}
       query={query}
-      items={comments}
+      items={items}
       renderItem={renderComment}
       gap="sm"
       header={
         <Column gap="sm">
           {header}
-          {comments.length > 0 && !isAccessError(query.error) && (
+          {items.length > 0 && !isAccessError(query.error) && (
             <SectionHeader padded title={t('posts.comments.title')} />
           )}
         </Column>
@@ -55,16 +63,7 @@ const CommentList = ({ref, post, query, comments, header, onReply}: Props) => {
       forbidden={
         <ForbiddenState compact message={t('posts.comments.membersOnly')} />
       }
-      empty={
-        post.state === 'visible' && (
-          <EmptyState
-            compact
-            icon="message-circle"
-            title={t('posts.comments.emptyTitle')}
-            message={t('posts.comments.emptyMessage')}
-          />
-        )
-      }
+      empty={<CommentsEmptyState post={post} isRedacted={isRedacted} />}
     />
   );
 };

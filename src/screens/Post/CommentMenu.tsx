@@ -75,7 +75,11 @@ const CommentMenu = ({comment, postAuthorId, onReply}: CommentProps) => {
       <ConfirmDialog
         visible={deleteDialog.isOpen}
         title={t('posts.comments.deleteTitle')}
-        message={t('posts.comments.deleteMessage')}
+        message={t(
+          isOwn
+            ? 'posts.comments.deleteMessage'
+            : 'posts.comments.deleteOthersMessage',
+        )}
         confirmLabel={t('common.delete')}
         loading={deletion.isPending}
         onConfirm={() => deletion.mutate()}

@@ -131,6 +131,30 @@ it('mentions the author of a comment in a reply', async () => {
   );
 });
 
+describe('the comments of a spoiler', () => {
+  const renderSpoiler = async () => {
+    const post = buildPost({isSpoiler: true});
+    api.records.posts.push(post);
+    api.records.comments.push(buildComment(post.id, {text: 'He dies'}));
+    await renderApp({link: `posts/${post.id}`});
+    await screen.findByText('Comments are covered too');
+  };
+
+  it('are not rendered before a tap', async () => {
+    await renderSpoiler();
+
+    expect(screen.queryByText('He dies')).toBeNull();
+  });
+
+  it('are revealed with the post', async () => {
+    await renderSpoiler();
+
+    await pressButton(/Contains spoilers/);
+
+    expect(await screen.findByText('He dies')).toBeOnTheScreen();
+  });
+});
+
 it('closes the comments to a former member of the club', async () => {
   const post = buildPost({text: 'Own club post'});
   api.records.posts.push(post);
