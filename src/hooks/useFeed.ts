@@ -38,9 +38,18 @@ const useNewestPage = (name: FeedName): PostPage =>
 export const useFeed = (name: FeedName, isScrolled: boolean) => {
   const queryClient = useQueryClient();
   const newestPage = useNewestPage(name);
+
+  const fetchPage = (cursor?: string, signal?: AbortSignal) => {
+    if (!cursor) {
+      // The polled post may have left the feed, as it does when its author is unfollowed.
+      queryClient.setQueryData(postKeys.newest(name), EMPTY_PAGE);
+    }
+    return FEED_ROUTES[name]({query: {cursor}, signal});
+  };
+
   const query = usePaginatedQuery({
     queryKey: postKeys.feed(name),
-    fetchPage: (cursor, signal) => FEED_ROUTES[name]({query: {cursor}, signal}),
+    fetchPage,
     refetchOnMount: 'always',
     refetchOnWindowFocus: !isScrolled,
     refetchOnReconnect: !isScrolled,
@@ -67,9 +76,8 @@ export const useFeed = (name: FeedName, isScrolled: boolean) => {
   // A refetch would request every loaded page again, one after another.
   const refreshFeed = async (): Promise<void> => {
     try {
-      const {data: firstPage} = await FEED_ROUTES[name]();
+      const {data: firstPage} = await fetchPage();
       await queryClient.cancelQueries({queryKey: postKeys.feed(name)});
-      queryClient.setQueryData(postKeys.newest(name), EMPTY_PAGE);
       queryClient.setQueryData<InfiniteData<PostPage>>(postKeys.feed(name), {
         pages: [firstPage],
         pageParams: [null],

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
 import {buildPost} from '../../../dev/api/fixtures/posts';
@@ -83,6 +83,21 @@ it('defers new posts to the pill while the list is scrolled', async () => {
   await pressButton('New posts');
 
   expect(await screen.findByText('Newer post')).toBeOnTheScreen();
+});
+
+it('hides the pill when a refetch does not find the polled post', async () => {
+  await renderFeed();
+  addNewerPost();
+  await setAppState('background');
+  await setAppState('active');
+  const pill = await screen.findByRole('button', {name: 'New posts'});
+  api.records.posts.shift();
+  api.setRoute('followUser', () => undefined);
+
+  // Following an author refetches the feed.
+  await pressButton('Follow Mert Kaya');
+
+  await waitFor(() => expect(pill).not.toBeOnTheScreen());
 });
 
 it('shows the next event above the posts', async () => {
