@@ -59,12 +59,16 @@ it('follows the author on every card at once', async () => {
   api.records.posts.push(buildPost({author}), buildPost({author}));
   api.hangRoute('followUser');
   await renderApp();
-  const [followButton] = await screen.findAllByRole('button', {name: 'Follow'});
+  const [followButton] = await screen.findAllByRole('button', {
+    name: 'Follow Mert Kaya',
+  });
 
   fireEvent.press(followButton!);
 
   await waitFor(() =>
-    expect(screen.queryAllByRole('button', {name: 'Follow'})).toHaveLength(0),
+    expect(
+      screen.queryAllByRole('button', {name: 'Follow Mert Kaya'}),
+    ).toHaveLength(0),
   );
 });
 

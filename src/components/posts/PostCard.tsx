@@ -1,3 +1,4 @@
+import {useRoute} from '@react-navigation/native';
 import {memo} from 'react';
 
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -21,6 +22,7 @@ type Props = {
 /** A card that spans the content width. */
 const PostCard = ({post, isDetail, onCommentPress}: Props) => {
   const navigation = useAppNavigation();
+  const isOnClubScreen = useRoute().name === 'ClubDetail';
   const openPost = () => navigation.navigate('PostDetail', {postId: post.id});
 
   return (
@@ -29,7 +31,7 @@ const PostCard = ({post, isDetail, onCommentPress}: Props) => {
       gap="sm"
       accessible={false}
       onPress={isDetail ? undefined : openPost}>
-      {post.club && (
+      {post.club && !isOnClubScreen && (
         <PostClubLink club={post.club} isMembersOnly={post.isMembersOnly} />
       )}
       <PostHeader

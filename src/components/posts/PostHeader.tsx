@@ -1,3 +1,4 @@
+import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -19,12 +20,16 @@ const PostHeader = ({post, onDeleted}: Props) => {
   const {author} = post;
   const isOwn = useCurrentUserId() === author.id;
   const setFollowing = useSetFollowing(author.id);
+  // A profile has a follow button of its own.
+  const isOnProfile = useRoute().name === 'Profile';
+  const canFollow = !isOwn && !author.isDeleted && !author.isFollowing;
 
   return (
     <Row>
       <AuthorLink content={post} />
-      {!isOwn && !author.isDeleted && !author.isFollowing && (
+      {canFollow && !isOnProfile && (
         <Touchable
+          aria-label={t('users.followUser', {name: author.displayName})}
           onPress={() => setFollowing(true)}
           style={styles.followButton}>
           <AppText

@@ -10,6 +10,7 @@ import ProgressBar from '../../components/ui/ProgressBar';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {BookSummary} from '../../services/api/generated/types.gen';
 import {formatProgress, getReadingProgress} from '../../utils/readingProgress';
+import {joinDetails} from '../../utils/text';
 
 type Props = {book: BookSummary};
 
@@ -17,10 +18,13 @@ const BookProgressCard = ({book}: Props) => {
   const {t} = useTranslation();
   const sheet = useDisclosure();
   const progress = getReadingProgress(book);
+  const progressText =
+    progress.page > 0 ? formatProgress(progress) : t('posts.feed.noPage');
 
   return (
     <>
       <Card
+        aria-label={joinDetails(book.title, progressText)}
         accessibilityHint={t('readings.progress.update')}
         onPress={sheet.open}
         style={styles.card}>
@@ -36,9 +40,7 @@ const BookProgressCard = ({book}: Props) => {
             />
           )}
           <AppText variant="caption" color="textSecondary">
-            {progress.page > 0
-              ? formatProgress(progress)
-              : t('posts.feed.noPage')}
+            {progressText}
           </AppText>
         </Column>
       </Card>
