@@ -5,6 +5,7 @@ import {createPost, getFeed} from '../src/services/api/generated/sdk.gen';
 import {expect, test} from './support/fixtures';
 import {pickPhotos, SAMPLE_PHOTO_PATH} from './support/photos';
 import {API_URL} from './support/stack';
+import {dragTouches} from './support/touches';
 import {createUser, type TestUser} from './support/users';
 
 const getButton = (page: Page, name: string) =>
@@ -66,7 +67,7 @@ test('a post written offline is published once on reconnecting', async ({
   await writeDraft(page, 'Written on the ferry', 1);
   await getButton(page, 'Post').click();
   await expect(page.getByRole('article')).toContainText(
-    /Written on the ferry.*Queued/,
+    /Queued.*Written on the ferry/,
   );
 
   await page.context().setOffline(false);
@@ -95,6 +96,28 @@ test('a response lost after commit gives one post', async ({user, openApp}) => {
   await expect(getButton(page, 'Like, 0 likes')).toBeVisible();
   await expect(page.getByRole('article')).toHaveCount(1);
   expect(await listFeedPosts(user)).toHaveLength(1);
+});
+
+test('an edit of a refused post that had committed is published', async ({
+  user,
+  openApp,
+}) => {
+  const page = await openApp(user);
+  await page.route(
+    `${API_URL}/posts`,
+    async route => route.fulfill({response: await route.fetch(), status: 403}),
+    {times: 1},
+  );
+  await writeDraft(page, 'Original');
+  await getButton(page, 'Post').click();
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Post text').fill('Revised');
+
+  await getButton(page, 'Post').click();
+
+  await expect
+    .poll(() => listFeedPosts(user))
+    .toMatchObject([{text: 'Revised'}]);
 });
 
 test('a review of a searched book rates it on the shelf', async ({
@@ -127,7 +150,7 @@ test('following an author from a post fills the feed', async ({
   const post = await publishThought(await createUser(), 'Worth following');
   const page = await openApp(user, `/posts/${post.id}`);
 
-  await getButton(page, 'Follow').click();
+  await getButton(page, `Follow ${post.author.displayName}`).click();
   await getButton(page, 'Back').click();
 
   await expect(page.getByLabel('Your comment')).toBeHidden();
@@ -152,19 +175,54 @@ test('a suggested mention in a comment links to the profile', async ({
   await expect(page).toHaveURL(`/users?handle=${mentioned.handle}`);
 });
 
-test('a double tap zooms a photo in the viewer', async ({user, openApp}) => {
-  const page = await openApp(user);
-  await writeDraft(page, 'One photo', 1);
-  await getButton(page, 'Post').click();
-  await getButton(page, 'Like, 0 likes').waitFor();
-  await getButton(page, 'Photo 1 of 1').click();
-  const photo = page.getByRole('img', {name: 'Photo 1 of 1'});
+test.describe('in the photo viewer', () => {
+  const CENTER = {x: 195, y: 420};
+  const PINCH_PATHS = [
+    {from: {x: 160, y: 420}, to: {x: 40, y: 420}},
+    {from: {x: 230, y: 420}, to: {x: 350, y: 420}},
+  ];
 
-  await photo.dblclick();
+  const openViewer = async (page: Page) => {
+    await writeDraft(page, 'One photo', 1);
+    await getButton(page, 'Post').click();
+    await getButton(page, 'Like, 0 likes').waitFor();
+    await getButton(page, 'Photo 1 of 1').click();
+    const photo = page.getByRole('img', {name: 'Photo 1 of 1'});
+    const image = photo.locator('img').first();
+    await image.waitFor();
+    return {page, photo, getBox: async () => (await image.boundingBox())!};
+  };
 
-  await expect
-    .poll(async () => (await photo.locator('img').first().boundingBox())?.width)
-    .toBeGreaterThan(2 * page.viewportSize()!.width);
+  test('a double tap zooms the photo', async ({user, openApp}) => {
+    const {page, photo, getBox} = await openViewer(await openApp(user));
+
+    await photo.dblclick();
+
+    await expect
+      .poll(async () => (await getBox()).width)
+      .toBeGreaterThan(2 * page.viewportSize()!.width);
+  });
+
+  test('a pinched photo can be dragged to its edge', async ({
+    user,
+    openApp,
+  }) => {
+    const {page, getBox} = await openViewer(await openApp(user));
+    await dragTouches(page, PINCH_PATHS);
+    await expect.poll(async () => (await getBox()).x).toBeLessThan(-100);
+
+    await dragTouches(page, [{from: {x: 10, y: 420}, to: {x: 380, y: 420}}]);
+
+    await expect.poll(async () => (await getBox()).x).toBeCloseTo(0);
+  });
+
+  test('a downward drag closes the photo', async ({user, openApp}) => {
+    const {page, photo} = await openViewer(await openApp(user));
+
+    await dragTouches(page, [{from: CENTER, to: {...CENTER, y: 700}}]);
+
+    await expect(photo).toBeHidden();
+  });
 });
 
 test('pressing the active tab scrolls the feed to the top', async ({

@@ -57,6 +57,7 @@ captureScreen('feed', {
     'loading',
     'error',
     'offline',
+    'suspended',
     'loading-next-page',
     'failed-next-page',
     'longest-text',
@@ -155,13 +156,47 @@ captureScreen('feed-refused-post', {
 captureScreen('detail', {
   link: linkToDiscussedPost,
   request: '/posts/*',
-  treatments: ['loading', 'error', 'not-found', 'longest-text', 'large-text'],
+  treatments: [
+    'loading',
+    'error',
+    'offline',
+    'not-found',
+    'suspended',
+    'longest-text',
+    'large-text',
+  ],
 });
 
 captureScreen('detail-photos', {
   link: linkToPost(hasFourPhotos),
   request: '/posts/*/comments',
-  treatments: ['empty', 'loading'],
+  treatments: ['empty', 'loading', 'error', 'failed-next-page'],
+});
+
+captureScreen('detail-no-comments', {
+  link: linkToPost(post => post.commentCount === 0 && post.book !== null),
+});
+
+captureScreen('detail-spoiler', {
+  link: linkToPost(post => post.isSpoiler),
+  treatments: ['large-text'],
+});
+
+captureScreen('detail-forbidden', {
+  link: linkToDiscussedPost,
+  prepare: ({page}) =>
+    page.route(`${API_URL}/posts/*/comments`, route =>
+      route.fulfill({status: 403, json: {code: 'members_only'}}),
+    ),
+});
+
+captureScreen('detail-comment-editor', {
+  link: linkToPost(post => post.isSpoiler),
+  steps: async ({page, t}) => {
+    await page.getByRole('button', {name: t('posts.spoiler.title')}).click();
+    await page.getByLabel(t('posts.comments.menuLabel')).first().click();
+    await page.getByRole('button', {name: t('common.edit')}).click();
+  },
 });
 
 captureScreen('detail-menu', {
@@ -188,7 +223,18 @@ captureScreen('photo-viewer', {
       .click(),
 });
 
-captureScreen('composer', {link: '/composer'});
+captureScreen('composer', {
+  link: '/composer',
+  treatments: ['offline', 'suspended'],
+});
+
+captureScreen('composer-over-limit', {
+  link: '/composer',
+  steps: ({page, t}) =>
+    page
+      .getByLabel(t('posts.composer.text'))
+      .fill('Bir sayfa daha. '.repeat(126)),
+});
 
 captureScreen('composer-review', {
   link: async ({findId}) =>
@@ -227,13 +273,14 @@ captureScreen('composer-edit', {
   link: async context =>
     `/composer?postId=${(await findSeededPost(context, post => post.author.handle === 'elifokur')).id}`,
   request: '/posts/*',
-  treatments: ['not-found'],
+  treatments: ['loading', 'error', 'not-found'],
 });
 
 captureScreen('composer-audience', {
   link: '/composer',
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('posts.composer.everyone')}).click(),
+  treatments: ['longest-text', 'large-text'],
 });
 
 captureScreen('composer-draft-prompt', {
