@@ -39,7 +39,7 @@ const posts: Translation<typeof tr> = {
     writePost: 'Write a post',
     readingProgress: 'Reading progress',
     pageOfTotal: 'p. {{page}} / {{total}}',
-    noPage: 'Reading now',
+    noPage: 'What page are you on?',
   },
   composer: {
     newTitle: 'New post',

@@ -40,7 +40,7 @@ const posts = {
     writePost: 'Gönderi yaz',
     readingProgress: 'Okuma ilerlemesi',
     pageOfTotal: 's. {{page}} / {{total}}',
-    noPage: 'Okuyorsun',
+    noPage: 'Kaçıncı sayfadasın?',
   },
   composer: {
     newTitle: 'Yeni gönderi',

@@ -9,12 +9,15 @@ import Column from '../../components/ui/Column';
 import ProgressBar from '../../components/ui/ProgressBar';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {BookSummary} from '../../services/api/generated/types.gen';
+import {spacing} from '../../theme/metrics';
 import {formatProgress, getReadingProgress} from '../../utils/readingProgress';
 import {joinDetails} from '../../utils/text';
 
-type Props = {book: BookSummary};
+const CARD_WIDTH = 228;
 
-const BookProgressCard = ({book}: Props) => {
+type Props = {book: BookSummary; width?: number};
+
+const BookProgressCard = ({book, width = CARD_WIDTH}: Props) => {
   const {t} = useTranslation();
   const sheet = useDisclosure();
   const progress = getReadingProgress(book);
@@ -27,7 +30,7 @@ const BookProgressCard = ({book}: Props) => {
         aria-label={joinDetails(book.title, progressText)}
         accessibilityHint={t('readings.progress.update')}
         onPress={sheet.open}
-        style={styles.card}>
+        style={[styles.card, {width}]}>
         <BookCover book={book} width={36} />
         <Column flex gap="xs">
           <AppText variant="nameSmall" numberOfLines={1}>
@@ -55,12 +58,11 @@ const BookProgressCard = ({book}: Props) => {
 
 const styles = StyleSheet.create({
   card: {
-    width: 228,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    padding: 8,
-    paddingRight: 12,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
   },
 });
 

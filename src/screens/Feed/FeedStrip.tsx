@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import NextEventCard from '../../components/events/NextEventCard';
 import ScrollRow from '../../components/ui/ScrollRow';
+import {useColumnWidth} from '../../hooks/useContentWidth';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useNextEvent} from '../../hooks/useEvents';
 import {useShelfEntries} from '../../hooks/useShelf';
@@ -15,12 +16,18 @@ const FeedStrip = () => {
     shelf: 'reading',
   });
   const [firstEntry, ...otherEntries] = shelf?.pages[0]?.items ?? [];
+  const hasOneCard = !event && otherEntries.length === 0;
+  const fullWidth = useColumnWidth(1);
 
   return firstEntry || event ? (
     <View style={styles.strip}>
       <ScrollRow paddingY="md">
         {firstEntry && (
-          <BookProgressCard key={firstEntry.book.id} book={firstEntry.book} />
+          <BookProgressCard
+            key={firstEntry.book.id}
+            book={firstEntry.book}
+            width={hasOneCard ? fullWidth : undefined}
+          />
         )}
         {event && <NextEventCard event={event} />}
         {otherEntries.map(({book}) => (
