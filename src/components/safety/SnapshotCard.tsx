@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import type {Snapshot} from '../../services/api/generated/types.gen';
+import {spacing} from '../../theme/metrics';
 import {formatShortTimestamp} from '../../utils/dates';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import ExpandableText from '../ui/ExpandableText';
-import {flexStyles} from '../ui/flexStyles';
 import Row from '../ui/Row';
 import Avatar from '../users/Avatar';
 import SnapshotPhotos from './SnapshotPhotos';
@@ -22,18 +23,17 @@ const SnapshotCard = ({snapshot, showTime}: Props) => {
       <Row gap="sm">
         <Avatar user={author} size={24} />
         {/* The name and the handle are evidence too, so neither is truncated. */}
-        <AppText variant="nameSmall" style={flexStyles.fill}>
-          {author.displayName}{' '}
+        <Row flex wrap style={styles.byline}>
+          <AppText variant="nameSmall">{author.displayName}</AppText>
           <AppText variant="handle" color="textSecondary">
             @{author.handle}
           </AppText>
           {showTime && (
             <AppText variant="caption" color="textSecondary">
-              {' · '}
               {formatShortTimestamp(snapshot.publishedAt)}
             </AppText>
           )}
-        </AppText>
+        </Row>
       </Row>
       {title ? <AppText variant="name">{title}</AppText> : null}
       {text ? <ExpandableText text={text} variant="body" /> : null}
@@ -46,5 +46,9 @@ const SnapshotCard = ({snapshot, showTime}: Props) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  byline: {columnGap: spacing.sm},
+});
 
 export default SnapshotCard;

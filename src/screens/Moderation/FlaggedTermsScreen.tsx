@@ -45,6 +45,7 @@ const FlaggedTermsScreen = () => {
             header={<TermForm terms={terms} />}
             empty={
               <EmptyState
+                compact
                 icon="list"
                 title={t('moderation.terms.emptyTitle')}
                 message={t('moderation.terms.emptyMessage')}

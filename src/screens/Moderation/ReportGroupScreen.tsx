@@ -6,9 +6,11 @@ import QueryContent from '../../components/ui/QueryContent';
 import {getVisibleData} from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useGroupReports, useReportGroup} from '../../hooks/useModeration';
 import type {ScreenProps} from '../../navigation/routes';
 import type {ReportEvidence} from '../../services/api/generated/types.gen';
+import NoAccessScreen from './NoAccessScreen';
 import GroupDecisionButtons from './reports/GroupDecisionButtons';
 import GroupOverview from './reports/GroupOverview';
 import {hasSameEvidence} from './reports/hasSameEvidence';
@@ -16,11 +18,16 @@ import ReportCard from './reports/ReportCard';
 
 const ReportGroupScreen = ({route, navigation}: ScreenProps<'ReportGroup'>) => {
   const {t} = useTranslation();
+  const {role} = useCurrentUser();
   const groupQuery = useReportGroup(route.params.groupId);
   const reportsQuery = useGroupReports(route.params.groupId);
   const visibleGroup = getVisibleData(groupQuery);
   const reports = reportsQuery.data?.pages.flatMap(page => page.items) ?? [];
   const skeleton = <ListSkeleton variant="card" />;
+
+  if (role !== 'moderator') {
+    return <NoAccessScreen title={t('moderation.group.title')} />;
+  }
 
   const repeatsEvidence = (report: ReportEvidence, index: number) => {
     const previous = reports[index - 1];

@@ -23,7 +23,7 @@ const GroupOverview = ({group}: Props) => {
   const {author} = group.snapshot;
 
   return (
-    <Column gap="md" paddingX="lg">
+    <Column gap="md" paddingX="lg" paddingY="sm">
       {group.decision && (
         <Banner
           rounded
@@ -35,7 +35,7 @@ const GroupOverview = ({group}: Props) => {
         <ListRow
           showChevron
           title={author.displayName}
-          titleVariant="name"
+          titleVariant="nameSmall"
           description={describeAuthorRecord(t, group.authorRecord)}
           leading={<Avatar user={author} />}
           onPress={() => navigation.navigate('Profile', {userId: author.id})}

@@ -30,7 +30,7 @@ const ReportGroupCard = ({group}: Props) => {
       role="group"
       aria-label={joinDetails(typeName, group.snapshot.author.displayName)}>
       <Column gap="sm">
-        <Row wrap gap="xs" justify="space-between">
+        <Row wrap gap="xs" justify="space-between" style={styles.spacedRow}>
           <Row wrap gap="sm" style={flexStyles.shrink}>
             <ReasonTag reason={group.reason} />
             <AppText variant="secondary" color="textSecondary">
@@ -51,7 +51,7 @@ const ReportGroupCard = ({group}: Props) => {
           </EvidenceSection>
         )}
       </Column>
-      <Row wrap justify="space-between" style={styles.authorRecord}>
+      <Row wrap justify="space-between" style={styles.spacedRow}>
         <Column paddingY="sm" style={flexStyles.shrink}>
           <AppText variant="secondary" color="textSecondary">
             {joinDetails(
@@ -76,7 +76,7 @@ const ReportGroupCard = ({group}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  authorRecord: {columnGap: spacing.md},
+  spacedRow: {columnGap: spacing.md},
 });
 
 export default ReportGroupCard;
