@@ -55,6 +55,15 @@ it('revokes the session of an offline sign-out on reconnecting', async () => {
   });
 });
 
+it('hides the deletion notice after a restart', async () => {
+  const services = await renderApp({isSignedIn: false});
+  await act(() => endSession(services, 'deletion'));
+
+  await restartApp(services);
+
+  expect(screen.queryByText(/Your account is deleted/)).toBeNull();
+});
+
 it('stays signed in when the app starts without reaching the server', async () => {
   api.failRoute('getCurrentUser', {status: 0});
 

@@ -130,6 +130,10 @@ export const restoreSession = async (
   const hasSignedOut = endReason === 'signOut';
   sessionToken = hasSignedOut ? null : storedToken;
   signedOutToken = hasSignedOut ? storedToken : null;
+  if (endReason === 'deletion') {
+    // The deletion notice is shown only until the app restarts.
+    useSessionStore.setState({endReason: null});
+  }
   // No user is cached if the app was killed just after it stored the token.
   const user = sessionToken ? (cachedUser ?? (await fetchUserOrNull())) : null;
 
