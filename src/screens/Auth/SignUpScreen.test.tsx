@@ -66,3 +66,17 @@ it.each([
     'mert@example.com',
   );
 });
+
+it('asks before signing up with a flagged handle', async () => {
+  api.records.flaggedTerms.push('aptal');
+  await renderSignUp();
+  fireEvent.changeText(screen.getByLabelText('Handle'), 'aptal');
+  await screen.findByText('@aptal is available.');
+
+  submitSignUpForm({Handle: 'aptal'});
+
+  expect(
+    await screen.findByText('Want to take another look?'),
+  ).toBeOnTheScreen();
+  expect(api.getRequests('signUp')).toEqual([]);
+});

@@ -2,11 +2,13 @@ import {useTranslation} from 'react-i18next';
 
 import EmailField from '../../components/account/EmailField';
 import FormHeading from '../../components/account/FormHeading';
+import TermPrompt from '../../components/safety/TermPrompt';
 import Button from '../../components/ui/Button';
 import FormCityField from '../../components/ui/form/FormCityField';
 import FormScreen from '../../components/ui/form/FormScreen';
 import FormTextField from '../../components/ui/form/FormTextField';
 import {useSignUp} from '../../hooks/useAuth';
+import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import {useOpenServerPage} from '../../hooks/useOpenServerPage';
 import {getLanguage} from '../../i18n/i18n';
 import {limits} from '../../services/api/generated/limits.gen';
@@ -19,13 +21,16 @@ const {displayName, password} = limits.SignUpRequest;
 const SignUpScreen = () => {
   const {t} = useTranslation();
   const openServerPage = useOpenServerPage();
+  const confirmText = useConfirmText();
   const signUp = useSignUp();
   const form = useSignUpForm();
 
   const handleError = (error: Error) =>
     setFieldErrors(form, error, {email_taken: 'email', handle_taken: 'handle'});
   const handleSubmit = form.handleSubmit(values =>
-    signUp.mutate({...values, locale: getLanguage()}, {onError: handleError}),
+    confirmText(`${values.displayName}\n${values.handle}`, () =>
+      signUp.mutate({...values, locale: getLanguage()}, {onError: handleError}),
+    ),
   );
 
   return (
@@ -77,6 +82,7 @@ const SignUpScreen = () => {
         label={t('settings.pages.privacy')}
         onPress={() => openServerPage('privacy')}
       />
+      <TermPrompt />
     </FormScreen>
   );
 };
