@@ -16,3 +16,13 @@ captureScreen('notification-settings', {
   request: '/me/notification-settings',
   treatments: ['loading', 'error', 'offline', 'large-text'],
 });
+captureScreen('sign-out-dialog', {
+  link: '/composer',
+  steps: async ({page, t}) => {
+    await page.getByRole('textbox').fill('Yarım kalan bir cümle');
+    await page.goto('/settings');
+    await page.getByRole('button', {name: t('auth.signOut.action')}).click();
+    await page.getByText(t('auth.signOut.title')).waitFor();
+  },
+  treatments: ['large-text'],
+});

@@ -14,6 +14,7 @@ import {flexStyles} from '../ui/flexStyles';
 import IconButton from '../ui/IconButton';
 import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
+import Toolbar from '../ui/Toolbar';
 import Touchable from '../ui/Touchable';
 import {NOTIFICATION_ICONS} from './notificationIcons';
 
@@ -52,7 +53,7 @@ const PushBanner = ({message, visible, onPress, onClose}: Props) => {
         {top, width, opacity: progress, transform: [{translateY}]},
       ]}>
       <Card padded={false} style={colorStyle}>
-        <Row>
+        <Toolbar>
           <Touchable onPress={onPress} style={flexStyles.fill}>
             <Row gap="md" padding="md">
               <IconTile {...NOTIFICATION_ICONS[message.kind]} />
@@ -78,7 +79,7 @@ const PushBanner = ({message, visible, onPress, onClose}: Props) => {
             label={t('notifications.dismiss')}
             onPress={onClose}
           />
-        </Row>
+        </Toolbar>
       </Card>
     </Animated.View>
   );

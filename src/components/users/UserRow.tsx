@@ -24,7 +24,7 @@ const UserRow = ({user, detail, action, onPress}: Props) => {
     <ListRow
       title={user.displayName}
       titleVariant="name"
-      numberOfLines={1}
+      numberOfLines={2}
       description={joinDetails(`@${user.handle}`, detail)}
       leading={<Avatar user={user} />}
       action={action && <Toolbar>{action}</Toolbar>}

@@ -71,7 +71,7 @@ const auth: Translation<typeof tr> = {
     email_taken: 'An account with this e-mail already exists.',
     forbidden: 'You don’t have permission to do that.',
     handle_taken: 'This handle is taken.',
-    internal_error: 'Something went wrong on our side. Try again in a moment.',
+    internal_error: 'There is a problem on our side. Try again in a moment.',
     invalid_credentials: 'Incorrect e-mail or password.',
     invalid_input: 'Some details aren’t valid. Check them and try again.',
     not_found: 'This was deleted or is no longer available to you.',

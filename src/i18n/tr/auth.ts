@@ -51,7 +51,7 @@ const auth = {
   },
   signOut: {
     action: 'Çıkış yap',
-    title: 'Gönderilmemiş değişikliklerin var',
+    title: 'Çıkış yapılsın mı?',
     message_one:
       'Şimdi çıkarsan bekleyen {{count, number}} değişiklik silinir.',
     message_other:

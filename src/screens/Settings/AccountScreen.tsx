@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import UnverifiedEmailBanner from '../../components/account/UnverifiedEmailBanner';
 import AppText from '../../components/ui/AppText';
@@ -27,7 +28,7 @@ const AccountScreen = ({navigation}: ScreenProps<'Account'>) => {
         <AppText variant="title" align="center">
           {user.displayName}
         </AppText>
-        <AppText color="textSecondary" align="center">
+        <AppText color="textSecondary" align="center" style={styles.email}>
           {user.email}
         </AppText>
         {user.emailVerifiedAt ? (
@@ -74,5 +75,9 @@ const AccountScreen = ({navigation}: ScreenProps<'Account'>) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  email: {alignSelf: 'stretch'},
+});
 
 export default AccountScreen;
