@@ -47,17 +47,22 @@ const AuthorLink = ({
           <AppText variant={compact ? 'nameSmall' : 'name'} numberOfLines={1}>
             {getUserName(author)}
           </AppText>
-          <Row align="baseline">
+          <Row wrap align="baseline">
             {!author.isDeleted && (
-              <AppText variant="handle" color="textSecondary" numberOfLines={1}>
-                {`@${author.handle}`}
-              </AppText>
+              <>
+                <AppText
+                  variant="handle"
+                  color="textSecondary"
+                  numberOfLines={1}>
+                  {`@${author.handle}`}
+                </AppText>
+                <AppText variant="secondary" color="textSecondary">
+                  {' · '}
+                </AppText>
+              </>
             )}
-            <AppText
-              variant="secondary"
-              color="textSecondary"
-              style={styles.age}>
-              {author.isDeleted ? age : ` · ${age}`}
+            <AppText variant="secondary" color="textSecondary">
+              {age}
             </AppText>
           </Row>
         </Column>
@@ -74,8 +79,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  // A long handle is truncated before the age is.
-  age: {flexShrink: 0, maxWidth: '100%'},
 });
 
 export default AuthorLink;

@@ -25,13 +25,10 @@ const SpoilerGate = ({postId, isSpoiler, children}: Props) => {
         <IconTile icon="eye-off" tone="warning" />
         <Column flex>
           <AppText variant="bodyStrong">{t('posts.spoiler.title')}</AppText>
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="secondaryStrong" color="accent">
             {t('posts.spoiler.hint')}
           </AppText>
         </Column>
-        <AppText variant="secondaryStrong" color="accent">
-          {t('common.show')}
-        </AppText>
       </Row>
     </Card>
   );
