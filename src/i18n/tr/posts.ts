@@ -9,7 +9,7 @@ const posts = {
   shareLink: 'Bağlantıyı paylaş',
   shareTitle: 'Derkenar’da bir gönderi',
   membersOnly: 'Yalnızca üyeler',
-  spoiler: {title: 'Spoiler içeriyor', hint: 'Okumak için dokun.'},
+  spoiler: {title: 'Spoiler içeriyor', hint: 'Okumak için dokun'},
   removal: {
     notice: 'Topluluk kurallarına uymadığı için kaldırıldı',
     details: 'Ayrıntılar',
@@ -72,7 +72,7 @@ const posts = {
     approvalClubHint: 'Yalnızca kulüp üyeleri görür.',
     noClubs: 'Bir kulübe katıldığında orada da paylaşabilirsin.',
     draftTitle: 'Taslağı ne yapalım?',
-    draftMessage: 'Kaydedersen sonra kaldığın yerden devam edersin.',
+    saveDraftHint: 'Sonra kaldığın yerden devam edersin.',
     saveDraft: 'Taslağı kaydet',
     deleteDraft: 'Taslağı sil',
     queued: 'Gönderin kaydedildi. Bağlantı gelince paylaşılacak.',

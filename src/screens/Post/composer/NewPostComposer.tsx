@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
 
-import ConfirmDialog from '../../../components/ui/ConfirmDialog';
+import ActionSheet from '../../../components/ui/ActionSheet';
 import {useServices} from '../../../context/ServicesContext';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDisclosure} from '../../../hooks/useDisclosure';
@@ -34,7 +34,7 @@ const NewPostComposer = ({
   const {photos} = useServices();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const draftDialog = useDisclosure();
+  const draftSheet = useDisclosure();
   const {draft, setDraft, hasContent, deleteStoredDraft} = useStoredDraft({
     ...EMPTY_DRAFT,
     rating: book?.shelfEntry?.rating ?? null,
@@ -74,20 +74,31 @@ const NewPostComposer = ({
         draft={draft}
         setDraft={setDraft}
         submission={submission}
-        onCancel={hasContent ? draftDialog.open : undefined}
+        onCancel={hasContent ? draftSheet.open : undefined}
       />
-      <ConfirmDialog
-        visible={draftDialog.isOpen}
+      <ActionSheet
+        visible={draftSheet.isOpen}
         title={t('posts.composer.draftTitle')}
-        message={t('posts.composer.draftMessage')}
-        confirmLabel={t('posts.composer.deleteDraft')}
-        secondaryAction={{
-          label: t('posts.composer.saveDraft'),
-          onPress: navigation.goBack,
-        }}
-        cancelLabel={t('common.form.keepEditing')}
-        onConfirm={handleDeleteDraft}
-        onClose={draftDialog.close}
+        onClose={draftSheet.close}
+        actions={[
+          {
+            icon: 'notebook-pen',
+            label: t('posts.composer.saveDraft'),
+            description: t('posts.composer.saveDraftHint'),
+            onPress: navigation.goBack,
+          },
+          {
+            icon: 'trash',
+            label: t('posts.composer.deleteDraft'),
+            destructive: true,
+            onPress: handleDeleteDraft,
+          },
+          {
+            icon: 'pencil',
+            label: t('common.form.keepEditing'),
+            onPress: draftSheet.close,
+          },
+        ]}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import NotFoundState from '../../../components/ui/NotFoundState';
 import {usePost} from '../../../hooks/usePosts';
 import type {Post} from '../../../services/api/generated/types.gen';
 import ComposerFallback from './ComposerFallback';
@@ -39,7 +40,11 @@ const PublishedPostEditor = ({postId}: Props) => {
   return query.data ? (
     <EditorForm post={query.data} />
   ) : (
-    <ComposerFallback title={t('posts.composer.editTitle')} query={query} />
+    <ComposerFallback
+      title={t('posts.composer.editTitle')}
+      query={query}
+      notFound={<NotFoundState title={t('posts.detail.notFoundTitle')} />}
+    />
   );
 };
 
