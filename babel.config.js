@@ -1,10 +1,13 @@
+const {devDependencies} = require('./package.json');
+
 const PRESET = 'module:@react-native/babel-preset';
 
 const isNavigator = filePath => Boolean(filePath?.includes('/src/navigation/'));
 const isScreen = importPath => importPath.includes('/screens/');
 
 module.exports = {
-  presets: [PRESET],
+  // Without the runtime's version, Babel copies its newer helpers into every module.
+  presets: [[PRESET, {enableBabelRuntime: devDependencies['@babel/runtime']}]],
   // zod uses `export * as`, which React Native's preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
   // Metro has no tree shaking; this keeps Paper's unused components out.

@@ -1,11 +1,17 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
 /**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
+ * The app imports react-hook-form and @hookform/resolvers requires it, so its
+ * `exports` field would put both of its builds into the bundle.
  */
-const config = {};
+const resolveRequest = (context, moduleName, platform) => {
+  const moduleContext =
+    moduleName === 'react-hook-form'
+      ? {...context, unstable_enablePackageExports: false}
+      : context;
+  return context.resolveRequest(moduleContext, moduleName, platform);
+};
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {resolveRequest},
+});
