@@ -133,6 +133,7 @@ it('keeps its rows when a refresh fails', async () => {
 
 it.each([
   [403, 'forbidden', 'You don’t have access'],
+  [403, 'members_only', 'Members only'],
   [404, 'not_found', 'This page is missing'],
 ])(
   'replaces its rows when a refresh answers %d',
@@ -147,3 +148,14 @@ it.each([
     expect(screen.queryByText('Huzur')).toBeNull();
   },
 );
+
+it('offers to go back from a forbidden list', async () => {
+  fetchPage.mockRejectedValue(
+    new ApiError({status: 403, code: 'members_only', message: ''}),
+  );
+  const {navigation} = await renderComponent(<BookList />);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Go back'}));
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Previous');
+});

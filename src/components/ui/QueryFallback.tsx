@@ -2,13 +2,14 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {ApiError} from '../../services/api/ApiError';
+import {ApiError, hasErrorCode} from '../../services/api/ApiError';
 import {getErrorMessage} from '../../services/api/getErrorMessage';
 import ErrorState from './ErrorState';
 import ForbiddenState from './ForbiddenState';
 import ListSkeleton from './ListSkeleton';
 import NotFoundState from './NotFoundState';
 import OfflineState from './OfflineState';
+import {useGoBackAction} from './useGoBackAction';
 
 /** The part of a TanStack Query result that the state components read. */
 export type QueryState<Data> = {
@@ -38,6 +39,28 @@ export const getVisibleData = <Data,>({
 }: QueryState<Data>): Data | undefined =>
   isAccessError(error) ? undefined : data;
 
+type ForbiddenFallbackProps = {error: unknown; compact?: boolean};
+
+const ForbiddenFallback = ({error, compact}: ForbiddenFallbackProps) => {
+  const {t} = useTranslation();
+  const goBackAction = useGoBackAction();
+  const stateProps = {
+    compact,
+    secondaryAction: compact ? undefined : goBackAction,
+  };
+
+  if (hasErrorCode(error, 'members_only')) {
+    return <ForbiddenState {...stateProps} />;
+  }
+  return (
+    <ForbiddenState
+      {...stateProps}
+      title={t('common.states.noAccessTitle')}
+      message={getErrorMessage(error)}
+    />
+  );
+};
+
 type Props = FallbackProps & {query: QueryState<unknown>; compact?: boolean};
 
 /** The state of a query that has no visible data. */
@@ -48,22 +71,13 @@ const QueryFallback = ({
   forbidden,
   compact,
 }: Props) => {
-  const {t} = useTranslation();
   const isOnline = useIsOnline();
 
   if (hasStatus(error, 404)) {
     return notFound ?? <NotFoundState compact={compact} />;
   }
   if (hasStatus(error, 403)) {
-    return (
-      forbidden ?? (
-        <ForbiddenState
-          compact={compact}
-          title={t('common.states.noAccessTitle')}
-          message={getErrorMessage(error)}
-        />
-      )
-    );
+    return forbidden ?? <ForbiddenFallback error={error} compact={compact} />;
   }
   if (!isOnline) {
     return <OfflineState compact={compact} />;
