@@ -9,11 +9,11 @@ const TABS = [
   {value: 'members', label: 'Members'},
 ];
 
-it('scrolls the selected tab into view', () => {
+it('scrolls the selected tab into view when an earlier tab widens', () => {
   render(<Tabs tabs={TABS} value="members" onChange={jest.fn()} />);
 
-  fireEvent(screen.getByRole('tab', {name: 'Members'}), 'layout', {
-    nativeEvent: {layout: {x: 400}},
+  fireEvent(screen.getByRole('tab', {name: 'Chat'}), 'layout', {
+    nativeEvent: {layout: {width: 400}},
   });
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({

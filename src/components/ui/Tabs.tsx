@@ -71,8 +71,11 @@ type Props<Value> = {
 const Tabs = <Value extends string>({tabs, value, onChange}: Props<Value>) => {
   const {colors} = useAppTheme();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = tabOffsets[value] ?? 0;
+  const [tabWidths, setTabWidths] = useState<Record<string, number>>({});
+  const selectedIndex = tabs.findIndex(tab => tab.value === value);
+  const selectedOffset = tabs
+    .slice(0, selectedIndex)
+    .reduce((offset, tab) => offset + (tabWidths[tab.value] ?? 0), 0);
 
   // Reveals the selected tab, with the end of the previous one as a hint.
   useEffect(() => {
@@ -97,9 +100,9 @@ const Tabs = <Value extends string>({tabs, value, onChange}: Props<Value>) => {
             selected={tab.value === value}
             onPress={() => onChange(tab.value)}
             onLayout={({nativeEvent}) =>
-              setTabOffsets(offsets => ({
-                ...offsets,
-                [tab.value]: nativeEvent.layout.x,
+              setTabWidths(widths => ({
+                ...widths,
+                [tab.value]: nativeEvent.layout.width,
               }))
             }
           />
