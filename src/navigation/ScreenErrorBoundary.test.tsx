@@ -9,7 +9,7 @@ jest.mock('../screens/Feed/OutboxScreen', () => () => {
 it('lets the user leave a screen that failed to render', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   await renderApp({link: 'outbox'});
-  await screen.findByText('Something went wrong');
+  await screen.findByText('That didn’t work');
 
   fireEvent.press(screen.getByRole('button', {name: 'Back'}));
 

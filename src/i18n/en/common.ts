@@ -68,7 +68,7 @@ const common: Translation<typeof tr> = {
     shortDays: '{{value}}d',
   },
   states: {
-    errorTitle: 'Something went wrong',
+    errorTitle: 'That didn’t work',
     offlineTitle: 'You’re offline',
     offlineMessage: 'This will load as soon as your connection is back.',
     notFoundTitle: 'This page is missing',
