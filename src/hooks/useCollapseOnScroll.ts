@@ -36,13 +36,8 @@ export const useCollapseOnScroll = (): HeaderCollapse => {
   return {isCollapsed, onScroll};
 };
 
-/**
- * Collapses while the content is scrolled further than `threshold` points.
- * Call `expand` when the scrolled content is replaced.
- */
-export const useCollapseAtOffset = (
-  threshold: number,
-): HeaderCollapse & {expand: () => void} => {
+/** Collapses while the content is scrolled further than `threshold` points. */
+export const useCollapseAtOffset = (threshold: number): HeaderCollapse => {
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const onScroll = useCallback(
@@ -51,5 +46,5 @@ export const useCollapseAtOffset = (
     [threshold],
   );
 
-  return {isCollapsed, onScroll, expand: () => setIsCollapsed(false)};
+  return {isCollapsed, onScroll};
 };
