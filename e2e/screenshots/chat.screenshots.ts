@@ -66,17 +66,31 @@ captureScreen('messages-empty', {user: 'new', link: '/messages'});
 captureScreen('requests', {
   link: '/messages/requests',
   request: '/conversations',
-  treatments: ['empty'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('new-conversation', {
   link: '/messages/new',
   request: '/users',
-  treatments: ['loading', 'empty'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 
 captureChat('conversation', {
   link: getConversationLink('q=zeynep'),
-  treatments: ['longest-text'],
+  treatments: ['offline', 'suspended', 'longest-text', 'large-text'],
 });
 captureChat('conversation-menu', {
   link: getConversationLink('q=zeynep'),
@@ -84,6 +98,7 @@ captureChat('conversation-menu', {
 });
 captureChat('conversation-request', {
   link: getConversationLink('isRequest=true'),
+  treatments: ['longest-text', 'large-text'],
 });
 captureScreen('conversation-empty', {
   user: 'new',
@@ -98,7 +113,7 @@ captureScreen('conversation-not-found', {
   link: '/conversations/00000000-0000-4000-8000-000000000000',
 });
 
-captureChat('club', {treatments: ['large-text']});
+captureChat('club', {treatments: ['suspended', 'longest-text', 'large-text']});
 captureChat('club-announcement', {
   steps: ({page, t}) => pressButton(page, t('chat.pin.title')),
 });
@@ -117,7 +132,15 @@ captureChat('club-reactions', {
 captureChat('club-attachments', {
   steps: ({page, t}) => pressButton(page, t('chat.composer.attach')),
 });
+captureChat('club-camera-denied', {
+  steps: async ({page, t}) => {
+    await page.context().grantPermissions([]);
+    await pressButton(page, t('chat.composer.attach'));
+    await pressButton(page, t('photos.takePhoto'));
+  },
+});
 captureChat('club-spoiler-form', {
+  treatments: ['large-text'],
   steps: async ({page, t}) => {
     await pressButton(page, t('chat.composer.attach'));
     await pressButton(page, t('posts.composer.markSpoiler'));
@@ -132,7 +155,7 @@ captureChat('club-draft', {
     await pressButton(page, t('chat.composer.shareBook'));
     await pressButton(page, 'Saatleri Ayarlama Enstitüsü');
     await page
-      .getByRole('textbox', {name: t('chat.composer.placeholder')})
+      .getByRole('textbox', {name: t('chat.composer.label')})
       .fill('Bendeki baskı bu @ze');
   },
 });
@@ -179,6 +202,12 @@ captureChat('failed-messages', {
     await pressButton(page, t('common.show'));
   },
 });
+
+captureChat('poll-dates', {
+  link: buildClubLink('Uzak Gezegenler', '?tab=chat'),
+  treatments: ['large-text'],
+});
+captureChat('poll-tied', {link: buildClubLink('Şiir Saati', '?tab=chat')});
 
 captureChat('club-offline', {
   steps: async ({page, t}) => {

@@ -24,7 +24,15 @@ captureScreen('club-without-reading', {
 captureScreen('notes', {
   link: buildReadingLink('/notes'),
   request: '/readings/*',
-  treatments: ['loading', 'error', 'offline', 'longest-text', 'large-text'],
+  treatments: [
+    'loading',
+    'error',
+    'not-found',
+    'offline',
+    'suspended',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('notes-empty', {
   link: buildReadingLink('/notes', CLUB_WITHOUT_NOTES),
@@ -37,11 +45,21 @@ captureScreen('notes-position', {
 captureScreen('notes-early-page', {
   user: 'canyildiz',
   link: buildReadingLink('/notes'),
+  request: '/readings/*/notes',
+  treatments: ['failed-next-page'],
 });
 captureScreen('note', {
   link: buildNoteLink,
   request: '/notes/*',
-  treatments: ['loading', 'not-found', 'longest-text', 'large-text'],
+  treatments: [
+    'loading',
+    'error',
+    'not-found',
+    'offline',
+    'suspended',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('note-redacted', {
   user: 'emrecelik',
@@ -53,10 +71,15 @@ captureScreen('note-redacted', {
     return `/notes/${await context.findId(notesUrl)}`;
   },
 });
-captureScreen('note-editor', {link: buildReadingLink('/note-editor')});
+captureScreen('note-editor', {
+  link: buildReadingLink('/note-editor'),
+  request: '/readings/*',
+  treatments: ['loading', 'suspended', 'longest-text', 'large-text'],
+});
 
 captureScreen('page-sheet', {
   link: buildReadingLink('/notes'),
+  treatments: ['longest-text', 'large-text'],
   steps: ({page, t}) =>
     page.getByRole('button', {name: t('readings.progress.update')}).click(),
 });
@@ -76,28 +99,36 @@ captureScreen('page-sheet-last-page', {
 captureScreen('schedule', {
   link: buildReadingLink('/schedule'),
   request: '/readings/*/checkpoints',
-  treatments: ['empty', 'error', 'longest-text', 'large-text'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('checkpoint-editor', {
   link: buildReadingLink('/schedule'),
   steps: ({page}) => page.getByText('Küçük Hakikatler').click(),
+  treatments: ['large-text'],
 });
 captureScreen('history', {
   link: buildClubLink(READING_CLUB, '/readings'),
   request: '/clubs/*/readings',
-  treatments: ['loading', 'empty', 'longest-text'],
+  treatments: [
+    'loading',
+    'empty',
+    'error',
+    'offline',
+    'longest-text',
+    'large-text',
+  ],
 });
 captureScreen('history-members-only', {
   link: buildClubLink('Rus Klasikleri', '/readings'),
 });
 
-captureScreen('poll', {link: buildClubLink(READING_CLUB, '?tab=chat')});
-captureScreen('poll-dates', {
-  link: buildClubLink(CLUB_WITHOUT_NOTES, '?tab=chat'),
-});
-captureScreen('poll-tied', {
-  link: buildClubLink(CLUB_WITHOUT_READING, '?tab=chat'),
-});
 captureScreen('poll-editor', {
   link: buildClubLink(READING_CLUB, '/poll-editor'),
   steps: async ({page, t}) => {
@@ -106,6 +137,14 @@ captureScreen('poll-editor', {
       await page.getByRole('button', {name}).click();
     }
   },
+});
+captureScreen('poll-editor-blank', {
+  link: buildClubLink(READING_CLUB, '/poll-editor'),
+  treatments: ['large-text'],
+});
+captureScreen('poll-editor-forbidden', {
+  user: 'denizak',
+  link: buildClubLink(READING_CLUB, '/poll-editor'),
 });
 captureScreen('book', {
   link: async ({findId}) =>
