@@ -23,14 +23,19 @@ const useAnnounceNotes = (bookId: string) => {
     networkMode: 'online',
     // The outbox saves the page, so a failed count loses nothing.
     meta: {handledErrorCodes: 'all'},
-    onSuccess: ({data: {count, readingId}}) => {
+    onSuccess: ({data: {count, readingId}}, {previousPage}) => {
       if (readingId) {
         showToast({
           kind: 'success',
           message: t('readings.progress.notesOpened', {count}),
           action: {
             label: t('readings.progress.readNotes'),
-            onPress: () => navigation.navigate('MarginNotes', {readingId}),
+            onPress: () =>
+              navigation.navigate(
+                'MarginNotes',
+                {readingId, afterPage: previousPage},
+                {pop: true},
+              ),
           },
         });
       }

@@ -48,12 +48,16 @@ export type RouteParams = TabRootParams & {
   Shelf: {userId?: string; shelf?: 'read' | 'reading' | 'want'} | undefined;
   ShelfImport: {importId?: string} | undefined;
 
-  ClubDetail: {clubId: string; tab?: 'chat' | 'events' | 'posts' | 'members'};
+  ClubDetail: {
+    clubId: string;
+    tab?: 'chat' | 'events' | 'posts' | 'members';
+    messageSequence?: string;
+  };
   ClubEditor: {clubId?: string} | undefined;
   MemberManager: {clubId: string};
   ClubInvitation: {code?: string} | undefined;
 
-  MarginNotes: {readingId: string};
+  MarginNotes: {readingId: string; afterPage?: number};
   NoteDetail: {noteId: string};
   NoteEditor: {readingId: string; noteId?: string};
   ReadingSchedule: {readingId: string};

@@ -32,19 +32,22 @@ export const formatPageNumber = ({page, isApproximate}: ViewerPage): string =>
 export const formatViewerPage = (viewerPage: ViewerPage): string =>
   i18next.t('readings.page', {page: formatPageNumber(viewerPage)});
 
-/** "p. 146 / 382", or a word for a book that is finished or not started. */
-export const formatProgress = ({
-  page,
-  pageCount,
-  isFinished,
-}: ReadingProgress): string => {
-  if (isFinished) {
-    return i18next.t('readings.progress.finished');
-  }
-  if (page === 0) {
-    return i18next.t('readings.progress.notStarted');
-  }
-  return pageCount
+/** "p. 146 / 382". */
+export const formatProgress = ({page, pageCount}: ReadingProgress): string =>
+  pageCount
     ? i18next.t('posts.feed.pageOfTotal', {page, total: pageCount})
     : i18next.t('readings.page', {page});
+
+/** `label` and the page, or a phrase for a book that is finished or not started. */
+export const describeProgress = (
+  progress: ReadingProgress,
+  label: string,
+): string => {
+  if (progress.isFinished) {
+    return i18next.t('readings.progress.finished');
+  }
+  if (progress.page === 0) {
+    return i18next.t('readings.progress.notStarted');
+  }
+  return `${label}: ${formatProgress(progress)}`;
 };

@@ -1,8 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useShelfActions} from '../../hooks/useShelfActions';
 import type {BookSummary} from '../../services/api/generated/types.gen';
+import {layout} from '../../theme/metrics';
 import {toCalendarDate} from '../../utils/dates';
 import BookCover from '../books/BookCover';
 import StarRatingInput from '../books/StarRatingInput';
@@ -36,7 +38,9 @@ const FinishBookForm = ({book, onDone}: Props) => {
         <AppText color="textSecondary" align="center">
           {t('readings.progress.finishMessage')}
         </AppText>
-        <StarRatingInput value={rating} onChange={setRating} />
+        <Column style={styles.rating}>
+          <StarRatingInput value={rating} onChange={setRating} />
+        </Column>
       </Column>
       <Button
         icon="book-check"
@@ -51,5 +55,10 @@ const FinishBookForm = ({book, onDone}: Props) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  // Balances the clear button on the right, so that the stars are centered.
+  rating: {paddingLeft: layout.touchTarget},
+});
 
 export default FinishBookForm;

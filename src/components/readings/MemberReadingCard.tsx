@@ -12,7 +12,7 @@ import {spacing} from '../../theme/metrics';
 import {joinNames} from '../../utils/books';
 import {formatDate} from '../../utils/dates';
 import {
-  formatProgress,
+  describeProgress,
   formatViewerPage,
   getReadingProgress,
 } from '../../utils/readingProgress';
@@ -42,11 +42,14 @@ const OwnProgress = ({reading}: {reading: ReadingDetail}) => {
       <Row wrap justify="space-between">
         <Column style={styles.progressText}>
           <AppText variant="caption" color="textSecondary">
-            {`${t('common.you')}: ${formatProgress(progress)}`}
+            {describeProgress(progress, t('common.you'))}
           </AppText>
           {checkpoint && (
             <AppText variant="caption" color="textSecondary">
-              {`${formatDate(checkpoint.dueOn, 'dayMonth')}: ${formatViewerPage(checkpoint.viewerPage)}`}
+              {t('readings.card.nextCheckpoint', {
+                page: formatViewerPage(checkpoint.viewerPage),
+                date: formatDate(checkpoint.dueOn, 'shortDayMonth'),
+              })}
             </AppText>
           )}
         </Column>

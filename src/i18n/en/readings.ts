@@ -10,6 +10,7 @@ const readings: Translation<typeof tr> = {
     label: 'Reading together',
     visitorLabel: 'The club is reading',
     schedule: 'Schedule',
+    nextCheckpoint: '{{page}} by {{date}}',
   },
   start: {
     title: 'What will you read together?',
@@ -37,8 +38,8 @@ const readings: Translation<typeof tr> = {
     update: 'Update your page',
     reread: 'Read again',
     bookmark: 'Your place',
-    finished: 'finished',
-    notStarted: 'not started',
+    finished: 'You finished it',
+    notStarted: 'Not started yet',
     page: 'Your page',
     private: 'Only you see your page.',
     addPages: 'Add {{step}} pages',

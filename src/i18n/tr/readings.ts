@@ -7,6 +7,7 @@ const readings = {
     label: 'Birlikte okuyoruz',
     visitorLabel: 'Kulüp şimdi bunu okuyor',
     schedule: 'Takvim',
+    nextCheckpoint: 'Durak: {{page}} · {{date}}',
   },
   start: {
     title: 'Birlikte ne okuyacaksınız?',
@@ -33,8 +34,8 @@ const readings = {
     update: 'Sayfanı güncelle',
     reread: 'Yeniden oku',
     bookmark: 'Kaldığın yer',
-    finished: 'bitirdin',
-    notStarted: 'henüz başlamadın',
+    finished: 'Kitabı bitirdin',
+    notStarted: 'Henüz başlamadın',
     page: 'Kaldığın sayfa',
     private: 'Sayfanı yalnızca sen görürsün.',
     addPages: '{{step}} sayfa ekle',
@@ -134,7 +135,7 @@ const readings = {
     emptyTitle: 'Bu okumanın takvimi yok',
     emptyMessage: 'Herkes kendi hızında okuyor.',
     emptyAdminMessage:
-      'İstersen hangi güne kadar hangi sayfaya varılacağını duraklarla belirle.',
+      'Durak ekle, hangi gün hangi sayfada olacağınız belli olsun.',
   },
   history: {
     title: 'Okuduklarımız',

@@ -14,7 +14,7 @@ import ReadingSkeleton from './ReadingSkeleton';
 
 const MarginNotesScreen = ({route, navigation}: ScreenProps<'MarginNotes'>) => {
   const {t} = useTranslation();
-  const {readingId} = route.params;
+  const {readingId, afterPage} = route.params;
   const readingQuery = useReading(readingId);
   const notesQuery = useNotes(readingId);
   const loadedReading = getVisibleData(readingQuery);
@@ -38,7 +38,13 @@ const MarginNotesScreen = ({route, navigation}: ScreenProps<'MarginNotes'>) => {
       <QueryContent
         query={readingQuery}
         skeleton={<ReadingSkeleton hasHeader />}>
-        {reading => <NoteList reading={reading} query={notesQuery} />}
+        {reading => (
+          <NoteList
+            reading={reading}
+            query={notesQuery}
+            afterPage={afterPage}
+          />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -3,6 +3,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import PostListSkeleton from '../../components/posts/PostListSkeleton';
+import Column from '../../components/ui/Column';
 import NotFoundState from '../../components/ui/NotFoundState';
 import QueryContent from '../../components/ui/QueryContent';
 import {getVisibleData} from '../../components/ui/QueryFallback';
@@ -28,7 +29,11 @@ const NoteDetailScreen = ({route}: ScreenProps<'NoteDetail'>) => {
       header={<ScreenHeader title={t('readings.note.title')} />}>
       <QueryContent
         query={noteQuery}
-        skeleton={<PostListSkeleton count={1} />}
+        skeleton={
+          <Column paddingX="lg">
+            <PostListSkeleton count={1} />
+          </Column>
+        }
         notFound={<NotFoundState title={t('readings.note.notFoundTitle')} />}>
         {note => <NoteThread ref={listRef} note={note} query={repliesQuery} />}
       </QueryContent>

@@ -25,6 +25,15 @@ it('creates a note at the user’s current page', async () => {
   );
 });
 
+it('leads to the new note in the list', async () => {
+  await renderEditor(storeReading());
+
+  await fillField('Your note', 'What a sentence');
+  await pressButton('Share the note');
+
+  expect(await screen.findByText('What a sentence')).toBeOnTheScreen();
+});
+
 it('refuses a page beyond the user’s edition', async () => {
   await renderEditor(storeReading());
 

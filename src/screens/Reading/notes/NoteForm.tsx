@@ -56,10 +56,18 @@ const NoteForm = ({reading, note, defaultPage, pageCount}: Props) => {
   });
   const {control} = form;
 
+  const closeEditor = (page: number) =>
+    note
+      ? navigation.goBack()
+      : navigation.popTo('MarginNotes', {
+          readingId: reading.id,
+          afterPage: page - 1,
+        });
+
   const submit = form.handleSubmit(values =>
     confirmText([values.text, values.quotation].join('\n'), () =>
       saveNote.mutate(values, {
-        onSuccess: () => navigation.goBack(),
+        onSuccess: () => closeEditor(values.page),
         onError: error => setFieldErrors(form, error),
       }),
     ),

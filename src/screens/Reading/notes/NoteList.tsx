@@ -1,5 +1,5 @@
-import type {ListRenderItem} from '@shopify/flash-list';
-import {useMemo} from 'react';
+import type {FlashListRef, ListRenderItem} from '@shopify/flash-list';
+import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import EmptyState from '../../../components/ui/EmptyState';
@@ -17,31 +17,23 @@ import ReadingCard from '../ReadingCard';
 import ReadingSkeleton from '../ReadingSkeleton';
 import NoteDistribution from './NoteDistribution';
 import NoteRow from './NoteRow';
+import {insertMarker, isNote, type NoteListRow} from './noteRows';
 import PositionMarker from './PositionMarker';
 import RedactedNotesCard from './RedactedNotesCard';
+import {useScrollToNote} from './useScrollToNote';
 
-const MARKER_ROW = {id: 'position-marker'};
-
-type ListRow = Note | typeof MARKER_ROW;
-
-/** Puts the marker before the first later note, or last once every note has loaded. */
-const insertMarker = (notes: Note[], hasNextPage: boolean): ListRow[] => {
-  const reachedNotes = notes.filter(note => note.viewerPage.isReached);
-  const laterNotes = notes.filter(note => !note.viewerPage.isReached);
-  return hasNextPage && laterNotes.length === 0
-    ? notes
-    : [...reachedNotes, MARKER_ROW, ...laterNotes];
-};
-
-const isNote = (row: ListRow): row is Note => row !== MARKER_ROW;
-
-const renderRow: ListRenderItem<ListRow> = ({item}) =>
+const renderRow: ListRenderItem<NoteListRow> = ({item}) =>
   isNote(item) ? <NoteRow note={item} /> : <PositionMarker />;
 
-type Props = {reading: ReadingDetail; query: PaginatedQuery<Note>};
+type Props = {
+  reading: ReadingDetail;
+  query: PaginatedQuery<Note>;
+  afterPage?: number;
+};
 
-const NoteList = ({reading, query}: Props) => {
+const NoteList = ({reading, query, afterPage}: Props) => {
   const {t} = useTranslation();
+  const listRef = useRef<FlashListRef<NoteListRow>>(null);
   const refreshReadings = useRefreshReadings();
   const {data, hasNextPage} = query;
   const hasMarker =
@@ -56,9 +48,11 @@ const NoteList = ({reading, query}: Props) => {
     () => (hasMarker ? insertMarker(notes, hasNextPage) : notes),
     [notes, hasMarker, hasNextPage],
   );
+  useScrollToNote(listRef, query, rows, afterPage);
 
   return (
     <PaginatedList
+      ref={listRef}
       padded
       gap="md"
       query={query}
