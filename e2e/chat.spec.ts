@@ -212,6 +212,18 @@ test('the announcement leads to its message far back in the history', async ({
   await expect(getMessage(page, 'Page 190 by Thursday')).toBeInViewport();
 });
 
+test('a link leads to its message far back in the history', async ({
+  user,
+  openApp,
+}) => {
+  const {channel, link} = await createClubWithMember(user);
+  await sendMessages(user, channel, buildTexts(70));
+
+  const page = await openApp(user, `${link}&messageSequence=25`);
+
+  await expect(getMessage(page, 'Message 25')).toBeInViewport();
+});
+
 test('reading on one device clears the badge on another', async ({
   user,
   openApp,

@@ -4,7 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {usePhotoPicker} from '../../hooks/usePhotoPicker';
+import type {Club} from '../../services/api/generated/types.gen';
 import {updateMessageDraft} from '../../stores/chatStore';
+import {isClubAdmin} from '../../utils/clubMembership';
 import BookPickerSheet from '../books/BookPickerSheet';
 import PhotoPermissionSheet from '../photos/PhotoPermissionSheet';
 import ActionSheet from '../ui/ActionSheet';
@@ -12,9 +14,9 @@ import IconButton from '../ui/IconButton';
 import SpoilerSheet from './SpoilerSheet';
 import {useSetAttachment} from './useSetAttachment';
 
-type Props = {channel: string; pollClubId?: string};
+type Props = {channel: string; club?: Club};
 
-const AttachmentButton = ({channel, pollClubId}: Props) => {
+const AttachmentButton = ({channel, club}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const menu = useDisclosure();
@@ -52,12 +54,13 @@ const AttachmentButton = ({channel, pollClubId}: Props) => {
             label: t('photos.takePhoto'),
             onPress: photoPicker.takePhoto,
           },
-          pollClubId !== undefined && {
-            icon: 'vote',
-            label: t('polls.start'),
-            onPress: () =>
-              navigation.navigate('PollEditor', {clubId: pollClubId}),
-          },
+          club !== undefined &&
+            isClubAdmin(club) && {
+              icon: 'vote',
+              label: t('polls.start'),
+              onPress: () =>
+                navigation.navigate('PollEditor', {clubId: club.id}),
+            },
           {
             icon: 'eye-off',
             label: t('posts.composer.markSpoiler'),
@@ -72,6 +75,7 @@ const AttachmentButton = ({channel, pollClubId}: Props) => {
         onSelect={book => setAttachment({book})}
       />
       <SpoilerSheet
+        defaultBookTitle={club?.currentReading?.book.title}
         visible={spoilerSheet.isOpen}
         onClose={spoilerSheet.close}
         onSubmit={spoiler => updateMessageDraft(channel, {spoiler})}

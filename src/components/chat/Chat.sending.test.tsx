@@ -156,3 +156,14 @@ it('replaces the input when the server reports a suspension', async () => {
 
   expect(await screen.findByText(/cannot send messages/)).toBeOnTheScreen();
 });
+
+it('shows the input once a suspension has ended', async () => {
+  Object.assign(api.records.currentUser, {
+    status: 'suspended',
+    suspendedUntil: '2020-01-01T00:00:00Z',
+  });
+
+  await renderClubChat();
+
+  expect(await findMessageInput()).toBeOnTheScreen();
+});

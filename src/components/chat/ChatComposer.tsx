@@ -2,7 +2,6 @@ import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
-import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useConfirmText} from '../../hooks/useFlaggedTerms';
 import {useTypingSignal} from '../../hooks/useTyping';
 import type {Club} from '../../services/api/generated/types.gen';
@@ -15,10 +14,8 @@ import {
   updateMessageDraft,
   useMessageDraft,
 } from '../../stores/chatStore';
-import {isClubAdmin} from '../../utils/clubMembership';
 import InputBar from '../posts/InputBar';
 import AttachmentButton from './AttachmentButton';
-import ComposerNotice from './ComposerNotice';
 import DraftAttachments from './DraftAttachments';
 
 type Props = {channel: string; club?: Club; inputRef: Ref<TextInput>};
@@ -26,7 +23,6 @@ type Props = {channel: string; club?: Club; inputRef: Ref<TextInput>};
 const ChatComposer = ({channel, club, inputRef}: Props) => {
   const {t} = useTranslation();
   const draft = useMessageDraft(channel);
-  const isSuspended = useCurrentUser().status === 'suspended';
   const confirmText = useConfirmText();
   const signalTyping = useTypingSignal(channel);
 
@@ -40,32 +36,18 @@ const ChatComposer = ({channel, club, inputRef}: Props) => {
     signalTyping(false);
   };
 
-  if (isSuspended) {
-    return (
-      <ComposerNotice
-        channel={channel}
-        message={t('chat.composer.suspended')}
-      />
-    );
-  }
-
   return (
     <>
       <DraftAttachments channel={channel} />
       <InputBar
         ref={inputRef}
-        label={t('chat.composer.placeholder')}
+        label={t('chat.composer.label')}
         placeholder={t('chat.composer.placeholder')}
         characterLimit={MAX_MESSAGE_LENGTH}
         clubId={club?.id}
         text={draft.text}
         onChangeText={handleChangeText}
-        leading={
-          <AttachmentButton
-            channel={channel}
-            pollClubId={club && isClubAdmin(club) ? club.id : undefined}
-          />
-        }
+        leading={<AttachmentButton channel={channel} club={club} />}
         submitButton={{
           icon: 'send-horizontal',
           label: t('common.send'),

@@ -7,6 +7,7 @@ import QueryFallback, {type QueryState} from '../ui/QueryFallback';
 import ScrollContent from '../ui/ScrollContent';
 import Skeleton from '../ui/Skeleton';
 import SkeletonGroup from '../ui/SkeletonGroup';
+import ClosedChatState from './ClosedChatState';
 import {useIsChatUnavailable} from './useIsChatUnavailable';
 
 const ChatSkeleton = () => (
@@ -38,7 +39,11 @@ const ChatFallback = ({query}: Props) => {
           message={t('chat.unavailable.message')}
         />
       ) : (
-        <QueryFallback query={query} skeleton={<ChatSkeleton />} />
+        <QueryFallback
+          query={query}
+          skeleton={<ChatSkeleton />}
+          notFound={<ClosedChatState />}
+        />
       )}
     </ScrollContent>
   );

@@ -21,16 +21,25 @@ import {useScrollToMessage} from './useScrollToMessage';
 type Props = {
   channel: Channel;
   pendingMessages: PendingMessage[];
+  linkedSequence?: number;
+  canReply: boolean;
   onReply: (message: MessageSummary) => void;
 };
 
-const ChatHistory = ({channel, pendingMessages, onReply}: Props) => {
+const ChatHistory = ({
+  channel,
+  pendingMessages,
+  linkedSequence,
+  canReply,
+  onReply,
+}: Props) => {
   const listRef = useRef<FlashListRef<MessageRowData>>(null);
   const rows = useMessageRows(channel, pendingMessages);
-  const {highlightedId, scrollToMessage} = useScrollToMessage(
+  const {highlightedSequence, scrollToMessage} = useScrollToMessage(
     listRef,
     channel,
     rows,
+    linkedSequence,
   );
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<MessageSheetName | null>(null);
@@ -65,7 +74,8 @@ const ChatHistory = ({channel, pendingMessages, onReply}: Props) => {
           listRef={listRef}
           channel={channel}
           rows={rows}
-          highlightedId={highlightedId}
+          highlightedSequence={highlightedSequence}
+          canReply={canReply}
           actionsRef={actionsRef}
         />
       ) : (
@@ -76,6 +86,7 @@ const ChatHistory = ({channel, pendingMessages, onReply}: Props) => {
           key={selectedKey}
           message={selectedRow.message}
           canModerate={channel.canModerate}
+          canReply={canReply}
           openSheet={openSheet}
           onClose={() => setOpenSheet(null)}
           onReply={onReply}

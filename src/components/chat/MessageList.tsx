@@ -24,7 +24,8 @@ type Props = {
   listRef: RefObject<FlashListRef<MessageRowData> | null>;
   channel: Channel;
   rows: MessageRowData[];
-  highlightedId: string | null;
+  highlightedSequence: number | null;
+  canReply: boolean;
   actionsRef: MessageActionsRef;
 };
 
@@ -32,7 +33,8 @@ const MessageList = ({
   listRef,
   channel,
   rows,
-  highlightedId,
+  highlightedSequence,
+  canReply,
   actionsRef,
 }: Props) => {
   const olderMessages = useOlderMessages(channel);
@@ -66,7 +68,8 @@ const MessageList = ({
         renderItem={({item}) => (
           <MessageRow
             {...item}
-            isHighlighted={item.message.id === highlightedId}
+            isHighlighted={item.message.sequence === highlightedSequence}
+            canReply={canReply}
             actionsRef={actionsRef}
           />
         )}

@@ -16,6 +16,7 @@ import ReactionPicker from './ReactionPicker';
 type Props = {
   message: Message;
   canModerate: boolean;
+  canReply: boolean;
   visible: boolean;
   onClose: () => void;
   onReply: (message: Message) => void;
@@ -24,6 +25,7 @@ type Props = {
 const MessageMenu = ({
   message,
   canModerate,
+  canReply,
   visible,
   onClose,
   onReply,
@@ -49,11 +51,12 @@ const MessageMenu = ({
         visible={visible}
         onClose={onClose}
         actions={[
-          isReadable && {
-            icon: 'reply',
-            label: t('chat.message.reply'),
-            onPress: () => onReply(message),
-          },
+          isReadable &&
+            canReply && {
+              icon: 'reply',
+              label: t('chat.message.reply'),
+              onPress: () => onReply(message),
+            },
           message.text !== '' && {
             icon: 'copy',
             label: t('common.copy'),

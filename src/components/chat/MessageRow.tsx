@@ -24,6 +24,7 @@ const MAX_EXACT_UNREAD_COUNT = 99;
 
 type Props = MessageRowData & {
   isHighlighted: boolean;
+  canReply: boolean;
   actionsRef: MessageActionsRef;
 };
 
@@ -34,6 +35,7 @@ const MessageRow = ({
   endsGroup,
   unreadCount,
   isHighlighted,
+  canReply,
   actionsRef,
 }: Props) => {
   const {t} = useTranslation();
@@ -52,7 +54,7 @@ const MessageRow = ({
       )}
       {unreadCount > 0 && <MessageDivider isEmphasized label={unreadLabel} />}
       <SwipeToReply
-        enabled={!message.pending && hasContent(message)}
+        enabled={canReply && !message.pending && hasContent(message)}
         onReply={() => actionsRef.current.startReply(message)}
         style={[
           styles.row,

@@ -14,6 +14,7 @@ export type MessageSheetName = 'menu' | 'reactions';
 type Props = {
   message: DisplayMessage;
   canModerate: boolean;
+  canReply: boolean;
   openSheet: MessageSheetName | null;
   onClose: () => void;
   onReply: (message: Message) => void;

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,
-    marginTop: -6,
+    marginTop: -spacing.xs,
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.sm,
   },

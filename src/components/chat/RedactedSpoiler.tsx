@@ -6,6 +6,7 @@ import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
+import Row from '../ui/Row';
 
 type Props = {
   page: number | string | null;
@@ -25,15 +26,17 @@ const RedactedSpoiler = ({page, opensAtPage, onReveal}: Props) => {
             ? t('chat.spoiler.aboutPage', {page})
             : t('posts.spoiler.title')}
         </AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {opensAtPage
-            ? t('readings.reveal.opensAtPage')
-            : t('posts.spoiler.hint')}
-        </AppText>
+        <Row wrap justify="space-between" style={styles.hint}>
+          <AppText variant="secondary" color="textSecondary">
+            {opensAtPage
+              ? t('readings.reveal.opensAtPage')
+              : t('posts.spoiler.hint')}
+          </AppText>
+          <AppText variant="secondaryStrong" color="accent">
+            {t('common.show')}
+          </AppText>
+        </Row>
       </Column>
-      <AppText variant="secondaryStrong" color="accent">
-        {t('common.show')}
-      </AppText>
     </Card>
   );
 };
@@ -46,6 +49,7 @@ const styles = StyleSheet.create({
     padding: 10,
     marginVertical: spacing.xs,
   },
+  hint: {columnGap: spacing.sm},
 });
 
 export default RedactedSpoiler;

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {ApiError} from '../../services/api/ApiError';
 import {getErrorMessage} from '../../services/api/getErrorMessage';
 import type {PendingMessage} from '../../services/chat/messageDraft';
@@ -12,12 +13,16 @@ type Props = {message: PendingMessage};
 
 const SendFailure = ({message}: Props) => {
   const {t} = useTranslation();
+  const reason = message.error
+    ? getErrorMessage(new ApiError(message.error))
+    : undefined;
+  useAnnouncement(reason);
 
   return (
-    message.error && (
+    reason !== undefined && (
       <Row gap="sm">
         <AppText role="alert" variant="caption" color="error" align="right">
-          {getErrorMessage(new ApiError(message.error))}
+          {reason}
         </AppText>
         <Button
           variant="tonal"

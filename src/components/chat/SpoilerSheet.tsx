@@ -19,9 +19,13 @@ const getLastPage = (book: BookSummary | null): number =>
   book?.shelfEntry?.pageCount ??
   limits.SendMessageRequest.spoilerPage.maximum;
 
-type FormProps = {onSubmit: (spoiler: SpoilerMark) => void};
+type FormProps = {
+  /** The club's current book, which the server assumes when the form names none. */
+  defaultBookTitle?: string;
+  onSubmit: (spoiler: SpoilerMark) => void;
+};
 
-const SpoilerForm = ({onSubmit}: FormProps) => {
+const SpoilerForm = ({defaultBookTitle, onSubmit}: FormProps) => {
   const {t} = useTranslation();
   const bookPicker = useDisclosure();
   const [book, setBook] = useState<BookSummary | null>(null);
@@ -40,7 +44,7 @@ const SpoilerForm = ({onSubmit}: FormProps) => {
         <PickerButton
           icon="book-open"
           label={t('chat.spoiler.book')}
-          placeholder={t('chat.spoiler.selectBook')}
+          placeholder={defaultBookTitle ?? t('chat.spoiler.selectBook')}
           value={book?.title}
           onPress={bookPicker.open}
           onClear={() => setBook(null)}
@@ -71,7 +75,12 @@ const SpoilerForm = ({onSubmit}: FormProps) => {
 
 type Props = FormProps & {visible: boolean; onClose: () => void};
 
-const SpoilerSheet = ({visible, onClose, onSubmit}: Props) => {
+const SpoilerSheet = ({
+  defaultBookTitle,
+  visible,
+  onClose,
+  onSubmit,
+}: Props) => {
   const {t} = useTranslation();
 
   const handleSubmit = (spoiler: SpoilerMark) => {
@@ -84,7 +93,10 @@ const SpoilerSheet = ({visible, onClose, onSubmit}: Props) => {
       title={t('posts.composer.markSpoiler')}
       visible={visible}
       onClose={onClose}>
-      <SpoilerForm onSubmit={handleSubmit} />
+      <SpoilerForm
+        defaultBookTitle={defaultBookTitle}
+        onSubmit={handleSubmit}
+      />
     </BottomSheet>
   );
 };

@@ -3,10 +3,8 @@ import {useEffect, useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useOlderMessages} from '../../hooks/useChannel';
-import type {
-  Channel,
-  MessageSummary,
-} from '../../services/api/generated/types.gen';
+import {useLatestRef} from '../../hooks/useLatestRef';
+import type {Channel} from '../../services/api/generated/types.gen';
 import {getErrorMessage} from '../../services/api/getErrorMessage';
 import {getFirstSequence} from '../../services/chat/channelUpdates';
 import {showErrorToast, showToast} from '../../services/toast';
@@ -19,16 +17,19 @@ const HIGHLIGHT_DURATION_MS = 1800;
 const MAX_MISSING_MESSAGE_COUNT = 2000;
 const CONTEXT_MESSAGE_COUNT = 20;
 
-/** Scrolls to a quoted or pinned message and highlights it for a moment. */
+/** Scrolls to a quoted, pinned or linked message and highlights it for a moment. */
 export const useScrollToMessage = (
   listRef: RefObject<FlashListRef<MessageRowData> | null>,
   channel: Channel,
   rows: MessageRowData[],
+  linkedSequence: number | undefined,
 ) => {
   const {t} = useTranslation();
   const olderMessages = useOlderMessages(channel);
-  const [targetId, setTargetId] = useState<string | null>(null);
-  const index = rows.findIndex(({message}) => message.id === targetId);
+  const [targetSequence, setTargetSequence] = useState<number | null>(null);
+  const index = rows.findIndex(
+    ({message}) => message.sequence === targetSequence,
+  );
 
   useEffect(() => {
     if (index < 0) {
@@ -42,24 +43,31 @@ export const useScrollToMessage = (
       });
     const timers = [
       setTimeout(scrollToRow, SCROLL_DELAY_MS),
-      setTimeout(() => setTargetId(null), HIGHLIGHT_DURATION_MS),
+      setTimeout(() => setTargetSequence(null), HIGHLIGHT_DURATION_MS),
     ];
     return () => timers.forEach(timer => clearTimeout(timer));
   }, [index, listRef]);
 
-  const scrollToMessage = ({id, sequence}: MessageSummary) => {
+  const scrollToMessage = ({sequence}: {sequence: number}) => {
     const missingCount = getFirstSequence(channel) - sequence + 1;
     if (!channel.hasOlder || missingCount <= 0) {
-      setTargetId(id);
+      setTargetSequence(sequence);
     } else if (missingCount > MAX_MISSING_MESSAGE_COUNT) {
       showToast({message: t('chat.list.tooOld')});
     } else {
       olderMessages.mutate(missingCount + CONTEXT_MESSAGE_COUNT, {
-        onSuccess: () => setTargetId(id),
+        onSuccess: () => setTargetSequence(sequence),
         onError: error => showErrorToast(getErrorMessage(error)),
       });
     }
   };
+  const scrollToMessageRef = useLatestRef(scrollToMessage);
 
-  return {highlightedId: targetId, scrollToMessage};
+  useEffect(() => {
+    if (linkedSequence) {
+      scrollToMessageRef.current({sequence: linkedSequence});
+    }
+  }, [linkedSequence, scrollToMessageRef]);
+
+  return {highlightedSequence: targetSequence, scrollToMessage};
 };

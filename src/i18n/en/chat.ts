@@ -5,11 +5,15 @@ const chat: Translation<typeof tr> = {
   unavailable: {
     title: 'Chat is unavailable',
     reconnecting: 'Reconnecting…',
-    message: 'Messages load by themselves once you are connected.',
+    message: 'Messages will load as soon as you are connected.',
+  },
+  closed: {
+    title: 'This chat is closed',
+    message: 'You can no longer read or send messages here.',
   },
   empty: {
     title: 'No messages yet',
-    club: 'Have the first word. What are you reading these days?',
+    club: 'Be the first to write. What are you reading these days?',
     conversation: 'Say hello, or share a book you love.',
   },
   list: {
@@ -67,14 +71,15 @@ const chat: Translation<typeof tr> = {
     pageLabel: 'Spoiler · p. {{page}}',
     aboutPage: 'About p. {{page}}',
     description:
-      'Your message stays covered until a reader taps it or reaches the page. In a club, the book is the current reading unless you choose one.',
+      'Your message stays covered until a reader taps it or reaches the page.',
     page: 'Page',
     pageHint: 'Use the page in your own edition.',
     book: 'Book',
     selectBook: 'Choose a book',
   },
   composer: {
-    placeholder: 'Write a message',
+    label: 'Write a message',
+    placeholder: 'Message',
     attach: 'Add to message',
     shareBook: 'Share a book',
     removeBook: 'Remove book',

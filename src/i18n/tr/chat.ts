@@ -4,6 +4,10 @@ const chat = {
     reconnecting: 'Yeniden bağlanılıyor…',
     message: 'Bağlantı kurulunca mesajlar kendiliğinden yüklenir.',
   },
+  closed: {
+    title: 'Bu sohbet kapandı',
+    message: 'Artık buradaki mesajları göremez, yenisini gönderemezsin.',
+  },
   empty: {
     title: 'Henüz mesaj yok',
     club: 'İlk sözü sen söyle. Şu sıralar ne okuyorsun?',
@@ -64,14 +68,15 @@ const chat = {
     pageLabel: 'Spoiler · s. {{page}}',
     aboutPage: 's. {{page}} hakkında',
     description:
-      'Okur dokunana ya da o sayfaya gelene kadar mesajın gizli kalır. Kulüpte kitap seçmezsen birlikte okuduğunuz kitap sayılır.',
+      'Okur dokunana ya da o sayfaya gelene kadar mesajın gizli kalır.',
     page: 'Sayfa',
     pageHint: 'Kendi baskındaki sayfayı yaz.',
     book: 'Kitap',
     selectBook: 'Kitap seç',
   },
   composer: {
-    placeholder: 'Mesaj yaz',
+    label: 'Mesaj yaz',
+    placeholder: 'Mesaj',
     attach: 'Mesaja ekle',
     shareBook: 'Kitap paylaş',
     removeBook: 'Kitabı kaldır',

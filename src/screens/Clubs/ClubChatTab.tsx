@@ -13,9 +13,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {Club} from '../../services/api/generated/types.gen';
 import {getClubChannel} from '../../services/chat/channels';
 
-type Props = {club: Club};
-
-const ClubBar = ({club}: Props) => {
+const ClubBar = ({club}: {club: Club}) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
 
@@ -35,10 +33,17 @@ const ClubBar = ({club}: Props) => {
   );
 };
 
-const ClubChatTab = ({club}: Props) => (
+type Props = {club: Club; messageSequence?: string};
+
+const ClubChatTab = ({club, messageSequence}: Props) => (
   <Screen hasOwnFooter header={<ClubBar club={club} />}>
     <ClubCallBanner clubId={club.id} />
-    <Chat key={club.id} channelName={getClubChannel(club)} club={club} />
+    <Chat
+      key={club.id}
+      channelName={getClubChannel(club)}
+      club={club}
+      linkedSequence={Number(messageSequence) || undefined}
+    />
   </Screen>
 );
 

@@ -41,7 +41,7 @@ const ClubDetailScreen = ({route}: ScreenProps<'ClubDetail'>) => {
   }
 
   return route.params.tab === 'chat' && isClubMember(club) ? (
-    <ClubChatTab club={club} />
+    <ClubChatTab club={club} messageSequence={route.params.messageSequence} />
   ) : (
     <ClubOverview club={club} initialTab={route.params.tab} />
   );

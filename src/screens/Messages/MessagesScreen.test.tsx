@@ -11,7 +11,11 @@ import {
   buildMessage,
 } from '../../../dev/api/fixtures/chat';
 import {buildProfile} from '../../../dev/api/fixtures/users';
-import {findMessageInput} from '../../../dev/testing/chat';
+import {
+  findMessageInput,
+  openMessageMenu,
+  storeMessage,
+} from '../../../dev/testing/chat';
 import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp, waitForSocket} from '../../../dev/testing/renderApp';
 import type {Conversation} from '../../services/api/generated/types.gen';
@@ -102,6 +106,16 @@ it('shows the input once a request is accepted', async () => {
   await pressButton('Accept');
 
   expect(await findMessageInput()).toBeOnTheScreen();
+});
+
+it('offers no reply to a request, which has no input', async () => {
+  const {text} = storeMessage();
+  await openRequest();
+
+  await openMessageMenu(text);
+
+  await screen.findByRole('button', {name: 'Copy'});
+  expect(screen.queryByRole('button', {name: 'Reply'})).toBeNull();
 });
 
 it('returns to the requests after deleting one', async () => {

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import ARRAY, Uuid, all_, bindparam, exists
 
 from derkenar.access.chat import (
@@ -72,8 +74,20 @@ def notify_about_pin(access: ChannelAccess, message: Message) -> None:
 def build_content(
     kind: NotificationKind, access: ChannelAccess, message: Message
 ) -> NotificationContent:
-    club_link = f"clubs/{access.club_id}?tab=chat"
-    link = club_link if access.club_id else f"conversations/{access.conversation_id}"
+    link = build_link(kind, access, message)
     return NotificationContent(
         kind, link, actor=access.actor, subject=access.club_name or "", message=message
     )
+
+
+def build_link(kind: NotificationKind, access: ChannelAccess, message: Message) -> str:
+    """An ordinary message opens its chat at the first unread one."""
+    if access.club_id is None:
+        return f"conversations/{access.conversation_id}"
+    if kind == NotificationKind.CLUB_MESSAGE:
+        return f"clubs/{access.club_id}?tab=chat"
+    return build_message_link(access.club_id, message)
+
+
+def build_message_link(club_id: UUID, message: Message) -> str:
+    return f"clubs/{club_id}?tab=chat&messageSequence={message.sequence}"

@@ -7,6 +7,7 @@ from derkenar.models.club import Club, Membership
 from derkenar.models.notification import NotificationKind
 from derkenar.models.poll import Poll
 from derkenar.models.user import User
+from derkenar.services.chat.notifications import build_message_link
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
 
@@ -20,5 +21,5 @@ def notify_about_poll(
         return
     select_user_ids = select_admin_ids if kind == NotificationKind.POLL_TIED else select_member_ids
     user_ids = select_user_ids(club.id).where(is_not_blocked(Membership.user_id, message.sender_id))
-    link = f"clubs/{club.id}?tab=chat"
+    link = build_message_link(club.id, message)
     notify_users(user_ids, NotificationContent(kind, link, actor, club.name, message=message))

@@ -11,7 +11,7 @@ from tests.factories.readings import build_poll_body, create_poll, list_option_i
 from tests.support.chat import ChatClient
 from tests.support.clients import get_error, run_concurrently
 from tests.support.database import count_rows
-from tests.support.notifications import list_notification_kinds
+from tests.support.notifications import list_notification_kinds, list_notifications
 from tests.support.readings import get_chat_poll, list_vote_counts, send_votes
 
 
@@ -36,6 +36,13 @@ def test_poll_arrives_as_a_chat_message(owner, member, club):
     [message] = chat.socket.get_payloads("message:new")
     titles = [option["book"]["title"] for option in message["poll"]["options"]]
     assert (message["kind"], titles) == ("poll", ["Deniz Feneri", "Aylak Adam"])
+
+
+def test_poll_notification_links_to_its_message(owner, member, club):
+    create_poll(owner, club)
+
+    [notification] = list_notifications(member)
+    assert notification["link"] == f"clubs/{club.id}?tab=chat&messageSequence=1"
 
 
 def test_poll_broadcast_omits_the_admins_page(owner, member, club, book):

@@ -35,6 +35,14 @@ def test_mention_pushes_once(member, other_member):
     assert list_push_values(device, "kind") == ["mentioned"]
 
 
+def test_mention_links_to_its_message(club, member, other_member):
+    device = connect_push_device(member.user)
+
+    other_member.send_message(f"@{member.user.handle}")
+
+    assert list_push_values(device, "link") == [f"clubs/{club.id}?tab=chat&messageSequence=1"]
+
+
 def test_mention_notifies_in_a_muted_chat(member, other_member):
     member.mute_channel()
 
