@@ -12,7 +12,7 @@ const posts: Translation<typeof tr> = {
   shareLink: 'Share link',
   shareTitle: 'A post on Derkenar',
   membersOnly: 'Members only',
-  spoiler: {title: 'Contains spoilers', hint: 'Tap to read'},
+  spoiler: {title: 'Contains spoilers', hint: 'Tap to read.'},
   removal: {notice: 'Removed for breaking community rules', details: 'Details'},
   menu: {
     label: 'Post options',

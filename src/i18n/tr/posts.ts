@@ -9,7 +9,7 @@ const posts = {
   shareLink: 'Bağlantıyı paylaş',
   shareTitle: 'Derkenar’da bir gönderi',
   membersOnly: 'Yalnızca üyeler',
-  spoiler: {title: 'Spoiler içeriyor', hint: 'Okumak için dokun'},
+  spoiler: {title: 'Spoiler içeriyor', hint: 'Okumak için dokun.'},
   removal: {
     notice: 'Topluluk kurallarına uymadığı için kaldırıldı',
     details: 'Ayrıntılar',
