@@ -8,6 +8,7 @@ from typing import TypeVar, get_args
 
 import fsspec
 import fsspec.asyn
+import fsspec.config
 import gevent.monkey
 from botocore.exceptions import BotoCoreError
 from gevent.threadpool import ThreadPool
@@ -31,7 +32,8 @@ logger = logging.getLogger(__name__)
 def write_media_files(key: str, files: Mapping[MediaSize, bytes]) -> None:
     try:
         for size, content in files.items():
-            run_storage_call(partial(write_file, build_file_url(key, size), content))
+            url = build_file_url(key, size)
+            run_storage_call(partial(get_filesystem().pipe_file, url, content))
     except STORAGE_ERRORS as error:
         logger.exception("Writing to the media storage failed")
         if not isinstance(error, OSError) or error.errno not in DISK_FULL_ERRNOS:
@@ -42,17 +44,19 @@ def write_media_files(key: str, files: Mapping[MediaSize, bytes]) -> None:
 
 def read_media_file(key: str, size: MediaSize) -> bytes:
     try:
-        return run_storage_call(partial(read_file, build_file_url(key, size)))
+        url = build_file_url(key, size)
+        content: bytes = run_storage_call(partial(get_filesystem().cat_file, url))
     except FileNotFoundError as error:
         raise NotFoundError from error
     except STORAGE_ERRORS as error:
         logger.exception("Reading from the media storage failed")
         raise ServiceUnavailableError("The media storage is not readable") from error
+    return content
 
 
 def delete_media_files(key: str) -> None:
     for size in get_args(MediaSize):
-        run_storage_call(partial(delete_file, build_file_url(key, size)))
+        run_storage_call(partial(delete_file, get_filesystem(), build_file_url(key, size)))
 
 
 def build_file_url(key: str, size: MediaSize) -> str:
@@ -60,26 +64,26 @@ def build_file_url(key: str, size: MediaSize) -> str:
     return f"{get_settings().media_storage_url.rstrip('/')}/{key[:2]}/{key}-{size}.jpg"
 
 
-def write_file(url: str, content: bytes) -> None:
-    with fsspec.open(url, "wb") as file:
-        file.write(content)
+def delete_file(filesystem: fsspec.AbstractFileSystem, url: str) -> None:
+    if filesystem.exists(url):
+        filesystem.rm_file(url)
 
 
-def read_file(url: str) -> bytes:
-    filesystem, path = fsspec.url_to_fs(url)
-    content: bytes = filesystem.cat_file(path)
-    return content
+def get_filesystem() -> fsspec.AbstractFileSystem:
+    """Call this outside the thread pool: it takes locks on which gevent can hang a thread."""
+    return create_filesystem(get_settings().media_storage_url)
 
 
-def delete_file(url: str) -> None:
-    filesystem, path = fsspec.url_to_fs(url)
-    if filesystem.exists(path):
-        filesystem.rm_file(path)
+@cache
+def create_filesystem(storage_url: str) -> fsspec.AbstractFileSystem:
+    fsspec.config.conf["file"] = {"auto_mkdir": True}
+    filesystem, _path = fsspec.url_to_fs(storage_url)
+    return filesystem
 
 
 def run_storage_call(function: Callable[[], ResultT]) -> ResultT:
     """Under gevent, fsspec's event loop shares the main thread and refuses S3 calls from it."""
-    if not gevent.monkey.is_module_patched("threading"):
+    if not (get_filesystem().async_impl and gevent.monkey.is_module_patched("threading")):
         return function()
     with gevent.Timeout(STORAGE_TIMEOUT_SECONDS, TimeoutError):
         return get_thread_pool().apply(function)

@@ -2,8 +2,8 @@ import errno
 from datetime import UTC, datetime, timedelta
 from io import BytesIO
 
-import fsspec
 import pytest
+from fsspec.implementations.local import LocalFileSystem
 from PIL import ExifTags, Image
 
 from derkenar.extensions import db
@@ -119,7 +119,7 @@ def test_upload_reports_a_full_disk(client, monkeypatch):
     def raise_disk_full(*_arguments, **_options):
         raise OSError(errno.ENOSPC, "No space left on device")
 
-    monkeypatch.setattr(fsspec, "open", raise_disk_full)
+    monkeypatch.setattr(LocalFileSystem, "open", raise_disk_full)
 
     assert get_error(upload_photo(client)) == (507, "media_storage_full")
     assert count_rows(Media) == 0

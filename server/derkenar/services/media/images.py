@@ -16,6 +16,9 @@ MAX_PIXEL_COUNT = 50_000_000
 LONG_EDGES_PX: dict[MediaSize, int] = {"full": 2048, "feed": 1080, "thumbnail": 320}
 JPEG_QUALITY = 85
 
+# Pillow imports its plugins on first use, and gevent can hang a thread on an import lock.
+Image.init()
+
 
 @dataclass(frozen=True)
 class ConvertedImage:
