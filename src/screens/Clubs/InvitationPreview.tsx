@@ -54,7 +54,7 @@ const InvitationPreview = ({club}: Props) => {
               label={t('clubs.invitation.invited')}
             />
           )}
-          <Column align="center" gap="xs" style={styles.heading}>
+          <Column gap="xs" style={styles.heading}>
             <AppText role="heading" variant="titleLarge" align="center">
               {club.name}
             </AppText>
