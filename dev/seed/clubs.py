@@ -7,7 +7,7 @@ from derkenar.models.user import User
 from derkenar.schemas.clubs import CreateClubRequest, UpdateMemberRequest
 from derkenar.services.clubs.invitations import create_invitation_code
 from derkenar.services.clubs.lifecycle import create_club
-from derkenar.services.clubs.management import update_member
+from derkenar.services.clubs.management import remove_member, update_member
 from derkenar.services.clubs.own_membership import join_club
 
 from .clock import rewind_clock
@@ -32,6 +32,9 @@ def create_sample_club(sample: dict[str, Any]) -> Club:
         add_member(owner, club, get_user(handle), MembershipRole.ADMIN)
     for handle in sample["members"]:
         add_member(owner, club, get_user(handle), MembershipRole.MEMBER)
+    for handle in sample.get("removed", []):
+        membership = join_club(get_user(handle), club.id)
+        remove_member(owner, club.id, membership.user_id)
     return club
 
 

@@ -8,6 +8,7 @@ import {getScreenshotUser} from './support/seedData';
 const OPEN_CLUB = 'Kadıköy Okurları';
 const APPROVAL_CLUB = 'Rus Klasikleri';
 const CLUB_WITH_REQUESTS = 'Şiir Saati';
+const CLUB_WITH_REMOVED_MEMBER = 'Kordon Polisiye Kulübü';
 
 const buildInvitationLink = async ({findId}: LinkContext) => {
   const owner = await getScreenshotUser('elifokur', 'tr');
@@ -71,10 +72,8 @@ captureScreen('detail-non-member', {
   link: buildClubLink(OPEN_CLUB),
 });
 captureScreen('detail-removed-member', {
-  user: 'new',
-  link: buildClubLink(OPEN_CLUB),
-  prepare: ({page}) =>
-    overrideResponse(page, '/clubs/*', {membership: {state: 'removed'}}),
+  user: 'canyildiz',
+  link: buildClubLink(CLUB_WITH_REMOVED_MEMBER),
 });
 captureScreen('detail-removed-club', {
   link: buildClubLink(OPEN_CLUB),
@@ -168,12 +167,8 @@ captureScreen('manager-no-match', {
   },
 });
 captureScreen('manager-removed', {
-  link: buildClubLink(OPEN_CLUB, '/members'),
-  // The seed has no removed member, so the list receives the active ones.
-  prepare: ({page}) =>
-    page.route(/state=removed/, (route, request) =>
-      route.continue({url: request.url().replace('removed', 'active')}),
-    ),
+  user: 'denizak',
+  link: buildClubLink(CLUB_WITH_REMOVED_MEMBER, '/members'),
   request: '/clubs/*/memberships',
   treatments: ['empty', 'longest-text'],
   steps: ({page, t}) =>
