@@ -10,15 +10,12 @@ import AppText from './AppText';
 import Button from './Button';
 import Column from './Column';
 import Overlay from './Overlay';
-import type {Action} from './types';
 
 type ContentProps = {
   title: string;
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** A third choice, between confirming and canceling. */
-  secondaryAction?: Action;
   /** False gives the confirm button the accent color instead of red. */
   destructive?: boolean;
   loading?: boolean;
@@ -32,7 +29,6 @@ const DialogContent = ({
   message,
   confirmLabel,
   cancelLabel,
-  secondaryAction,
   destructive = true,
   loading,
   onConfirm,
@@ -62,7 +58,6 @@ const DialogContent = ({
           loading={loading}
           onPress={onConfirm}
         />
-        {secondaryAction && <Button variant="tonal" {...secondaryAction} />}
         <Button
           variant="secondary"
           label={cancelLabel ?? t('common.cancel')}
