@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from threading import Lock
 from typing import IO
 from uuid import UUID
 
@@ -32,11 +33,14 @@ from derkenar.utils.threads import run_cpu_bound
 IMPORT_LIMIT = RateLimitItemPerHour(30)
 IMPORT_RETENTION = timedelta(days=30)
 MAX_FILE_NAME_LENGTH = 100
+# Parsing imports text codecs on first use, which is unsafe in concurrent `run_cpu_bound` calls.
+PARSING_LOCK = Lock()
 
 
 def create_file_import(actor: User, stream: IO[bytes], file_name: str) -> ShelfImport:
     authorize_new_import(actor)
-    rows = run_cpu_bound(lambda: parse_shelf_file(stream))
+    with PARSING_LOCK:
+        rows = run_cpu_bound(lambda: parse_shelf_file(stream))
     return insert_import(actor, rows, clean_cell(file_name)[:MAX_FILE_NAME_LENGTH])
 
 
