@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import FormCityField from '../../components/ui/form/FormCityField';
 import FormScreen from '../../components/ui/form/FormScreen';
 import FormTextField from '../../components/ui/form/FormTextField';
+import ListRow from '../../components/ui/ListRow';
+import ListSection from '../../components/ui/ListSection';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import type {ScreenProps} from '../../navigation/routes';
@@ -54,6 +56,15 @@ const ProfileEditorScreen = ({navigation}: ScreenProps<'ProfileEditor'>) => {
         name="city"
         hint={t('auth.signUpForm.cityHint')}
       />
+      <ListSection>
+        <ListRow
+          destructive
+          showChevron
+          icon="trash"
+          title={t('account.deletion.title')}
+          onPress={() => navigation.navigate('AccountDeletion')}
+        />
+      </ListSection>
     </FormScreen>
   );
 };
