@@ -8,7 +8,11 @@ export const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 export type FakePushService = PushService & {
   emitMessage(message: PushMessage): void;
-  emitEventCancelled(event: {id: string; title: string}): void;
+  emitEventCancelled(event: {
+    id: string;
+    title: string;
+    startsAt?: string;
+  }): void;
 };
 
 export const createFakePushService = (): FakePushService => {
@@ -31,6 +35,7 @@ export const createFakePushService = (): FakePushService => {
         title: 'Event cancelled',
         body: event.title,
         link: `events/${event.id}`,
+        occursAt: event.startsAt ?? null,
       }),
   };
 };

@@ -26,6 +26,15 @@ it('opens the subject of a push from its banner', async () => {
   );
 });
 
+it("shows an event's start in device time", async () => {
+  const {push} = await renderApp();
+  const startsAt = new Date('2027-01-14T20:30').toISOString();
+
+  act(() => push.emitEventCancelled({...EVENT, startsAt}));
+
+  expect(await screen.findByText(/14 January 2027, 20:30/)).toBeOnTheScreen();
+});
+
 it('dismisses the banner', async () => {
   const {push} = await renderApp();
   act(() => push.emitEventCancelled(EVENT));

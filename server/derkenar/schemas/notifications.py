@@ -70,3 +70,4 @@ class PushMessageSchema(ResponseModel):
     title: str
     body: str
     link: str
+    occurs_at: datetime | None

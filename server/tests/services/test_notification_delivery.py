@@ -37,6 +37,15 @@ def test_push_is_in_the_recipients_language():
     assert device.get_payloads("push:message")[0]["title"] == "Event cancelled: Workshop"
 
 
+def test_push_carries_the_time_in_utc(user):
+    device = connect_push_device(user)
+    starts_at = datetime(2027, 1, 14, 17, 30, tzinfo=UTC)
+
+    send_notification(user, Kind.EVENT_CHANGED, occurs_at=starts_at)
+
+    assert device.get_payloads("push:message")[0]["occursAt"] == "2027-01-14T17:30:00Z"
+
+
 def test_push_redacts_a_spoiler():
     user, author = create_user(locale="en"), create_user()
     device = connect_push_device(user)

@@ -7,6 +7,8 @@ import {useAnimatedPresence} from '../../hooks/useAnimatedPresence';
 import {useContentWidth} from '../../hooks/useContentWidth';
 import type {PushMessage} from '../../services/api/generated/types.gen';
 import {spacing} from '../../theme/metrics';
+import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -41,6 +43,10 @@ const PushBanner = ({message, visible, onPress, onClose}: Props) => {
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   };
+  const details = joinDetails(
+    message.occursAt && formatDate(message.occursAt, 'dateTime'),
+    message.body,
+  );
 
   if (!isPresent) {
     return null;
@@ -61,12 +67,12 @@ const PushBanner = ({message, visible, onPress, onClose}: Props) => {
                 <AppText variant="secondaryStrong" numberOfLines={2}>
                   {message.title}
                 </AppText>
-                {message.body ? (
+                {details ? (
                   <AppText
                     variant="secondary"
                     color="textSecondary"
                     numberOfLines={2}>
-                    {message.body}
+                    {details}
                   </AppText>
                 ) : null}
               </Column>

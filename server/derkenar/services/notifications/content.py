@@ -16,7 +16,7 @@ from derkenar.schemas.notification_texts import (
 from derkenar.utils.clock import TURKEY_TIME_ZONE
 from derkenar.utils.links import build_app_link
 
-# The server does not know a device's time zone, so it names the one that it uses.
+# A mail cannot follow the device's time zone, so it names the one that it uses.
 TIME_FORMATS = {Locale.TR: "%d.%m.%Y %H:%M (TSİ)", Locale.EN: "%d/%m/%Y %H:%M (Turkey time)"}
 
 MAIL_FOOTERS = {
@@ -58,14 +58,15 @@ def format_body(content: NotificationContent, locale: Locale) -> str:
         return ATTACHMENT_TEXTS[content.message.kind][locale]
     if source := content.comment or content.post or content.message:
         return source.text
+    return content.detail or ""
 
-    lines = [content.detail] if content.detail else []
-    if content.occurs_at:
-        lines.append(content.occurs_at.astimezone(TURKEY_TIME_ZONE).strftime(TIME_FORMATS[locale]))
-    return "\n".join(lines)
+
+def format_mail_time(time: datetime, locale: Locale) -> str:
+    return time.astimezone(TURKEY_TIME_ZONE).strftime(TIME_FORMATS[locale])
 
 
 def format_mail_body(content: NotificationContent, locale: Locale) -> str:
     footer = MAIL_FOOTERS[locale].format(url=build_app_link(content.link))
-    paragraphs = [format_title(content, locale), format_body(content, locale), footer]
+    time = format_mail_time(content.occurs_at, locale) if content.occurs_at else ""
+    paragraphs = [format_title(content, locale), format_body(content, locale), time, footer]
     return "\n\n".join(filter(None, paragraphs))

@@ -132,6 +132,7 @@ def push_notification(
             title=format_title(content, locale),
             body=format_body(content, locale)[:PREVIEW_LENGTH],
             link=content.link,
+            occurs_at=content.occurs_at,
         )
         send_push(locale_devices, message)
 

@@ -1663,7 +1663,7 @@ export type ErrorBody = {
     retryAfterSeconds?: number;
 };
 
-export type ErrorCode = 'account_suspended' | 'already_decided' | 'appeal_unavailable' | 'author_deleted' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'incorrect_password' | 'internal_error' | 'invalid_code' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'nomination_has_votes' | 'nomination_limit_reached' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'page_count_required' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'poll_closed' | 'poll_full' | 'poll_not_tied' | 'rate_limited' | 'reading_finished' | 'reading_has_notes' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'report_limit_reached' | 'rules_not_accepted' | 'schedule_full' | 'self_follow' | 'service_unavailable' | 'suggestion_already_decided' | 'term_list_full' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
+export type ErrorCode = 'account_suspended' | 'already_decided' | 'appeal_unavailable' | 'author_deleted' | 'blocked_user_in_call' | 'call_ended' | 'call_full' | 'call_joined_elsewhere' | 'call_not_joined' | 'capacity_too_low' | 'content_removed' | 'correction_empty' | 'different_work' | 'edition_already_shelved' | 'email_taken' | 'event_cancelled' | 'event_ended' | 'event_full' | 'forbidden' | 'handle_taken' | 'import_column_missing' | 'import_empty' | 'import_file_too_large' | 'import_file_unreadable' | 'import_state_conflict' | 'import_table_ambiguous' | 'import_too_many_rows' | 'incorrect_password' | 'internal_error' | 'invalid_code' | 'invalid_credentials' | 'invalid_input' | 'invitation_not_found' | 'isbn_taken' | 'media_not_found' | 'media_storage_full' | 'members_only' | 'membership_changed' | 'method_not_allowed' | 'nomination_has_votes' | 'nomination_limit_reached' | 'not_found' | 'not_on_shelf' | 'owner_cannot_leave' | 'page_count_required' | 'payload_too_large' | 'photo_corrupt' | 'photo_format_unsupported' | 'photo_resolution_too_high' | 'photo_too_large' | 'poll_closed' | 'poll_full' | 'poll_not_tied' | 'post_already_published' | 'rate_limited' | 'reading_finished' | 'reading_has_notes' | 'recipient_deleted' | 'removed_from_call' | 'removed_from_club' | 'reply_target_unavailable' | 'report_limit_reached' | 'rules_not_accepted' | 'schedule_full' | 'self_follow' | 'service_unavailable' | 'suggestion_already_decided' | 'term_list_full' | 'unauthorized' | 'video_closed' | 'video_not_open' | 'video_rsvp_required' | 'video_ticket_invalid' | 'video_unavailable';
 
 /**
  * EventKind
@@ -2988,6 +2988,10 @@ export type PushMessage = {
      * Link
      */
     link: string;
+    /**
+     * Occursat
+     */
+    occursAt: string | null;
 };
 
 /**
