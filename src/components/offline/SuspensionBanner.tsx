@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsSuspended} from '../../hooks/useIsSuspended';
 import {getSuspensionMessage} from '../../services/api/getErrorMessage';
 import Banner from '../ui/Banner';
 
@@ -10,18 +11,15 @@ const SuspensionBanner = () => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const route = useRoute();
-  const {status, suspendedUntil} = useCurrentUser();
-  // The cached account can be older than the end of its suspension.
-  const hasEnded =
-    suspendedUntil !== null && new Date(suspendedUntil) <= new Date();
+  const {suspendedUntil} = useCurrentUser();
+  const isSuspended = useIsSuspended();
   const action = {
     label: t('auth.suspension.details'),
     onPress: () => navigation.navigate('Sanctions'),
   };
 
   return (
-    status === 'suspended' &&
-    !hasEnded && (
+    isSuspended && (
       <Banner
         tone="error"
         icon="ban"
