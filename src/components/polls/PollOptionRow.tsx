@@ -55,7 +55,7 @@ const PollOptionRow = ({poll, option, onPress}: Props) => {
               flex
               variant="nameSmall"
               color={hasLost ? 'textSecondary' : 'text'}
-              numberOfLines={2}>
+              numberOfLines={book ? 2 : undefined}>
               {title}
             </AppText>
             {book && hasOwnVote && (

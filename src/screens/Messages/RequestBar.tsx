@@ -5,6 +5,7 @@ import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
 import Row from '../../components/ui/Row';
+import Toolbar from '../../components/ui/Toolbar';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAcceptConversation} from '../../hooks/useConversations';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -14,6 +15,7 @@ import DeleteConversationDialog from './DeleteConversationDialog';
 
 type Props = {conversation: Conversation};
 
+/** A Toolbar limits the text size, so that the bar cannot cover the request. */
 const RequestBar = ({conversation}: Props) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -23,48 +25,50 @@ const RequestBar = ({conversation}: Props) => {
   const deleteDialog = useDisclosure();
 
   return (
-    <Column gap="xs" paddingX="xs">
-      <Column paddingY="sm">
-        <AppText variant="bodyStrong" align="center">
-          {t('chat.requests.prompt', {name: getUserName(peer)})}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary" align="center">
-          {t('chat.requests.promptHint')}
-        </AppText>
-      </Column>
-      <Row gap="sm">
-        <Button
-          flex
-          variant="destructiveSecondary"
-          label={t('common.delete')}
-          onPress={deleteDialog.open}
-        />
-        <Button
-          flex
-          label={t('common.accept')}
-          loading={acceptance.isPending}
-          onPress={() => acceptance.mutate()}
-        />
-      </Row>
-      <Row gap="sm">
-        {safetyActions.map(({icon, label, onPress}) => (
+    <Toolbar paddingX="xs">
+      <Column flex gap="xs">
+        <Column paddingY="sm">
+          <AppText variant="bodyStrong" align="center">
+            {t('chat.requests.prompt', {name: getUserName(peer)})}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t('chat.requests.promptHint')}
+          </AppText>
+        </Column>
+        <Row gap="sm">
           <Button
-            key={label}
             flex
-            variant="mutedText"
-            icon={icon}
-            label={label}
-            onPress={onPress}
+            variant="destructiveSecondary"
+            label={t('common.delete')}
+            onPress={deleteDialog.open}
           />
-        ))}
-      </Row>
-      <DeleteConversationDialog
-        conversationId={conversation.id}
-        visible={deleteDialog.isOpen}
-        onClose={deleteDialog.close}
-        onDeleted={navigation.goBack}
-      />
-    </Column>
+          <Button
+            flex
+            label={t('common.accept')}
+            loading={acceptance.isPending}
+            onPress={() => acceptance.mutate()}
+          />
+        </Row>
+        <Row gap="sm">
+          {safetyActions.map(({icon, label, onPress}) => (
+            <Button
+              key={label}
+              flex
+              variant="mutedText"
+              icon={icon}
+              label={label}
+              onPress={onPress}
+            />
+          ))}
+        </Row>
+        <DeleteConversationDialog
+          conversationId={conversation.id}
+          visible={deleteDialog.isOpen}
+          onClose={deleteDialog.close}
+          onDeleted={navigation.goBack}
+        />
+      </Column>
+    </Toolbar>
   );
 };
 
