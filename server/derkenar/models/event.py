@@ -35,6 +35,8 @@ class Event(Base):
 
     id: Mapped[PrimaryKey]
     club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"))
+    # The admin who last wrote the title, location or description.
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     title: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
     kind: Mapped[EventKind]

@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from derkenar.models.base import Base, CreationTime, PrimaryKey
 
 IS_OPEN_SQL = text("state = 'open'")
+# A decision sanctions one user, and the author of an event or club can change between reports.
+GROUP_KEY = ["target_id", "target_type", "author_id"]
 
 
 class TargetType(StrEnum):
@@ -19,6 +21,7 @@ class TargetType(StrEnum):
     NOTE = auto()
     NOTE_REPLY = auto()
     EVENT = auto()
+    JOIN_NOTE = auto()
 
 
 class ReportReason(StrEnum):
@@ -50,7 +53,7 @@ class ReportGroup(Base):
 
     __tablename__ = "report_groups"
     __table_args__ = (
-        Index("uq_report_groups_open", "target_id", unique=True, postgresql_where=IS_OPEN_SQL),
+        Index("uq_report_groups_open", *GROUP_KEY, unique=True, postgresql_where=IS_OPEN_SQL),
         Index(None, "priority", "created_at", "id", postgresql_where=IS_OPEN_SQL),
         CheckConstraint("(decision IS NULL) = (state = 'open')", name="decision_unless_open"),
     )

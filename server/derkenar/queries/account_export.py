@@ -148,6 +148,9 @@ EXPORT_SECTIONS: dict[str, AnySelect] = {
     "pollVotes": POLL_OPTIONS.add_columns(PollVote.created_at).where(
         PollVote.option_id == PollOption.id, PollVote.user_id == VIEWER_ID
     ),
+    "events": select(
+        Event.club_id, Event.title, Event.location, Event.description, Event.starts_at
+    ).where(Event.author_id == VIEWER_ID),
     "rsvps": select(select_event(Rsvp.event_id), Rsvp.answer, Rsvp.created_at).where(
         Rsvp.user_id == VIEWER_ID
     ),

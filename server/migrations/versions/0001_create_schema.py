@@ -344,6 +344,7 @@ def upgrade() -> None:
                 "note",
                 "note_reply",
                 "event",
+                "join_note",
                 name="targettype",
                 native_enum=False,
                 length=40,
@@ -417,7 +418,7 @@ def upgrade() -> None:
     op.create_index(
         "uq_report_groups_open",
         "report_groups",
-        ["target_id"],
+        ["target_id", "target_type", "author_id"],
         unique=True,
         postgresql_where=sa.text("state = 'open'"),
     )
@@ -796,6 +797,7 @@ def upgrade() -> None:
                 "note",
                 "note_reply",
                 "event",
+                "join_note",
                 name="targettype",
                 native_enum=False,
                 length=40,
@@ -996,6 +998,7 @@ def upgrade() -> None:
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column(
@@ -1021,6 +1024,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_events_ends_after_start")),
         sa.CheckConstraint("going_count <= capacity", name=op.f("ck_events_going_within_capacity")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_events_author_id")),
         sa.ForeignKeyConstraint(["book_id"], ["books.id"], name=op.f("fk_events_book_id")),
         sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_events_club_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
@@ -1028,6 +1032,7 @@ def upgrade() -> None:
             "club_id", "idempotency_key", name=op.f("uq_events_club_id_idempotency_key")
         ),
     )
+    op.create_index(op.f("ix_events_author_id"), "events", ["author_id"], unique=False)
     op.create_index(op.f("ix_events_book_id"), "events", ["book_id"], unique=False)
     op.create_index(
         op.f("ix_events_club_id_ends_at"), "events", ["club_id", "ends_at"], unique=False

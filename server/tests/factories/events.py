@@ -8,6 +8,7 @@ from tests.factories.rows import save_row
 def create_event(club, starts_in=timedelta(days=3), **overrides):
     starts_at = get_current_time() + starts_in
     defaults = {
+        "author_id": club.owner_id,
         "title": "January meeting",
         "kind": EventKind.ONLINE,
         "is_online": True,

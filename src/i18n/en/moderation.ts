@@ -47,6 +47,11 @@ const moderation: Translation<typeof tr> = {
       club: 'Also remove the club and cancel its events',
       user: 'Also remove their name, photo and bio',
     },
+    removalHints: {
+      user: 'Remove clears their name, photo and bio. Their messages and comments stay.',
+      event:
+        'Remove clears the title, location and description. The event is not cancelled.',
+    },
     removeClubTitle: 'Remove this club?',
     removeClubMessage:
       'Members lose access and upcoming events are cancelled. Reversing the decision does not bring the events back.',

@@ -45,6 +45,11 @@ const moderation = {
       club: 'Kulübü de kaldır, etkinliklerini iptal et',
       user: 'Adını, fotoğrafını ve “Hakkında” yazısını da kaldır',
     },
+    removalHints: {
+      user: 'Kaldırırsan adı, fotoğrafı ve “Hakkında” yazısı silinir; mesajları ve yorumları kalır.',
+      event:
+        'Kaldırırsan başlık, yer ve açıklama silinir; etkinlik iptal olmaz.',
+    },
     removeClubTitle: 'Kulüp kaldırılsın mı?',
     removeClubMessage:
       'Üyeler kulübü göremez ve yaklaşan etkinlikler iptal edilir. Karar geri alınsa da etkinlikler geri gelmez.',

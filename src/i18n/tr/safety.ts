@@ -18,6 +18,7 @@ const safety = {
     note: 'Kenar notu',
     note_reply: 'Not yanıtı',
     event: 'Etkinlik',
+    join_note: 'Katılma isteği notu',
   },
   report: {
     title: 'Şikâyet',

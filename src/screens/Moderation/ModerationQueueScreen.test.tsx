@@ -39,6 +39,17 @@ it.each([
   expect(listDecisions()).toEqual([{decision}]);
 });
 
+it('says what Remove does to a reported user', async () => {
+  api.records.currentUser.role = 'moderator';
+  api.records.reportGroups.push(buildReportGroup({targetType: 'user'}));
+
+  await renderApp({link: 'moderation'});
+
+  expect(
+    await screen.findByText(/messages and comments stay/),
+  ).toBeOnTheScreen();
+});
+
 it('suspends for the chosen duration and removes the content', async () => {
   await renderQueue();
 

@@ -56,7 +56,7 @@ def select_author_record() -> ScalarSelect[Any]:
 
 
 REPORT_COUNT = select(func.count()).where(Report.group_id == ReportGroup.id)
-VERSION_COUNT = select(func.count(Snapshot.text.distinct())).where(
+VERSION_COUNT = select(func.count(func.row(Snapshot.title, Snapshot.text).distinct())).where(
     Report.group_id == ReportGroup.id, Snapshot.report_id == Report.id, IS_TARGET_SNAPSHOT
 )
 LATEST_TO_REPORTER = case(

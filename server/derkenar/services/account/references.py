@@ -18,7 +18,7 @@ from derkenar.models.chat import (
 from derkenar.models.club import Club, Membership
 from derkenar.models.comment import Comment
 from derkenar.models.device_token import DeviceToken
-from derkenar.models.event import Rsvp, WaitlistEntry
+from derkenar.models.event import Event, Rsvp, WaitlistEntry
 from derkenar.models.follow import Follow
 from derkenar.models.mail import OutgoingMail
 from derkenar.models.media import Media
@@ -85,6 +85,7 @@ RETAINED_REFERENCES: References = [
     Conversation.second_user_id,
     ConversationParticipant.peer_id,
     ConversationParticipant.user_id,
+    Event.author_id,
     Media.owner_id,
     Message.sender_id,
     Note.author_id,

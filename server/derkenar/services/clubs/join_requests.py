@@ -13,7 +13,7 @@ from derkenar.models.notification import NotificationKind
 from derkenar.models.user import User
 from derkenar.services.clubs.changes import emit_members_change, notify_about_club
 from derkenar.services.clubs.memberships import activate_memberships, set_membership_state
-from derkenar.services.moderation.targets.user import check_join_note_terms
+from derkenar.services.moderation.targets.join_note import check_join_note_terms
 from derkenar.services.notifications.content import NotificationContent
 from derkenar.services.notifications.delivery import notify_users
 
@@ -25,7 +25,7 @@ def submit_request(actor: User, club: Club, membership: Membership, note: str) -
     enforce_rate_limit(REQUEST_LIMIT, f"join-request:{club.id}:{actor.id}")
     set_membership_state(membership, MembershipState.REQUESTED, note)
     db.session.flush()
-    check_join_note_terms(actor, club, note)
+    check_join_note_terms(club, membership)
     content = NotificationContent(
         NotificationKind.JOIN_REQUESTED, f"clubs/{club.id}/members", actor, subject=club.name
     )

@@ -32,6 +32,7 @@ from derkenar.utils.clock import get_current_time
 
 EventValues = dict[str, Any]
 
+TEXT_FIELDS = ["title", "location", "description"]
 NOTIFIED_FIELDS = {"starts_at", "ends_at", "location", "is_online"}
 
 
@@ -46,8 +47,10 @@ def create_event(
 
     values = validate_values(request.model_dump() | resolve_book(actor, request.book_id))
     reminder_due_at = get_next_reminder_time(request.starts_at, get_current_time())
-    event = insert_row(Event(**identity, **values, reminder_due_at=reminder_due_at))
-    check_event_terms(actor, event, values)
+    event = insert_row(
+        Event(**identity, **values, author_id=actor.id, reminder_due_at=reminder_due_at)
+    )
+    check_event_terms(event, join_texts(values))
     other_member_ids = select_member_ids(club.id).where(Membership.user_id != actor.id)
     notify_about_event(other_member_ids, event, NotificationKind.EVENT_CREATED)
     emit_club_change(other_member_ids, club.id)
@@ -70,7 +73,13 @@ def update_event(actor: User, event_id: UUID, request: UpdateEventRequest) -> No
     changes = {name: value for name, value in values.items() if value != stored_values[name]}
     if changes:
         apply_changes(event, changes)
-        check_event_terms(actor, event, changes)
+    if changed_text := join_texts(changes):
+        update_row(event, {"author_id": actor.id})
+        check_event_terms(event, changed_text)
+
+
+def join_texts(values: EventValues) -> str:
+    return "\n".join(values[name] for name in TEXT_FIELDS if values.get(name))
 
 
 def apply_changes(event: Event, changes: EventValues) -> None:

@@ -14,6 +14,7 @@ from derkenar.extensions import db
 from derkenar.models.base import Base
 from derkenar.models.book import Book
 from derkenar.models.report import (
+    GROUP_KEY,
     IS_OPEN_SQL,
     Report,
     ReportGroup,
@@ -106,7 +107,7 @@ def upsert_open_group(evidence: Evidence, reason: ReportReason) -> UUID:
             priority=priority,
         )
         .on_conflict_do_update(
-            index_elements=["target_id"], index_where=IS_OPEN_SQL, set_=highest_priority_values
+            index_elements=GROUP_KEY, index_where=IS_OPEN_SQL, set_=highest_priority_values
         )
     )
     return db.session.scalars(statement.returning(ReportGroup.id)).one()

@@ -12,7 +12,7 @@ from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.moderation import AppealState, AuditAction, Sanction, SanctionKind
 from derkenar.models.notification import NotificationKind
-from derkenar.models.report import ReportGroup
+from derkenar.models.report import ReportGroup, TargetType
 from derkenar.models.user import User, UserStatus
 from derkenar.services.moderation.audit import record_sanction_action
 from derkenar.services.moderation.notifications import notify_sanctioned_user
@@ -116,6 +116,8 @@ def erase_removed_profiles(user: User) -> None:
     """A deleted account cannot be restored, so the copies kept for a reversal go with it."""
     db.session.execute(
         update(Sanction)
-        .filter_by(user_id=user.id)
+        .where(Sanction.user_id == user.id, Sanction.group_id == ReportGroup.id)
+        # An event stays with its club, so its removal stays reversible.
+        .where(ReportGroup.target_type != TargetType.EVENT)
         .values(replaced_texts={}, removed_avatar_key=None)
     )

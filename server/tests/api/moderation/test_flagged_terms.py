@@ -171,7 +171,7 @@ def test_join_note_is_queued(moderator, client):
 
     client.put(f"/clubs/{club.id}/membership", json={"note": FLAGGED_TEXT})
 
-    assert list_queued_content(moderator) == [("user", FLAGGED_TEXT)]
+    assert list_queued_content(moderator) == [("join_note", FLAGGED_TEXT)]
 
 
 def test_retried_post_is_queued_once(author):

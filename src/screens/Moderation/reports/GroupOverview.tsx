@@ -12,6 +12,7 @@ import {useDisclosure} from '../../../hooks/useDisclosure';
 import type {ReportGroup} from '../../../services/api/generated/types.gen';
 import {joinDetails} from '../../../utils/text';
 import {describeAuthorRecord} from './describeAuthorRecord';
+import RemovalHint from './RemovalHint';
 import UserSanctionList from './UserSanctionList';
 
 type Props = {group: ReportGroup};
@@ -53,6 +54,7 @@ const GroupOverview = ({group}: Props) => {
           t('moderation.queue.reportCount', {count: group.reportCount}),
         )}
       />
+      {group.state === 'open' && <RemovalHint targetType={group.targetType} />}
       <BottomSheet
         fullHeight
         padded={false}

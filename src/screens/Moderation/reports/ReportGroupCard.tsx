@@ -17,6 +17,7 @@ import {describeAuthorRecord} from './describeAuthorRecord';
 import EvidenceSection from './EvidenceSection';
 import GroupDecisionButtons from './GroupDecisionButtons';
 import ReasonTag from './ReasonTag';
+import RemovalHint from './RemovalHint';
 
 type Props = {group: ReportGroup};
 
@@ -50,6 +51,7 @@ const ReportGroupCard = ({group}: Props) => {
             <SnapshotCard showTime snapshot={group.latestToReporter} />
           </EvidenceSection>
         )}
+        <RemovalHint targetType={group.targetType} />
       </Column>
       <Row wrap justify="space-between" style={styles.spacedRow}>
         <Column paddingY="sm" style={flexStyles.shrink}>

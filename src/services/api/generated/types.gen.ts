@@ -4121,7 +4121,7 @@ export type SwitchEditionRequest = {
 /**
  * TargetType
  */
-export type TargetType = 'post' | 'comment' | 'user' | 'message' | 'club' | 'note' | 'note_reply' | 'event';
+export type TargetType = 'post' | 'comment' | 'user' | 'message' | 'club' | 'note' | 'note_reply' | 'event' | 'join_note';
 
 /**
  * TypingSchema

@@ -18,13 +18,11 @@ from derkenar.services.events.notifications import build_event_link
 from derkenar.services.moderation.evidence import ContentCopy, Evidence, report_flagged_terms
 from derkenar.services.moderation.texts import replace_texts, restore_texts
 
-TEXT_FIELDS = ["title", "location", "description"]
-
 
 def collect_evidence(reporter: User, event_id: UUID) -> Evidence:
-    """An event records no author, so the club's owner counts as one."""
-    club = get_event_club(reporter, event_id)
-    return build_evidence(db.session.get_one(Event, event_id), club.owner_id)
+    # Raises NotFoundError when the club is hidden from `reporter`.
+    get_event_club(reporter, event_id)
+    return build_evidence(db.session.get_one(Event, event_id))
 
 
 def set_state(event_id: UUID, state: ContentState, removal: Sanction) -> None:
@@ -49,17 +47,16 @@ def update_notifications(event: Event) -> None:
         update(Notification)
         .where(Notification.recipient_id.in_(recipient_ids))
         .where(Notification.link == build_event_link(event))
-        .values(subject=event.title, detail=None)
+        .values(subject=event.title, detail=event.location)
     )
 
 
-def check_event_terms(actor: User, event: Event, changes: dict[str, object]) -> None:
-    """Only `changes` are matched, so that a reviewed event is not queued by every edit."""
-    changed_text = "\n".join(str(changes[name]) for name in TEXT_FIELDS if changes.get(name))
-    report_flagged_terms(changed_text, lambda: build_evidence(event, actor.id))
+def check_event_terms(event: Event, changed_text: str) -> None:
+    """Only `changed_text` is matched, so that a reviewed event is not queued by every edit."""
+    report_flagged_terms(changed_text, lambda: build_evidence(event))
 
 
-def build_evidence(event: Event, author_id: UUID) -> Evidence:
+def build_evidence(event: Event) -> Evidence:
     text = "\n\n".join(filter(None, [event.location, event.description]))
-    content = ContentCopy(author_id, text, event.created_at, event.title)
+    content = ContentCopy(event.author_id, text, event.created_at, event.title)
     return Evidence(TargetType.EVENT, event.id, content)

@@ -12,6 +12,7 @@ from derkenar.services.moderation.targets import (
     club,
     comment,
     event,
+    join_note,
     message,
     note,
     note_reply,
@@ -37,4 +38,5 @@ TARGET_MODULES: dict[TargetType, TargetModule] = {
     TargetType.NOTE: note,
     TargetType.NOTE_REPLY: note_reply,
     TargetType.EVENT: event,
+    TargetType.JOIN_NOTE: join_note,
 }

@@ -1,14 +1,13 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from derkenar.access.lookup import get_row
 from derkenar.database import lock_row, update_row
 from derkenar.extensions import db
 from derkenar.models.base import ContentState
 from derkenar.models.chat import Conversation, Message
-from derkenar.models.club import Club, Membership
 from derkenar.models.comment import Comment
 from derkenar.models.moderation import Sanction
 from derkenar.models.post import Post
@@ -21,7 +20,6 @@ from derkenar.services.moderation.photos import set_photo_state
 from derkenar.services.moderation.targets.comment import copy_comment
 from derkenar.services.moderation.targets.message import copy_latest_messages
 from derkenar.services.moderation.texts import replace_texts, restore_texts
-from derkenar.utils.clock import get_current_time
 
 DIRECT_MESSAGE_COUNT = 20
 COMMENT_COUNT = 10
@@ -37,9 +35,6 @@ def collect_evidence(reporter: User, user_id: UUID) -> Evidence:
 
 def set_state(user_id: UUID, state: ContentState, removal: Sanction) -> None:
     user = db.session.get_one(User, user_id)
-    if state == ContentState.REMOVED:
-        # Precedes the lock of the user, because account deletion locks memberships first.
-        clear_join_notes(user)
     lock_row(user)
     if user.status == UserStatus.DELETED:
         return
@@ -48,13 +43,6 @@ def set_state(user_id: UUID, state: ContentState, removal: Sanction) -> None:
     else:
         restore_profile(user, removal)
     set_photo_state([removal.removed_avatar_key], state)
-
-
-def clear_join_notes(user: User) -> None:
-    has_note = Membership.request_note != ""
-    db.session.execute(
-        update(Membership).where(Membership.user_id == user.id, has_note).values(request_note="")
-    )
 
 
 def clear_profile(user: User, removal: Sanction) -> None:
@@ -81,12 +69,6 @@ def check_profile_terms(user: User, changed_text: str) -> None:
     report_flagged_terms(
         changed_text, lambda: Evidence(TargetType.USER, user.id, copy_profile(user))
     )
-
-
-def check_join_note_terms(user: User, club: Club, note: str) -> None:
-    """A join note introduces its writer, so it is queued and removed with their profile."""
-    content = ContentCopy(user.id, note, get_current_time(), club.name)
-    report_flagged_terms(note, lambda: Evidence(TargetType.USER, user.id, content))
 
 
 def copy_profile(user: User) -> ContentCopy:
