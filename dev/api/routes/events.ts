@@ -18,6 +18,7 @@ export const eventsRoutes: Routes = {
       ...body,
       clubId: path.clubId,
       viewerRole: 'admin',
+      isViewerAuthor: true,
     });
     records.events.push(event);
     return event;

@@ -56,6 +56,7 @@ def select_events() -> AnySelect:
             Event.revision,
             OwnRsvp.answer,
             Membership.role.label("viewer_role"),
+            (Event.author_id == VIEWER_ID).label("is_viewer_author"),
             case((IS_MEMBER, Event.description), else_="").label("description"),
             case((IS_MEMBER, Event.location)).label("location"),
             select_club_summary(Event.club_id).label("club"),

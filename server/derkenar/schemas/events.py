@@ -73,6 +73,7 @@ class ClubEventSchema(ResponseModel):
     attendee_preview: list[UserSummarySchema]
     revision: int = Field(exclude=True)
     viewer_role: MembershipRole | None = Field(description="Null unless an active member")
+    is_viewer_author: bool
     answer: RsvpAnswer | None = Field(description="The viewer's own RSVP")
     waitlist_position: int | None = Field(description="The viewer's own position, from 1")
 

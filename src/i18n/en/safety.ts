@@ -21,7 +21,7 @@ const safety: Translation<typeof tr> = {
     note: 'Margin note',
     note_reply: 'Note reply',
     event: 'Event',
-    join_note: 'Join request note',
+    join_note: 'Join note',
   },
   report: {
     title: 'Report',

@@ -18,7 +18,7 @@ const safety = {
     note: 'Kenar notu',
     note_reply: 'Not yanıtı',
     event: 'Etkinlik',
-    join_note: 'Katılma isteği notu',
+    join_note: 'Katılma notu',
   },
   report: {
     title: 'Şikâyet',

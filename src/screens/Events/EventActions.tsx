@@ -51,7 +51,7 @@ const EventMenu = ({event}: Props) => {
             onPress: () =>
               navigation.navigate('EventEditor', {clubId, sourceEventId: id}),
           },
-          ...(event.viewerRole === 'owner' ? [] : safetyActions),
+          ...(event.isViewerAuthor ? [] : safetyActions),
           isEditable && {
             label: t('events.menu.cancel'),
             icon: 'calendar-x',

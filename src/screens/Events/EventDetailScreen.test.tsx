@@ -95,6 +95,14 @@ it('offers a member only the report action', async () => {
   expect(screen.queryByText(/(Edit|Duplicate|Cancel) event/)).toBeNull();
 });
 
+it('lets the owner report an event that another admin wrote', async () => {
+  await openEvent(storeEvent({viewerRole: 'owner', isViewerAuthor: false}));
+
+  await pressButton('More options');
+
+  expect(await screen.findByText('Report')).toBeOnTheScreen();
+});
+
 it('shows a change that another user makes', async () => {
   const event = storeEvent();
   await openEvent(event);

@@ -41,6 +41,12 @@ def test_edit_without_new_text_keeps_the_author(author, client, event, changes):
     assert (response.status_code, reload_row(event).author_id) == (200, author.id)
 
 
+def test_event_says_whether_the_viewer_is_its_author(user, author, event):
+    responses = [create_client(viewer).get(f"/events/{event.id}") for viewer in (author, user)]
+
+    assert [response.json["isViewerAuthor"] for response in responses] == [True, False]
+
+
 def test_texts_of_two_admins_form_separate_groups(user, author, client, event):
     first_group = create_report_group(event)
     client.patch(f"/events/{event.id}", json={"title": "An insult"})

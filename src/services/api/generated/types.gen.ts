@@ -1020,6 +1020,10 @@ export type ClubEvent = {
      */
     viewerRole: MembershipRole | null;
     /**
+     * Isviewerauthor
+     */
+    isViewerAuthor: boolean;
+    /**
      * The viewer's own RSVP
      */
     answer: RsvpAnswer | null;
@@ -5249,6 +5253,10 @@ export type ClubEventWritable = {
      * Null unless an active member
      */
     viewerRole: MembershipRole | null;
+    /**
+     * Isviewerauthor
+     */
+    isViewerAuthor: boolean;
     /**
      * The viewer's own RSVP
      */
