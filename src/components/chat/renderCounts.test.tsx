@@ -1,5 +1,4 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {Profiler, type ComponentType} from 'react';
 
 import {
   findMessageInput,
@@ -7,28 +6,21 @@ import {
   storeMessage,
 } from '../../../dev/testing/chat';
 import {api} from '../../../dev/testing/renderApp';
-
-const renderedIds = new Set<string>();
-
-function mockProfiledModule(
-  id: string,
-  {default: Component}: {default: ComponentType<object>},
-) {
-  return (props: {message?: {id: string}}) => (
-    <Profiler
-      id={props.message?.id ?? id}
-      onRender={renderedId => renderedIds.add(renderedId)}>
-      <Component {...props} />
-    </Profiler>
-  );
-}
+import {
+  createProfiledComponent as mockProfiledModule,
+  renderedIds,
+  waitUntilRendersStop,
+} from '../../../dev/testing/renderProfiler';
 
 // MessageBubble is not memoized, so it renders whenever its row does.
 jest.mock('./MessageBubble', () =>
-  mockProfiledModule('bubble', jest.requireActual('./MessageBubble')),
+  mockProfiledModule(
+    jest.requireActual('./MessageBubble'),
+    props => props.message.id,
+  ),
 );
 jest.mock('./MessageList', () =>
-  mockProfiledModule('list', jest.requireActual('./MessageList')),
+  mockProfiledModule(jest.requireActual('./MessageList')),
 );
 
 it('re-renders no list for a keystroke', async () => {
@@ -36,7 +28,7 @@ it('re-renders no list for a keystroke', async () => {
   await renderClubChat();
   await screen.findByText('Bir');
   const input = await findMessageInput();
-  renderedIds.clear();
+  await waitUntilRendersStop();
 
   fireEvent.changeText(input, 'a');
 
@@ -49,7 +41,7 @@ it('re-renders no earlier bubble for a new message', async () => {
   storeMessage({text: 'İki'});
   await renderClubChat();
   await screen.findByText('Bir');
-  renderedIds.clear();
+  await waitUntilRendersStop();
 
   api.emit('message:new', storeMessage({text: 'Üç'}));
   await screen.findByText('Üç');

@@ -1,5 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {Profiler, type ComponentType} from 'react';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildBook} from '../../../dev/api/fixtures/books';
 import {buildComment, buildPost} from '../../../dev/api/fixtures/posts';
@@ -8,27 +7,15 @@ import {buildProfile} from '../../../dev/api/fixtures/users';
 import {findPostInput} from '../../../dev/testing/composer';
 import {pressButton} from '../../../dev/testing/interactions';
 import {api, renderApp} from '../../../dev/testing/renderApp';
-
-const renderedIds = new Set<string>();
-
-/** Wraps a module's component in a Profiler named after its post, or `list`. */
-function mockProfiledModule({
-  default: Component,
-}: {
-  default: ComponentType<object>;
-}) {
-  return (props: {post?: {id: string}}) => (
-    <Profiler
-      id={props.post?.id ?? 'list'}
-      onRender={id => renderedIds.add(id)}>
-      <Component {...props} />
-    </Profiler>
-  );
-}
+import {
+  createProfiledComponent as mockProfiledModule,
+  renderedIds,
+  waitUntilRendersStop,
+} from '../../../dev/testing/renderProfiler';
 
 // PostBody is not memoized, so it renders whenever its card does.
 jest.mock('./PostBody', () =>
-  mockProfiledModule(jest.requireActual('./PostBody')),
+  mockProfiledModule(jest.requireActual('./PostBody'), props => props.post.id),
 );
 jest.mock('../ui/ItemList', () =>
   mockProfiledModule(jest.requireActual('../ui/ItemList')),
@@ -36,14 +23,6 @@ jest.mock('../ui/ItemList', () =>
 jest.mock('../books/BookCover', () =>
   mockProfiledModule(jest.requireActual('../books/BookCover')),
 );
-
-/** A list keeps rendering after its first row appears, while it measures the others. */
-const waitUntilRendersStop = () =>
-  waitFor(() => {
-    const renderCount = renderedIds.size;
-    renderedIds.clear();
-    expect(renderCount).toBe(0);
-  });
 
 it('re-renders one card for a like', async () => {
   const likedPost = buildPost({likeCount: 7});
