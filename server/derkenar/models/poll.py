@@ -17,7 +17,10 @@ class Poll(Base):
     """Its message holds the question and decides who sees the poll."""
 
     __tablename__ = "polls"
-    __table_args__ = (Index(None, "closes_at", postgresql_where=text("is_result_pending")),)
+    __table_args__ = (
+        Index(None, "closes_at", postgresql_where=text("is_result_pending")),
+        Index(None, "club_id", "closes_at"),
+    )
 
     id: Mapped[PrimaryKey]
     club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"))

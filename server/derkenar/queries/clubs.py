@@ -19,11 +19,13 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import aliased
 
+from derkenar.access.chat import is_message_readable
 from derkenar.access.clubs import is_club_visible
 from derkenar.access.events import IS_UPCOMING
 from derkenar.access.users import is_not_blocked
-from derkenar.access.viewer import VIEWER_ID
+from derkenar.access.viewer import CURRENT_TIME, VIEWER_ID
 from derkenar.models.base import ContentState
+from derkenar.models.chat import Message
 from derkenar.models.club import (
     Club,
     ClubFormat,
@@ -33,6 +35,7 @@ from derkenar.models.club import (
     MembershipState,
 )
 from derkenar.models.event import Event
+from derkenar.models.poll import Poll
 from derkenar.models.user import User
 from derkenar.queries.city_distances import sort_cities_by_distance
 from derkenar.queries.club_members import MEMBER_ORDER, get_membership_fields
@@ -84,6 +87,7 @@ def select_clubs() -> AnySelect:
             select_member_preview().label("member_preview"),
             select_request_count().label("request_count"),
             select_next_event().label("next_event"),
+            select_open_poll().label("open_poll"),
             select_current_reading(Club.id).label("current_reading"),
         )
         .outerjoin_from(
@@ -130,6 +134,19 @@ def select_next_event() -> ScalarSelect[Any]:
         .where(Event.club_id == Club.id, IS_UPCOMING)
         .order_by(Event.starts_at)
         .limit(1)
+        .scalar_subquery()
+    )
+
+
+def select_open_poll() -> ScalarSelect[Any]:
+    return (
+        select(build_json_object(kind=Poll.kind, message_sequence=Message.sequence))
+        .join_from(Poll, Message, Message.poll_id == Poll.id)
+        .where(Poll.club_id == Club.id, Poll.closes_at > CURRENT_TIME)
+        .where(IS_MEMBER, is_message_readable())
+        .order_by(Poll.closes_at)
+        .limit(1)
+        .correlate_except(Poll, Message)
         .scalar_subquery()
     )
 

@@ -8,6 +8,7 @@ from pydantic import Field, StringConstraints, computed_field
 from derkenar.models.base import ContentState
 from derkenar.models.city import City
 from derkenar.models.club import ClubFormat, ClubVisibility, MembershipRole, MembershipState
+from derkenar.models.poll import PollKind
 from derkenar.schemas.base import OMITTED, PageQuery, RequestModel, ResponseModel
 from derkenar.schemas.fields import NULL_AS_EMPTY_TEXT, MediaKey, SearchText
 from derkenar.schemas.readings import ReadingSummarySchema
@@ -109,6 +110,11 @@ class NextEventSchema(ResponseModel):
     starts_at: datetime
 
 
+class OpenPollSchema(ResponseModel):
+    kind: PollKind
+    message_sequence: int
+
+
 class ClubSchema(ClubSummarySchema):
     """Only its owner receives a club whose `state` is `removed`."""
 
@@ -126,6 +132,7 @@ class ClubSchema(ClubSummarySchema):
     member_preview: list[UserSummarySchema]
     request_count: int = Field(description="Pending requests; 0 unless the viewer is an admin")
     next_event: NextEventSchema | None
+    open_poll: OpenPollSchema | None = Field(description="For a member, the poll that closes next")
     current_reading: ReadingSummarySchema | None
 
 

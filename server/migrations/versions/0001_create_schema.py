@@ -1109,6 +1109,9 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("is_result_pending"),
     )
+    op.create_index(
+        op.f("ix_polls_club_id_closes_at"), "polls", ["club_id", "closes_at"], unique=False
+    )
     op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -3,6 +3,7 @@ import type {Translation} from '../types';
 
 const polls: Translation<typeof tr> = {
   start: 'Start a poll',
+  vote: 'Vote',
   nominate: 'Nominate',
   withdraw: 'Withdraw your nomination: {{title}}',
   breakTie: 'Choose the winner',
@@ -18,12 +19,14 @@ const polls: Translation<typeof tr> = {
   closed: 'Poll closed',
   tied: 'A tie: an organiser decides',
   book: {
+    isOpen: 'A book poll is open',
     name: 'Book',
     question: 'What shall we read next?',
     add: 'Add a book',
     voteHint: 'Tap one book to vote',
   },
   date: {
+    isOpen: 'A date poll is open',
     name: 'Meeting date',
     question: 'When shall we meet?',
     add: 'Add a date',

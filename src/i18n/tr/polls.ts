@@ -1,5 +1,6 @@
 const polls = {
   start: 'Oylama başlat',
+  vote: 'Oy ver',
   nominate: 'Aday ekle',
   withdraw: 'Adayı geri çek: {{title}}',
   breakTie: 'Kazananı seç',
@@ -15,12 +16,14 @@ const polls = {
   closed: 'Oylama bitti',
   tied: 'Oylar eşit, karar yöneticide',
   book: {
+    isOpen: 'Kitap oylaması sürüyor',
     name: 'Kitap',
     question: 'Sırada ne okuyalım?',
     add: 'Kitap ekle',
     voteHint: 'Oy vermek için bir kitaba dokun',
   },
   date: {
+    isOpen: 'Tarih oylaması sürüyor',
     name: 'Buluşma tarihi',
     question: 'Ne zaman buluşalım?',
     add: 'Tarih ekle',

@@ -24,6 +24,15 @@ it('returns from the chat to the club', async () => {
   expect(await screen.findByRole('tab', {name: 'Events'})).toBeSelected();
 });
 
+it('leads from an open poll to the chat', async () => {
+  const club = storeClub({}, {openPoll: {kind: 'book', messageSequence: 1}});
+  await renderApp({link: `clubs/${club.id}`});
+
+  await pressButton('Vote');
+
+  expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
+});
+
 it('shows the rules', async () => {
   await renderApp({link: `clubs/${storeClub(null, {rules: 'Be kind'}).id}`});
 

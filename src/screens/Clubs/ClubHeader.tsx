@@ -19,6 +19,7 @@ import {spacing} from '../../theme/metrics';
 import {isClubAdmin, isClubMember} from '../../utils/clubMembership';
 import ClubAbout from './ClubAbout';
 import InviteButton from './InviteButton';
+import OpenPollBanner from './OpenPollBanner';
 import RemovedMemberBanner from './RemovedMemberBanner';
 
 const BANNER_HEIGHT_BELOW_HEADER = 48;
@@ -87,6 +88,7 @@ const ClubHeader = ({club}: Props) => {
       <Column gap="md" paddingX="lg" style={styles.content}>
         <ClubTitle club={club} />
         <CurrentReadingCard club={club} />
+        <OpenPollBanner club={club} />
         <ClubAbout club={club} />
         <ClubNotices club={club} />
         <JoinClubButton club={club} />

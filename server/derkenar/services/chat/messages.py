@@ -9,6 +9,7 @@ from derkenar.access.chat import (
     get_visible_message,
     require_channel_moderator,
 )
+from derkenar.access.clubs import select_member_ids
 from derkenar.access.lookup import get_row
 from derkenar.access.users import require_social_write_access
 from derkenar.database import update_row
@@ -19,6 +20,7 @@ from derkenar.models.user import User
 from derkenar.schemas.chat_requests import MessageRequest, PinMessageRequest, ReactToMessageRequest
 from derkenar.services.chat.delivery import emit_message_change
 from derkenar.services.chat.notifications import notify_about_pin
+from derkenar.services.clubs.changes import emit_club_change
 from derkenar.services.media.purge import delete_detached_media
 from derkenar.utils.clock import get_current_time
 
@@ -49,6 +51,8 @@ def delete_message(actor: User, request: MessageRequest) -> None:
         require_channel_moderator(access)
         require_social_write_access(actor)
 
+    if message.poll_id and access.club_id:
+        emit_club_change(select_member_ids(access.club_id), access.club_id)
     if message.deleted_at is None:
         photo_keys = [message.photo_key] if message.photo_key else []
         erase_messages(Message.id == message.id)

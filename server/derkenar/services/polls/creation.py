@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from derkenar.access.books import lock_visible_books
 from derkenar.access.chat import get_channel_access
-from derkenar.access.clubs import lock_administered_club
+from derkenar.access.clubs import lock_administered_club, select_member_ids
 from derkenar.access.lookup import get_row
 from derkenar.database import insert_row
 from derkenar.errors.common import InvalidInputError
@@ -16,6 +16,7 @@ from derkenar.models.poll import Poll, PollOption
 from derkenar.models.user import User
 from derkenar.schemas.polls import CreatePollRequest
 from derkenar.services.chat.sending import publish_message
+from derkenar.services.clubs.changes import emit_club_change
 from derkenar.services.moderation.targets.message import check_message_terms
 from derkenar.services.polls.notifications import notify_about_poll
 from derkenar.services.polls.options import build_option, insert_option, is_duplicate
@@ -42,6 +43,7 @@ def create_poll(
     message = Message(kind=MessageKind.POLL, text=request.question, poll_id=poll.id, **identity)
     publish_message(access, message)
     notify_about_poll(poll, message, NotificationKind.POLL_OPENED, actor)
+    emit_club_change(select_member_ids(poll.club_id), poll.club_id)
     check_message_terms(message)
     return poll
 

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from derkenar.access.chat import require_channel_moderator
+from derkenar.access.clubs import select_member_ids
 from derkenar.access.lookup import get_row
 from derkenar.access.polls import lock_visible_poll
 from derkenar.database import claim_row, commit_transaction, update_row
@@ -14,6 +15,7 @@ from derkenar.models.poll import Poll, PollOption
 from derkenar.models.user import User
 from derkenar.queries.polls import get_poll
 from derkenar.services.chat.delivery import emit_message_change
+from derkenar.services.clubs.changes import emit_club_change
 from derkenar.services.polls.notifications import notify_about_poll
 from derkenar.utils.clock import get_current_time
 
@@ -58,6 +60,7 @@ def publish_result(poll: Poll, message: Message, actor: User | None) -> None:
     elif result.list_tied_ids():
         notify_about_poll(poll, message, NotificationKind.POLL_TIED, actor)
     emit_message_change(message, affects_unread_count=False)
+    emit_club_change(select_member_ids(poll.club_id), poll.club_id)
 
 
 def store_winner(option_id: UUID) -> None:

@@ -9,7 +9,7 @@ from derkenar.utils.clock import get_current_time
 from tests.factories.books import create_book
 from tests.factories.readings import build_poll_body, create_poll, list_option_ids, set_page
 from tests.support.chat import ChatClient
-from tests.support.clients import get_error, run_concurrently
+from tests.support.clients import create_client, get_error, run_concurrently
 from tests.support.database import count_rows
 from tests.support.notifications import list_notification_kinds, list_notifications
 from tests.support.readings import get_chat_poll, list_vote_counts, send_votes
@@ -43,6 +43,22 @@ def test_poll_notification_links_to_its_message(owner, member, club):
 
     [notification] = list_notifications(member)
     assert notification["link"] == f"clubs/{club.id}?tab=chat&messageSequence=1"
+
+
+def test_club_names_its_open_poll(poll, club, owner_client):
+    response = owner_client.get(f"/clubs/{club.id}")
+
+    assert response.json["openPoll"] == {"kind": "book", "messageSequence": 1}
+
+
+def test_club_hides_its_open_poll_from_a_non_member(poll, club, user):
+    assert create_client(user).get(f"/clubs/{club.id}").json["openPoll"] is None
+
+
+def test_club_omits_a_closed_poll(poll, club, owner_client, time_machine):
+    time_machine.move_to(poll.closes_at + timedelta(seconds=1))
+
+    assert owner_client.get(f"/clubs/{club.id}").json["openPoll"] is None
 
 
 def test_poll_broadcast_omits_the_admins_page(owner, member, club, book):

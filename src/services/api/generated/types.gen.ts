@@ -910,6 +910,10 @@ export type Club = {
      */
     requestCount: number;
     nextEvent: NextEvent | null;
+    /**
+     * For a member, the poll that closes next
+     */
+    openPoll: OpenPoll | null;
     currentReading: ReadingSummary | null;
     /**
      * Coverurl
@@ -2532,6 +2536,17 @@ export type NotificationSettings = {
  */
 export type NotificationsChanged = {
     [key: string]: unknown;
+};
+
+/**
+ * OpenPollSchema
+ */
+export type OpenPoll = {
+    kind: PollKind;
+    /**
+     * Messagesequence
+     */
+    messageSequence: number;
 };
 
 /**
@@ -5178,6 +5193,10 @@ export type ClubWritable = {
      */
     requestCount: number;
     nextEvent: NextEvent | null;
+    /**
+     * For a member, the poll that closes next
+     */
+    openPoll: OpenPoll | null;
     currentReading: ReadingSummaryWritable | null;
 };
 
