@@ -88,7 +88,7 @@ const ClubHeader = ({club}: Props) => {
       <Column gap="md" paddingX="lg" style={styles.content}>
         <ClubTitle club={club} />
         <CurrentReadingCard club={club} />
-        <OpenPollBanner club={club} />
+        {isClubMember(club) && <OpenPollBanner club={club} />}
         <ClubAbout club={club} />
         <ClubNotices club={club} />
         <JoinClubButton club={club} />
